@@ -1,0 +1,52 @@
+import parsePhoneNumber from 'libphonenumber-js/min';
+import isEmail from 'validator/lib/isEmail.js';
+import { refine, text } from './checks.js';
+import { LIMITS } from './limits.js';
+
+const email = refine(
+  text('your email address', { min: 1, max: 254 }),
+  (value) =>
+    isEmail(value)
+      ? { value: value.normalize('NFC').toLowerCase() }
+      : { error: 'Enter an email address such as name@example.com.' },
+);
+
+// Numbers copied from a contacts app come wrapped in invisible direction marks.
+const INVISIBLE = /\p{Cf}/gu;
+
+const phone = refine(
+  text('your phone number', { min: 1, max: 40 }),
+  (value) => {
+    const typed = value
+      .normalize('NFKC')
+      .replace(INVISIBLE, '')
+      .replace(/^00/, '+');
+    const parsed = parsePhoneNumber(typed);
+    return parsed?.isPossible()
+      ? { value: parsed.number }
+      : {
+          error:
+            'Enter the number with its country code, such as +44 7911 123456.',
+        };
+  },
+);
+
+const CODE = new RegExp(`^\\d{${LIMITS.codeDigits}}$`);
+
+const code = refine(text('the code', { min: 1, max: 40 }), (typed) => {
+  const value = typed.normalize('NFKC').replace(/[\s\p{Cf}-]/gu, '');
+  return CODE.test(value)
+    ? { value }
+    : { error: `The code has ${LIMITS.codeDigits} digits.` };
+});
+
+const passwordOf = (min) =>
+  text('a password', { min, max: LIMITS.passwordMax, trim: false });
+const newPassword = passwordOf(LIMITS.passwordMin);
+
+export const SIGN_UP_FIELDS = { email, password: newPassword };
+export const SIGN_IN_FIELDS = { email, password: passwordOf(1) };
+export const PHONE_FIELDS = { phone };
+export const PHONE_SIGN_IN_FIELDS = { phone, code };
+export const RESET_REQUEST_FIELDS = { email };
+export const RESET_FIELDS = { email, code, password: newPassword };

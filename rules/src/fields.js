@@ -1,0 +1,118 @@
+import {
+  instant,
+  integer,
+  listOf,
+  nullable,
+  number,
+  oneOf,
+  optional,
+  record,
+  refine,
+  text,
+  uuid,
+} from './checks.js';
+import { LIMITS } from './limits.js';
+import { END_BEFORE_START } from './periods.js';
+import {
+  Category,
+  ClaimSeverity,
+  ClaimStatus,
+  ClaimType,
+  PriceUnit,
+} from './vocabulary.js';
+
+export const latitude = number(-90, 90, 'Give a latitude from -90 to 90.');
+export const longitude = number(
+  -180,
+  180,
+  'Give a longitude from -180 to 180.',
+);
+export const category = oneOf('a category', Category);
+export const priceUnit = oneOf('a unit', PriceUnit);
+export const price = integer(
+  1,
+  LIMITS.priceMax,
+  `Give a price in whole cents, from 1 to ${LIMITS.priceMax}.`,
+);
+export const cents = integer(
+  0,
+  Number.MAX_SAFE_INTEGER,
+  'Give an amount in whole cents.',
+);
+export const searchText = text('a search', { max: LIMITS.searchText });
+
+const photoUrl = text('a photo URL', { min: 1, max: 500 });
+
+const period = refine(record({ start: instant, end: instant }), (value) =>
+  value.end > value.start ? { value } : { error: END_BEFORE_START },
+);
+
+export const PROFILE_FIELDS = {
+  displayName: text('your name', { min: 1, max: LIMITS.displayName }),
+  photoUrl: nullable(photoUrl),
+  homeLat: nullable(latitude),
+  homeLng: nullable(longitude),
+};
+
+export const ITEM_FIELDS = {
+  photoUrls: listOf(photoUrl, {
+    min: 1,
+    max: LIMITS.itemPhotos,
+    error: `Add 1 to ${LIMITS.itemPhotos} photos.`,
+  }),
+  title: text('a title', { min: LIMITS.titleMin, max: LIMITS.titleMax }),
+  category,
+  price,
+  priceUnit,
+  lat: latitude,
+  lng: longitude,
+  description: optional(text('a description', { max: LIMITS.description })),
+  meetupPref: optional(text('a meetup time', { max: LIMITS.meetupPref })),
+  blockedPeriods: optional(
+    listOf(period, {
+      max: LIMITS.blockedPeriods,
+      error: `Give a list of at most ${LIMITS.blockedPeriods} periods.`,
+    }),
+  ),
+};
+
+export const REQUEST_FIELDS = {
+  itemId: uuid,
+  start: instant,
+  end: instant,
+  message: optional(text('a message', { max: LIMITS.requestMessage })),
+  paymentMethod: text('a payment method', { min: 1, max: 200 }),
+  expectedTotal: optional(cents),
+};
+
+export const MESSAGE_FIELDS = {
+  chatId: uuid,
+  clientId: text('a client id', { min: 1, max: 100 }),
+  body: optional(text('a message', { max: LIMITS.chatMessage })),
+  mediaUrl: optional(nullable(photoUrl)),
+};
+
+export const REVIEW_FIELDS = {
+  stars: integer(1, 5, 'Choose 1 to 5 stars.'),
+  comment: optional(text('a comment', { max: LIMITS.reviewComment })),
+};
+
+const claimText = (label) => text(label, { min: 1, max: LIMITS.claimText });
+
+export const CLAIM_FIELDS = {
+  type: oneOf('what went wrong', ClaimType),
+  description: claimText('a description'),
+  photoUrls: optional(
+    listOf(photoUrl, {
+      max: LIMITS.claimPhotos,
+      error: `Add at most ${LIMITS.claimPhotos} photos.`,
+    }),
+  ),
+};
+
+export const SEVERITY_FIELDS = { severity: oneOf('a severity', ClaimSeverity) };
+export const REPLY_FIELDS = { body: claimText('a reply') };
+export const OUTCOME_FIELDS = {
+  status: oneOf('an outcome', [ClaimStatus.RESOLVED, ClaimStatus.REJECTED]),
+  resolution: claimText('the reason for the outcome'),
+};

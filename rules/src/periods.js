@@ -1,0 +1,41 @@
+import { LIMITS } from './limits.js';
+import { millis } from './time.js';
+
+/** A period includes its start and excludes its end. */
+export const overlaps = (a, b) =>
+  millis(a.start) < millis(b.end) && millis(b.start) < millis(a.end);
+
+/** Sorts periods and joins those that touch or overlap. */
+export function mergePeriods(periods) {
+  const merged = [];
+  const sorted = periods
+    .map(({ start, end }) => ({ start: new Date(start), end: new Date(end) }))
+    .sort((a, b) => a.start - b.start);
+  for (const period of sorted) {
+    const last = merged.at(-1);
+    if (!last || period.start > last.end) merged.push(period);
+    else if (period.end > last.end) last.end = period.end;
+  }
+  return merged;
+}
+
+export const END_BEFORE_START = 'The end must be after the start.';
+
+/** Messages by field for a period that cannot be requested, or null. */
+export function rentalPeriodProblems({ start, end }, now) {
+  const notice = millis(start) - millis(now);
+  const length = millis(end) - millis(start);
+  if (notice < LIMITS.rentalNotice)
+    return { start: 'Start at least 1 hour from now.' };
+  if (notice > LIMITS.rentalAhead)
+    return { start: 'Start within a year from now.' };
+  if (length <= 0) return { end: END_BEFORE_START };
+  if (length < LIMITS.rentalMin) return { end: 'Rent for at least 1 hour.' };
+  if (length > LIMITS.rentalMax) return { end: 'Rent for at most 31 days.' };
+  return null;
+}
+
+export const blockedPeriodProblems = (periods, now) =>
+  periods.some(({ end }) => millis(end) - millis(now) > LIMITS.blockAhead)
+    ? { blockedPeriods: 'Block days up to a year ahead.' }
+    : null;

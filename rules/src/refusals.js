@@ -1,0 +1,113 @@
+import { LIMITS } from './limits.js';
+
+const TABLE = {
+  invalid_input: [400, 'Some of this is not right. Check it and try again.'],
+  unknown_photo: [
+    400,
+    'A photo is not one of your uploads, or is no longer stored. Add it again.',
+  ],
+
+  not_signed_in: [401, 'Sign in to continue.'],
+  wrong_password: [401, 'The email address or password is wrong.'],
+  wrong_code: [401, 'That code is wrong or has expired.'],
+
+  card_declined: [402, 'The card was declined.'],
+
+  not_yours: [403, 'Only the owner can change this item.'],
+  wrong_party: [403, 'Only the other person in this booking can do that.'],
+  agents_only: [403, 'This is for lender services only.'],
+  own_claim: [403, 'Another agent must handle a claim about your own booking.'],
+  link_expired: [403, 'This link has expired.'],
+
+  not_found: [404, 'That could not be found.'],
+  item_deleted: [404, 'The lender has removed this item.'],
+
+  email_taken: [409, 'An account with this email address already exists.'],
+  key_reused: [
+    409,
+    'This Idempotency-Key was already used with a different request.',
+  ],
+  payouts_required: [409, 'Set up payouts before you publish an item.'],
+  item_has_bookings: [
+    409,
+    'This item has bookings under way. Pause it instead, or delete it once they have ended.',
+  ],
+  block_over_booking: [
+    409,
+    'A booking already holds some of the days that you blocked.',
+  ],
+  item_paused: [409, 'This item is not taking requests right now.'],
+  own_item: [409, 'You cannot request your own item.'],
+  dates_unavailable: [409, 'Dates unavailable'],
+  price_changed: [
+    409,
+    'The price has changed. Nothing was charged. Check the new total.',
+  ],
+  too_many_unanswered: [
+    409,
+    `You have ${LIMITS.unansweredRequests} requests waiting for an answer. Cancel one first.`,
+  ],
+  wrong_status: [
+    409,
+    'This booking has moved on, so that is no longer possible.',
+  ],
+  refund_changed: [
+    409,
+    'The refund has changed. Check the new amount before you cancel.',
+  ],
+  already_started: [409, 'The rental has started, so it cannot be cancelled.'],
+  handover_too_early: [
+    409,
+    'Handover can be confirmed from 24 hours before the start.',
+  ],
+  already_confirmed: [409, 'You have confirmed. Waiting for the other person.'],
+  return_too_early: [
+    409,
+    'The return can be confirmed once the rental has ended.',
+  ],
+  chat_read_only: [409, 'This booking has ended, so its chat is read-only.'],
+  claim_before_handover: [409, 'A claim needs a rental that was handed over.'],
+  claim_too_late: [409, 'Claims close 7 days after the end of the rental.'],
+  claim_too_early: [
+    409,
+    'An item can be reported as not returned 24 hours after the end.',
+  ],
+  claim_after_return: [409, 'The return has been confirmed.'],
+  claim_already_open: [409, 'You already have an open claim of this type.'],
+  claim_closed: [409, 'This claim already has an outcome.'],
+  review_too_early: [409, 'Reviews open once the booking is completed.'],
+  review_too_late: [409, 'Reviews close 14 days after completion.'],
+  already_reviewed: [409, 'You have already reviewed this booking.'],
+
+  too_large: [413, 'This request is too large.'],
+  photo_too_large: [
+    413,
+    `A photo can be at most ${LIMITS.photoBytes / 2 ** 20} MB and ${LIMITS.photoPixels / 1e6} megapixels.`,
+  ],
+  photo_format: [415, 'Use a JPEG, PNG, WebP or AVIF photo.'],
+  photo_heic: [
+    415,
+    'HEIC photos cannot be read here. Convert it to JPEG first.',
+  ],
+  photo_damaged: [415, 'This photo is damaged or incomplete.'],
+  too_fast: [429, 'Too many tries. Wait a little, then try again.'],
+
+  server_fault: [500, 'Something went wrong on our side. Try again.'],
+  unavailable: [503, 'Nearlend is briefly unavailable. Try again in a moment.'],
+  payments_unavailable: [
+    503,
+    'The payment provider is not answering. Try again in a moment.',
+  ],
+  photos_unavailable: [
+    503,
+    'Photos cannot be stored or read right now. Try again in a moment.',
+  ],
+};
+
+/** Every way that the server says no, as `{ code, status, message }`. */
+export const REFUSALS = Object.fromEntries(
+  Object.entries(TABLE).map(([code, [status, message]]) => [
+    code.toUpperCase(),
+    { code, status, message },
+  ]),
+);
