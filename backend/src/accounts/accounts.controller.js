@@ -1,0 +1,110 @@
+import {
+  Bind,
+  Controller,
+  Delete,
+  Dependencies,
+  HttpCode,
+  Ip,
+  Post,
+} from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { CheckedBody, Member, Open } from '../common/route-decorators.js';
+import { Accounts } from './accounts.service.js';
+import {
+  NewAccountDto,
+  PhoneDto,
+  PhoneSignInDto,
+  RefreshDto,
+  ResetDto,
+  ResetRequestDto,
+  SignInDto,
+} from './dto/account.dto.js';
+import { Sessions } from './sessions.service.js';
+
+@Controller('api')
+@Dependencies(Accounts, Sessions)
+export class AccountsController {
+  constructor(accounts, sessions) {
+    this.accounts = accounts;
+    this.sessions = sessions;
+  }
+
+  @Post('accounts')
+  @Open()
+  @ApiOperation({
+    summary: 'Create an account: { sessionToken, refreshToken, user }',
+  })
+  @Bind(CheckedBody(NewAccountDto), Ip())
+  signUp(body, ip) {
+    return this.accounts.signUp(body, ip);
+  }
+
+  @Post('sessions')
+  @Open()
+  @HttpCode(200)
+  @ApiOperation({ summary: 'Sign in with a password' })
+  @Bind(CheckedBody(SignInDto), Ip())
+  signIn(body, ip) {
+    return this.accounts.signIn(body, ip);
+  }
+
+  @Post('phone-codes')
+  @Open()
+  @HttpCode(202)
+  @ApiOperation({ summary: 'Send a sign-in code to a phone' })
+  @Bind(CheckedBody(PhoneDto), Ip())
+  sendPhoneCode(body, ip) {
+    return this.accounts.sendPhoneCode(body, ip);
+  }
+
+  @Post('sessions/phone')
+  @Open()
+  @HttpCode(200)
+  @ApiOperation({
+    summary: 'Sign in with a phone code, creating the account if it is new',
+  })
+  @Bind(CheckedBody(PhoneSignInDto))
+  signInByPhone(body) {
+    return this.accounts.signInByPhone(body);
+  }
+
+  @Post('reset-codes')
+  @Open()
+  @HttpCode(202)
+  @ApiOperation({
+    summary: 'Send a password reset code, if the address has an account',
+  })
+  @Bind(CheckedBody(ResetRequestDto), Ip())
+  sendResetCode(body, ip) {
+    return this.accounts.sendResetCode(body, ip);
+  }
+
+  @Post('sessions/reset')
+  @Open()
+  @HttpCode(200)
+  @ApiOperation({
+    summary:
+      'Set a new password with a code, end all other sign-ins, and sign in',
+  })
+  @Bind(CheckedBody(ResetDto))
+  resetPassword(body) {
+    return this.accounts.resetPassword(body);
+  }
+
+  @Post('sessions/refresh')
+  @Open()
+  @HttpCode(200)
+  @ApiOperation({ summary: 'Exchange a refresh token for new tokens' })
+  @Bind(CheckedBody(RefreshDto))
+  refresh({ refreshToken }) {
+    return this.sessions.refresh(refreshToken);
+  }
+
+  @Delete('sessions/current')
+  @HttpCode(204)
+  @ApiOperation({ summary: 'Sign out' })
+  @Bind(Member())
+  signOut(member) {
+    return this.sessions.signOut(member);
+  }
+}

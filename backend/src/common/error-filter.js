@@ -1,0 +1,48 @@
+import { REFUSALS } from '@nearlend/rules/refusals';
+import { Catch, Dependencies, HttpException } from '@nestjs/common';
+import { isConnectionFailure } from '../database/failures.js';
+import { LOG } from './log.js';
+import { Refusal } from './refusal.js';
+
+function classify(error) {
+  if (error instanceof Refusal) return error;
+  // What Express and Nest refuse before a route runs.
+  if (error instanceof HttpException || error.expose) {
+    if (error.status === 404) return new Refusal(REFUSALS.NOT_FOUND);
+    if (error.status === 413) return new Refusal(REFUSALS.TOO_LARGE);
+    if (error.status < 500) {
+      return new Refusal(REFUSALS.INVALID_INPUT, {
+        message: 'The request’s address or JSON body cannot be read.',
+      });
+    }
+  }
+  return new Refusal(
+    isConnectionFailure(error) ? REFUSALS.UNAVAILABLE : REFUSALS.SERVER_FAULT,
+    {},
+    error,
+  );
+}
+
+/** Turns anything thrown into a refusal that is safe to show, and logs our own faults. */
+export function asRefusal(error, log) {
+  const refusal = classify(error);
+  if (refusal.status >= 500)
+    log.error({ err: refusal.cause ?? refusal }, refusal.code);
+  return refusal;
+}
+
+@Catch()
+@Dependencies(LOG)
+export class ErrorFilter {
+  constructor(log) {
+    this.log = log;
+  }
+
+  catch(error, host) {
+    const { status, body } = asRefusal(error, this.log);
+    const response = host.switchToHttp().getResponse();
+    if (body.retryAfterSeconds)
+      response.set('Retry-After', body.retryAfterSeconds);
+    response.status(status).json(body);
+  }
+}

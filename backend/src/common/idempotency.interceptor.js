@@ -1,0 +1,116 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { uuid } from '@nearlend/rules/checks';
+import { REFUSALS } from '@nearlend/rules/refusals';
+import { DAY } from '@nearlend/rules/time';
+import { Dependencies, Injectable } from '@nestjs/common';
+import isPlainObject from 'lodash/isPlainObject.js';
+import { from, lastValueFrom } from 'rxjs';
+import { v5 as derivedId } from 'uuid';
+import { Database } from '../database/database.js';
+import { Clock } from './clock.js';
+import { invalidFields, Refusal } from './refusal.js';
+import { digest } from './secrets.js';
+
+const HOLD_MS = 6000;
+const POLL_MS = 50;
+const REMEMBER_FOR = 30 * DAY;
+
+const sortKeys = (key, value) =>
+  isPlainObject(value)
+    ? Object.fromEntries(
+        Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)),
+      )
+    : value;
+
+/**
+ * Gives each Idempotency-Key one effect and one answer. The first caller holds
+ * the key while it works, and repeats wait. If a crash comes between the effect
+ * and the stored answer, the repeat runs again with the same `WriteId`, and
+ * finds the row that is already there.
+ */
+@Injectable()
+@Dependencies(Database, Clock)
+export class IdempotencyInterceptor {
+  constructor(database, clock) {
+    this.database = database;
+    this.writes = database.client.rememberedWrite;
+    this.clock = clock;
+  }
+
+  intercept(context, next) {
+    const request = context.switchToHttp().getRequest();
+    const header = request.headers['idempotency-key'];
+    if (header === undefined || request.method === 'GET' || !request.member)
+      return next.handle();
+
+    const key = uuid(header).value;
+    if (!key)
+      throw invalidFields({
+        'Idempotency-Key': 'The Idempotency-Key must be a UUID.',
+      });
+    request.writeId = derivedId(
+      `${request.member.id} ${request.method} ${request.path} ${key}`,
+      derivedId.URL,
+    );
+    const fingerprint = digest(
+      JSON.stringify([request.body ?? {}, request.file?.digest], sortKeys),
+    );
+    return from(
+      this.once(request.writeId, fingerprint, () =>
+        lastValueFrom(next.handle()),
+      ),
+    );
+  }
+
+  async once(id, fingerprint, write) {
+    while (!(await this.hold(id, fingerprint))) {
+      const first = await this.writes.findUnique({ where: { id } });
+      if (first?.answer) return replay(first, fingerprint);
+      await sleep(POLL_MS);
+    }
+
+    const unanswered = { id, answer: null };
+    const renew = () =>
+      this.writes.updateMany({
+        where: unanswered,
+        data: { heldUntil: this.clock.after(HOLD_MS) },
+      });
+    // A failed renewal only lets a repeat in early, which the shared WriteId makes safe.
+    const renewal = setInterval(() => renew().catch(() => {}), HOLD_MS / 3);
+    try {
+      const answer = await write();
+      await this.writes.updateMany({
+        where: unanswered,
+        data: { answer: JSON.stringify(answer ?? null) },
+      });
+      return answer;
+    } catch (error) {
+      await this.writes.deleteMany({ where: unanswered });
+      throw error;
+    } finally {
+      clearInterval(renewal);
+    }
+  }
+
+  async hold(id, fingerprint) {
+    const { rowCount } = await this.database.prepared(
+      `INSERT INTO remembered_writes AS first (id, fingerprint, held_until) VALUES ($1, $2, $3)
+       ON CONFLICT (id) DO UPDATE SET fingerprint = $2, held_until = $3
+       WHERE first.answer IS NULL AND first.held_until < $4`,
+      [id, fingerprint, this.clock.after(HOLD_MS), this.clock.now()],
+    );
+    return rowCount === 1;
+  }
+
+  async forgetExpired() {
+    await this.writes.deleteMany({
+      where: { heldUntil: { lt: this.clock.after(-REMEMBER_FOR) } },
+    });
+  }
+}
+
+function replay(first, fingerprint) {
+  const answer = JSON.parse(first.answer);
+  if (first.fingerprint === fingerprint) return answer;
+  throw new Refusal(REFUSALS.KEY_REUSED, { firstId: answer?.id });
+}

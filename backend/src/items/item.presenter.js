@@ -1,0 +1,52 @@
+import { isUnderWay } from '@nearlend/rules/booking-flow';
+import { publicPoint } from '@nearlend/rules/geography';
+import { mergePeriods } from '@nearlend/rules/periods';
+import { ratingOf } from '@nearlend/rules/reviews';
+import { cardPath, fullPath } from '../media/photo-paths.js';
+import { presentUser } from '../users/user.presenter.js';
+
+export const presentCard = (item, viewerId) => ({
+  id: item.id,
+  title: item.title,
+  category: item.category,
+  price: item.price,
+  priceUnit: item.priceUnit,
+  cardUrl: cardPath({ id: item.coverPhotoId }),
+  placeholder: item.coverPlaceholder,
+  ...ratingOf(item),
+  mine: item.ownerId === viewerId,
+});
+
+const presentPhoto = ({ photo }) => ({
+  url: fullPath(photo),
+  cardUrl: cardPath(photo),
+  placeholder: photo.placeholder,
+  width: photo.width,
+  height: photo.height,
+});
+
+/** `holding` is the item's bookings that hold their dates now. */
+export function presentItem(item, viewerId, holding) {
+  const card = presentCard(item, viewerId);
+  const exactPin =
+    card.mine ||
+    holding.some(
+      (booking) => booking.borrowerId === viewerId && isUnderWay(booking),
+    );
+  const photos = item.photos.map(presentPhoto);
+  return {
+    ...card,
+    ownerId: item.ownerId,
+    owner: presentUser(item.owner),
+    description: item.description,
+    meetupPref: item.meetupPref,
+    photoUrls: photos.map(({ url }) => url),
+    photos,
+    ...(exactPin ? { lat: item.lat, lng: item.lng } : publicPoint(item)),
+    exactPin,
+    status: item.status,
+    blockedPeriods: mergePeriods(item.blockedPeriods),
+    unavailablePeriods: mergePeriods([...item.blockedPeriods, ...holding]),
+    createdAt: item.createdAt,
+  };
+}

@@ -1,0 +1,66 @@
+import { extname } from 'node:path';
+import {
+  Bind,
+  Controller,
+  Dependencies,
+  Get,
+  Post,
+  Res,
+  UploadedFile,
+  UseGuards,
+} from '@nestjs/common';
+import { ApiBody, ApiConsumes, ApiOperation } from '@nestjs/swagger';
+import {
+  CheckedBody,
+  CheckedPath,
+  CheckedQuery,
+  Member,
+  Open,
+} from '../common/route-decorators.js';
+import { CACHE_FOREVER } from '../common/web-build.js';
+import {
+  PhotoPath,
+  SignatureQuery,
+  UPLOAD_FORM,
+  UploadDto,
+} from './dto/media.dto.js';
+import { Media } from './media.service.js';
+import { ReceivePhotoGuard } from './receive-photo.guard.js';
+
+@Controller()
+@Dependencies(Media)
+export class MediaController {
+  constructor(media) {
+    this.media = media;
+  }
+
+  @Post('api/media')
+  @UseGuards(ReceivePhotoGuard)
+  @ApiOperation({
+    summary: 'Upload a photo: { url, cardUrl, placeholder, width, height }',
+  })
+  @ApiConsumes('multipart/form-data')
+  @ApiBody(UPLOAD_FORM)
+  @Bind(Member(), CheckedBody(UploadDto), UploadedFile())
+  upload(member, { purpose }, file) {
+    return this.media.upload(member, purpose, file);
+  }
+
+  @Get('media/:name')
+  @Open()
+  @ApiOperation({
+    summary:
+      'A photo. Chat and claim photos need the signature that their URL came with',
+  })
+  @Bind(CheckedPath(PhotoPath), CheckedQuery(SignatureQuery), Res())
+  async read({ name }, signature, response) {
+    const { bytes, restricted } = await this.media.read(name, signature);
+    response
+      .set(
+        'Cache-Control',
+        restricted ? 'private, max-age=3600' : CACHE_FOREVER,
+      )
+      .type(extname(name))
+      .send(bytes);
+  }
+}

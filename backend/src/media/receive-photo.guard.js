@@ -1,0 +1,54 @@
+import { promisify } from 'node:util';
+import { LIMITS } from '@nearlend/rules/limits';
+import { REFUSALS } from '@nearlend/rules/refusals';
+import { Dependencies, Injectable } from '@nestjs/common';
+import multer from 'multer';
+import { RateLimits } from '../common/rate-limits.js';
+import { invalidFields, Refusal } from '../common/refusal.js';
+import { IncomingFiles } from './incoming-files.js';
+
+const FORM_OVERHEAD_BYTES = 16 * 1024;
+
+const noFile = () =>
+  invalidFields({
+    file: 'Send one photo as multipart form data, in a part named "file".',
+  });
+
+/** A guard, so that it runs after sign-in is checked and before an Idempotency-Key is compared. */
+@Injectable()
+@Dependencies(IncomingFiles, RateLimits)
+export class ReceivePhotoGuard {
+  constructor(storage, rateLimits) {
+    this.rateLimits = rateLimits;
+    const limits = {
+      fileSize: LIMITS.photoBytes,
+      files: 1,
+      fields: 4,
+      fieldSize: 100,
+      fieldNestingDepth: 0,
+    };
+    this.receive = promisify(multer({ storage, limits }).single('file'));
+  }
+
+  async canActivate(context) {
+    const request = context.switchToHttp().getRequest();
+    if (
+      request.headers['content-length'] >
+      LIMITS.photoBytes + FORM_OVERHEAD_BYTES
+    )
+      throw new Refusal(REFUSALS.PHOTO_TOO_LARGE);
+    await this.rateLimits.spend('uploadsByMember', request.member.id);
+
+    try {
+      await this.receive(request, request.res);
+    } catch (error) {
+      if (error.code === 'LIMIT_FILE_SIZE')
+        throw new Refusal(REFUSALS.PHOTO_TOO_LARGE);
+      throw error.path
+        ? new Refusal(REFUSALS.PHOTOS_UNAVAILABLE, {}, error)
+        : noFile();
+    }
+    if (!request.file) throw noFile();
+    return true;
+  }
+}

@@ -1,0 +1,21 @@
+import { ratingOf } from '@nearlend/rules/reviews';
+import { fullPath } from '../media/photo-paths.js';
+
+/** All that one member may know of another. */
+export const presentUser = (user) => ({
+  id: user.id,
+  displayName: user.displayName,
+  photoUrl: user.photoId && fullPath({ id: user.photoId }),
+  ...ratingOf(user),
+  createdAt: user.createdAt,
+});
+
+export const presentOwnUser = (user) => ({
+  ...presentUser(user),
+  authId: user.authId,
+  homeLat: user.homeLat,
+  homeLng: user.homeLng,
+  payoutAccountId: user.payoutAccountId,
+  payoutsEnabled: user.payoutsEnabled,
+  role: user.role,
+});

@@ -1,0 +1,27 @@
+import { Bind, Controller, Dependencies, Get, Patch } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { CheckedBody, Member } from '../common/route-decorators.js';
+import { ProfileDto } from './dto/user.dto.js';
+import { Users } from './users.service.js';
+
+@Controller('api/me')
+@Dependencies(Users)
+export class UsersController {
+  constructor(users) {
+    this.users = users;
+  }
+
+  @Get()
+  @ApiOperation({ summary: 'The signed-in user' })
+  @Bind(Member())
+  read(member) {
+    return this.users.read(member);
+  }
+
+  @Patch()
+  @ApiOperation({ summary: 'Change the name, photo or home area' })
+  @Bind(Member(), CheckedBody(ProfileDto))
+  edit(member, body) {
+    return this.users.edit(member, body);
+  }
+}
