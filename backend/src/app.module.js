@@ -1,0 +1,70 @@
+import { Module } from '@nestjs/common';
+import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { AccessGuard } from './accounts/access.guard.js';
+import { AccountsModule } from './accounts/accounts.module.js';
+import { BookingsModule } from './bookings/bookings.module.js';
+import { ChatModule } from './chat/chat.module.js';
+import { ClaimsModule } from './claims/claims.module.js';
+import { createValidationPipe } from './common/dto.js';
+import { ErrorFilter } from './common/error-filter.js';
+import { IdempotencyInterceptor } from './common/idempotency.interceptor.js';
+import { RateLimits } from './common/rate-limits.js';
+import { StatusController } from './common/status.controller.js';
+import { FeedModule } from './feed/feed.module.js';
+import { ItemsModule } from './items/items.module.js';
+import { TimersModule } from './jobs/jobs.module.js';
+import { MediaModule } from './media/media.module.js';
+import { NotificationsModule } from './notifications/notifications.module.js';
+import { PaymentsModule } from './payments/payments.module.js';
+import { RealtimeModule } from './realtime/realtime.module.js';
+import { ReviewsModule } from './reviews/reviews.module.js';
+import { UsersModule } from './users/users.module.js';
+
+@Module({})
+class FoundationModule {}
+
+@Module({
+  imports: [
+    AccountsModule,
+    BookingsModule,
+    ChatModule,
+    ClaimsModule,
+    FeedModule,
+    ItemsModule,
+    TimersModule,
+    MediaModule,
+    NotificationsModule,
+    PaymentsModule,
+    RealtimeModule,
+    ReviewsModule,
+    UsersModule,
+  ],
+  controllers: [StatusController],
+  providers: [
+    { provide: APP_GUARD, useClass: AccessGuard },
+    { provide: APP_INTERCEPTOR, useExisting: IdempotencyInterceptor },
+    { provide: APP_PIPE, useFactory: createValidationPipe },
+    { provide: APP_FILTER, useClass: ErrorFilter },
+  ],
+})
+export class AppModule {
+  /** `parts` pairs tokens with what was opened before the app: the database, the clock and so on. */
+  static around(parts) {
+    const providers = [
+      ...parts.map(([provide, useValue]) => ({ provide, useValue })),
+      RateLimits,
+      IdempotencyInterceptor,
+    ];
+    return {
+      module: AppModule,
+      imports: [
+        {
+          module: FoundationModule,
+          global: true,
+          providers,
+          exports: providers,
+        },
+      ],
+    };
+  }
+}

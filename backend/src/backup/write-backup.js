@@ -1,0 +1,122 @@
+import { createWriteStream, existsSync } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { promisify } from 'node:util';
+import { createGzip } from 'node:zlib';
+import { DAY } from '@nearlend/rules/time';
+import tar from 'tar-stream';
+import { OperatorError } from '../common/operator-error.js';
+import { syncPath } from '../common/synced-files.js';
+import { inPlainTransaction } from '../database/database.js';
+import { appliedMigrations } from '../database/migrations.js';
+import { namesOf } from '../media/photo-paths.js';
+import { SWEEP_PAUSE } from '../media/photo-sweep.service.js';
+import { dataTables, FORMAT, MANIFEST } from './archive.js';
+
+const ROWS_PER_ENTRY = 2000;
+
+async function addTable(connection, table, add) {
+  await connection.query(
+    `DECLARE dump NO SCROLL CURSOR FOR SELECT row_to_json(t)::text AS json FROM ${connection.escapeIdentifier(table)} t`,
+  );
+  for (let part = 0; ; part += 1) {
+    const { rows } = await connection.query(
+      `FETCH ${ROWS_PER_ENTRY} FROM dump`,
+    );
+    if (rows.length === 0) break;
+    await add(
+      `tables/${table}/${part}.json`,
+      `[${rows.map(({ json }) => json)}]`,
+    );
+  }
+  await connection.query('CLOSE dump');
+}
+
+/** Adds one instant of every table, and gives the photos that it refers to. */
+const addSnapshot = (database, add, now) =>
+  database.withConnection((connection) =>
+    inPlainTransaction(
+      connection,
+      'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
+      async () => {
+        const { rows } = await connection.query(
+          "SELECT value FROM installation WHERE name = 'currency'",
+        );
+        const manifest = {
+          format: FORMAT,
+          currency: rows[0].value,
+          migrations: await appliedMigrations(connection),
+          createdAt: now,
+        };
+        await add(MANIFEST, JSON.stringify(manifest));
+        for (const table of await dataTables(connection))
+          await addTable(connection, table, add);
+        return (await connection.query('SELECT id, restricted FROM photos'))
+          .rows;
+      },
+    ),
+  );
+
+async function whileSweepPaused(database, now, work) {
+  const where = { name: SWEEP_PAUSE };
+  const value = new Date(now.getTime() + DAY).toISOString();
+  await database.transaction((tx) =>
+    tx.installation.upsert({
+      where,
+      create: { ...where, value },
+      update: { value },
+    }),
+  );
+  try {
+    return await work();
+  } finally {
+    await database.transaction((tx) =>
+      tx.installation.deleteMany({ where: { ...where, value } }),
+    );
+  }
+}
+
+/** Gives the number of photos, and the names of any files that the store had lost. */
+export async function writeBackup(database, store, file, now) {
+  if (existsSync(file))
+    throw new OperatorError(`${file} already exists. Choose another name.`);
+  if (!existsSync(dirname(file)))
+    throw new OperatorError(`The folder ${dirname(file)} does not exist.`);
+  if ((await database.withConnection(appliedMigrations)).length === 0)
+    throw new OperatorError('This database holds nothing to back up.');
+
+  const pack = tar.pack();
+  const addEntry = promisify(pack.entry.bind(pack));
+  const add = (name, bytes) => addEntry({ name }, bytes);
+  const fill = async () => {
+    const photos = await addSnapshot(database, add, now);
+    const missing = [];
+    for (const name of photos.flatMap(namesOf)) {
+      const bytes = await store.get(name);
+      if (bytes) await add(`photos/${name}`, bytes);
+      else missing.push(name);
+    }
+    pack.finalize();
+    return { photos: photos.length, missing };
+  };
+
+  const unfinished = `${file}.unfinished`;
+  try {
+    const written = pipeline(
+      pack,
+      createGzip({ level: 1 }),
+      createWriteStream(unfinished, { mode: 0o600, flush: true }),
+    );
+    const [summary] = await Promise.all([
+      whileSweepPaused(database, now, fill),
+      written,
+    ]);
+    await rename(unfinished, file);
+    await syncPath(dirname(file));
+    return summary;
+  } finally {
+    pack.destroy();
+    await rm(unfinished, { force: true });
+  }
+}

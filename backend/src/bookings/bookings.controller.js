@@ -1,0 +1,95 @@
+import { BookingAction } from '@nearlend/rules/vocabulary';
+import {
+  Bind,
+  Controller,
+  Dependencies,
+  Get,
+  HttpCode,
+  Post,
+} from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import {
+  CheckedBody,
+  CheckedQuery,
+  Member,
+  PathId,
+  WriteId,
+} from '../common/route-decorators.js';
+import { BookingActions } from './booking-actions.service.js';
+import { Bookings } from './bookings.service.js';
+import { BookingsQuery, CancelDto, RequestDto } from './dto/booking.dto.js';
+import { Requests } from './requests.service.js';
+
+@Controller('api/bookings')
+@Dependencies(Bookings, Requests, BookingActions)
+export class BookingsController {
+  constructor(bookings, requests, actions) {
+    this.bookings = bookings;
+    this.requests = requests;
+    this.actions = actions;
+  }
+
+  @Post()
+  @ApiOperation({ summary: 'Request an item, which authorizes the card' })
+  @Bind(Member(), WriteId(), CheckedBody(RequestDto))
+  request(member, id, body) {
+    return this.requests.request(member, id, body);
+  }
+
+  @Get()
+  @ApiOperation({
+    summary:
+      'Your bookings: those that have not ended first, then newest first',
+  })
+  @Bind(Member(), CheckedQuery(BookingsQuery))
+  list(member, query) {
+    return this.bookings.list(member, query);
+  }
+
+  @Get(':id')
+  @ApiOperation({ summary: 'A booking, with its timeline and payment' })
+  @Bind(Member(), PathId())
+  read(member, { id }) {
+    return this.bookings.read(member, id);
+  }
+
+  @Post(':id/cancel')
+  @HttpCode(200)
+  @ApiOperation({ summary: 'Cancel, which releases the hold or refunds' })
+  @Bind(Member(), PathId(), CheckedBody(CancelDto))
+  cancel(member, { id }, body) {
+    return this.actions.act(member, id, BookingAction.CANCEL, body);
+  }
+
+  @Post(':id/approve')
+  @HttpCode(200)
+  @ApiOperation({ summary: 'Approve a request, which captures the payment' })
+  @Bind(Member(), PathId())
+  approve(member, { id }) {
+    return this.actions.act(member, id, BookingAction.APPROVE);
+  }
+
+  @Post(':id/deny')
+  @HttpCode(200)
+  @ApiOperation({ summary: 'Deny a request, which releases the hold' })
+  @Bind(Member(), PathId())
+  deny(member, { id }) {
+    return this.actions.act(member, id, BookingAction.DENY);
+  }
+
+  @Post(':id/handover')
+  @HttpCode(200)
+  @ApiOperation({ summary: 'Confirm the handover' })
+  @Bind(Member(), PathId())
+  confirmHandover(member, { id }) {
+    return this.actions.act(member, id, BookingAction.HANDOVER);
+  }
+
+  @Post(':id/return')
+  @HttpCode(200)
+  @ApiOperation({ summary: 'Confirm the return, which pays the lender' })
+  @Bind(Member(), PathId())
+  confirmReturn(member, { id }) {
+    return this.actions.act(member, id, BookingAction.RETURN);
+  }
+}

@@ -1,0 +1,14 @@
+import { instant, oneOf, optional, uuid } from '@nearlend/rules/checks';
+import { cents, REQUEST_FIELDS } from '@nearlend/rules/fields';
+import { BookingSide } from '@nearlend/rules/vocabulary';
+import { dtoOf, queryDtoOf } from '../../common/dto.js';
+import { pageFields } from '../../common/paging.js';
+
+export class RequestDto extends dtoOf(REQUEST_FIELDS) {}
+
+export class CancelDto extends dtoOf({ expectedRefund: optional(cents) }) {}
+
+export class BookingsQuery extends queryDtoOf({
+  side: optional(oneOf('a side', BookingSide)),
+  ...pageFields(oneOf('a group', [true, false]), instant, uuid),
+}) {}

@@ -1,0 +1,150 @@
+import { partyOf } from '@nearlend/rules/booking-flow';
+import {
+  dueBy,
+  ESCALATE_BEFORE_DUE,
+  isUndecided,
+  RESPONSE_HOURS,
+} from '@nearlend/rules/claims';
+import { REFUSALS } from '@nearlend/rules/refusals';
+import { ClaimStatus } from '@nearlend/rules/vocabulary';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Transitions } from '../bookings/transitions.service.js';
+import { Clock } from '../common/clock.js';
+import { findPage } from '../common/paging.js';
+import { found, Refusal } from '../common/refusal.js';
+import { Database, lockRow } from '../database/database.js';
+import { PhotoLinks } from '../media/photo-links.service.js';
+import { Notices } from '../notifications/notices.service.js';
+import { forAgents, forParties } from './claim-notices.js';
+import { CLAIM_PARTS, presentClaim } from './claim.presenter.js';
+import { Claims } from './claims.service.js';
+
+/** The lender services team's work on claims. */
+@Injectable()
+@Dependencies(Database, Clock, Claims, Transitions, PhotoLinks, Notices)
+export class ClaimDesk {
+  constructor(database, clock, claims, transitions, links, notices) {
+    this.database = database;
+    this.clock = clock;
+    this.claims = claims;
+    this.transitions = transitions;
+    this.links = links;
+    this.notices = notices;
+  }
+
+  queue(query) {
+    const list = {
+      where: { closedAt: null },
+      include: CLAIM_PARTS,
+      by: ['dueBy', 'id'],
+      direction: 'asc',
+    };
+    return findPage(this.database.client.claim, list, query, (claim) =>
+      presentClaim(claim, this.links),
+    );
+  }
+
+  setSeverity(agent, id, { severity }) {
+    return this.work(agent, id, (tx, claim) => ({
+      data: {
+        severity,
+        dueBy: dueBy(claim.filedAt, severity),
+        status: ClaimStatus.IN_REVIEW,
+      },
+      news: `is in review, with an answer due within ${RESPONSE_HOURS[severity]} hours of filing`,
+    }));
+  }
+
+  reply(agent, id, replyId, { body }) {
+    return this.work(agent, id, async (tx, claim, now) => {
+      const reply = {
+        id: replyId,
+        claimId: id,
+        position: claim.replies.length,
+        agentId: agent.id,
+        body,
+        at: now,
+      };
+      await tx.claimReply.createMany({ data: reply, skipDuplicates: true });
+      return {
+        data: {
+          status: ClaimStatus.IN_REVIEW,
+          answeredAt: claim.answeredAt ?? now,
+        },
+        news: 'has a reply from lender services',
+      };
+    });
+  }
+
+  close(agent, id, { status, resolution }) {
+    return this.work(agent, id, async (tx, { booking, answeredAt }, now) => {
+      await this.transitions.update(tx, booking, {
+        openClaims: booking.openClaims - 1,
+        claimClosedAt: now,
+      });
+      return {
+        data: {
+          status,
+          resolution,
+          answeredAt: answeredAt ?? now,
+          closedAt: now,
+        },
+        news: `was ${status}`,
+      };
+    });
+  }
+
+  /** `change(tx, claim, now)` gives the claim's new `data`, and the `news` for both parties. */
+  async work(agent, id, change) {
+    await this.database.transaction(async (tx) => {
+      const { bookingId } = found(await tx.claim.findUnique({ where: { id } }));
+      await lockRow(tx, 'bookings', bookingId);
+      const claim = await tx.claim.findUnique({
+        where: { id },
+        include: CLAIM_PARTS,
+      });
+      if (partyOf(claim.booking, agent.id))
+        throw new Refusal(REFUSALS.OWN_CLAIM);
+      if (!isUndecided(claim)) throw new Refusal(REFUSALS.CLAIM_CLOSED);
+
+      const { data, news } = await change(tx, claim, this.clock.now());
+      await tx.claim.update({ where: { id }, data });
+      await this.notices.raise(
+        tx,
+        forParties(claim, `The claim about “${claim.booking.title}” ${news}.`),
+      );
+    });
+    return this.claims.read(agent, id);
+  }
+
+  /** The timer. The stamp is set in the statement that finds a claim, so each is escalated once. */
+  async escalateDue() {
+    const where = {
+      closedAt: null,
+      answeredAt: null,
+      escalatedAt: null,
+      dueBy: { lte: this.clock.after(ESCALATE_BEFORE_DUE) },
+    };
+    for (const { id } of await this.database.client.claim.findMany({
+      where,
+      select: { id: true },
+    })) {
+      await this.database.transaction(async (tx) => {
+        const [claim] = await tx.claim.updateManyAndReturn({
+          where: { ...where, id },
+          data: { escalatedAt: this.clock.now() },
+          include: { booking: true },
+        });
+        if (!claim) return;
+        await this.notices.raise(
+          tx,
+          await forAgents(
+            tx,
+            claim,
+            `Escalated: the claim about “${claim.booking.title}” has no answer yet.`,
+          ),
+        );
+      });
+    }
+  }
+}

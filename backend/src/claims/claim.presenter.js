@@ -1,0 +1,30 @@
+import pick from 'lodash/pick.js';
+
+const inOrder = { orderBy: { position: 'asc' } };
+
+export const CLAIM_PARTS = { photos: inOrder, replies: inOrder, booking: true };
+
+const SHOWN = [
+  'id',
+  'bookingId',
+  'filerId',
+  'type',
+  'description',
+  'severity',
+  'status',
+  'resolution',
+  'filedAt',
+  'dueBy',
+  'answeredAt',
+  'escalatedAt',
+  'closedAt',
+];
+
+export const presentClaim = (claim, links) => ({
+  ...pick(claim, SHOWN),
+  title: claim.booking.title,
+  photoUrls: claim.photos.map(({ photoId }) => links.restrictedUrl(photoId)),
+  replies: claim.replies.map((reply) =>
+    pick(reply, ['id', 'agentId', 'body', 'at']),
+  ),
+});

@@ -1,0 +1,85 @@
+import {
+  Bind,
+  Controller,
+  Dependencies,
+  Get,
+  HttpCode,
+  Patch,
+  Post,
+} from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { PageQuery } from '../common/page.dto.js';
+import {
+  AgentsOnly,
+  CheckedBody,
+  CheckedQuery,
+  Member,
+  PathId,
+  WriteId,
+} from '../common/route-decorators.js';
+import { ClaimDesk } from './claim-desk.service.js';
+import { Claims } from './claims.service.js';
+import {
+  ClaimDto,
+  OutcomeDto,
+  ReplyDto,
+  SeverityDto,
+} from './dto/claim.dto.js';
+
+@Controller('api')
+@Dependencies(Claims, ClaimDesk)
+export class ClaimsController {
+  constructor(claims, desk) {
+    this.claims = claims;
+    this.desk = desk;
+  }
+
+  @Post('bookings/:id/claims')
+  @ApiOperation({ summary: 'File a claim' })
+  @Bind(Member(), WriteId(), PathId(), CheckedBody(ClaimDto))
+  file(member, claimId, { id }, body) {
+    return this.claims.file(member, claimId, id, body);
+  }
+
+  @Get('claims/:id')
+  @ApiOperation({
+    summary: 'A claim with its booking, for its parties and for agents',
+  })
+  @Bind(Member(), PathId())
+  read(member, { id }) {
+    return this.claims.read(member, id);
+  }
+
+  @Get('agent/claims')
+  @AgentsOnly()
+  @ApiOperation({ summary: 'Claims with no outcome yet, by dueBy' })
+  @Bind(CheckedQuery(PageQuery))
+  queue(query) {
+    return this.desk.queue(query);
+  }
+
+  @Patch('agent/claims/:id')
+  @AgentsOnly()
+  @ApiOperation({ summary: 'Set the severity, and with it dueBy' })
+  @Bind(Member(), PathId(), CheckedBody(SeverityDto))
+  setSeverity(agent, { id }, body) {
+    return this.desk.setSeverity(agent, id, body);
+  }
+
+  @Post('agent/claims/:id/replies')
+  @AgentsOnly()
+  @ApiOperation({ summary: 'Reply to both parties' })
+  @Bind(Member(), PathId(), WriteId(), CheckedBody(ReplyDto))
+  reply(agent, { id }, replyId, body) {
+    return this.desk.reply(agent, id, replyId, body);
+  }
+
+  @Post('agent/claims/:id/outcome')
+  @AgentsOnly()
+  @HttpCode(200)
+  @ApiOperation({ summary: 'Resolve or reject' })
+  @Bind(Member(), PathId(), CheckedBody(OutcomeDto))
+  close(agent, { id }, body) {
+    return this.desk.close(agent, id, body);
+  }
+}

@@ -1,0 +1,85 @@
+import { resolve } from 'node:path';
+import askPassword from '@inquirer/password';
+import { SIGN_UP_FIELDS } from '@nearlend/rules/account-fields';
+import { Role } from '@nearlend/rules/vocabulary';
+import { createUserWithPassword } from '../accounts/create-user.js';
+import { restoreBackup, verifyBackup } from '../backup/restore-backup.js';
+import { writeBackup } from '../backup/write-backup.js';
+import { Clock } from '../common/clock.js';
+import { OperatorError } from '../common/operator-error.js';
+import { Refusal } from '../common/refusal.js';
+import { Settings } from '../common/settings.js';
+import { connectDatabase, prepareDatabase } from '../database/open-database.js';
+import { openPhotoStore } from '../media/photo-store.js';
+
+const settings = new Settings(process.env);
+const clock = new Clock();
+
+async function withData(work) {
+  const database = await connectDatabase(settings, { mayJoin: true });
+  try {
+    return await work(database, await openPhotoStore(settings));
+  } catch (error) {
+    throw error instanceof Refusal ? new OperatorError(error.message) : error;
+  } finally {
+    await database.close();
+  }
+}
+
+function checked(field, input) {
+  const { value, error } = SIGN_UP_FIELDS[field](input);
+  if (error) throw new OperatorError(`Bad ${field}. ${error}`);
+  return value;
+}
+
+export async function addAgent(address) {
+  const email = checked('email', address);
+  const given = process.env.AGENT_PASSWORD;
+  if (given === undefined && !process.stdin.isTTY)
+    throw new OperatorError('Set AGENT_PASSWORD, or run this in a terminal.');
+  const password = checked(
+    'password',
+    given ?? (await askPassword({ message: `Password for ${email}` })),
+  );
+  await withData(async (database) => {
+    await prepareDatabase(database, settings);
+    await createUserWithPassword(database, { email, password }, clock.now(), {
+      role: Role.AGENT,
+      displayName: 'Lender services',
+    });
+  });
+  console.log(`${email} is now an agent.`);
+}
+
+export async function seedItems(count) {
+  const { seed } = await import('../sample/seed.js');
+  const onProgress = (done) =>
+    done % 100_000 === 0 && console.log(`${done} of ${count}…`);
+  await withData(async (database, store) => {
+    await prepareDatabase(database, settings);
+    await seed(database, store, { count, now: clock.now(), onProgress });
+  });
+  console.log(`Added ${count} sample items.`);
+}
+
+export async function backUp(file) {
+  const { photos, missing } = await withData((database, store) =>
+    writeBackup(database, store, resolve(file), clock.now()),
+  );
+  if (missing.length > 0) {
+    throw new OperatorError(
+      `Wrote ${file}, but the photo store lacks ${missing.length} files, such as ${missing[0]}. Check DATA_DIR and S3_*.`,
+    );
+  }
+  console.log(`Wrote the database and ${photos} photos to ${file}.`);
+}
+
+export async function restore(file) {
+  const manifest = await verifyBackup(file, settings);
+  await withData((database, store) =>
+    restoreBackup(database, store, file, manifest),
+  );
+  console.log(
+    `Restored the backup of ${manifest.createdAt}. Restart any server that is running on this database.`,
+  );
+}

@@ -1,0 +1,4 @@
+import { instant } from '@nearlend/rules/checks';
+import { dtoOf } from '../../common/dto.js';
+
+export class SeenDto extends dtoOf({ until: instant }) {}

@@ -1,0 +1,16 @@
+import { SocketEvent } from '@nearlend/rules/vocabulary';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Realtime } from '../realtime/realtime.service.js';
+
+/** The local sender raises a notice inside the open app. A push sender has the same method. */
+@Injectable()
+@Dependencies(Realtime)
+export class NoticeSender {
+  constructor(realtime) {
+    this.realtime = realtime;
+  }
+
+  send(userId, notice) {
+    this.realtime.emit([userId], SocketEvent.NOTICE, notice);
+  }
+}

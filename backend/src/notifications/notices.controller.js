@@ -1,0 +1,42 @@
+import {
+  Bind,
+  Controller,
+  Dependencies,
+  Get,
+  HttpCode,
+  Post,
+} from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { PageQuery } from '../common/page.dto.js';
+import {
+  CheckedBody,
+  CheckedQuery,
+  Member,
+} from '../common/route-decorators.js';
+import { SeenDto } from './dto/notice.dto.js';
+import { Notices } from './notices.service.js';
+
+@Controller('api/notices')
+@Dependencies(Notices)
+export class NoticesController {
+  constructor(notices) {
+    this.notices = notices;
+  }
+
+  @Get()
+  @ApiOperation({
+    summary: 'Your notices, newest first, and the number unseen',
+  })
+  @Bind(Member(), CheckedQuery(PageQuery))
+  list(member, query) {
+    return this.notices.list(member, query);
+  }
+
+  @Post('seen')
+  @HttpCode(204)
+  @ApiOperation({ summary: 'Mark your notices up to a time as seen' })
+  @Bind(Member(), CheckedBody(SeenDto))
+  markSeen(member, { until }) {
+    return this.notices.markSeen(member, until);
+  }
+}

@@ -1,0 +1,34 @@
+import { Bind, Controller, Dependencies, Get, Post } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { PageQuery } from '../common/page.dto.js';
+import {
+  CheckedBody,
+  CheckedQuery,
+  Member,
+  PathId,
+  WriteId,
+} from '../common/route-decorators.js';
+import { ReviewDto } from './dto/review.dto.js';
+import { Reviews } from './reviews.service.js';
+
+@Controller('api')
+@Dependencies(Reviews)
+export class ReviewsController {
+  constructor(reviews) {
+    this.reviews = reviews;
+  }
+
+  @Post('bookings/:id/reviews')
+  @ApiOperation({ summary: 'Review a completed booking, once' })
+  @Bind(Member(), WriteId(), PathId(), CheckedBody(ReviewDto))
+  post(member, reviewId, { id }, body) {
+    return this.reviews.post(member, reviewId, id, body);
+  }
+
+  @Get('items/:id/reviews')
+  @ApiOperation({ summary: 'An item’s reviews, newest first' })
+  @Bind(PathId(), CheckedQuery(PageQuery))
+  listOfItem({ id }, query) {
+    return this.reviews.listOfItem(id, query);
+  }
+}

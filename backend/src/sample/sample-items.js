@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { travel } from '@nearlend/rules/geography';
+import { ItemStatus } from '@nearlend/rules/vocabulary';
+import sample from 'lodash/sample.js';
+import { addEntries } from '../feed/feed-index.js';
+
+export const SAMPLE_CENTRE = { lat: 51.5074, lng: -0.1278 };
+
+const MEETUPS = [
+  'Weekdays after 6 pm',
+  'Weekends',
+  'Mornings',
+  'Any time, message first',
+  '',
+];
+const REMARKS = [
+  'Barely used.',
+  'A few scratches, works perfectly.',
+  'Serviced recently.',
+  'Please return it clean.',
+  'Happy to show you how it works.',
+  'Good for beginners.',
+  'Lighter than it looks.',
+  'Ask about longer rentals.',
+  'The manual is in the box.',
+  'From a smoke-free house.',
+  'Spare parts available.',
+  'Collection from the garage.',
+  'Stored indoors all winter.',
+  'Popular on holidays, so book early.',
+];
+
+/** Scattered around a centre, thinning out with distance. Half fall within 1.2 times `spreadKm`. */
+export const scatter = (centre, spreadKm) =>
+  travel(
+    centre,
+    spreadKm * Math.sqrt(-2 * Math.log(1 - Math.random())),
+    Math.random() * 2 * Math.PI,
+  );
+
+export const sampleItem = (
+  thing,
+  { point, ownerId, createdAt, title = thing.title },
+) => ({
+  id: randomUUID(),
+  ownerId,
+  title,
+  category: thing.category,
+  description: `Sample item. ${thing.detail} ${sample(REMARKS)}`,
+  price:
+    Math.max(1, Math.round(thing.usualPrice * 2 ** (2 * Math.random() - 1))) *
+    100,
+  priceUnit: thing.priceUnit,
+  meetupPref: sample(MEETUPS),
+  coverPhotoId: thing.photo.id,
+  coverPlaceholder: thing.photo.placeholder,
+  status: ItemStatus.ACTIVE,
+  createdAt,
+  ...point,
+});
+
+/** Inserts items in bulk, and adds their words to the count in `uses`. */
+export async function insertItems(tx, items, uses) {
+  await tx.$executeRaw`
+    WITH added AS (
+      INSERT INTO items (id, owner_id, title, category, description, price, price_unit, meetup_pref,
+                         cover_photo_id, cover_placeholder, status, created_at, lat, lng)
+      SELECT * FROM json_to_recordset(${JSON.stringify(items)}::json) AS item(
+        id uuid, "ownerId" uuid, title text, category text, description text, price int, "priceUnit" text, "meetupPref" text,
+        "coverPhotoId" uuid, "coverPlaceholder" text, status text, "createdAt" timestamptz, lat float8, lng float8)
+      RETURNING id, cover_photo_id
+    )
+    INSERT INTO item_photos (item_id, position, photo_id) SELECT id, 0, cover_photo_id FROM added`;
+  for (const word of await addEntries(tx, items))
+    uses.set(word, (uses.get(word) ?? 0) + 1);
+}

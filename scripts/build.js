@@ -1,0 +1,4 @@
+import { buildServer, buildWeb } from './set-up.js';
+
+await buildServer();
+await buildWeb();
