@@ -1,0 +1,192 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, MINUTE } from '@nearlend/rules/time';
+import {
+  act,
+  idempotencyKey,
+  newLender,
+  newMember,
+  publish,
+  rental,
+  requestFields,
+} from '../../testing/factories.js';
+import { expectBooksToBalance } from './support/expect-books.js';
+import {
+  refused,
+  startServer,
+  statusesOf,
+  times,
+} from './support/test-server.js';
+
+let server, lender, borrower, pair;
+beforeAll(async () => {
+  server = await startServer();
+  [lender, borrower] = await Promise.all([
+    newLender(server),
+    newMember(server),
+  ]);
+  pair = { lender, borrower };
+});
+afterEach(async () => {
+  await retryPayments();
+  await expectBooksToBalance(server);
+});
+
+async function retryPayments() {
+  server.provider.recover();
+  server.clock.advance(MINUTE);
+  await server.runTimers();
+}
+
+const tryAct = (member, booking, action) =>
+  member.send('POST', `/api/bookings/${booking.id}/${action}`);
+const read = (booking) => borrower.get(`/api/bookings/${booking.id}`);
+
+/** Holds the provider's next call of a kind: `reached` when it arrives, `release()` to let it go. */
+function holdProvider(heldKind) {
+  const gate = {};
+  const released = new Promise((resolve) => (gate.release = resolve));
+  gate.reached = new Promise((resolve) => {
+    server.provider.failure = (kind) => {
+      if (kind !== heldKind) return null;
+      server.provider.recover();
+      resolve();
+      return released;
+    };
+  });
+  return gate;
+}
+
+test('50 simultaneous requests for one period give one booking and one hold', async () => {
+  const [item, borrowers] = await Promise.all([
+    publish(lender),
+    times(10, () => newMember(server)),
+  ]);
+  const holds = await server.db.localIntent.count();
+  const responses = await times(50, (index) =>
+    borrowers[index % 10].send(
+      'POST',
+      '/api/bookings',
+      requestFields(server, item),
+    ),
+  );
+  expect(statusesOf(responses)).toEqual([201, ...Array(49).fill(409)]);
+  expect(
+    responses.filter(({ body }) => body.message === 'Dates unavailable'),
+  ).toHaveLength(49);
+  expect(await server.db.localIntent.count()).toBe(holds + 1);
+});
+
+test('the database itself refuses an overlap', async () => {
+  const { booking } = await rental(pair, 'approved');
+  const row = await server.db.booking.findUnique({ where: { id: booking.id } });
+  await expect(
+    server.db.booking.create({ data: { ...row, id: randomUUID() } }),
+  ).rejects.toThrow(/bookings_never_overlap/);
+});
+
+test('simultaneous answers to a request have one outcome', async () => {
+  for (let round = 0; round < 6; round += 1) {
+    const { booking } = await rental(pair, 'requested');
+    const [approve, deny] = await Promise.all([
+      tryAct(lender, booking, 'approve'),
+      tryAct(lender, booking, 'deny'),
+    ]);
+    expect(statusesOf([approve, deny])).toEqual([200, 409]);
+    expect((await read(booking)).status).toBe(
+      approve.status === 200 ? 'approved' : 'denied',
+    );
+  }
+});
+
+test('a cancel that meets an approval under way is refused, not charged a late fee', async () => {
+  const { booking } = await rental(pair, 'requested', {
+    request: { startsIn: DAY / 2 },
+  });
+  const capture = holdProvider('capture');
+  const approval = tryAct(lender, booking, 'approve');
+  await capture.reached;
+  expect(await tryAct(borrower, booking, 'cancel')).toMatchObject(refused(409));
+  capture.release();
+  expect(await approval).toMatchObject({
+    status: 200,
+    body: { status: 'approved', payment: { captured: 6900, refunded: 0 } },
+  });
+});
+
+test('a request approved in time does not expire while the card is charged', async () => {
+  const { booking } = await rental(pair, 'requested');
+  const capture = holdProvider('capture');
+  const approval = tryAct(lender, booking, 'approve');
+  await capture.reached;
+  server.clock.advance(DAY);
+  await server.runTimers();
+  capture.release();
+  expect((await approval).body.timeline.map(({ status }) => status)).toEqual([
+    'requested',
+    'approved',
+  ]);
+});
+
+test.each(['before', 'after'])(
+  'a request whose authorization failed %s the provider acted leaves no hold and no booking',
+  async (when) => {
+    const item = await publish(lender);
+    server.provider.failure = () => when;
+    expect(
+      await borrower.send('POST', '/api/bookings', requestFields(server, item)),
+    ).toMatchObject(refused(503));
+    expect(
+      (await borrower.getAll('/api/bookings')).map(({ itemId }) => itemId),
+    ).not.toContain(item.id);
+    await retryPayments();
+    expect(await server.db.booking.count({ where: { itemId: item.id } })).toBe(
+      0,
+    );
+  },
+);
+
+test('a request that stalls is released by the timer, and its late answer makes no booking', async () => {
+  const item = await publish(lender);
+  const authorize = holdProvider('authorize');
+  const stalled = borrower.send(
+    'POST',
+    '/api/bookings',
+    requestFields(server, item),
+  );
+  await authorize.reached;
+  await retryPayments();
+  authorize.release();
+  expect(await stalled).toMatchObject(refused(503));
+  expect(await server.db.booking.count({ where: { itemId: item.id } })).toBe(0);
+});
+
+test('a failed request can be retried at once with its key', async () => {
+  const [fields, key] = [
+    requestFields(server, await publish(lender)),
+    idempotencyKey(),
+  ];
+  server.provider.failure = () => 'after';
+  await borrower.send('POST', '/api/bookings', fields, key);
+  server.provider.recover();
+  expect(await borrower.post('/api/bookings', fields, key)).toMatchObject({
+    status: 'requested',
+    payment: { state: 'authorized' },
+  });
+});
+
+test('a capture and a refund whose answers were lost each happen once', async () => {
+  const { booking } = await rental(pair, 'requested');
+  server.provider.failure = () => 'after';
+  expect(await tryAct(lender, booking, 'approve')).toMatchObject(refused(503));
+  await retryPayments();
+  server.provider.failure = () => 'after';
+  expect(await act(borrower, booking, 'cancel')).toMatchObject({
+    status: 'cancelled',
+    payment: { refunded: 0 },
+  });
+  await retryPayments();
+  expect((await read(booking)).payment).toMatchObject({
+    captured: 6900,
+    refunded: 6900,
+  });
+});

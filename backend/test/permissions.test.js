@@ -1,0 +1,224 @@
+import { randomUUID } from 'node:crypto';
+import { ApiClient } from '../../testing/api-client.js';
+import {
+  itemFields,
+  newLender,
+  photoForm,
+  publish,
+  rental,
+  requestFields,
+  upload,
+} from '../../testing/factories.js';
+import { ChatEvents } from '../src/chat/chat.events.js';
+import { documentedRoutes } from './support/routes.js';
+import { startServer } from './support/test-server.js';
+
+let server, callers;
+beforeAll(async () => {
+  server = await startServer();
+  const [stranger, borrower, lender] = await Promise.all([
+    newLender(server),
+    newLender(server),
+    newLender(server),
+  ]);
+  callers = {
+    signedOut: server.visitor,
+    stranger,
+    borrower,
+    lender,
+    agent: await server.newAgent(),
+  };
+});
+
+// Each makes the thing that a route's {id} names.
+const item = async () => (await publish(callers.lender)).id;
+const lender = () => callers.lender.id;
+async function booking(status) {
+  server.clock.advance(25 * 3_600_000);
+  return (await rental(callers, status)).booking.id;
+}
+const bookingThatIs = (status) => () => booking(status);
+const claim = async () =>
+  (
+    await callers.lender.post(
+      `/api/bookings/${await booking('active')}/claims`,
+      CLAIM,
+    )
+  ).id;
+const CLAIM = { type: 'damaged', description: 'Bent' };
+
+// Statuses for: signed out, a stranger, the borrower, the lender, an agent.
+const members = (status) => [401, status, status, status, status];
+const parties = (status) => [401, 404, status, status, 404];
+const lenderOnly = [401, 404, 403, 200, 404];
+const ownerOnly = [401, 403, 403, 200, 403];
+const agentOnly = (status) => [401, 403, 403, 403, status];
+const anyone = (status) => Array(5).fill(status);
+
+const ROUTES = {
+  'GET /api/health': { expect: anyone(200) },
+  'GET /api/installation': { expect: anyone(200) },
+  'POST /api/accounts': { expect: anyone(400) },
+  'POST /api/sessions': { expect: anyone(400) },
+  'POST /api/phone-codes': { expect: anyone(400) },
+  'POST /api/sessions/phone': { expect: anyone(400) },
+  'POST /api/reset-codes': { expect: anyone(400) },
+  'POST /api/sessions/reset': { expect: anyone(400) },
+  'POST /api/sessions/refresh': { expect: anyone(400) },
+  'GET /payouts/{token}': { id: randomUUID, expect: anyone(404) },
+  'POST /payouts/{token}': { id: randomUUID, expect: anyone(404) },
+  'GET /media/{name}': {
+    id: async () =>
+      (await upload(callers.lender, undefined, 'claim')).url.match(
+        /private[^?]+/,
+      )[0],
+    expect: anyone(403),
+  },
+  'GET /api/me': { expect: members(200) },
+  'PATCH /api/me': { expect: members(200) },
+  'POST /api/me/payout-link': { expect: members(201) },
+  'GET /api/me/items': { expect: members(200) },
+  'POST /api/media': { body: () => photoForm(), expect: members(201) },
+  'GET /api/items': { query: '?lat=0&lng=0', expect: members(200) },
+  'GET /api/price-guide': {
+    query: '?lat=0&lng=0&category=tools&priceUnit=day',
+    expect: members(200),
+  },
+  'POST /api/items': {
+    body: () => itemFields(callers.lender),
+    expect: [401, 400, 400, 201, 409],
+  },
+  'GET /api/items/{id}': { id: item, expect: members(200) },
+  'PATCH /api/items/{id}': { id: item, expect: ownerOnly },
+  'DELETE /api/items/{id}': { id: item, expect: ownerOnly },
+  'GET /api/items/{id}/reviews': { id: item, expect: members(200) },
+  'GET /api/users/{id}/items': { id: lender, expect: members(200) },
+  'POST /api/bookings': {
+    body: async () => requestFields(server, { id: await item() }),
+    expect: [401, 201, 201, 409, 201],
+  },
+  'GET /api/bookings': { expect: members(200) },
+  'GET /api/bookings/{id}': {
+    id: bookingThatIs('requested'),
+    expect: parties(200),
+  },
+  'POST /api/bookings/{id}/approve': {
+    id: bookingThatIs('requested'),
+    expect: lenderOnly,
+  },
+  'POST /api/bookings/{id}/deny': {
+    id: bookingThatIs('requested'),
+    expect: lenderOnly,
+  },
+  'POST /api/bookings/{id}/cancel': {
+    id: bookingThatIs('approved'),
+    expect: parties(200),
+  },
+  'POST /api/bookings/{id}/handover': {
+    id: bookingThatIs('active'),
+    expect: parties(409),
+  },
+  'POST /api/bookings/{id}/return': {
+    id: bookingThatIs('return_pending'),
+    expect: lenderOnly,
+  },
+  'POST /api/bookings/{id}/reviews': {
+    id: bookingThatIs('completed'),
+    body: () => ({ stars: 3 }),
+    expect: parties(201),
+  },
+  'POST /api/bookings/{id}/claims': {
+    id: bookingThatIs('active'),
+    body: () => CLAIM,
+    expect: parties(201),
+  },
+  'GET /api/claims/{id}': { id: claim, expect: [401, 404, 200, 200, 200] },
+  'GET /api/chats': { expect: members(200) },
+  'GET /api/chats/{id}/messages': {
+    id: bookingThatIs('approved'),
+    expect: parties(200),
+  },
+  'GET /api/notices': { expect: members(200) },
+  'POST /api/notices/seen': {
+    body: () => ({ until: new Date() }),
+    expect: members(204),
+  },
+  'GET /api/agent/claims': { expect: agentOnly(200) },
+  'PATCH /api/agent/claims/{id}': {
+    id: claim,
+    body: () => ({ severity: 'low' }),
+    expect: agentOnly(200),
+  },
+  'POST /api/agent/claims/{id}/replies': {
+    id: claim,
+    body: () => ({ body: 'Noted' }),
+    expect: agentOnly(201),
+  },
+  'POST /api/agent/claims/{id}/outcome': {
+    id: claim,
+    body: () => ({ status: 'rejected', resolution: 'No' }),
+    expect: agentOnly(200),
+  },
+  // Last, since it signs everyone out.
+  'DELETE /api/sessions/current': { expect: members(204) },
+};
+
+const EVENTS = { 'message:send': { clientId: 'one', body: 'Hello' }, read: {} };
+
+test('every route and socket event has a row', async () => {
+  expect(
+    (await documentedRoutes(server)).map(({ name }) => name).sort(),
+  ).toEqual(Object.keys(ROUTES).sort());
+  expect(Object.keys(server.app.get(ChatEvents).byName)).toEqual(
+    Object.keys(EVENTS),
+  );
+});
+
+test.each(Object.entries(EVENTS))(
+  'the socket event %s is for the two parties only',
+  async (event, fields) => {
+    const chatId = await booking('approved');
+    await expect(new ApiClient(server).connect()).rejects.toMatchObject({
+      data: { code: 'not_signed_in' },
+    });
+    const codes = [];
+    for (const caller of Object.values(callers).slice(1)) {
+      await caller.get('/api/me');
+      codes.push(
+        (
+          await (
+            await caller.connect()
+          ).emitWithAck(event, { chatId, ...fields })
+        ).code,
+      );
+    }
+    expect(codes).toEqual(['not_found', undefined, undefined, 'not_found']);
+  },
+);
+
+test('a stranger’s lists hold nobody else’s bookings, chats or notices', async () => {
+  await claim();
+  const newcomer = await newLender(server);
+  expect([
+    await newcomer.getAll('/api/bookings'),
+    await newcomer.getAll('/api/chats'),
+  ]).toEqual([[], []]);
+  expect(await newcomer.getAll('/api/notices')).toMatchObject([
+    { bookingId: null },
+  ]);
+});
+
+test.each(Object.entries(ROUTES))(
+  '%s',
+  async (name, { id, body, query = '', expect: expected }) => {
+    const [method, pattern] = name.split(' ');
+    const statuses = [];
+    for (const caller of Object.values(callers)) {
+      const path = pattern.replace(/{\w+}/, await id?.());
+      statuses.push(
+        (await caller.send(method, path + query, await body?.())).status,
+      );
+    }
+    expect(statuses).toEqual(expected);
+  },
+);

@@ -1,0 +1,35 @@
+import { cp, rm } from 'node:fs/promises';
+import { createDatabase } from '../../../testing/postgres.js';
+import { scratchFolder } from '../../../testing/server-process.js';
+
+export const onPostgres = globalThis.DATABASE_KIND === 'postgres';
+
+const cleanUps = [];
+
+/** Runs after the file's last test, latest first. */
+export const afterFile = (cleanUp) => cleanUps.unshift(cleanUp);
+
+afterAll(async () => {
+  for (const cleanUp of cleanUps) await cleanUp();
+});
+
+export function temporaryFolder() {
+  const folder = scratchFolder();
+  afterFile(() => rm(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** Settings for an empty, migrated installation, on the database that this run is testing. */
+export async function newInstallation({ postgres = onPostgres } = {}) {
+  const DATA_DIR = temporaryFolder();
+  if (!postgres) {
+    await cp(process.env.TEMPLATE_FOLDER, DATA_DIR, { recursive: true });
+    return { DATA_DIR };
+  }
+  const database = await createDatabase(
+    process.env.TEST_DATABASE_URL,
+    process.env.TEMPLATE_DATABASE,
+  );
+  afterFile(database.drop);
+  return { DATA_DIR, DATABASE_URL: database.url };
+}
