@@ -91,7 +91,12 @@ export default [
   {
     files: ['mobile/**'],
     plugins: { react, 'react-hooks': reactHooks },
-    languageOptions: { globals: globals['shared-node-browser'] },
+    languageOptions: {
+      globals: {
+        ...globals['shared-node-browser'],
+        requestAnimationFrame: 'readonly',
+      },
+    },
     rules: {
       ...forbidImports(NOT_BACKEND, {
         group: ['axios'],

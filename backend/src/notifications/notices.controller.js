@@ -34,9 +34,12 @@ export class NoticesController {
 
   @Post('seen')
   @HttpCode(204)
-  @ApiOperation({ summary: 'Mark your notices up to a time as seen' })
+  @ApiOperation({
+    summary:
+      'Mark your notices up to a time as seen, or only those about one booking',
+  })
   @Bind(Member(), CheckedBody(SeenDto))
-  markSeen(member, { until }) {
-    return this.notices.markSeen(member, until);
+  markSeen(member, body) {
+    return this.notices.markSeen(member, body);
   }
 }

@@ -47,9 +47,9 @@ export class Notices {
     };
   }
 
-  async markSeen({ id: userId }, until) {
+  async markSeen({ id: userId }, { until, bookingId }) {
     await this.notices.updateMany({
-      where: { userId, seen: false, createdAt: { lte: until } },
+      where: { userId, bookingId, seen: false, createdAt: { lte: until } },
       data: { seen: true },
     });
   }

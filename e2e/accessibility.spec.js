@@ -1,0 +1,104 @@
+import AxeBuilder from '@axe-core/playwright';
+import { rental } from '../testing/factories.js';
+import { expect, test } from './support/fixtures.js';
+
+const CONTROLS =
+  '[role=button], button, [role=radio], [role=tab], [role=link], [role=checkbox]';
+
+async function problemsOn({ page }) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+    );
+  const small = await page
+    .locator(CONTROLS)
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls
+        .filter(
+          ({ offsetWidth, offsetHeight }) =>
+            Math.min(offsetWidth, offsetHeight) < 44,
+        )
+        .map(
+          ({ ariaLabel, textContent }) =>
+            `small target: ${ariaLabel ?? textContent}`,
+        ),
+    );
+  return [...serious, ...small];
+}
+
+for (const appearance of ['dark', 'light']) {
+  test(`the core screens pass axe and have 44-point targets in the ${appearance} theme`, async ({
+    open,
+    server,
+    place,
+    lender,
+    borrower,
+  }) => {
+    const { item, booking } = await rental({ lender, borrower }, 'approved', {
+      item: place,
+    });
+    const app = await open(lender, '/', { appearance });
+    const screens = {
+      '/': 'That is everything',
+      '/search?q=drill': 'That is everything',
+      [`/items/${item.id}`]: /^Mon$/,
+      [`/items/${item.id}/edit`]: 'You earn',
+      [`/items/${item.id}/request`]: /^Mon$/,
+      '/my-items': /^active$/,
+      '/bookings?side=lending': 'To Sample borrower',
+      [`/bookings/${booking.id}`]: 'Timeline',
+      '/inbox': 'No messages yet',
+      '/profile': 'Member since',
+    };
+    for (const [path, lastToAppear] of Object.entries(screens)) {
+      await app.page.goto(path);
+      await app.sees(lastToAppear);
+      expect.soft(await problemsOn(app), path).toEqual([]);
+    }
+
+    const prepare = (page) =>
+      page.addInitScript(
+        (theme) =>
+          localStorage.setItem(
+            'persist:device',
+            JSON.stringify({ appearance: `"${theme}"` }),
+          ),
+        appearance,
+      );
+    const welcome = await open(server, '/', { prepare });
+    await welcome.sees('Forgot your password?');
+    expect(await problemsOn(welcome)).toEqual([]);
+  });
+}
+
+test('a listing can be made with the keyboard alone', async ({
+  open,
+  lender,
+}) => {
+  const app = await open(lender, '/upload');
+  const { keyboard } = app.page;
+  async function tabTo(control) {
+    await expect(async () => {
+      await keyboard.press('Tab');
+      await expect(control).toBeFocused({ timeout: 50 });
+    }).toPass({ intervals: [0] });
+  }
+  await tabTo(app.button(/from the gallery/));
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    keyboard.press('Enter'),
+  ]);
+  await chooser.setFiles('testing/photos/clear.png');
+  await tabTo(app.field('Title'));
+  await keyboard.type('Theremin');
+  await tabTo(app.role('radio', 'Other'));
+  await keyboard.press('Space');
+  await tabTo(app.field('Price'));
+  await keyboard.type('4');
+  await tabTo(app.button('Publish'));
+  await keyboard.press('Enter');
+  await app.sees('Published');
+});

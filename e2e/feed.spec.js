@@ -1,0 +1,302 @@
+import { travel } from '@nearlend/rules/geography';
+import { DESKTOP } from '../testing/browser.js';
+import { newMember, publish, upload } from '../testing/factories.js';
+import { expect, test } from './support/fixtures.js';
+import {
+  dayName,
+  holdCalls,
+  isFeedCall,
+  nextMonth,
+  OFFLINE_READY,
+  shellIsCached,
+  wholeDay,
+} from './support/helpers.js';
+
+const north = (place, km) => travel(place, km, 0);
+
+async function publishRow(lender, place, count) {
+  for (let index = 1; index <= count; index += 1)
+    await publish(lender, {
+      title: `Thing ${index}`,
+      ...north(place, index * 0.3),
+    });
+}
+
+test.describe('the list', () => {
+  test('loading, failed, loaded and next-page-failed are different states', async ({
+    open,
+    place,
+    lender,
+    borrower,
+  }) => {
+    await publishRow(lender, place, 25);
+    let first;
+    const app = await open(borrower, '/', {
+      prepare: (page) =>
+        page.route(isFeedCall, (route) => (first = route), { times: 1 }),
+    });
+    await expect(app.role('progressbar', 'Loading items')).toBeVisible();
+    await expect.poll(() => first).toBeDefined();
+    await first.abort();
+    await app.sees('This could not be loaded');
+
+    await app.page.route(/cursor=/, (route) => route.abort(), { times: 1 });
+    await app.tap('Try again');
+    await app.scrollTo(app.text('The next page could not be loaded.'));
+    await app.tap('Load more');
+    await app.scrollTo(app.text('That is everything within 25 km.'));
+    expect((await app.cardTitles()).slice(-2)).toEqual([
+      'Thing 24',
+      'Thing 25',
+    ]);
+  });
+
+  test('fetches ahead, keeps its origin when the device moves, and keeps its place after an item', async ({
+    open,
+    place,
+    lender,
+    borrower,
+  }) => {
+    await publishRow(lender, place, 45);
+    const app = await open(borrower, '/', { position: place });
+    await app.sees('My location · 25 km');
+    await app.sees('Thing 1');
+    const moved = north(place, 13.5);
+    await app.page
+      .context()
+      .setGeolocation({ latitude: moved.lat, longitude: moved.lng });
+
+    const nextPage = app.page.waitForRequest(/cursor=/);
+    await app.scrollTo(app.role('heading', 'Thing 18'));
+    await nextPage;
+    const target = app.role('heading', 'Thing 30');
+    await app.scrollTo(target);
+    await target.click();
+    await app.sees('Insured for both of you');
+    await app.tap('Back');
+    await expect(target).toBeInViewport();
+    expect(await app.cards.count()).toBeLessThan(15);
+
+    await app.tap('Refresh');
+    await expect.poll(async () => (await app.cardTitles())[0]).toBe('Thing 45');
+  });
+
+  test('category chips filter in place, the end of a short list widens, and a wide window is a grid', async ({
+    open,
+    place,
+    lender,
+    borrower,
+  }) => {
+    await publish(lender, { title: 'Near drill', ...place });
+    await publish(lender, {
+      title: 'Near kayak',
+      category: 'water',
+      ...north(place, 2),
+    });
+    await publish(lender, {
+      title: 'Far kayak',
+      category: 'water',
+      ...north(place, 40),
+    });
+    const app = await open(borrower, '/', { viewport: DESKTOP });
+    await app.seesCards(['Near drill', 'Near kayak']);
+    expect((await app.cards.first().boundingBox()).y).toBe(
+      (await app.cards.last().boundingBox()).y,
+    );
+    await app.choose('Water');
+    await app.seesCards(['Near kayak']);
+    await app.tap('Widen to 50 km');
+    await app.seesCards(['Near kayak', 'Far kayak']);
+  });
+});
+
+test.describe('where', () => {
+  test('the chip switches between the device, the home area and a spot, and sets the radius', async ({
+    open,
+    place,
+    lender,
+    borrower,
+  }) => {
+    await publish(lender, { title: 'By home', ...place });
+    await publish(lender, { title: 'By me', ...north(place, 8) });
+    const app = await open(borrower, '/', { position: north(place, 8) });
+    await app.seesCards(['By me', 'By home']);
+    await app.tap('My location · 25 km');
+    await app.choose(/^Home area/);
+    await app.choose('5 km');
+    await app.tap('Done');
+    await app.seesCards(['By home']);
+
+    await app.tap('Home area · 5 km');
+    await app.choose(/^Chosen spot/);
+    await app.tap('Use my position');
+    await expect(app.text(/^You$/)).toBeInViewport();
+    await app.tap('Confirm');
+    await app.sees('Chosen spot · 5 km');
+    await app.seesCards(['By me']);
+  });
+
+  test('the home-area feed shows while a fix never arrives', async ({
+    open,
+    place,
+    lender,
+    borrower,
+  }) => {
+    await publish(lender, { title: 'By home', ...place });
+    const prepare = (page) =>
+      page.addInitScript(
+        () => (navigator.geolocation.getCurrentPosition = () => {}),
+      );
+    const app = await open(borrower, '/', {
+      position: north(place, 200),
+      prepare,
+    });
+    await app.seesCards(['By home']);
+    await app.sees('Home area · 25 km');
+  });
+
+  test('with location denied and no home area, it asks for one', async ({
+    open,
+    server,
+  }) => {
+    const member = await newMember(server, { displayName: 'Sample member' });
+    const app = await open(member);
+    await app.tap('Set home area');
+    await app.tap('Confirm');
+    await app.sees('Move the map to the place');
+    await app
+      .role('application', /^Map/)
+      .click({ position: { x: 250, y: 200 } });
+    await app.tap('Confirm');
+    await app.sees('Home area · 25 km');
+    expect((await member.get('/api/me')).homeLat).toEqual(expect.any(Number));
+  });
+});
+
+test.describe('Item detail', () => {
+  test('opens from the card at once, then shows photos, area, calendar and the lender’s other items', async ({
+    open,
+    place,
+    lender,
+    borrower,
+  }) => {
+    const photoUrls = [(await upload(lender)).url, (await upload(lender)).url];
+    const item = await publish(lender, {
+      title: 'Tent',
+      price: 1200,
+      photoUrls,
+      blockedPeriods: [wholeDay(nextMonth(10))],
+      ...north(place, 2),
+    });
+    await publish(lender, { title: 'Stove', ...north(place, 30) });
+    const app = await open(borrower);
+    const release = await holdCalls(app.page, `**/api/items/${item.id}`);
+    await app.follow('Tent');
+    await app.sees('$13.80 with fees and insurance');
+    await app.sees(/(1\.9|2\.0|2\.1) km away/);
+    release();
+
+    await app.tap('Next photo');
+    await app.sees('2 / 2');
+    await app.tap('Tent, photo 2 of 2');
+    await expect(app.role('dialog', 'Photos')).toContainText('2 / 2');
+    await app.page.keyboard.press('Escape');
+    await app.tap(/^Approximate area/);
+    await expect(app.role('application', /^Map/)).toBeVisible();
+    await app.tap('Close');
+    await app.tap('Next month');
+    await expect(
+      app.role('img', `${dayName(nextMonth(10))}, unavailable`),
+    ).toBeVisible();
+    await expect(app.role('img', dayName(nextMonth(11)))).toBeVisible();
+    await app.sees('No reviews yet');
+    await app.follow('Stove');
+    await expect(app.role('heading', 'Stove')).toBeVisible();
+  });
+
+  test('a shared link opens the item after sign-in', async ({
+    open,
+    server,
+    lender,
+    borrower,
+  }) => {
+    const item = await publish(lender, { title: 'Shared ladder' });
+    const owner = await open(lender, `/items/${item.id}`, {
+      permissions: ['clipboard-read', 'clipboard-write'],
+    });
+    await expect(owner.button('Edit')).toBeVisible();
+    await owner.tap('Share');
+    await owner.sees('Link copied');
+
+    const app = await open(
+      server,
+      await owner.page.evaluate(() => navigator.clipboard.readText()),
+    );
+    await app.signIn(borrower.email);
+    await expect(app.role('heading', 'Shared ladder')).toBeVisible();
+    await app.tap('Back');
+    await app.sees(/^Nearby$/);
+  });
+
+  test('a paused or deleted item says so', async ({
+    open,
+    lender,
+    borrower,
+  }) => {
+    const path = `/items/${(await publish(lender)).id}`;
+    await lender.patch(`/api${path}`, { status: 'paused' });
+    const app = await open(borrower, path);
+    await app.sees('This item is paused');
+    await expect(app.button('Request')).toBeDisabled();
+    await lender.call('DELETE', `/api${path}`);
+    await app.page.reload();
+    await app.sees('The lender has removed this item.');
+  });
+});
+
+test('a cold start offline shows the cached feed and items seen, even after moving, then refreshes itself', async ({
+  open,
+  place,
+  lender,
+  borrower,
+}) => {
+  const item = await publish(lender, {
+    title: 'Seen drill',
+    description: 'Read while online',
+    ...place,
+  });
+  const app = await open(borrower, '/profile', {
+    position: place,
+    ...OFFLINE_READY,
+  });
+  const context = app.page.context();
+  await shellIsCached(app.page);
+  await app.goTo('Feed');
+  await app.sees('My location');
+  await app.follow('Seen drill');
+  const fullPhoto = app.page.locator(`img[src$="${item.photoUrls[0]}"]`);
+  await Promise.all([
+    app.imageLoads(fullPhoto),
+    app.stored('Read while online'),
+  ]);
+
+  await context.setOffline(true);
+  await context.setGeolocation({
+    latitude: place.lat + 0.02,
+    longitude: place.lng,
+  });
+  await publish(lender, { title: 'Newer drill', ...north(place, 9) });
+  await app.page.goto('/');
+  await app.sees(/^Offline$/);
+  await app.stored(String(place.lat + 0.02));
+  await app.seesCards(['Seen drill']);
+  await app.follow('Seen drill');
+  await app.sees('Read while online');
+  await app.imageLoads(fullPhoto);
+  await expect(app.button('Request')).toBeDisabled();
+
+  await app.tap('Back');
+  await context.setOffline(false);
+  await app.seesCards(['Seen drill', 'Newer drill']);
+  await app.seesNo(/^Offline$/);
+});

@@ -1,0 +1,146 @@
+import { expect } from '@playwright/test';
+import { PASSWORD, photoPath } from '../../testing/factories.js';
+
+/** The app as a member sees it: by role and name, and only what is on the screen. */
+export class App {
+  errors = [];
+
+  constructor(page) {
+    this.page = page;
+    page.on('pageerror', (error) =>
+      this.errors.push(error.stack ?? String(error)),
+    );
+    page.on(
+      'console',
+      (message) =>
+        message.type() === 'error' && this.errors.push(message.text()),
+    );
+  }
+
+  role(role, name) {
+    return this.page.getByRole(role, { name, exact: typeof name === 'string' });
+  }
+
+  button = (name) => this.role('button', name);
+  field = (name) => this.role('textbox', name);
+  text = (text) => this.page.getByText(text).filter({ visible: true });
+
+  // An open sheet comes last in the page.
+  tap = (name) => this.button(name).last().click();
+  choose = (name) => this.role('radio', name).last().click();
+  goTo = (tab) => this.role('tab', new RegExp(`^${tab}`)).click();
+  follow = (text) =>
+    this.page.getByRole('link').filter({ hasText: text }).first().click();
+
+  sees = (text) => expect(this.text(text).first()).toBeVisible();
+  seesNo = (text) => expect(this.text(text)).toHaveCount(0);
+
+  async fill(values) {
+    for (const [name, value] of Object.entries(values))
+      await this.field(name).fill(value);
+  }
+
+  get cards() {
+    return this.page.getByTestId('item-card').filter({ visible: true });
+  }
+
+  /** A recycled list keeps its rows in any order, so they are read from top to bottom. */
+  cardTitles() {
+    return this.cards.getByRole('heading').evaluateAll((headings) =>
+      headings
+        .map((heading) => ({
+          title: heading.textContent,
+          at: heading.getBoundingClientRect(),
+        }))
+        .sort((a, b) => a.at.top - b.at.top || a.at.left - b.at.left)
+        .map(({ title }) => title),
+    );
+  }
+
+  seesCards = (titles) => expect.poll(() => this.cardTitles()).toEqual(titles);
+
+  async scrollBy(pixels) {
+    await this.page.mouse.move(195, 420);
+    await this.page.mouse.wheel(0, pixels);
+  }
+
+  /** Scrolls down until `locator` is on the screen. */
+  scrollTo(locator) {
+    return expect(async () => {
+      await this.scrollBy(700);
+      await expect(locator).toBeInViewport({ timeout: 150 });
+    }).toPass({ intervals: [0], timeout: 60_000 });
+  }
+
+  /** `files` are names of test photos, or `{ name, mimeType, buffer }`. */
+  async addPhotos(files, button = /from the gallery/) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.tap(button),
+    ]);
+    await chooser.setFiles(
+      files.map((file) => (typeof file === 'string' ? photoPath(file) : file)),
+    );
+    return chooser;
+  }
+
+  uploaded = (count) =>
+    expect(this.button(/^Photo \d.*, uploaded$/)).toHaveCount(count);
+
+  async signIn(email, password = PASSWORD) {
+    await this.fill({ Email: email, Password: password });
+    await this.tap('Sign in');
+  }
+
+  async signUp(email, name) {
+    await this.tap(/^New here/);
+    await this.fill({ Email: email, Password: PASSWORD });
+    await this.tap('Create account');
+    await this.fill({ 'Display name': name });
+  }
+
+  async setUpPayouts() {
+    const [onboarding] = await Promise.all([
+      this.page.context().waitForEvent('page'),
+      this.tap('Set up payouts'),
+    ]);
+    await expect(onboarding.getByText('Test mode')).toBeVisible();
+    await onboarding
+      .getByRole('button', { name: 'Enable test payouts' })
+      .click();
+    await expect(onboarding.getByText('Payouts are set up')).toBeVisible();
+    await onboarding.close();
+  }
+
+  /** Moments are "yyyy-MM-ddTHH:mm" on the device's clock. */
+  async fillRequest({ start, end, card = 'Succeeds' } = {}) {
+    if (start) await this.field('Start').fill(start);
+    if (end) await this.field('End').fill(end);
+    await this.choose(card);
+  }
+
+  /** Resolves once the device's storage holds `text`, so that a reload will find it. */
+  stored = (text) =>
+    this.page.waitForFunction(
+      (wanted) => JSON.stringify(localStorage).includes(wanted),
+      text,
+    );
+
+  keptPhotoCount() {
+    return this.page.evaluate(async () => {
+      const resultOf = (request) =>
+        new Promise(
+          (resolve) => (request.onsuccess = () => resolve(request.result)),
+        );
+      const database = await resultOf(indexedDB.open('picked-photos'));
+      return resultOf(
+        database.transaction('files').objectStore('files').count(),
+      );
+    });
+  }
+
+  imageLoads = (image) =>
+    expect
+      .poll(() => image.evaluate((element) => element.naturalWidth))
+      .toBeGreaterThan(0);
+}

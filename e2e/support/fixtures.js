@@ -1,0 +1,113 @@
+import { rm } from 'node:fs/promises';
+import { test as base, expect } from '@playwright/test';
+import { signInBrowser } from '../../testing/browser.js';
+import {
+  newEmail,
+  newLender,
+  newMember,
+  PASSWORD,
+  signIn,
+} from '../../testing/factories.js';
+import {
+  mustRun,
+  scratchFolder,
+  ServerProcess,
+} from '../../testing/server-process.js';
+import { App } from './app.js';
+
+async function withServer(use) {
+  const server = await new ServerProcess({
+    DATA_DIR: scratchFolder(),
+    RATE_LIMIT_SCALE: '100',
+  }).start();
+  await use(server);
+  await server.stop();
+  await rm(server.env.DATA_DIR, { recursive: true });
+}
+
+// The browser reports every refused or unanswered call, which many tests cause on purpose.
+const FAILED_CALL = /^(Failed to load resource|WebSocket connection)/;
+
+let placesUsed = 0;
+
+// Playwright reads a fixture's needs from its first parameter, so an empty one must be written out.
+/* eslint-disable no-empty-pattern */
+export const test = base.extend({
+  sharedServer: [
+    ({}, use) => withServer(use),
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  freshServer: ({}, use) => withServer(use),
+
+  async server({ sharedServer }, use) {
+    await use(sharedServer);
+    await sharedServer.clock.moveTo(new Date());
+  },
+
+  /** Far from every other test's items. */
+  async place({}, use) {
+    placesUsed += 1;
+    await use({
+      lat: 10 + 2 * Math.floor(placesUsed / 60),
+      lng: 2 * (placesUsed % 60),
+    });
+  },
+
+  lender: async ({ server, place }, use) =>
+    use(await newLender(server, profileAt('Sample lender', place))),
+  borrower: async ({ server, place }, use) =>
+    use(await newMember(server, profileAt('Sample borrower', place))),
+
+  async agent({ server }, use) {
+    const email = newEmail();
+    await mustRun(['agent', 'add', email], {
+      ...server.env,
+      AGENT_PASSWORD: PASSWORD,
+    });
+    await use(await signIn(server, email));
+  },
+
+  /** `open(member or server, path, options)` gives the app on a device of its own. */
+  async open({ browser }, use) {
+    const apps = [];
+    await use(
+      async (
+        who,
+        path = '/',
+        { position, appearance, prepare, ...options } = {},
+      ) => {
+        const server = who.server ?? who;
+        const context = await browser.newContext({
+          baseURL: server.url,
+          ...(position && {
+            geolocation: { latitude: position.lat, longitude: position.lng },
+          }),
+          permissions: position ? ['geolocation'] : [],
+          ...options,
+        });
+        if (who.session) await signInBrowser(context, who, { appearance });
+        const app = new App(await context.newPage());
+        apps.push(app);
+        if (server.clock.now() - Date.now() > 60_000)
+          await context.clock.setSystemTime(server.clock.now());
+        await prepare?.(app.page);
+        await app.page.goto(path);
+        return app;
+      },
+    );
+    for (const app of apps) await app.page.context().close();
+    expect(
+      apps
+        .flatMap(({ errors }) => errors)
+        .filter((error) => !FAILED_CALL.test(error)),
+    ).toEqual([]);
+  },
+});
+
+export const profileAt = (displayName, { lat, lng }) => ({
+  displayName,
+  homeLat: lat,
+  homeLng: lng,
+});
+
+export { expect };

@@ -1,0 +1,41 @@
+import { writeTokens } from '../services/token-storage';
+import { api, patch, post } from '.';
+
+// The tokens go to secure storage, and only the user reaches the store.
+const signInAt = (build, url) =>
+  build.mutation({
+    query: (fields) => post(url, fields),
+    async transformResponse(answer) {
+      await writeTokens(answer);
+      return answer.user;
+    },
+  });
+
+export const accountsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    installation: build.query({ query: () => ({ url: '/installation' }) }),
+    createAccount: signInAt(build, '/accounts'),
+    signIn: signInAt(build, '/sessions'),
+    signInByPhone: signInAt(build, '/sessions/phone'),
+    resetPassword: signInAt(build, '/sessions/reset'),
+    sendPhoneCode: build.mutation({
+      query: (fields) => post('/phone-codes', fields),
+    }),
+    sendResetCode: build.mutation({
+      query: (fields) => post('/reset-codes', fields),
+    }),
+    endSession: build.mutation({
+      query: () => ({
+        method: 'DELETE',
+        url: '/sessions/current',
+        timeout: 4000,
+      }),
+    }),
+    me: build.query({ query: () => ({ url: '/me' }), providesTags: ['Me'] }),
+    saveProfile: build.mutation({
+      query: (fields) => patch('/me', fields),
+      invalidatesTags: (user) => (user ? ['Me'] : []),
+    }),
+    createPayoutLink: build.mutation({ query: () => post('/me/payout-link') }),
+  }),
+});

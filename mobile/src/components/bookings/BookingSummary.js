@@ -1,0 +1,40 @@
+import { otherParty } from '@nearlend/rules/booking-flow';
+import { Party } from '@nearlend/rules/vocabulary';
+import { useMoney } from '../../hooks/useMoney';
+import { formatPeriod } from '../../services/format';
+import { Card, Row, Stack } from '../layout/Stack';
+import { nameOf } from '../profile/MemberRow';
+import { Thumbnail } from '../ui/Photo';
+import { Text } from '../ui/Text';
+import { BookingTag } from './BookingTag';
+
+function partiesOf(booking) {
+  if (!booking.party)
+    return `${nameOf(booking.lender)} to ${nameOf(booking.borrower)}`;
+  return `${booking.party === Party.LENDER ? 'To' : 'From'} ${nameOf(booking[otherParty(booking.party)])}`;
+}
+
+export const BookingSummary = ({ booking, ...card }) => (
+  <Card {...card}>
+    <Row gap={12}>
+      <Thumbnail path={booking.cardUrl} />
+      <Stack gap={2} grow align="flex-start">
+        <Text type="strong" numberOfLines={2}>
+          {booking.title}
+        </Text>
+        <Text type="small" quiet numberOfLines={1}>
+          {partiesOf(booking)}
+        </Text>
+        <BookingTag booking={booking} />
+      </Stack>
+    </Row>
+    <Row spread wrap>
+      <Text type="small" quiet>
+        {formatPeriod(booking)}
+      </Text>
+      <Text type="strong" tone="primary">
+        {useMoney().exact(booking.total)}
+      </Text>
+    </Row>
+  </Card>
+);

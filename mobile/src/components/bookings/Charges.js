@@ -1,0 +1,41 @@
+import { describeUnits, FEE_PERCENT } from '@nearlend/rules/pricing';
+import { useMoney } from '../../hooks/useMoney';
+import { Card, Row } from '../layout/Stack';
+import { Text } from '../ui/Text';
+
+export function AmountLine({ label, cents, strong, tone }) {
+  const type = strong ? 'strong' : 'small';
+  return (
+    <Row spread align="flex-start" gap={12}>
+      <Text type={type} quiet={!strong}>
+        {label}
+      </Text>
+      <Text type={type} tone={tone} style={{ flexShrink: 0 }}>
+        {useMoney().exact(cents)}
+      </Text>
+    </Row>
+  );
+}
+
+/** `of` holds a period, a price and the charges for them. */
+export function Charges({ of, children }) {
+  const { short } = useMoney();
+  return (
+    <Card gap={8}>
+      <AmountLine
+        label={`Subtotal: ${describeUnits(of, of.priceUnit)} at ${short(of.price)}`}
+        cents={of.subtotal}
+      />
+      <AmountLine
+        label={`Service fee (${FEE_PERCENT.service}%)`}
+        cents={of.serviceFee}
+      />
+      <AmountLine
+        label={`Insurance (${FEE_PERCENT.insurance}%)`}
+        cents={of.insuranceFee}
+      />
+      <AmountLine label="Total" cents={of.total} strong />
+      {children}
+    </Card>
+  );
+}

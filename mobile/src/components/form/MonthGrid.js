@@ -1,0 +1,159 @@
+import { createContext, useContext } from 'react';
+import { View } from 'react-native';
+import Calendar from 'react-native-calendars/src/calendar';
+import { aYearAhead, startOfDay, today } from '../../services/days';
+import { LOCALE } from '../../services/format';
+import { centred, stylesHook, TOUCH } from '../../theme';
+import { Row } from '../layout/Stack';
+import { IconButton } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+const MONDAY = 1;
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
+
+const monthName = new Intl.DateTimeFormat(LOCALE, {
+  month: 'long',
+  year: 'numeric',
+});
+const dayName = new Intl.DateTimeFormat(LOCALE, {
+  day: 'numeric',
+  month: 'long',
+  year: 'numeric',
+});
+
+// The library memoises its days on props of its own, so ours arrive by context.
+const Days = createContext(null);
+
+function MonthHeader({ month, addMonth }) {
+  const shown = month.toString('yyyy-MM');
+  return (
+    <View>
+      <Row spread>
+        <IconButton
+          name="Previous month"
+          icon="chevron-back"
+          disabled={today().startsWith(shown)}
+          onPress={() => addMonth(-1)}
+        />
+        <Text type="strong" aria-live="polite">
+          {monthName.format(startOfDay(`${shown}-15`))}
+        </Text>
+        <IconButton
+          name="Next month"
+          icon="chevron-forward"
+          disabled={aYearAhead().startsWith(shown)}
+          onPress={() => addMonth(1)}
+        />
+      </Row>
+      <Row gap={0} aria-hidden>
+        {WEEKDAYS.map((name) => (
+          <Text
+            key={name}
+            type="caption"
+            quiet
+            centre
+            grow
+            maxFontSizeMultiplier={1.3}
+          >
+            {name}
+          </Text>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+function Day({ date: { dateString: day, day: number }, state }) {
+  const styles = useStyles();
+  const {
+    chosen = [],
+    taken = [],
+    takenAs = 'unavailable',
+    canChooseTaken,
+    onDay,
+  } = useContext(Days);
+  const [isChosen, isTaken, isOutside] = [
+    chosen.includes(day),
+    taken.includes(day),
+    state === 'disabled',
+  ];
+  const name = `${dayName.format(startOfDay(day))}${isTaken ? `, ${takenAs}` : ''}`;
+  const style = [
+    styles.day,
+    day === today() && styles.today,
+    isTaken && styles.taken,
+    isChosen && styles.chosen,
+    isOutside && styles.outside,
+  ];
+  const label = (
+    <Text
+      type="small"
+      tone={isChosen ? 'onFill' : isTaken ? 'error' : 'onSurface'}
+      maxFontSizeMultiplier={1.6}
+      style={isTaken && styles.struck}
+    >
+      {number}
+    </Text>
+  );
+
+  if (!onDay)
+    return (
+      <View
+        role="img"
+        accessible
+        aria-label={name}
+        aria-disabled={isOutside}
+        style={style}
+      >
+        {label}
+      </View>
+    );
+  return (
+    <Touch
+      role="checkbox"
+      aria-label={name}
+      aria-checked={isChosen}
+      disabled={isOutside || (isTaken && !canChooseTaken)}
+      onPress={() => onDay(day)}
+      style={style}
+    >
+      {label}
+    </Touch>
+  );
+}
+
+export default function MonthGrid({ showing, ...days }) {
+  return (
+    <Days.Provider value={days}>
+      <Calendar
+        initialDate={showing}
+        minDate={today()}
+        maxDate={aYearAhead()}
+        firstDay={MONDAY}
+        hideExtraDays
+        theme={THEME}
+        style={useStyles().calendar}
+        customHeader={MonthHeader}
+        dayComponent={Day}
+      />
+    </Days.Provider>
+  );
+}
+
+const useStyles = stylesHook((colors) => ({
+  calendar: { paddingLeft: 0, paddingRight: 0 },
+  day: {
+    ...centred,
+    width: '100%',
+    maxWidth: TOUCH,
+    height: TOUCH,
+    borderRadius: TOUCH / 2,
+  },
+  today: { borderWidth: 1, borderColor: colors.outline },
+  taken: { backgroundColor: colors.errorContainer },
+  chosen: { backgroundColor: colors.fill },
+  outside: { opacity: 0.35 },
+  struck: { textDecorationLine: 'line-through' },
+}));

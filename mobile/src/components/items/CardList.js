@@ -1,0 +1,57 @@
+import { useCallback } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useOpenItem } from '../../hooks/useOpenItem';
+import { WIDTH } from '../../theme';
+import { Row } from '../layout/Stack';
+import { HALF_GAP, PagedList } from '../ui/PagedList';
+import { CardSkeleton, ItemCard } from './ItemCard';
+
+const NARROWEST_CARD = 330;
+const CELL = { margin: HALF_GAP, marginVertical: 8, flexGrow: 1 };
+
+function useColumns() {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.max(
+    1,
+    Math.floor(Math.min(width, WIDTH.wide) / (NARROWEST_CARD * fontScale)),
+  );
+}
+
+export function CardSkeletons() {
+  const columns = useColumns();
+  return (
+    <Row wrap gap={0} role="progressbar" aria-label="Loading items">
+      {Array.from({ length: 3 * columns }, (_, index) => (
+        <View key={index} style={{ width: `${100 / columns}%` }}>
+          <CardSkeleton style={CELL} />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+/** Item cards: one column on a phone, and a grid in a wide window. When `about` changes, it starts from the top. */
+export function CardList({ about, onOpen, ...list }) {
+  const openItem = useOpenItem();
+  const open = useCallback(
+    (card) => {
+      onOpen?.();
+      openItem(card);
+    },
+    [onOpen, openItem],
+  );
+  const renderItem = useCallback(
+    ({ item }) => <ItemCard card={item} onOpen={open} style={CELL} />,
+    [open],
+  );
+  return (
+    <PagedList
+      key={JSON.stringify(about)}
+      numColumns={useColumns()}
+      drawDistance={600}
+      renderItem={renderItem}
+      loading={<CardSkeletons />}
+      {...list}
+    />
+  );
+}

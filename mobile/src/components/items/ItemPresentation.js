@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { capitalized, formatDistance } from '../../services/format';
+import { GUTTER } from '../../theme';
+import { Card, Row, Stack } from '../layout/Stack';
+import { PlaceRow } from '../location/PlaceRow';
+import { Carousel } from '../photos/Carousel';
+import { PhotoViewer } from '../photos/PhotoViewer';
+import { MemberRow } from '../profile/MemberRow';
+import { InfoRow } from '../ui/InfoRow';
+import { Rating } from '../ui/Rating';
+import { Heading, Text } from '../ui/Text';
+
+function Facts({ item }) {
+  const place = item.exactPin
+    ? {
+        title: 'Exact spot',
+        detail: item.mine
+          ? 'Others see only the area until you approve'
+          : undefined,
+      }
+    : {
+        title: 'Approximate area',
+        detail: 'The exact spot is shared after approval',
+      };
+  return (
+    <>
+      <Card>
+        <MemberRow user={item.owner} />
+      </Card>
+      {Boolean(item.description) && (
+        <Card>
+          <Text selectable>{item.description}</Text>
+        </Card>
+      )}
+      <Card gap={16}>
+        <InfoRow
+          icon="shield-checkmark-outline"
+          title="Insured for both of you"
+          detail="Damage, missing pieces, no return"
+        />
+        <InfoRow
+          icon="time-outline"
+          title="Preferred meetup"
+          detail={item.meetupPref || 'Agree a time in the chat'}
+        />
+        {item.lat !== undefined && (
+          <PlaceRow
+            lat={item.lat}
+            lng={item.lng}
+            exact={item.exactPin}
+            {...place}
+          />
+        )}
+      </Card>
+    </>
+  );
+}
+
+/** An item as borrowers see it, on Item detail and in the lender's preview. A bare card draws its top part. */
+export function ItemPresentation({ item, distanceKm, notice, children }) {
+  const [viewing, setViewing] = useState(null);
+  const photos = item.photos ?? [
+    { cardUrl: item.cardUrl, placeholder: item.placeholder },
+  ];
+  const line = [
+    item.category && capitalized(item.category),
+    distanceKm !== undefined && `${formatDistance(distanceKm)} away`,
+  ];
+
+  return (
+    <Stack gap={GUTTER}>
+      {photos.length > 0 && (
+        <Carousel
+          photos={photos}
+          title={item.title}
+          onOpen={setViewing}
+          style={{ height: 320 }}
+        />
+      )}
+      <Stack gap={12} style={{ paddingHorizontal: GUTTER }}>
+        <Stack gap={4}>
+          <Heading level={1} type="title" selectable>
+            {item.title}
+          </Heading>
+          <Row wrap gap={4}>
+            <Rating of={item} />
+            <Text type="small" quiet>
+              {line
+                .filter(Boolean)
+                .map((part) => `· ${part}`)
+                .join(' ')}
+            </Text>
+          </Row>
+        </Stack>
+        {notice}
+        {item.owner && <Facts item={item} />}
+        {children}
+      </Stack>
+      {viewing !== null && (
+        <PhotoViewer
+          photos={photos}
+          title={item.title}
+          start={viewing}
+          onClose={() => setViewing(null)}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,14 @@
+import { chargesFor } from '@nearlend/rules/pricing';
+import { useMoney } from '../../hooks/useMoney';
+import { Stack } from '../layout/Stack';
+import { Text } from '../ui/Text';
+import { Price } from './Price';
+
+export const PriceWithFees = ({ of }) => (
+  <Stack gap={0} style={{ flex: 1.4 }}>
+    <Price of={of} tone="onSurface" />
+    <Text type="caption" quiet>
+      {useMoney().short(chargesFor(of.price).total)} with fees and insurance
+    </Text>
+  </Stack>
+);

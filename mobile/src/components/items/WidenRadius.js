@@ -1,0 +1,30 @@
+import { LIMITS } from '@nearlend/rules/limits';
+import { useDispatch, useSelector } from 'react-redux';
+import { areaChosen, selectArea } from '../../store/browsing';
+import { Stack } from '../layout/Stack';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+export function WidenButton({ kind }) {
+  const dispatch = useDispatch();
+  const { radius } = useSelector(selectArea);
+  const widest = LIMITS.radiusMaxKm;
+  return (
+    radius < widest && (
+      <Button
+        label={`Widen to ${widest} km`}
+        kind={kind}
+        onPress={() => dispatch(areaChosen({ radius: widest }))}
+      />
+    )
+  );
+}
+
+export const EndOfNearby = () => (
+  <Stack align="center" gap={12} style={{ padding: 20 }}>
+    <Text quiet centre>
+      That is everything within {useSelector(selectArea).radius} km.
+    </Text>
+    <WidenButton kind="soft" />
+  </Stack>
+);

@@ -1,0 +1,100 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+import { useOnline } from '../../hooks/useOnline';
+import { navigator } from '../../navigation/navigator';
+import { RECONNECT_TO_CONTINUE } from '../../store/events';
+import { toastDismissed } from '../../store/toast';
+import { column, stylesHook, TAB_BAR } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Row } from './Stack';
+import { BannerHeight } from './banner-height';
+
+const TOAST_MS = 5000;
+
+function Toast() {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const toast = useSelector((state) => state.toast);
+  if (!toast) return null;
+  return (
+    <Snackbar
+      key={toast.id}
+      visible
+      duration={TOAST_MS}
+      wrapperStyle={styles.toastPlace}
+      style={styles.toast}
+      action={
+        toast.opens && {
+          label: 'Open',
+          onPress: () => navigator.navigate(...toast.opens),
+        }
+      }
+      onDismiss={() => dispatch(toastDismissed())}
+    >
+      {toast.text}
+    </Snackbar>
+  );
+}
+
+/** What lies around every screen: the offline banner above, and toasts in front. */
+export function AppFrame({ children }) {
+  const styles = useStyles();
+  const online = useOnline();
+  const insets = useSafeAreaInsets();
+  const [bannerHeight, setBannerHeight] = useState(0);
+  // The banner takes over the room for the status bar.
+  const remaining = useMemo(
+    () => (online ? insets : { ...insets, top: 0 }),
+    [insets, online],
+  );
+
+  return (
+    <View style={styles.frame}>
+      {!online && (
+        <Row
+          role="status"
+          wrap
+          style={[styles.banner, { paddingTop: insets.top + 6 }]}
+          onLayout={({ nativeEvent }) =>
+            setBannerHeight(nativeEvent.layout.height)
+          }
+        >
+          <Icon name="cloud-offline-outline" size={16} tone="warning" />
+          <Text type="label" tone="warning">
+            Offline
+          </Text>
+          <Text type="small" tone="warning">
+            {RECONNECT_TO_CONTINUE}
+          </Text>
+        </Row>
+      )}
+      <SafeAreaInsetsContext.Provider value={remaining}>
+        <BannerHeight.Provider value={online ? 0 : bannerHeight}>
+          {children}
+        </BannerHeight.Provider>
+      </SafeAreaInsetsContext.Provider>
+      <Toast />
+    </View>
+  );
+}
+
+const useStyles = stylesHook((colors) => ({
+  frame: { flex: 1, backgroundColor: colors.background },
+  banner: {
+    justifyContent: 'center',
+    paddingBottom: 6,
+    backgroundColor: colors.warningContainer,
+  },
+  toastPlace: {
+    bottom: TAB_BAR.height + 2 * TAB_BAR.margin,
+    paddingHorizontal: 16,
+  },
+  toast: { ...column(520), margin: 0, borderRadius: 12 },
+}));

@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { GUTTER, stylesHook } from '../../theme';
+import { IconButton } from '../ui/Button';
+import { Heading } from '../ui/Text';
+import { Row } from './Stack';
+
+export function TabHeader({ title, children }) {
+  return (
+    <Row wrap spread gap={0} style={useStyles().tab}>
+      <Heading level={1} type="title">
+        {title}
+      </Heading>
+      <Row gap={2} style={{ flexShrink: 1 }}>
+        {children}
+      </Row>
+    </Row>
+  );
+}
+
+/** A `modal` has a cross where a pushed screen has an arrow. */
+export function Header({ title, modal, onBack, children }) {
+  const styles = useStyles();
+  return (
+    <Row gap={4} style={styles.bar}>
+      <View style={styles.side}>
+        {onBack && (
+          <IconButton
+            name={modal ? 'Close' : 'Back'}
+            icon={modal ? 'close' : 'arrow-back'}
+            onPress={onBack}
+          />
+        )}
+      </View>
+      <Heading level={1} centre numberOfLines={1}>
+        {title}
+      </Heading>
+      <View style={[styles.side, styles.end]}>{children}</View>
+    </Row>
+  );
+}
+
+const useStyles = stylesHook(() => ({
+  tab: {
+    minHeight: 68,
+    paddingHorizontal: GUTTER,
+    paddingTop: 16,
+    paddingBottom: 8,
+  },
+  bar: { minHeight: 56, paddingHorizontal: 6 },
+  side: { flex: 1, minWidth: 44 },
+  end: { alignItems: 'flex-end' },
+}));

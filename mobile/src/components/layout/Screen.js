@@ -1,0 +1,44 @@
+import { useContext } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { column, GUTTER, stylesHook, WIDTH } from '../../theme';
+import { BannerHeight } from './banner-height';
+
+/** A page clear of the system bars and the keyboard. `footer` sticks to the bottom. */
+export function Screen({ header, footer, wide, bleed, children }) {
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const bannerHeight = useContext(BannerHeight);
+  const width = wide ? styles.wide : styles.readable;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={bannerHeight}
+      style={[
+        styles.page,
+        { paddingTop: bleed ? 0 : top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      {header && <View style={width}>{header}</View>}
+      <View style={[styles.body, width]}>{children}</View>
+      {Boolean(footer) && (
+        <View style={[styles.footer, { paddingBottom: bottom }]}>
+          <View style={[width, styles.footerContent]}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = stylesHook((colors) => ({
+  page: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  readable: column(WIDTH.readable),
+  wide: column(WIDTH.wide),
+  footer: {
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.outlineVariant,
+  },
+  footerContent: { paddingHorizontal: GUTTER, paddingVertical: 12, gap: 8 },
+}));

@@ -1,0 +1,103 @@
+import {
+  createContext,
+  useContext,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+} from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER } from '../../theme';
+
+const MARGIN = 16;
+
+const ScrollContext = createContext(null);
+
+/** Lets a field say that it has the focus, and be found by name. */
+export const useScroll = () => useContext(ScrollContext);
+
+/** A scrolling page that keeps the focused field in view when the keyboard shrinks it. */
+export function Scroll({
+  ref,
+  gap = 20,
+  padding = GUTTER,
+  bottomRoom = 0,
+  style,
+  children,
+}) {
+  const { bottom } = useSafeAreaInsets();
+  const scroller = useRef(null);
+  const content = useRef(null);
+  const viewport = useRef({ top: 0, height: 0 });
+
+  const control = useMemo(() => {
+    const fields = new Map();
+    const locate = (view) =>
+      new Promise((resolve) =>
+        view.measureLayout(content.current, (x, top, width, height) =>
+          resolve({ top, height }),
+        ),
+      );
+
+    function show({ top, height }) {
+      const { top: now, height: room } = viewport.current;
+      const y = Math.min(
+        top - MARGIN,
+        Math.max(now, top + height + MARGIN - room),
+      );
+      if (y !== now) scroller.current?.scrollTo({ y: Math.max(0, y) });
+    }
+
+    const self = {
+      fields,
+      focused: null,
+      reveal: (view) => view && locate(view).then(show),
+      /** Scrolls to whichever of the named fields is highest on the page. */
+      async revealFirst(names) {
+        const places = await Promise.all(
+          names
+            .map((name) => fields.get(name))
+            .filter(Boolean)
+            .map(locate),
+        );
+        if (places.length > 0) show(places.sort((a, b) => a.top - b.top)[0]);
+      },
+    };
+    return self;
+  }, []);
+  useImperativeHandle(ref, () => control, [control]);
+
+  return (
+    <ScrollContext.Provider value={control}>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={32}
+        contentContainerStyle={{ flexGrow: 1 }}
+        onScroll={({ nativeEvent }) =>
+          (viewport.current.top = nativeEvent.contentOffset.y)
+        }
+        onLayout={({ nativeEvent }) => {
+          viewport.current.height = nativeEvent.layout.height;
+          control.reveal(control.focused);
+        }}
+      >
+        <View
+          ref={content}
+          collapsable={false}
+          style={[
+            {
+              flexGrow: 1,
+              gap,
+              padding,
+              paddingBottom: GUTTER + Math.max(bottom, bottomRoom),
+            },
+            style,
+          ]}
+        >
+          {children}
+        </View>
+      </ScrollView>
+    </ScrollContext.Provider>
+  );
+}

@@ -1,0 +1,149 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { usePhotoDrops } from '../../hooks/usePhotoDrops';
+import { PhotoSource } from '../../services/photos/pick-photos';
+import { Field } from '../form/Field';
+import { Row } from '../layout/Stack';
+import { Button } from '../ui/Button';
+import { Photo } from '../ui/Photo';
+import { Sheet } from '../ui/Sheet';
+import { Problem } from '../ui/Text';
+import { AddTile, PhotoTile } from './PhotoTile';
+
+const GRID = { margin: -4 };
+const cell = (index) => ({ width: '25%', padding: 4, zIndex: 20 - index });
+
+function PhotoSheet({ list, index, hasCover, onClose }) {
+  const { key, previewUri, url, problem } = list.photos[index];
+  const andClose = (change) => () => {
+    change();
+    onClose();
+  };
+  const moveTo = (place) => andClose(() => list.moveTo(key, place));
+  return (
+    <Sheet title={`Photo ${index + 1}`} onClose={onClose}>
+      {problem ? (
+        <Problem>{problem}</Problem>
+      ) : (
+        <Photo
+          uri={previewUri}
+          path={url}
+          fit="contain"
+          style={{ height: 220 }}
+        />
+      )}
+      <Row>
+        <Button
+          label="Move earlier"
+          icon="arrow-back"
+          kind="plain"
+          grow
+          disabled={index === 0}
+          onPress={moveTo(index - 1)}
+        />
+        <Button
+          label="Move later"
+          icon="arrow-forward"
+          kind="plain"
+          grow
+          disabled={index === list.photos.length - 1}
+          onPress={moveTo(index + 1)}
+        />
+      </Row>
+      <Row>
+        {hasCover && (
+          <Button
+            label="Make cover"
+            icon="star"
+            kind="soft"
+            grow
+            disabled={index === 0}
+            onPress={moveTo(0)}
+          />
+        )}
+        <Button
+          label="Remove"
+          icon="trash"
+          kind="danger"
+          grow
+          onPress={andClose(() => list.remove(key))}
+        />
+      </Row>
+    </Sheet>
+  );
+}
+
+/** `list` comes from `usePhotoList`. With `hasCover`, the first photo is the cover. */
+export function PhotosField({ list, hasCover, ...field }) {
+  const { photos, max, notice } = list;
+  const dragging = usePhotoDrops(list.add);
+  const [openKey, setOpenKey] = useState(null);
+  const openIndex = photos.findIndex(({ key }) => key === openKey);
+  const hint = dragging
+    ? 'Drop to add.'
+    : hasCover &&
+      photos.length > 1 &&
+      'Tap a photo to move it or make it the cover.';
+
+  return (
+    <Field
+      name="photoUrls"
+      label="Photos"
+      aside={`${photos.length} of ${max}`}
+      hint={hint}
+      {...field}
+    >
+      <Row wrap gap={0} style={GRID}>
+        {photos.map((photo, index) => (
+          <View key={photo.key} style={cell(index)}>
+            <PhotoTile
+              photo={photo}
+              number={index + 1}
+              isCover={hasCover && index === 0}
+              onOpen={() => setOpenKey(photo.key)}
+              onRetry={() => list.retry(photo.key)}
+              onRemove={() => list.remove(photo.key)}
+            />
+          </View>
+        ))}
+        {photos.length < max && (
+          <>
+            <View style={cell(max)}>
+              <AddTile
+                icon="images-outline"
+                label="Gallery"
+                name="Add photos from the gallery"
+                lit={dragging}
+                onPress={() => list.pick(PhotoSource.GALLERY)}
+              />
+            </View>
+            <View style={cell(max)}>
+              <AddTile
+                icon="camera-outline"
+                label="Camera"
+                name="Take a photo with the camera"
+                onPress={() => list.pick(PhotoSource.CAMERA)}
+              />
+            </View>
+          </>
+        )}
+      </Row>
+      <Problem type="caption" tone="warning">
+        {notice}
+      </Problem>
+      {photos.map(({ key, problem }, index) => (
+        <Problem key={key} type="caption">
+          {problem && `Photo ${index + 1}: ${problem}`}
+        </Problem>
+      ))}
+      {openIndex >= 0 && (
+        <PhotoSheet
+          list={list}
+          index={openIndex}
+          hasCover={hasCover}
+          onClose={() => setOpenKey(null)}
+        />
+      )}
+    </Field>
+  );
+}

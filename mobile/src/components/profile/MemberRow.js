@@ -1,0 +1,27 @@
+import { Row, Stack } from '../layout/Stack';
+import { Avatar } from '../ui/Photo';
+import { Rating } from '../ui/Rating';
+import { Text } from '../ui/Text';
+
+/** An account made through the API may have no name yet. */
+export const nameOf = (user) => user.displayName || 'A neighbour';
+
+export const MemberRow = ({ user, caption }) => (
+  <Row gap={12}>
+    <Stack gap={2} grow>
+      {caption && (
+        <Text type="caption" quiet>
+          {caption}
+        </Text>
+      )}
+      <Text type="strong">{nameOf(user)}</Text>
+      <Row wrap gap={4}>
+        <Rating of={user} />
+        <Text type="small" quiet>
+          · member since {new Date(user.createdAt).getFullYear()}
+        </Text>
+      </Row>
+    </Stack>
+    <Avatar user={user} size={52} />
+  </Row>
+);

@@ -1,0 +1,25 @@
+import { useDispatch } from 'react-redux';
+import { signOut } from '../../services/sign-out';
+import { Button } from '../ui/Button';
+import { useConfirm } from '../ui/Confirm';
+
+export function SignOutButton({ kind = 'danger' }) {
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const question = {
+    title: 'Sign out?',
+    body: 'Drafts and saved pages on this device will be removed.',
+    yes: 'Sign out',
+    no: 'Stay',
+    danger: true,
+  };
+  return (
+    <Button
+      label="Sign out"
+      icon="log-out-outline"
+      kind={kind}
+      large
+      onPress={async () => (await confirm(question)) && dispatch(signOut())}
+    />
+  );
+}

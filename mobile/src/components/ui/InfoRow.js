@@ -1,0 +1,63 @@
+import { TOUCH } from '../../theme';
+import { Row, Stack } from '../layout/Stack';
+import { Icon, IconDisc } from './Icon';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+const TARGET = { minHeight: TOUCH, justifyContent: 'center', borderRadius: 8 };
+
+/** An icon, a title and a line of detail. With `onPress` it leads somewhere. */
+export function InfoRow({
+  icon,
+  title,
+  detail,
+  end,
+  onPress,
+  style,
+  ...props
+}) {
+  const content = (
+    <Row gap={12}>
+      <IconDisc name={icon} />
+      <Stack gap={0} grow>
+        <Text type="strong">{title}</Text>
+        {Boolean(detail) && (
+          <Text type="small" quiet>
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      {end ??
+        (onPress && (
+          <Icon name="chevron-forward" size={18} tone="onSurfaceVariant" />
+        ))}
+    </Row>
+  );
+  return onPress ? (
+    <Touch onPress={onPress} style={[TARGET, style]} {...props}>
+      {content}
+    </Touch>
+  ) : (
+    content
+  );
+}
+
+export function RadioRow({ chosen, disabled, end, ...row }) {
+  const mark = (
+    <Icon
+      name={chosen ? 'radio-button-on' : 'radio-button-off'}
+      size={22}
+      tone={chosen ? 'primary' : 'onSurfaceVariant'}
+    />
+  );
+  return (
+    <InfoRow
+      role="radio"
+      aria-checked={chosen}
+      disabled={disabled}
+      end={end || mark}
+      style={disabled && { opacity: 0.6 }}
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import { FailedState } from './EmptyState';
+import { Spinner } from './Spinner';
+
+export const Waiting = () => <Spinner size="large" style={{ margin: 48 }} />;
+
+/** Draws `children(data)` once a query has any, and its loading or failed state until then. */
+export function Loaded({ query, children }) {
+  if (query.currentData) return children(query.currentData);
+  return query.isError ? <FailedState query={query} /> : <Waiting />;
+}

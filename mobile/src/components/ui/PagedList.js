@@ -1,0 +1,129 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { Platform, RefreshControl } from 'react-native';
+import { useOnline } from '../../hooks/useOnline';
+import { useTabBarRoom } from '../../hooks/useTabBarRoom';
+import { GUTTER, useColors } from '../../theme';
+import { Stack } from '../layout/Stack';
+import { Button, IconButton } from './Button';
+import { FailedState } from './EmptyState';
+import { Waiting } from './Loaded';
+import { Spinner } from './Spinner';
+import { Problem, Text } from './Text';
+
+// Rows are padded by half a gap each, which also spaces the columns of a grid.
+export const HALF_GAP = 6;
+
+const idOf = (entry) => entry.id;
+
+export const useEntries = (data) =>
+  useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+
+export const reloadList = (query) =>
+  query.refetch({ refetchCachedPages: false });
+
+/** Browsers have no pull to refresh. */
+export const RefreshButton = ({ onPress }) =>
+  Platform.OS === 'web' && (
+    <IconButton name="Refresh" icon="refresh" onPress={onPress} />
+  );
+
+export function NextPage({ query }) {
+  const online = useOnline();
+  if (query.isFetchingNextPage) return <Spinner style={{ margin: 24 }} />;
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <Stack align="center" style={{ margin: 16 }}>
+      <Text quiet centre>
+        {online
+          ? 'The next page could not be loaded.'
+          : 'Reconnect to see more.'}
+      </Text>
+      <Button label="Load more" kind="soft" onPress={query.fetchNextPage} />
+    </Stack>
+  );
+}
+
+/**
+ * A recycled list over an infinite query. Loading, empty, failed and
+ * next-page-failed each look different. `end` shows after the last entry.
+ */
+export function PagedList({
+  query,
+  entries,
+  loading = <Waiting />,
+  empty,
+  end,
+  header,
+  onRefresh = () => reloadList(query),
+  ...list
+}) {
+  const colors = useColors();
+  const online = useOnline();
+  const { room } = useTabBarRoom();
+  const [refreshing, setRefreshing] = useState(false);
+  const all = useEntries(query.currentData);
+  const shown = entries ?? all;
+
+  async function refresh() {
+    setRefreshing(true);
+    await onRefresh();
+    setRefreshing(false);
+  }
+
+  const stale = shown && online && query.isError && !query.isFetchNextPageError;
+  const nothing = shown ? (
+    empty
+  ) : query.isError ? (
+    <FailedState query={query} />
+  ) : (
+    loading
+  );
+  return (
+    <FlashList
+      data={shown}
+      keyExtractor={idOf}
+      contentContainerStyle={{
+        paddingHorizontal: GUTTER - HALF_GAP,
+        paddingBottom: room,
+      }}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={2}
+      onEndReached={() =>
+        query.hasNextPage &&
+        !query.isFetchNextPageError &&
+        query.fetchNextPage()
+      }
+      refreshControl={
+        Platform.OS === 'web' ? undefined : (
+          <RefreshControl
+            refreshing={refreshing}
+            onRefresh={refresh}
+            tintColor={colors.primary}
+            colors={[colors.fill]}
+          />
+        )
+      }
+      ListHeaderComponent={
+        <>
+          {header}
+          <Problem centre style={{ margin: HALF_GAP }}>
+            {stale && `This may be out of date. ${query.error.message}`}
+          </Problem>
+        </>
+      }
+      ListEmptyComponent={nothing}
+      ListFooterComponent={
+        shown?.length > 0 ? (
+          query.hasNextPage ? (
+            <NextPage query={query} />
+          ) : (
+            end
+          )
+        ) : null
+      }
+      {...list}
+    />
+  );
+}

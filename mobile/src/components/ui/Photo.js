@@ -1,0 +1,46 @@
+import { Image } from 'expo-image';
+import { mediaUri } from '../../api/http';
+import { useColors } from '../../theme';
+import { IconDisc } from './Icon';
+
+/** `path` is a photo on the server, and `uri` one on the device. Without `alt` it is decoration. */
+export function Photo({
+  path,
+  uri = path && mediaUri(path),
+  placeholder,
+  alt = '',
+  fit = 'cover',
+  style,
+}) {
+  const backgroundColor = useColors().surfaceVariant;
+  // A signed URL changes while its photo does not.
+  const cacheKey = uri?.split('?')[0];
+  return (
+    <Image
+      source={uri ? { uri, cacheKey } : null}
+      recyclingKey={cacheKey}
+      placeholder={placeholder && { thumbhash: placeholder }}
+      placeholderContentFit={fit}
+      contentFit={fit}
+      accessibilityLabel={alt}
+      accessible={Boolean(alt)}
+      style={[fit === 'cover' && { backgroundColor }, style]}
+    />
+  );
+}
+
+export const Thumbnail = ({ size = 64, ...photo }) => (
+  <Photo {...photo} style={{ width: size, height: size, borderRadius: 12 }} />
+);
+
+export function Avatar({ user, uri, size = 48 }) {
+  if (!uri && !user.photoUrl) return <IconDisc name="person" size={size} />;
+  return (
+    <Photo
+      path={user.photoUrl}
+      uri={uri}
+      alt={`Photo of ${user.displayName || 'you'}`}
+      style={{ width: size, height: size, borderRadius: size / 2 }}
+    />
+  );
+}

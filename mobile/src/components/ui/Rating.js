@@ -1,0 +1,19 @@
+import { Row } from '../layout/Stack';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export const ratingInWords = ({ ratingAvg, ratingCount }) =>
+  ratingCount === 0 ? 'New' : `${ratingAvg.toFixed(1)} (${ratingCount})`;
+
+export const Rating = ({ of }) => (
+  <Row gap={4}>
+    <Icon
+      name={of.ratingCount === 0 ? 'star-outline' : 'star'}
+      size={14}
+      tone="warning"
+    />
+    <Text type="small" quiet>
+      {ratingInWords(of)}
+    </Text>
+  </Row>
+);

@@ -1,0 +1,18 @@
+import { formatMoney, parsePrice } from '@nearlend/rules/money';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { LOCALE } from '../services/format';
+import { selectInstallation } from '../store/device';
+
+export function useMoney() {
+  const { currency } = useSelector(selectInstallation);
+  return useMemo(() => {
+    const style = { currency, locale: LOCALE };
+    return {
+      symbol: formatMoney(0, style).replace(/[\p{N}\s]/gu, ''),
+      short: (cents) => formatMoney(cents, style),
+      exact: (cents) => formatMoney(cents, { ...style, exact: true }),
+      parse: (typed) => parsePrice(typed, style),
+    };
+  }, [currency]);
+}

@@ -1,0 +1,49 @@
+import { BookingSide, SocketEvent } from '@nearlend/rules/vocabulary';
+import { useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { api } from '../api';
+import { accountsApi } from '../api/accounts';
+import { bookingsApi, bookingTags } from '../api/bookings';
+import { notify } from '../services/notifications';
+import { discardStrayPhotos, resumePhotos } from '../services/photos/uploads';
+import { openSocket } from '../services/socket';
+import { useOnline } from './useOnline';
+import { useSocketEvent } from './useSocketEvent';
+
+const NO_RENDER = { selectFromResult: () => ({}) };
+
+/** What runs for as long as somebody is signed in: the socket, uploads, and what must be there offline. */
+export function useSignedInServices() {
+  const dispatch = useDispatch();
+  const online = useOnline();
+  const reload = (...tags) => dispatch(api.util.invalidateTags(tags));
+
+  accountsApi.useMeQuery(undefined, { refetchOnFocus: true, ...NO_RENDER });
+  bookingsApi.useBookingsInfiniteQuery(BookingSide.BORROWING, NO_RENDER);
+  bookingsApi.useBookingsInfiniteQuery(BookingSide.LENDING, NO_RENDER);
+
+  useEffect(() => {
+    dispatch(discardStrayPhotos());
+    return openSocket(dispatch);
+  }, [dispatch]);
+
+  useEffect(() => {
+    dispatch(resumePhotos());
+  }, [dispatch, online]);
+
+  // Whatever happened while the socket was down was not heard.
+  useSocketEvent('connect', () =>
+    reload('Me', 'Notices', 'Claims', 'Chats', 'Bookings'),
+  );
+  useSocketEvent(SocketEvent.NEW, () => reload('Chats'));
+  useSocketEvent(SocketEvent.READ, () => reload('Chats'));
+  useSocketEvent(SocketEvent.NOTICE, (notice) => {
+    reload(
+      'Me',
+      'Notices',
+      'Claims',
+      ...(notice.bookingId ? bookingTags(notice.bookingId) : []),
+    );
+    if (!notice.seen) dispatch(notify(notice));
+  });
+}

@@ -1,0 +1,65 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { Platform, View } from 'react-native';
+import { chatsApi } from '../api/chats';
+import { BookingsScreen } from '../screens/BookingsScreen';
+import { FeedScreen } from '../screens/FeedScreen';
+import { InboxScreen } from '../screens/InboxScreen';
+import { MyItemsScreen } from '../screens/MyItemsScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
+import { FloatingTabBar } from './FloatingTabBar';
+
+const Tab = createBottomTabNavigator();
+
+// A browser would still let the keyboard reach the tabs that lie underneath.
+function HiddenUnlessFocused({ children }) {
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View style={[{ flex: 1 }, hidden && { visibility: 'hidden' }]}>
+      {children}
+    </View>
+  );
+}
+
+export function Tabs() {
+  const unreadMessages =
+    chatsApi.useChatsInfiniteQuery().data?.pages[0].unreadTotal ?? 0;
+  const unread =
+    unreadMessages +
+    (chatsApi.useNoticesInfiniteQuery().data?.pages[0].unseen ?? 0);
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => (
+        <HiddenUnlessFocused>{children}</HiddenUnlessFocused>
+      )}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    >
+      <Tab.Screen
+        name="Feed"
+        component={FeedScreen}
+        options={{ title: 'Feed', icon: 'compass' }}
+      />
+      <Tab.Screen
+        name="MyItems"
+        component={MyItemsScreen}
+        options={{ title: 'My items', icon: 'cube' }}
+      />
+      <Tab.Screen
+        name="Bookings"
+        component={BookingsScreen}
+        options={{ title: 'Bookings', icon: 'calendar' }}
+      />
+      <Tab.Screen
+        name="Inbox"
+        component={InboxScreen}
+        options={{ title: 'Inbox', icon: 'chatbubbles', unread }}
+      />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={{ title: 'Profile', icon: 'person' }}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,59 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+import { accountsApi } from '../api/accounts';
+import { Screen } from '../components/layout/Screen';
+import { Loaded } from '../components/ui/Loaded';
+import { useSignedInServices } from '../hooks/useSignedInServices';
+import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { selectInstallation } from '../store/device';
+import { selectUser } from '../store/session';
+import { SignedInStack } from './SignedInStack';
+import { SignedOutStack } from './SignedOutStack';
+import { linking } from './links';
+import { navigator } from './navigator';
+
+const documentTitle = {
+  formatter: (options) =>
+    options?.title ? `${options.title} · Nearlend` : 'Nearlend',
+};
+
+const Container = (props) => (
+  <NavigationContainer
+    theme={useTheme().navigation}
+    documentTitle={documentTitle}
+    {...props}
+  />
+);
+
+// Links are read only from here on, so one that was opened before sign-in still leads to its screen.
+function SignedIn({ user }) {
+  useSignedInServices();
+  if (!user.displayName) return <ProfileSetupScreen />;
+  return (
+    <Container ref={navigator} linking={linking}>
+      <SignedInStack />
+    </Container>
+  );
+}
+
+export function Navigation() {
+  const user = useSelector(selectUser);
+  const installation = useSelector(selectInstallation);
+  const query = accountsApi.useInstallationQuery();
+
+  if (!user)
+    return (
+      <Container>
+        <SignedOutStack />
+      </Container>
+    );
+  // No price can be shown until the currency is known.
+  if (!installation)
+    return (
+      <Screen>
+        <Loaded query={query}>{() => null}</Loaded>
+      </Screen>
+    );
+  return <SignedIn key={user.id} user={user} />;
+}

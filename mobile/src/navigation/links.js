@@ -1,0 +1,36 @@
+import { SERVER_URL } from '../api/server-address';
+import { getInitialURL } from './pending-link';
+
+export const linking = {
+  prefixes: ['nearlend://', SERVER_URL],
+  getInitialURL,
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Feed: '',
+          MyItems: 'my-items',
+          Bookings: 'bookings',
+          Inbox: 'inbox',
+          Profile: 'profile',
+        },
+      },
+      Search: 'search',
+      UploadItem: 'upload',
+      ItemDetail: 'items/:id',
+      EditItem: 'items/:id/edit',
+      RequestForm: 'items/:id/request',
+      BookingDetail: 'bookings/:id',
+      Chat: 'bookings/:id/chat',
+      ClaimForm: 'bookings/:id/claim',
+      ReviewForm: 'bookings/:id/review',
+      ClaimStatus: 'claims/:id',
+      Notices: 'notices',
+      EditProfile: 'profile/edit',
+      AdminConsole: 'admin',
+    },
+  },
+};
+
+export const linkToItem = (id) => `${SERVER_URL}/items/${id}`;

@@ -1,0 +1,19 @@
+import { Header } from '../../components/layout/Header';
+import {
+  ProfileForm,
+  useProfileForm,
+} from '../../components/profile/ProfileForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+
+export function EditProfileScreen({ navigation }) {
+  const profile = useProfileForm();
+  const leave = useLeaveGuard(profile.hasChanges);
+  return (
+    <ProfileForm
+      profile={profile}
+      header={<Header title="Edit profile" onBack={navigation.goBack} />}
+      saveLabel="Save"
+      onSave={profile.save(() => leave(navigation.goBack))}
+    />
+  );
+}

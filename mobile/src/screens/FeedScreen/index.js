@@ -1,0 +1,98 @@
+import { useScrollToTop } from '@react-navigation/native';
+
+import { useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { CardList } from '../../components/items/CardList';
+import { CategoryChips } from '../../components/items/CategoryChips';
+import { NoPlace } from '../../components/items/NoPlace';
+import { EndOfNearby, WidenButton } from '../../components/items/WidenRadius';
+import {
+  SEARCH_PROMPT,
+  useSearchPill,
+} from '../../components/items/search-pill';
+import { TabHeader } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { Stack } from '../../components/layout/Stack';
+import { AreaChip } from '../../components/location/AreaChip';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Icon } from '../../components/ui/Icon';
+import { RefreshButton, reloadList } from '../../components/ui/PagedList';
+import { Text } from '../../components/ui/Text';
+import { Touch } from '../../components/ui/Touch';
+import { useFeed } from '../../hooks/useFeed';
+import { useFollowDevice } from '../../hooks/useLocate';
+import { selectArea } from '../../store/browsing';
+import { GUTTER } from '../../theme';
+
+export function FeedScreen({ navigation }) {
+  const { pill } = useSearchPill();
+  const { origin, radius } = useSelector(selectArea);
+  const [category, setCategory] = useState();
+  const feed = useFeed(category);
+  const list = useRef(null);
+  useScrollToTop(list);
+  const follow = useFollowDevice();
+
+  function refresh() {
+    follow();
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    return origin && reloadList(feed);
+  }
+
+  const header = (
+    <Stack gap={4}>
+      <TabHeader title="Nearby">
+        <RefreshButton onPress={refresh} />
+        <AreaChip />
+      </TabHeader>
+      <Touch
+        aria-label="Search"
+        onPress={() => navigation.navigate('Search', { category })}
+        style={[pill, { marginHorizontal: GUTTER, marginBottom: 4 }]}
+      >
+        <Icon name="search" tone="onSurfaceVariant" />
+        <Text quiet numberOfLines={1}>
+          {SEARCH_PROMPT}
+        </Text>
+      </Touch>
+      <CategoryChips value={category} onChange={setCategory} />
+    </Stack>
+  );
+
+  const empty = (
+    <EmptyState
+      icon="compass-outline"
+      title={`No items within ${radius} km yet`}
+      body={
+        category
+          ? 'Try another category, or look a little further.'
+          : 'Look a little further, or be the first to lend something here.'
+      }
+    >
+      <WidenButton />
+      <Button
+        label="List an item"
+        kind="link"
+        onPress={() => navigation.navigate('UploadItem')}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <Screen wide header={header}>
+      {origin ? (
+        <CardList
+          ref={list}
+          query={feed}
+          about={[origin, category]}
+          empty={empty}
+          end={<EndOfNearby />}
+          onRefresh={refresh}
+        />
+      ) : (
+        <NoPlace />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { chatsApi } from '../../api/chats';
+import { TabHeader } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { Card, Row, Stack } from '../../components/layout/Stack';
+import { nameOf } from '../../components/profile/MemberRow';
+import { Chip } from '../../components/ui/Chip';
+import { EmptyState } from '../../components/ui/EmptyState';
+import {
+  HALF_GAP,
+  PagedList,
+  RefreshButton,
+  reloadList,
+} from '../../components/ui/PagedList';
+import { Thumbnail } from '../../components/ui/Photo';
+import { Tag } from '../../components/ui/Tag';
+import { Text } from '../../components/ui/Text';
+import { formatShortMoment } from '../../services/format';
+
+function Thread({
+  chat: { cardUrl, title, otherParty, lastMessage, unreadCount, activeAt },
+  onPress,
+}) {
+  return (
+    <Card
+      role="link"
+      onPress={onPress}
+      style={{ margin: HALF_GAP, padding: 12 }}
+    >
+      <Row gap={12}>
+        <Thumbnail path={cardUrl} />
+        <Stack gap={0} grow>
+          <Row>
+            <Text type="strong" grow numberOfLines={1}>
+              {nameOf(otherParty)}
+            </Text>
+            <Text type="caption" quiet>
+              {formatShortMoment(activeAt)}
+            </Text>
+          </Row>
+          <Text type="caption" tone="primary" numberOfLines={1}>
+            {title}
+          </Text>
+          <Row>
+            <Text
+              type={unreadCount > 0 ? 'label' : 'small'}
+              quiet={unreadCount === 0}
+              grow
+              numberOfLines={1}
+            >
+              {lastMessage ? lastMessage.body || 'Photo' : 'No messages yet'}
+            </Text>
+            {unreadCount > 0 && (
+              <Tag label={`${unreadCount} new`} tone="onFill" />
+            )}
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+export function InboxScreen({ navigation }) {
+  const query = chatsApi.useChatsInfiniteQuery();
+  const unseen = chatsApi.useNoticesInfiniteQuery().data?.pages[0].unseen;
+  const header = (
+    <TabHeader title="Inbox">
+      <RefreshButton onPress={() => reloadList(query)} />
+      <Chip
+        icon="notifications"
+        label={unseen ? `Updates · ${unseen}` : 'Updates'}
+        selected={unseen > 0}
+        onPress={() => navigation.navigate('Notices')}
+      />
+    </TabHeader>
+  );
+  return (
+    <Screen header={header}>
+      <PagedList
+        query={query}
+        renderItem={({ item }) => (
+          <Thread
+            chat={item}
+            onPress={() => navigation.navigate('Chat', { id: item.id })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title="No chats yet"
+            body="A chat opens when a request is approved."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import {
+  RESET_FIELDS,
+  RESET_REQUEST_FIELDS,
+} from '@nearlend/rules/account-fields';
+import { accountsApi } from '../../api/accounts';
+import {
+  CodeField,
+  EmailField,
+  PasswordField,
+  SignInPage,
+  SubmitRow,
+} from '../../components/form/SignInForm';
+import { Header } from '../../components/layout/Header';
+import { Button } from '../../components/ui/Button';
+import { useCodeFlow } from '../../hooks/useCodeFlow';
+
+export function PasswordResetScreen({ navigation, route }) {
+  const { form, sent, submit, startOver } = useCodeFlow({
+    askChecks: RESET_REQUEST_FIELDS,
+    enterChecks: RESET_FIELDS,
+    defaults: { email: route.params.email, code: '', password: '' },
+    sendCode: accountsApi.useSendResetCodeMutation()[0],
+    enterCode: accountsApi.useResetPasswordMutation()[0],
+  });
+
+  return (
+    <SignInPage
+      header={<Header title="Reset password" onBack={navigation.goBack} />}
+    >
+      <EmailField
+        form={form}
+        readOnly={Boolean(sent)}
+        onSubmitEditing={submit}
+      />
+      {sent && (
+        <CodeField
+          form={form}
+          hint="If that address has an account, we sent it a code."
+        />
+      )}
+      {sent && (
+        <PasswordField
+          form={form}
+          label="New password"
+          isNew
+          onSubmitEditing={submit}
+        />
+      )}
+      <SubmitRow
+        form={form}
+        label={sent ? 'Set password and sign in' : 'Send code'}
+        onPress={submit}
+      />
+      {sent && (
+        <Button label="Get another code" kind="link" onPress={startOver} />
+      )}
+    </SignInPage>
+  );
+}

@@ -1,0 +1,101 @@
+import { Role } from '@nearlend/rules/vocabulary';
+import { Platform, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Field } from '../../components/form/Field';
+import { TabHeader } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { Scroll } from '../../components/layout/Scroll';
+import { Card, Row, Stack } from '../../components/layout/Stack';
+import { PayoutCard } from '../../components/profile/PayoutCard';
+import { SignOutButton } from '../../components/profile/SignOutButton';
+import { Icon } from '../../components/ui/Icon';
+import { InfoRow } from '../../components/ui/InfoRow';
+import { Avatar } from '../../components/ui/Photo';
+import { Segments } from '../../components/ui/Segments';
+import { Heading, Text } from '../../components/ui/Text';
+import { Touch } from '../../components/ui/Touch';
+import { useTabBarRoom } from '../../hooks/useTabBarRoom';
+import { choicesOf } from '../../services/format';
+import { appearanceChosen } from '../../store/device';
+import { selectUser } from '../../store/session';
+import { useStyles } from './ProfileScreen.styles';
+
+const APPEARANCES = choicesOf(['dark', 'light', 'system']);
+
+const Figure = ({ value, label }) => (
+  <Stack gap={0} grow align="center">
+    <Text type="price">{value}</Text>
+    <Text type="caption" quiet centre>
+      {label}
+    </Text>
+  </Stack>
+);
+
+export function ProfileScreen({ navigation }) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const user = useSelector(selectUser);
+  const appearance = useSelector((state) => state.device.appearance);
+  const edit = () => navigation.navigate('EditProfile');
+
+  return (
+    <Screen header={<TabHeader title="Profile" />}>
+      <Scroll gap={16} bottomRoom={useTabBarRoom().room}>
+        <Stack align="center">
+          <Touch
+            aria-label="Change your photo"
+            onPress={edit}
+            style={styles.avatar}
+          >
+            <Avatar user={user} size={110} />
+            <View style={styles.badge}>
+              <Icon name="pencil" size={14} tone="onFill" />
+            </View>
+          </Touch>
+          <Heading type="headline" centre>
+            {user.displayName}
+          </Heading>
+        </Stack>
+        <Card>
+          <Row>
+            <Figure
+              value={user.ratingAvg?.toFixed(1) ?? 'New'}
+              label="Rating"
+            />
+            <Figure value={user.ratingCount} label="Reviews" />
+            <Figure
+              value={new Date(user.createdAt).getFullYear()}
+              label="Member since"
+            />
+          </Row>
+        </Card>
+        <Card>
+          <InfoRow
+            icon="person-outline"
+            title="Edit profile"
+            detail="Name, photo and home area"
+            onPress={edit}
+          />
+          {user.role === Role.AGENT && Platform.OS === 'web' && (
+            <InfoRow
+              icon="shield-outline"
+              title="Admin console"
+              detail="The claim queue"
+              onPress={() => navigation.navigate('AdminConsole')}
+            />
+          )}
+          <Field label="Theme">
+            <Segments
+              name="Theme"
+              choices={APPEARANCES}
+              value={appearance}
+              onChange={(choice) => dispatch(appearanceChosen(choice))}
+            />
+          </Field>
+        </Card>
+        <PayoutCard />
+        <SignOutButton />
+      </Scroll>
+    </Screen>
+  );
+}

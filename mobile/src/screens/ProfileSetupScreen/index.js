@@ -1,0 +1,20 @@
+import { Header } from '../../components/layout/Header';
+import {
+  ProfileForm,
+  useProfileForm,
+} from '../../components/profile/ProfileForm';
+import { SignOutButton } from '../../components/profile/SignOutButton';
+
+export function ProfileSetupScreen() {
+  const profile = useProfileForm();
+  return (
+    <ProfileForm
+      profile={profile}
+      header={<Header title="Set up your profile" />}
+      saveLabel="Continue"
+      onSave={profile.save()}
+    >
+      <SignOutButton kind="link" />
+    </ProfileForm>
+  );
+}

@@ -1,0 +1,32 @@
+import { FormText } from '../../../components/form/TextField';
+import { Chip, ChipWrap } from '../../../components/ui/Chip';
+import { TEST_CARDS } from '../../../services/payments';
+
+export function CardField({ form }) {
+  const typed = form.watch('paymentMethod');
+  return (
+    <FormText
+      form={form}
+      name="paymentMethod"
+      label="Card number"
+      aside="Test payments"
+      hint="No real money moves. Choose a test card."
+      inputMode="numeric"
+      autoComplete="off"
+    >
+      <ChipWrap role="radiogroup" aria-label="Test cards">
+        {TEST_CARDS.map(({ number, label }) => (
+          <Chip
+            key={number}
+            role="radio"
+            label={label}
+            selected={typed === number}
+            onPress={() =>
+              form.setValue('paymentMethod', number, { shouldValidate: true })
+            }
+          />
+        ))}
+      </ChipWrap>
+    </FormText>
+  );
+}

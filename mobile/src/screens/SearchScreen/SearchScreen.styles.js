@@ -1,0 +1,12 @@
+import { GUTTER, stylesHook } from '../../theme';
+
+export const useStyles = stylesHook((colors) => ({
+  bar: {
+    paddingLeft: 6,
+    paddingRight: GUTTER,
+    paddingTop: 12,
+    paddingBottom: 8,
+  },
+  pill: { flex: 1, borderColor: colors.primary },
+  note: { margin: 6 },
+}));

@@ -1,0 +1,47 @@
+import { itemsApi } from '../../../api/items';
+import { WidenButton } from '../../../components/items/WidenRadius';
+import { Button } from '../../../components/ui/Button';
+import { EmptyState } from '../../../components/ui/EmptyState';
+
+/** Offers only the changes that the server says would find something. */
+export function NoResults({ search, onChange, onClearWords }) {
+  const { currentData: loosenings } = itemsApi.useLooseningsQuery(search);
+  const offers = {
+    maxPrice: ['Remove the max price', () => onChange({ maxPrice: undefined })],
+    dates: [
+      'Search any dates',
+      () => onChange({ from: undefined, to: undefined }),
+    ],
+    priceUnit: ['Allow any unit', () => onChange({ priceUnit: undefined })],
+    category: [
+      'Search all categories',
+      () => onChange({ category: undefined }),
+    ],
+    q: ['Clear the words', onClearWords],
+  };
+  const body =
+    loosenings?.length === 0
+      ? 'Try other words, fewer filters, or another place.'
+      : 'One change would find something:';
+
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={`Nothing matches within ${search.radius} km`}
+      body={loosenings ? body : ' '}
+    >
+      {loosenings?.map((name) =>
+        offers[name] ? (
+          <Button
+            key={name}
+            label={offers[name][0]}
+            kind="soft"
+            onPress={offers[name][1]}
+          />
+        ) : (
+          <WidenButton key={name} kind="soft" />
+        ),
+      )}
+    </EmptyState>
+  );
+}

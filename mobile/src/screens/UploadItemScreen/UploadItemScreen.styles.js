@@ -1,0 +1,19 @@
+import { centred, raised, RADIUS, stylesHook } from '../../theme';
+
+export const useStyles = stylesHook((colors) => ({
+  tiles: { margin: -4 },
+  cell: { padding: 4 },
+  tile: {
+    ...raised(colors, RADIUS.button),
+    ...centred,
+    minHeight: 64,
+    paddingVertical: 8,
+    gap: 4,
+  },
+  chosenTile: {
+    backgroundColor: colors.primaryContainer,
+    borderColor: colors.primary,
+  },
+  wrongTile: { borderColor: colors.error },
+  units: { flexGrow: 1 },
+}));

@@ -1,0 +1,66 @@
+import { Category } from '@nearlend/rules/vocabulary';
+import { useWindowDimensions, View } from 'react-native';
+import { Field } from '../../../components/form/Field';
+import { Row } from '../../../components/layout/Stack';
+import { Icon } from '../../../components/ui/Icon';
+import { Text } from '../../../components/ui/Text';
+import { Touch } from '../../../components/ui/Touch';
+import { choicesOf } from '../../../services/format';
+import { useStyles } from '../UploadItemScreen.styles';
+
+const ICONS = {
+  [Category.TOOLS]: 'construct',
+  [Category.VEHICLES]: 'bicycle',
+  [Category.WATER]: 'boat',
+  [Category.OUTDOOR]: 'bonfire',
+  [Category.ELECTRONICS]: 'camera',
+  [Category.PARTY]: 'balloon',
+  [Category.HOME]: 'bed',
+  [Category.OTHER]: 'ellipsis-horizontal',
+};
+
+export function CategoryTiles({ listing: { draft, fields, change }, error }) {
+  const styles = useStyles();
+  const { width: screen, fontScale } = useWindowDimensions();
+  const width = screen / fontScale < 320 ? '50%' : '25%';
+  return (
+    <Field
+      name="category"
+      label="Category"
+      aside={!draft.category && fields.category && 'Suggested from the title'}
+      error={error}
+    >
+      <Row
+        wrap
+        gap={0}
+        role="radiogroup"
+        aria-label="Category"
+        style={styles.tiles}
+      >
+        {choicesOf(Category).map(({ value, label }) => {
+          const chosen = value === fields.category;
+          const tone = chosen ? 'onSurface' : 'onSurfaceVariant';
+          return (
+            <View key={value} style={[styles.cell, { width }]}>
+              <Touch
+                role="radio"
+                aria-checked={chosen}
+                onPress={() => change({ category: value })}
+                style={[
+                  styles.tile,
+                  chosen && styles.chosenTile,
+                  error && styles.wrongTile,
+                ]}
+              >
+                <Icon name={ICONS[value]} size={22} tone={tone} />
+                <Text type="caption" tone={tone}>
+                  {label}
+                </Text>
+              </Touch>
+            </View>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}

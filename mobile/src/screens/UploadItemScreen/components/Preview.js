@@ -1,0 +1,68 @@
+import { publicPoint } from '@nearlend/rules/geography';
+import { useSelector } from 'react-redux';
+import { ItemCard } from '../../../components/items/ItemCard';
+import { ItemPresentation } from '../../../components/items/ItemPresentation';
+import { PriceWithFees } from '../../../components/items/PriceWithFees';
+import { Header } from '../../../components/layout/Header';
+import { Screen } from '../../../components/layout/Screen';
+import { Scroll } from '../../../components/layout/Scroll';
+import { Row, Stack } from '../../../components/layout/Stack';
+import { Button } from '../../../components/ui/Button';
+import { Overlay } from '../../../components/ui/Overlay';
+import { Text } from '../../../components/ui/Text';
+import { PhotoState } from '../../../store/photos';
+import { selectUser } from '../../../store/session';
+import { GUTTER } from '../../../theme';
+
+/** The draft, drawn by the same components as the feed and Item detail. */
+export function Preview({
+  listing: { draft, fields, pin },
+  item,
+  photos,
+  onClose,
+}) {
+  const owner = useSelector(selectUser);
+  const slides = photos
+    .filter(({ state }) => state !== PhotoState.UNUSABLE)
+    .map(({ url, previewUri }) => ({ url, uri: previewUri }));
+  const shown = {
+    price: 0,
+    ratingAvg: item?.ratingAvg ?? null,
+    ratingCount: item?.ratingCount ?? 0,
+    ...fields,
+    ...(pin && publicPoint(pin)),
+    title: draft.title.trim() || 'No title yet',
+    photos: slides,
+    cardUrl: slides[0]?.url,
+    cardUri: slides[0]?.uri,
+    owner,
+  };
+  const footer = (
+    <Row gap={12}>
+      <PriceWithFees of={shown} />
+      <Button label="Keep editing" grow onPress={onClose} />
+    </Row>
+  );
+
+  return (
+    <Overlay name="Preview" onClose={onClose}>
+      <Screen
+        header={<Header title="Preview" modal onBack={onClose} />}
+        footer={footer}
+      >
+        <Scroll padding={0} gap={8}>
+          <Stack style={{ paddingHorizontal: GUTTER }}>
+            <Text type="label" quiet>
+              In the feed
+            </Text>
+            <ItemCard card={shown} />
+            <Text type="label" quiet style={{ marginTop: 16 }}>
+              When opened
+            </Text>
+          </Stack>
+          <ItemPresentation item={shown} />
+        </Scroll>
+      </Screen>
+    </Overlay>
+  );
+}

@@ -1,0 +1,4 @@
+export function onNetworkEvent(listener) {
+  window.addEventListener('online', listener);
+  window.addEventListener('offline', listener);
+}

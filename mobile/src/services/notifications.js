@@ -1,0 +1,10 @@
+import { toastShown } from '../store/toast';
+
+export function screenOfNotice({ claimId, bookingId }) {
+  if (claimId) return ['ClaimStatus', { id: claimId }];
+  return bookingId ? ['BookingDetail', { id: bookingId }] : undefined;
+}
+
+/** The app's notifications interface. This local version raises a notice inside the app. */
+export const notify = (notice) =>
+  toastShown(notice.body, screenOfNotice(notice));

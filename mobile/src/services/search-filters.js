@@ -1,0 +1,28 @@
+import { checkFields } from '@nearlend/rules/checks';
+import { category, price, priceUnit, searchText } from '@nearlend/rules/fields';
+import { isValid } from 'date-fns/isValid';
+import { periodOfDays, startOfDay } from './days';
+
+const isDay = (text) =>
+  /^2\d{3}-\d\d-\d\d$/.test(text) && isValid(startOfDay(text));
+
+/** A search's filters from its route params, which in a browser come from the address. What cannot be read is left out. */
+export function filtersOf(params = {}) {
+  const { values } = checkFields(
+    { q: searchText, category, priceUnit, maxPrice: price },
+    { ...params, maxPrice: Number(params.maxPrice) },
+  );
+  const { from, to } = params;
+  return {
+    ...values,
+    q: values.q || undefined,
+    ...(isDay(from) && isDay(to) && from <= to && { from, to }),
+  };
+}
+
+export const queryOf = ({ from, to, ...filters }, { origin, radius }) => ({
+  ...origin,
+  radius,
+  ...filters,
+  ...(from && periodOfDays(from, to)),
+});

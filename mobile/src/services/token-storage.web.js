@@ -1,0 +1,9 @@
+// Browsers have no keychain. Reading afresh each time lets tabs share a refresh.
+const KEY = 'tokens';
+
+export const readTokens = async () => JSON.parse(localStorage.getItem(KEY));
+
+export const writeTokens = async ({ sessionToken, refreshToken }) =>
+  localStorage.setItem(KEY, JSON.stringify({ sessionToken, refreshToken }));
+
+export const clearTokens = async () => localStorage.removeItem(KEY);

@@ -1,0 +1,12 @@
+import { createAction } from '@reduxjs/toolkit';
+
+export const RECONNECT_TO_CONTINUE = 'Reconnect to continue';
+
+/** A call got no answer, so it is time to check whether the server is there. */
+export const connectionDoubted = createAction('connection/doubted');
+
+/** The server no longer accepts the sign-in. Drafts stay for when that account returns. */
+export const sessionExpired = createAction('session/expired');
+
+/** The member chose to leave. Nothing of theirs stays on the device. */
+export const signedOut = createAction('session/signedOut');

@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  configureStore,
+  createListenerMiddleware,
+  isAnyOf,
+} from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { api } from '../api';
+import { browsingSlice } from './browsing';
+import { connectionSlice } from './connection';
+import { deviceSlice } from './device';
+import { draftsSlice } from './drafts';
+import { sessionExpired, signedOut } from './events';
+import { boundCache } from './offline-cache';
+import { photosSlice } from './photos';
+import { sessionSlice } from './session';
+import { toastSlice } from './toast';
+
+// Each part has its own row, so that a cache write can never overwrite a draft.
+// With no timeout, slow storage is waited for instead of being taken as empty.
+const kept = (key, reducer, options) =>
+  persistReducer(
+    { key, version: 1, storage: AsyncStorage, timeout: 0, ...options },
+    reducer,
+  );
+
+export function createStore() {
+  const listeners = createListenerMiddleware();
+  listeners.startListening({
+    matcher: isAnyOf(signedOut, sessionExpired),
+    effect(action, { dispatch, getOriginalState }) {
+      if (getOriginalState().session.user) dispatch(api.util.resetApiState());
+    },
+  });
+  return configureStore({
+    reducer: {
+      api: kept('cache', api.reducer, {
+        whitelist: ['queries'],
+        transforms: [boundCache],
+        throttle: 200,
+      }),
+      browsing: kept('browsing', browsingSlice.reducer, {
+        blacklist: ['locating'],
+      }),
+      connection: connectionSlice.reducer,
+      device: kept('device', deviceSlice.reducer),
+      drafts: kept('drafts', draftsSlice.reducer),
+      photos: kept('photos', photosSlice.reducer, { whitelist: ['kept'] }),
+      session: kept('session', sessionSlice.reducer),
+      toast: toastSlice.reducer,
+    },
+    // redux-persist's own actions carry functions.
+    middleware: (defaults) =>
+      defaults({ serializableCheck: false })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+  });
+}
+
+export const store = createStore();
+export const persistor = persistStore(store);

@@ -1,0 +1,40 @@
+import { createTransform } from 'redux-persist';
+
+// The newest answers kept for each endpoint. Android's storage holds about 2 MB a row.
+const ANSWERS_KEPT = {
+  feed: 6,
+  item: 30,
+  reviews: 10,
+  ownItems: 1,
+  bookings: 2,
+  booking: 20,
+  chats: 1,
+};
+const PAGES_KEPT = 3;
+
+const firstPages = (data) =>
+  data.pages
+    ? {
+        pages: data.pages.slice(0, PAGES_KEPT),
+        pageParams: data.pageParams.slice(0, PAGES_KEPT),
+      }
+    : data;
+
+/** The part of RTK Query's cache that is written to the device. */
+export function boundedCache(queries) {
+  const room = { ...ANSWERS_KEPT };
+  const kept = Object.entries(queries)
+    .filter(([, { data }]) => data)
+    .sort(([, a], [, b]) => b.fulfilledTimeStamp - a.fulfilledTimeStamp)
+    .filter(([, { endpointName }]) => room[endpointName]-- > 0)
+    // A reload that is under way or has failed still holds the last good answer.
+    .map(([key, { error, direction, ...entry }]) => [
+      key,
+      { ...entry, status: 'fulfilled', data: firstPages(entry.data) },
+    ]);
+  return Object.fromEntries(kept);
+}
+
+export const boundCache = createTransform(boundedCache, (queries) => queries, {
+  whitelist: ['queries'],
+});

@@ -1,0 +1,19 @@
+import { createSlice, isAnyOf, nanoid } from '@reduxjs/toolkit';
+import { sessionExpired, signedOut } from './events';
+
+export const toastSlice = createSlice({
+  name: 'toast',
+  initialState: null,
+  reducers: {
+    /** `opens` is the screen and its params, for a toast with an Open button. */
+    toastShown: {
+      prepare: (text, opens) => ({ payload: { id: nanoid(), text, opens } }),
+      reducer: (state, { payload }) => payload,
+    },
+    toastDismissed: () => null,
+  },
+  extraReducers: (builder) =>
+    builder.addMatcher(isAnyOf(signedOut, sessionExpired), () => null),
+});
+
+export const { toastShown, toastDismissed } = toastSlice.actions;
