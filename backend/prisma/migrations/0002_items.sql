@@ -1,3 +1,4 @@
+CREATE EXTENSION IF NOT EXISTS btree_gist;
 CREATE EXTENSION IF NOT EXISTS cube;
 
 CREATE TABLE items (
@@ -40,9 +41,12 @@ CREATE TABLE blocked_periods (
 
 CREATE TABLE feed_spots (
   id bigint PRIMARY KEY,
+  curve bigint NOT NULL,
   point cube NOT NULL
 );
-CREATE INDEX feed_spots_nearest ON feed_spots USING gist (point) INCLUDE (id);
+-- No query reads `curve`. It makes the index group neighbours on one page, which
+-- cube alone does so poorly that a search visits ten times as many.
+CREATE INDEX feed_spots_nearest ON feed_spots USING gist (curve, point) INCLUDE (id);
 
 CREATE TABLE feed_entries (
   item_id uuid PRIMARY KEY,

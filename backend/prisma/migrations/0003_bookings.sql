@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS btree_gist;
-
 CREATE TABLE bookings (
   id uuid PRIMARY KEY,
   item_id uuid NOT NULL REFERENCES items DEFERRABLE,

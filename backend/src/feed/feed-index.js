@@ -1,5 +1,6 @@
 import { gridSquare, toSpace } from '@nearlend/rules/geography';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
+import { placeOnCurve } from './hilbert-curve.js';
 import { regionOf } from './regions.js';
 import { isCorrectable, wordsOf } from './words.js';
 
@@ -11,6 +12,7 @@ function entryOf(item) {
   return {
     id,
     spot: square.id,
+    curve: placeOnCurve(square),
     x,
     y,
     z,
@@ -28,9 +30,9 @@ export async function addEntries(tx, items) {
   await tx.$executeRaw`
     WITH entry AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(entries)}::json) AS entry(
-        id uuid, spot bigint, x float8, y float8, z float8, region int, price int, category text, unit text, words text[])
+        id uuid, spot bigint, curve bigint, x float8, y float8, z float8, region int, price int, category text, unit text, words text[])
     ), spots AS (
-      INSERT INTO feed_spots SELECT DISTINCT ON (spot) spot, cube(ARRAY[x, y, z]) FROM entry
+      INSERT INTO feed_spots SELECT DISTINCT ON (spot) spot, curve, cube(ARRAY[x, y, z]) FROM entry
       ON CONFLICT DO NOTHING
     )
     INSERT INTO feed_entries (item_id, spot_id, x, y, z, region, price, category, price_unit, words)

@@ -1,13 +1,22 @@
 import { gatherMatches, isFiltered, walkOutward } from './nearest-sql.js';
 import { isCorrectable } from './words.js';
 
+const FIRST_LOOK = 400;
+// A first look that fills this much of a page says that walking on is cheaper than gathering.
+const PROMISING = 0.2;
+
 /** `run(text, values)` is a prepared query. Gives up to `search.count` rows, nearest first. */
 export async function findNearest(run, search) {
   const rowsOf = async ({ text, values }) => (await run(text, values)).rows;
-  const nearest = await rowsOf(walkOutward(search));
-  return nearest.length === search.count || !isFiltered(search)
-    ? nearest
-    : rowsOf(gatherMatches(search));
+  let rows = await rowsOf(walkOutward(search, FIRST_LOOK));
+  if (!isFiltered(search)) return rows;
+
+  const filled = rows.length / search.count;
+  if (filled >= PROMISING && filled < 1)
+    rows = await rowsOf(
+      walkOutward(search, Math.ceil((2 * FIRST_LOOK) / filled)),
+    );
+  return rows.length === search.count ? rows : rowsOf(gatherMatches(search));
 }
 
 // A word that somebody listed is taken for a slip only if its neighbour is this much more common.

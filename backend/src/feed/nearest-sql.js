@@ -3,15 +3,12 @@
  * where distance is the straight line in metres to an item's public point.
  *
  * Values are read through `(SELECT $n)`. That hides them from the planner, so
- * that it keeps one plan for each statement and never trades the index walk
- * for a sort.
+ * that it keeps one plan for each statement.
  */
 import { BookingStatus, Category } from '@nearlend/rules/vocabulary';
 import { regionsWithin } from './regions.js';
 import { textQuery } from './words.js';
 
-// How many of the nearest entries a filtered search tests before it turns to the other indexes.
-const WALK_BUDGET = { plain: 2000, words: 400 };
 const NIL_ID = '00000000-0000-0000-0000-000000000000';
 
 function statement(write) {
@@ -51,10 +48,10 @@ export const isFiltered = ({ category, maxPrice, priceUnit, terms, start }) =>
   Boolean(category || maxPrice || priceUnit || terms || start);
 
 /**
- * Walks outward over occupied grid squares. With filters it stops at a budget,
+ * Walks outward over occupied grid squares. With filters it stops after `entriesToTest`,
  * so a page that comes back short is not the last word.
  */
-export const walkOutward = (search) =>
+export const walkOutward = (search, entriesToTest) =>
   statement((value) => {
     const {
       origin,
@@ -69,17 +66,19 @@ export const walkOutward = (search) =>
       'cube',
     );
     const from = value(after.distance, 'float8');
-    const budget = value(
-      isFiltered(search) ? WALK_BUDGET[terms ? 'words' : 'plain'] : count,
-      'int',
-    );
+    const wanted = value(count, 'int');
+    const filtered = isFiltered(search);
+    const budget = filtered ? value(entriesToTest, 'int') : wanted;
     const filters = [
       ...kindFilters(search, value),
       terms && `words @@ ${value(textQuery(terms), 'tsquery')}`,
       freeFilter(search, value),
     ];
+    // Ordering by distance alone needs no sort, so the walk stops as soon as it has enough.
+    // The ties that come with it are then put in order of id.
     return withCards(`
-      SELECT distance, item_id FROM (
+      SELECT * FROM (
+       SELECT distance, item_id FROM (
         SELECT distance, inside.*
         FROM (
           SELECT id, point <-> ${centre} AS distance FROM feed_spots
@@ -88,13 +87,15 @@ export const walkOutward = (search) =>
           SELECT item_id, category, price, price_unit ${terms ? ', words' : ''} FROM feed_entries
           WHERE spot_id = spot.id
             AND item_id > CASE distance WHEN ${from} THEN ${value(after.id, 'uuid')} ELSE '${NIL_ID}' END
-          ORDER BY item_id LIMIT ${budget}
+          ${filtered ? 'OFFSET 0' : `ORDER BY item_id LIMIT ${wanted}`}
         ) inside
         WHERE distance BETWEEN ${from} AND ${value(reach, 'float8')}
-        ORDER BY distance, item_id LIMIT ${budget}
-      ) entry
-      WHERE ${all(filters)}
-      ORDER BY distance, item_id LIMIT ${value(count, 'int')}`);
+        ORDER BY distance FETCH FIRST ${budget} ROWS WITH TIES
+       ) entry
+       WHERE ${all(filters)}
+       ORDER BY distance FETCH FIRST ${wanted} ROWS WITH TIES
+      ) nearest
+      ORDER BY distance, item_id LIMIT ${wanted}`);
   });
 
 /** Gathers every match in the regions around, by word or by kind, and sorts them. */
@@ -109,10 +110,16 @@ export const gatherMatches = (search) =>
       category,
     } = search;
     const regions = regionsWithin(origin, reach);
+    // With words, these are tested afterwards, or the planner might use their index and not the words'.
+    const ofKind = all(kindFilters(search, value));
+    // An item's category is among its words, so the word index can narrow by it too.
+    const inRegion = (region) =>
+      textQuery(terms, `${region}_`) +
+      (category ? `&'${region}_${category}'` : '');
     const [probes, match] = terms
       ? [
           `unnest(${value(
-            regions.map((region) => textQuery(terms, `${region}_`)),
+            regions.map(inRegion),
             'tsquery[]',
           )}) AS probe(query)`,
           'regional_words(region, words) @@ query',
@@ -125,10 +132,11 @@ export const gatherMatches = (search) =>
       SELECT distance, item_id FROM (
         SELECT distance, item_id
         FROM ${probes}, LATERAL (
-          SELECT item_id, cube(ARRAY[x, y, z]) <-> ${value(`(${origin})`, 'cube')} AS distance FROM feed_entries
-          WHERE ${all([match, ...kindFilters(search, value)])} OFFSET 0
+          SELECT item_id, category, price, price_unit,
+                 cube(ARRAY[x, y, z]) <-> ${value(`(${origin})`, 'cube')} AS distance
+          FROM feed_entries WHERE ${match} AND ${terms ? 'true' : ofKind} OFFSET 0
         ) matching
-        WHERE distance <= ${value(reach, 'float8')}
+        WHERE ${terms ? ofKind : 'true'} AND distance <= ${value(reach, 'float8')}
           AND (distance, item_id) > (${value(after.distance, 'float8')}, ${value(after.id, 'uuid')})
         ORDER BY distance, item_id
       ) entry

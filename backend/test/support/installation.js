@@ -1,6 +1,9 @@
 import { cp, rm } from 'node:fs/promises';
 import { createDatabase } from '../../../testing/postgres.js';
-import { scratchFolder } from '../../../testing/server-process.js';
+import {
+  scratchFolder,
+  ServerProcess,
+} from '../../../testing/server-process.js';
 
 export const onPostgres = globalThis.DATABASE_KIND === 'postgres';
 
@@ -17,6 +20,13 @@ export function temporaryFolder() {
   const folder = scratchFolder();
   afterFile(() => rm(folder, { recursive: true, force: true }));
   return folder;
+}
+
+/** The built server as a real process, stopped when the file's tests are done. */
+export async function runServer(env, options) {
+  const server = await new ServerProcess(env, options).start();
+  afterFile(() => server.stop('SIGKILL'));
+  return server;
 }
 
 /** Settings for an empty, migrated installation, on the database that this run is testing. */

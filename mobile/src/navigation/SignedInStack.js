@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { AdminConsoleScreen } from '../screens/AdminConsoleScreen';
 import { BookingDetailScreen } from '../screens/BookingDetailScreen';
 import { ChatScreen } from '../screens/ChatScreen';
@@ -12,14 +13,21 @@ import { ReviewFormScreen } from '../screens/ReviewFormScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { EditItemScreen, UploadItemScreen } from '../screens/UploadItemScreen';
 import { Tabs } from './Tabs';
+import { hideUnfocused } from './hide-unfocused';
 
 const Stack = createNativeStackNavigator();
+
+// In a browser an ordinary screen takes the one below out of the layout, and its list loses its place.
+const OPTIONS = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+};
 
 // Forms slide up like modals but stay in the stack: a native modal would cover the app's own sheets.
 const SLIDES_UP = { animation: 'slide_from_bottom', gestureEnabled: false };
 
 export const SignedInStack = () => (
-  <Stack.Navigator screenOptions={{ headerShown: false }}>
+  <Stack.Navigator screenOptions={OPTIONS} screenLayout={hideUnfocused}>
     <Stack.Screen name="Tabs" component={Tabs} />
     <Stack.Screen
       name="Search"

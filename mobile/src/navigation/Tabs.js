@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { Platform, View } from 'react-native';
+
 import { chatsApi } from '../api/chats';
 import { BookingsScreen } from '../screens/BookingsScreen';
 import { FeedScreen } from '../screens/FeedScreen';
@@ -8,18 +7,9 @@ import { InboxScreen } from '../screens/InboxScreen';
 import { MyItemsScreen } from '../screens/MyItemsScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { FloatingTabBar } from './FloatingTabBar';
+import { hideUnfocused } from './hide-unfocused';
 
 const Tab = createBottomTabNavigator();
-
-// A browser would still let the keyboard reach the tabs that lie underneath.
-function HiddenUnlessFocused({ children }) {
-  const hidden = !useIsFocused() && Platform.OS === 'web';
-  return (
-    <View style={[{ flex: 1 }, hidden && { visibility: 'hidden' }]}>
-      {children}
-    </View>
-  );
-}
 
 export function Tabs() {
   const unreadMessages =
@@ -30,9 +20,7 @@ export function Tabs() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => (
-        <HiddenUnlessFocused>{children}</HiddenUnlessFocused>
-      )}
+      screenLayout={hideUnfocused}
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
       <Tab.Screen

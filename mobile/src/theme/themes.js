@@ -1,5 +1,9 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// By the package's name these two would bring every Paper component into the bundle.
+import {
+  MD3DarkTheme,
+  MD3LightTheme,
+} from 'react-native-paper/lib/module/styles/themes';
 import { DARK, LIGHT } from './palettes';
 import { TYPE } from './scales';
 

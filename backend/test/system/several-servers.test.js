@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import { readdirSync } from 'node:fs';
+import { DAY } from '@nearlend/rules/time';
+import { ApiClient } from '../../../testing/api-client.js';
+import {
+  idempotencyKey,
+  itemFields,
+  newLender,
+  newMember,
+  publish,
+  rental,
+  requestFields,
+  upload,
+} from '../../../testing/factories.js';
+import { createDatabase, runSql } from '../../../testing/postgres.js';
+import { s3Settings } from '../../../testing/s3.js';
+import { waitFor } from '../../../testing/wait-for.js';
+import {
+  afterFile,
+  runServer,
+  temporaryFolder,
+} from '../support/installation.js';
+import { statusesOf, times } from '../support/test-server.js';
+
+let one, two, lender, borrower, database;
+const either = (index) => (index % 2 ? one : two);
+
+beforeAll(async () => {
+  database = await createDatabase(process.env.TEST_DATABASE_URL);
+  afterFile(database.drop);
+  const shared = {
+    DATABASE_URL: database.url,
+    ...s3Settings(process.env.TEST_S3_ENDPOINT),
+  };
+  // Both start at once on an empty database, so they also race to migrate it.
+  [one, two] = await times(2, () =>
+    runServer({ ...shared, DATA_DIR: temporaryFolder() }),
+  );
+  [lender, borrower] = [await newLender(one), await newMember(two)];
+});
+
+test('a photo uploaded on one server opens on the other, and is on neither’s disk', async () => {
+  const [open, signed] = await Promise.all([
+    upload(lender),
+    upload(lender, undefined, 'chat'),
+  ]);
+  for (const { url } of [open, signed])
+    expect(await borrower.get(url)).toEqual(await lender.get(url));
+  expect(readdirSync(one.env.DATA_DIR)).toEqual(['incoming']);
+});
+
+test('chat and notices cross between servers', async () => {
+  const listening = await borrower.connect();
+  const { chatId } = (await rental({ lender, borrower }, 'approved')).booking;
+  const body = '电'.repeat(4000);
+  await (
+    await lender.connect()
+  ).emitWithAck('message:send', { chatId, clientId: randomUUID(), body });
+  await waitFor(() =>
+    listening.heard.some(([event]) => event === 'message:new'),
+  );
+  expect(listening.heard.slice(-2)).toMatchObject([
+    ['notice', { body: expect.stringMatching(/approved/) }],
+    ['message:new', { body }],
+  ]);
+});
+
+test('requests that race across servers give one booking', async () => {
+  const item = await publish(lender);
+  const responses = await times(50, (index) =>
+    borrower
+      .at(either(index))
+      .send('POST', '/api/bookings', requestFields(one, item)),
+  );
+  expect(statusesOf(responses)).toEqual([201, ...Array(49).fill(409)]);
+});
+
+test('an idempotency key, a sign-in limit and a sign-out hold across servers', async () => {
+  const [key, fields] = [idempotencyKey(), await itemFields(lender)];
+  const items = await times(6, (index) =>
+    lender.at(either(index)).post('/api/items', fields, key),
+  );
+  expect(new Set(items.map(({ id }) => id)).size).toBe(1);
+
+  const member = await newMember(one);
+  const guesses = await times(11, (index) =>
+    new ApiClient(either(index)).send('POST', '/api/sessions', {
+      email: member.email,
+      password: 'wrong',
+    }),
+  );
+  expect(statusesOf(guesses)).toEqual([...Array(10).fill(401), 429]);
+
+  const socket = await member.at(two).connect();
+  await member.call('DELETE', '/api/sessions/current');
+  await waitFor(() => socket.disconnected);
+  expect((await member.at(two).send('GET', '/api/me')).status).toBe(401);
+});
+
+test('with timers on both servers, each request expires once', async () => {
+  const bookings = await times(
+    6,
+    async () => (await rental({ lender, borrower }, 'requested')).booking.id,
+  );
+  await Promise.all(
+    [one, two].map(({ clock }) => clock.moveTo(Date.now() + DAY)),
+  );
+  const count = async (sql) =>
+    (
+      await runSql(
+        database.url,
+        `SELECT count(*)::int FROM ${sql} AND booking_id = ANY($1)`,
+        [bookings],
+      )
+    )[0].count;
+  await waitFor(
+    async () => (await count("ledger_entries WHERE kind = 'release'")) === 6,
+  );
+  expect(await count("notices WHERE body LIKE '%expired%'")).toBe(12);
+});
+
+test('when one server is killed, the other serves all that it stored', async () => {
+  const item = await publish(lender, {
+    photoUrls: [(await upload(lender)).url],
+  });
+  await one.stop('SIGKILL');
+  expect(await lender.at(two).get(`/api/items/${item.id}`)).toEqual(item);
+  expect((await borrower.send('GET', item.cardUrl)).status).toBe(200);
+  expect(
+    (await borrower.send('POST', '/api/bookings', requestFields(two, item)))
+      .status,
+  ).toBe(201);
+});

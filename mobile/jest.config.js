@@ -1,0 +1,26 @@
+// These packages ship as ES modules, which Jest needs compiled.
+const ES_MODULES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'p-limit',
+  'yocto-queue',
+  'uuid',
+  'libphonenumber-js',
+];
+
+const on = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test'],
+  setupFiles: ['<rootDir>/test/support/native-modules.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
+});
+
+module.exports = { projects: [on('ios'), on('android')], testTimeout: 120_000 };

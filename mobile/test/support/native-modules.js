@@ -1,0 +1,125 @@
+/* Stand-ins for the native modules that hold state or draw. They show our side of each call, not the device's. */
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  ExecutionEnvironment: { StoreClient: 'storeClient' },
+  default: {
+    executionEnvironment: 'standalone',
+    expoConfig: {
+      ...require('../../app.config'),
+      hostUri: 'computer.test:8081',
+    },
+  },
+}));
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
+
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  requestForegroundPermissionsAsync: async () => ({ granted: true }),
+  getCurrentPositionAsync: async () => ({
+    coords: { latitude: 51.5, longitude: -0.12 },
+  }),
+}));
+
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
+}));
+
+jest.mock('expo-image-manipulator', () => {
+  const manipulate = () => {
+    let size = { width: 3000, height: 4000 };
+    const context = {
+      release() {},
+      resize: (fitted) => ((size = fitted), context),
+      renderAsync: async () => ({
+        ...size,
+        release() {},
+        saveAsync: async ({ format }) => ({
+          uri: `file:///cache/${size.width}x${size.height}.${format}`,
+        }),
+      }),
+    };
+    return context;
+  };
+  return {
+    SaveFormat: { JPEG: 'jpg', PNG: 'png' },
+    ImageManipulator: { manipulate },
+  };
+});
+
+jest.mock('expo-file-system', () => {
+  const kept = new Map();
+  class File {
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
+      this.name = this.uri.split('/').at(-1);
+      this.extension = this.name.match(/\.\w+$/)?.[0];
+    }
+    copy = async (target) => void kept.set(target.uri, target);
+    delete = () => kept.delete(this.uri);
+  }
+  class Directory extends File {
+    create() {}
+    list = () => [...kept.values()];
+  }
+  return { File, Directory, Paths: { document: 'file:///documents' } };
+});
+
+jest.mock('react-native-maps', () => {
+  const { Component, createElement } = require('react');
+  class MapView extends Component {
+    animateToRegion() {}
+    render() {
+      return createElement('MapView', { testID: 'map', ...this.props });
+    }
+  }
+  return {
+    __esModule: true,
+    default: MapView,
+    Marker: 'Marker',
+    Circle: 'Circle',
+  };
+});
+
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: require('react-native').FlatList,
+}));
+
+jest.mock('socket.io-client', () => {
+  const socket = {
+    on: () => socket,
+    off: () => socket,
+    connect: () => socket,
+    disconnect: () => socket,
+  };
+  return { io: () => socket };
+});
+
+// A phone's FormData, which takes a file as `{ uri, name, type }`.
+global.FormData = require('react-native/Libraries/Network/FormData').default;

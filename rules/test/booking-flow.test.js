@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import {
+  actionsFor,
+  bookingAt,
+  changesFrom,
+  holdsDates,
+} from '../src/booking-flow.js';
+import { DAY, HOUR } from '../src/time.js';
+
+const [start, end] = [3 * DAY, 4 * DAY];
+const booking = (status, fields) => ({
+  status,
+  createdAt: 1,
+  start,
+  end,
+  openClaims: 0,
+  ...fields,
+});
+
+const buttons = (...args) =>
+  actionsFor(...args)
+    .map(({ action, refusal }) => (refusal ? `(${action})` : action))
+    .join(' ');
+
+test.each([
+  ['requested', 'lender', HOUR, 'approve deny'],
+  ['requested', 'borrower', HOUR, 'cancel'],
+  ['requested', 'lender', DAY + 1, ''],
+  ['approved', 'borrower', HOUR, 'cancel (handover)'],
+  ['approved', 'lender', start - DAY, 'cancel handover'],
+  ['approved', 'lender', start, '(cancel) handover'],
+  ['approved', 'lender', end, ''],
+  ['active', 'lender', start, '(return)'],
+  ['active', 'lender', end, 'return'],
+  ['active', 'borrower', end, ''],
+])(
+  'a booking that is %s shows its %s at %i ms: "%s"',
+  (status, party, now, expected) => {
+    expect(buttons(booking(status), party, now)).toBe(expected);
+  },
+);
+
+test('an open claim stops a booking from completing by itself', () => {
+  expect(
+    bookingAt(booking('active', { openClaims: 1 }), end + 30 * DAY).status,
+  ).toBe('return_pending');
+  expect(bookingAt(booking('active'), end + 7 * DAY).status).toBe(
+    'return_pending',
+  );
+  expect(bookingAt(booking('active'), end + 7 * DAY + 1).status).toBe(
+    'completed',
+  );
+});
+
+test('whatever the parties do, time ends the booking, and only the borrower’s word completes it', () => {
+  const moves = fc.array(
+    fc.record({
+      wait: fc.constantFrom(0, HOUR, 20 * HOUR),
+      party: fc.constantFrom('borrower', 'lender'),
+      pick: fc.nat(),
+    }),
+    { maxLength: 14, size: 'max' },
+  );
+  const endings = new Set();
+  const play = (steps) => {
+    let [current, now] = [
+      booking('requested', { start: 30 * HOUR, end: 60 * HOUR }),
+      1,
+    ];
+    for (const { wait, party, pick } of steps) {
+      now += wait;
+      current = bookingAt(current, now);
+      const allowed = actionsFor(current, party, now).filter(
+        ({ transition }) => transition,
+      );
+      if (allowed.length > 0)
+        current = {
+          ...current,
+          ...changesFrom(allowed[pick % allowed.length].transition, party, now),
+        };
+    }
+    const last = bookingAt(current, 100 * DAY);
+    endings.add(last.status);
+    expect(holdsDates(last)).toBe(false);
+    expect(
+      last.status !== 'completed' || Boolean(last.borrowerHandoverAt),
+    ).toBe(true);
+  };
+  fc.assert(fc.property(moves, play), { seed: 4, numRuns: 1000 });
+  expect([...endings].sort()).toEqual([
+    'cancelled',
+    'completed',
+    'denied',
+    'expired',
+  ]);
+});
