@@ -89,6 +89,14 @@ export default [
   },
   { files: ['backend/**'], rules: forbidImports(NOT_MOBILE) },
   {
+    files: ['backend/**/*.controller.js'],
+    rules: forbidImports(NOT_MOBILE, {
+      group: ['@nestjs/common'],
+      importNames: ['Post', 'Put', 'Patch', 'Delete'],
+      message: 'Use common/write-routes.js.',
+    }),
+  },
+  {
     files: ['mobile/**'],
     plugins: { react, 'react-hooks': reactHooks },
     languageOptions: {

@@ -35,7 +35,6 @@ await build({
   splitting: true,
   format: 'esm',
   platform: 'node',
-  keepNames: true,
   external: ['#prisma', ...Object.keys(dependencies)],
   plugins: [decorators],
 });

@@ -1,8 +1,16 @@
 // Runs before anything is installed, so this file and its imports use Node alone.
 import { run } from './run.js';
-import { whenStale } from './when-stale.js';
+import { markFresh, whenStale } from './when-stale.js';
 
 const LOCK = 'package-lock.json';
+const PACKAGES = {
+  doing: 'Installing packages',
+  inputs: [LOCK],
+  outputs: ['node_modules'],
+};
+
+/** After npm's own install, so that the next start does not repeat it. */
+export const markInstalled = () => markFresh(PACKAGES);
 
 export function install() {
   const [major, minor] = process.versions.node.split('.').map(Number);
@@ -13,16 +21,14 @@ export function install() {
     process.exit(1);
   }
   // Every native module ships its binary, so no package's install script is needed.
-  return whenStale(
-    { doing: 'Installing packages', inputs: [LOCK], outputs: ['node_modules'] },
-    () =>
-      run('npm', [
-        'ci',
-        '--ignore-scripts',
-        '--include=dev',
-        '--no-audit',
-        '--loglevel=error',
-      ]),
+  return whenStale(PACKAGES, () =>
+    run('npm', [
+      'ci',
+      '--ignore-scripts',
+      '--include=dev',
+      '--no-audit',
+      '--loglevel=error',
+    ]),
   );
 }
 

@@ -1,14 +1,13 @@
 import { createHash } from 'node:crypto';
 import {
   existsSync,
-  mkdirSync,
   readdirSync,
   readFileSync,
   rmSync,
   statSync,
   writeFileSync,
 } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { ROOT } from './run.js';
 
 function fingerprint(inputs) {
@@ -25,9 +24,14 @@ function fingerprint(inputs) {
   return hash.digest('hex');
 }
 
+const stampOf = (outputs) => join(ROOT, outputs[0], '.made-from');
+
+export const markFresh = ({ inputs, outputs }) =>
+  writeFileSync(stampOf(outputs), fingerprint(inputs));
+
 /** Runs `make` unless its outputs exist and were made from these very inputs. The stamp is kept in the first output. */
 export async function whenStale({ doing, inputs, outputs }, make) {
-  const stamp = join(ROOT, outputs[0], '.made-from');
+  const stamp = stampOf(outputs);
   const current = fingerprint(inputs);
   const present = outputs.every((output) => existsSync(join(ROOT, output)));
   if (present && existsSync(stamp) && readFileSync(stamp, 'utf8') === current)
@@ -37,6 +41,6 @@ export async function whenStale({ doing, inputs, outputs }, make) {
   console.error(`${doing}…`);
   rmSync(stamp, { force: true });
   await make();
-  mkdirSync(dirname(stamp), { recursive: true });
+
   writeFileSync(stamp, current);
 }

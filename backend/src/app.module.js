@@ -1,11 +1,11 @@
 import { Module } from '@nestjs/common';
-import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
 import { AccessGuard } from './accounts/access.guard.js';
 import { AccountsModule } from './accounts/accounts.module.js';
 import { BookingsModule } from './bookings/bookings.module.js';
 import { ChatModule } from './chat/chat.module.js';
 import { ClaimsModule } from './claims/claims.module.js';
-import { createValidationPipe } from './common/dto.js';
+import { VALIDATION_PIPE } from './common/dto.js';
 import { ErrorFilter } from './common/error-filter.js';
 import { IdempotencyInterceptor } from './common/idempotency.interceptor.js';
 import { RateLimits } from './common/rate-limits.js';
@@ -25,11 +25,12 @@ class FoundationModule {}
 
 @Module({
   imports: [
+    // Routes are tried in order, and the feed is called most.
+    FeedModule,
     AccountsModule,
     BookingsModule,
     ChatModule,
     ClaimsModule,
-    FeedModule,
     ItemsModule,
     TimersModule,
     MediaModule,
@@ -42,8 +43,8 @@ class FoundationModule {}
   controllers: [StatusController],
   providers: [
     { provide: APP_GUARD, useClass: AccessGuard },
-    { provide: APP_INTERCEPTOR, useExisting: IdempotencyInterceptor },
-    { provide: APP_PIPE, useFactory: createValidationPipe },
+
+    { provide: APP_PIPE, useValue: VALIDATION_PIPE },
     { provide: APP_FILTER, useClass: ErrorFilter },
   ],
 })

@@ -4,6 +4,7 @@ import compression from 'compression';
 import { CODE_SENDER, LogCodeSender } from './accounts/code-sender.js';
 import { AppModule } from './app.module.js';
 import { Clock } from './common/clock.js';
+import { HttpAdapter } from './common/http-adapter.js';
 import { jsonBody } from './common/json-body.js';
 import { createLog, LOG, logRequests } from './common/log.js';
 import { serveOpenApi } from './common/openapi.js';
@@ -20,8 +21,6 @@ import { PAYMENT_PROVIDER } from './payments/payment-provider.js';
 import { serveSockets } from './realtime/socket-server.js';
 
 const DRAIN_MS = 10_000;
-// Longer than a proxy's usual 60 s, so that it never reuses a connection just as we close it.
-const KEEP_ALIVE_MS = 75_000;
 
 /** Builds the app on an open database. `swaps` replaces the clock, the log or a local integration. */
 export async function createServer(settings, database, swaps = {}) {
@@ -40,7 +39,7 @@ export async function createServer(settings, database, swaps = {}) {
     [CODE_SENDER, swaps.codeSender ?? new LogCodeSender(log)],
   ]);
 
-  const app = await NestFactory.create(module, {
+  const app = await NestFactory.create(module, new HttpAdapter(), {
     logger: false,
     bodyParser: false,
     abortOnError: false,
@@ -52,9 +51,7 @@ export async function createServer(settings, database, swaps = {}) {
   const sockets = serveSockets(app);
   await app.init();
 
-  const http = Object.assign(app.getHttpServer(), {
-    keepAliveTimeout: KEEP_ALIVE_MS,
-  });
+  const http = app.getHttpServer();
   return {
     app,
 

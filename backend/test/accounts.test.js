@@ -205,6 +205,7 @@ describe('sessions', () => {
     const member = await newMember(server);
     const { url } = await member.post('/api/me/payout-link');
     await member.get(url);
+    await member.send('POST', `${url}x`);
     const kept = JSON.stringify([
       await server.db.session.findMany(),
       await server.db.account.findMany(),

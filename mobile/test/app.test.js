@@ -1,10 +1,4 @@
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
@@ -34,14 +28,22 @@ const ITEM = {
   photos: [{ url: '/media/a.jpg' }],
   unavailablePeriods: [],
 };
-const SLOW = { timeout: 20_000 };
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }, SLOW));
-const sees = async (text) =>
-  expect(await screen.findByText(text, {}, SLOW)).toBeOnTheScreen();
+// Effects run when an act ends, and each round of them can start another call.
+async function settle() {
+  for (let round = 0; round < 5; round += 1)
+    await act(() => jest.advanceTimersByTimeAsync(150));
+}
+
+async function fire(element, ...event) {
+  await act(async () => void fireEvent(element, ...event));
+  await settle();
+}
+
+const press = (label) => fire(screen.getByLabelText(label), 'press');
 const type = (label, text) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
+  fire(screen.getByLabelText(label), 'changeText', text);
+const sees = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 
 let calls;
 const callTo = (route) => calls.find((call) => call.route === route);
@@ -59,17 +61,17 @@ beforeEach(async () => {
   const signedIn = Boolean(store.getState().session.user);
   await store.dispatch(discardDraft(`${USER.id}/new`));
   render(<App />);
+  await settle();
   if (!signedIn) {
-    await screen.findByLabelText('Email', {}, SLOW);
-    type('Email', 'lender@example.com');
-    type('Password', 'a sample password');
+    await type('Email', 'lender@example.com');
+    await type('Password', 'a sample password');
     await press('Sign in');
   }
-  await sees('Sample kayak');
+  sees('Sample kayak');
 });
 
 async function openUpload() {
-  await press('My items', 'tab');
+  await press('My items');
   await press('Upload item');
 }
 
@@ -83,7 +85,7 @@ test('signing in keeps the tokens in secure storage, and loads the feed from the
     baseURL: 'http://computer.test:4000/api',
     headers: { Authorization: 'Bearer first' },
   });
-  await sees('My location · 25 km');
+  sees('My location · 25 km');
 });
 
 test('a HEIC photo goes up as a 1600 px JPEG file part, and the item is published', async () => {
@@ -92,7 +94,7 @@ test('a HEIC photo goes up as a 1600 px JPEG file part, and the item is publishe
   });
   await openUpload();
   await press(/from the gallery/);
-  await screen.findByLabelText('Photo 1, cover, uploaded', {}, SLOW);
+  expect(screen.getByLabelText('Photo 1, cover, uploaded')).toBeOnTheScreen();
   const { data, headers } = callTo('POST /media');
   expect(headers['Content-Type']).toBe('multipart/form-data');
   expect(data.getParts()).toMatchObject([
@@ -105,10 +107,10 @@ test('a HEIC photo goes up as a 1600 px JPEG file part, and the item is publishe
     },
   ]);
 
-  type('Title', 'Cordless drill');
-  type('Price', '12,50');
+  await type('Title', 'Cordless drill');
+  await type('Price', '12,50');
   await press('Publish');
-  await sees(/^Published/);
+  sees(/^Published/);
   expect(JSON.parse(callTo('POST /items').data)).toMatchObject({
     category: 'tools',
     price: 1250,
@@ -131,10 +133,10 @@ test('denied camera and gallery permission each say what to do', async () => {
   );
   await openUpload();
   await press(/with the camera/);
-  await sees(/may not use the camera. Allow it in Settings/);
+  sees(/may not use the camera. Allow it in Settings/);
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
   await press(/from the gallery/);
-  await sees(/may not open your photos. Allow it in Settings/);
+  sees(/may not open your photos. Allow it in Settings/);
 });
 
 test('a photo taken while the system ended the app joins the draft, and a PNG stays one', async () => {
@@ -142,36 +144,32 @@ test('a photo taken while the system ended the app joins the draft, and a PNG st
     assets: [{ uri: 'file:///cache/shot.png' }],
   });
   await openUpload();
-  await waitFor(
-    () =>
-      expect(callTo('POST /media').data.getParts()[1].type).toBe('image/png'),
-    SLOW,
-  );
+  expect(callTo('POST /media').data.getParts()[1].type).toBe('image/png');
 });
 
 test('the pin picker has a map, except in an Android build with no key', async () => {
   await openUpload();
   await press('Location: Home area');
   if (Platform.OS === 'android') {
-    await sees('No map in this build');
+    sees('No map in this build');
     await press('Use my position');
-    await sees('Chosen: 51.5000, -0.1200');
+    sees('Chosen: 51.5000, -0.1200');
   } else {
-    fireEvent(await screen.findByTestId('map'), 'regionChangeComplete', {
+    await fire(screen.getByTestId('map'), 'regionChangeComplete', {
       latitude: 51.5,
       longitude: -0.12,
     });
   }
   await press('Confirm');
-  await sees('Pinned, 1.4 km from home');
+  sees('Pinned, 1.4 km from home');
 });
 
 test('Item detail, the request form and the other tabs draw', async () => {
-  await press(/Sample kayak/, 'link');
-  await sees('Insured for both of you');
+  await fire(screen.getByText('Sample kayak'), 'press');
+  sees('Insured for both of you');
   await press('Request');
   await press('One hour more');
-  await sees('Send request · $20.70');
+  sees('Send request · $20.70');
 
   for (const [tab, text] of [
     ['Bookings', 'Nothing borrowed yet'],
@@ -179,6 +177,7 @@ test('Item detail, the request form and the other tabs draw', async () => {
     ['Profile', 'Member since'],
   ]) {
     act(() => navigator.navigate('Tabs', { screen: tab }, { pop: true }));
-    await sees(text);
+    await settle();
+    sees(text);
   }
 });

@@ -15,10 +15,5 @@ export function reviewRefusal({ booking, reviewed, now }) {
 }
 
 /** With no reviews the average is null, never 0 stars. */
-export const ratingOf = ({ ratingSum, ratingCount }) => ({
-  ratingAvg:
-    ratingCount === 0
-      ? null
-      : Math.round((ratingSum / ratingCount) * 100) / 100,
-  ratingCount,
-});
+export const averageRating = ({ ratingSum, ratingCount }) =>
+  ratingCount === 0 ? null : Math.round((ratingSum / ratingCount) * 100) / 100;

@@ -1,14 +1,7 @@
-import {
-  Bind,
-  Controller,
-  Delete,
-  Dependencies,
-  HttpCode,
-  Ip,
-  Post,
-} from '@nestjs/common';
+import { Bind, Controller, Dependencies, HttpCode, Ip } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { CheckedBody, Member, Open } from '../common/route-decorators.js';
+import { Delete, Post } from '../common/write-routes.js';
 import { Accounts } from './accounts.service.js';
 import {
   NewAccountDto,

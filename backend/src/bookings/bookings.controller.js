@@ -1,12 +1,5 @@
 import { BookingAction } from '@nearlend/rules/vocabulary';
-import {
-  Bind,
-  Controller,
-  Dependencies,
-  Get,
-  HttpCode,
-  Post,
-} from '@nestjs/common';
+import { Bind, Controller, Dependencies, Get, HttpCode } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import {
   CheckedBody,
@@ -15,6 +8,7 @@ import {
   PathId,
   WriteId,
 } from '../common/route-decorators.js';
+import { Post } from '../common/write-routes.js';
 import { BookingActions } from './booking-actions.service.js';
 import { Bookings } from './bookings.service.js';
 import { BookingsQuery, CancelDto, RequestDto } from './dto/booking.dto.js';

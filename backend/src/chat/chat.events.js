@@ -1,6 +1,6 @@
 import { SocketEvent } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { createValidationPipe } from '../common/dto.js';
+import { checked } from '../common/dto.js';
 import { checkShape } from '../common/json-body.js';
 import { RateLimits } from '../common/rate-limits.js';
 import { Chats } from './chats.service.js';
@@ -11,15 +11,11 @@ import { MessageDto, ReadDto } from './dto/chat.dto.js';
 @Dependencies(Chats, RateLimits)
 export class ChatEvents {
   constructor(chats, rateLimits) {
-    const pipe = createValidationPipe();
-    const event = (rate, metatype, run) => ({
+    const event = (rate, Dto, run) => ({
       admit: (member) => rateLimits.spend(rate, member.id),
       async handle(member, payload) {
         checkShape(payload);
-        return run(
-          member,
-          await pipe.transform(payload, { type: 'body', metatype }),
-        );
+        return run(member, checked(Dto, payload));
       },
     });
     this.byName = {

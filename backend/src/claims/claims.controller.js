@@ -1,12 +1,4 @@
-import {
-  Bind,
-  Controller,
-  Dependencies,
-  Get,
-  HttpCode,
-  Patch,
-  Post,
-} from '@nestjs/common';
+import { Bind, Controller, Dependencies, Get, HttpCode } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { PageQuery } from '../common/page.dto.js';
 import {
@@ -17,6 +9,7 @@ import {
   PathId,
   WriteId,
 } from '../common/route-decorators.js';
+import { Patch, Post } from '../common/write-routes.js';
 import { ClaimDesk } from './claim-desk.service.js';
 import { Claims } from './claims.service.js';
 import {

@@ -1,8 +1,7 @@
 import { defineCheck } from '@nearlend/rules/checks';
-import { ValidationPipe } from '@nestjs/common';
+
 import { ApiProperty } from '@nestjs/swagger';
-import { Expose, Transform } from 'class-transformer';
-import { ValidateBy } from 'class-validator';
+import { ValidateBy, validateSync } from 'class-validator';
 import mapValues from 'lodash/mapValues.js';
 import { invalidFields } from './refusal.js';
 
@@ -26,17 +25,11 @@ export function dtoOf(checks) {
     static checks = checks;
   }
   for (const [name, check] of Object.entries(checks)) {
-    const runCheck = ({ obj }) => {
-      const { value, error } = check(obj[name]);
-      return error ? new Rejected(error) : value;
-    };
-    const decorators = [
-      Expose(),
-      Transform(runCheck),
-      ValidateBy(accepted),
-      ApiProperty({ ...check.schema, required: !check.optional }),
-    ];
-    for (const decorate of decorators) decorate(Dto.prototype, name);
+    ValidateBy(accepted)(Dto.prototype, name);
+    ApiProperty({ ...check.schema, required: !check.optional })(
+      Dto.prototype,
+      name,
+    );
   }
   return Dto;
 }
@@ -55,19 +48,33 @@ function fromQuery(check) {
 /** The same for a query string, where numbers arrive as text. */
 export const queryDtoOf = (checks) => dtoOf(mapValues(checks, fromQuery));
 
-export const createValidationPipe = () =>
-  new ValidationPipe({
-    transform: true,
-    // A misspelt field would otherwise be dropped without a word.
-    whitelist: true,
-    forbidNonWhitelisted: true,
-    exceptionFactory: (errors) =>
-      invalidFields(
-        Object.fromEntries(
-          errors.map(({ property, constraints }) => [
-            property,
-            constraints.rule ?? `"${property}" is not a known field.`,
-          ]),
-        ),
-      ),
-  });
+/** The input as a DTO of clean values, or a refusal that names each bad field. */
+export function checked(Dto, input = {}) {
+  // A misspelt field would otherwise be dropped without a word.
+  const unknown = Object.keys(input).find(
+    (name) => !Object.hasOwn(Dto.checks, name),
+  );
+  if (unknown !== undefined)
+    throw invalidFields({
+      [unknown]: `The field "${unknown}" is not known here.`,
+    });
+
+  const dto = new Dto();
+  for (const name in Dto.checks) {
+    const { value, error } = Dto.checks[name](input[name]);
+    dto[name] = error ? new Rejected(error) : value;
+  }
+  const errors = validateSync(dto);
+  if (errors.length === 0) return dto;
+  throw invalidFields(
+    Object.fromEntries(
+      errors.map(({ property, constraints }) => [property, constraints.rule]),
+    ),
+  );
+}
+
+/** Registered once for every route. Nest's own pipe copies each input first, which costs the feed a tenth of its time. */
+export const VALIDATION_PIPE = {
+  transform: (input, { metatype }) =>
+    metatype?.checks ? checked(metatype, input) : input,
+};

@@ -40,8 +40,7 @@ export class IdempotencyInterceptor {
   intercept(context, next) {
     const request = context.switchToHttp().getRequest();
     const header = request.headers['idempotency-key'];
-    if (header === undefined || request.method === 'GET' || !request.member)
-      return next.handle();
+    if (header === undefined || !request.member) return next.handle();
 
     const key = uuid(header).value;
     if (!key)

@@ -27,7 +27,9 @@ export const logRequests = (log) => (request, response, next) => {
   response.on('finish', () => {
     if (!request.route) return;
     const ms = Math.round(performance.now() - started);
-    log.info({
+    // Reads that went well would drown everything else.
+    const routine = request.method === 'GET' && response.statusCode < 400;
+    log[routine ? 'debug' : 'info']({
       method: request.method,
       route: request.route.path,
       status: response.statusCode,

@@ -25,7 +25,7 @@ const hasTwoDecimals = (currency) =>
   new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions()
     .maximumFractionDigits === 2;
 
-const LOG_LEVELS = ['info', 'warn', 'error'];
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error'];
 
 const KINDS = {
   PORT: wholeNumber(0, 65535),

@@ -68,10 +68,11 @@ export class Feed {
       search,
       correctedBefore ?? query.q,
     );
-    const present = (row) =>
-      Object.assign(presentCard(row, member.id), {
-        distanceKm: Math.round(chordToKm(row.distance) * 1000) / 1000,
-      });
+    const present = (row) => {
+      const card = presentCard(row, member.id);
+      card.distanceKm = Math.round(chordToKm(row.distance) * 1000) / 1000;
+      return card;
+    };
     return {
       ...pageOf(
         rows,

@@ -1,7 +1,7 @@
 import { isUnderWay } from '@nearlend/rules/booking-flow';
 import { publicPoint } from '@nearlend/rules/geography';
 import { mergePeriods } from '@nearlend/rules/periods';
-import { ratingOf } from '@nearlend/rules/reviews';
+import { averageRating } from '@nearlend/rules/reviews';
 import { cardPath, fullPath } from '../media/photo-paths.js';
 import { presentUser } from '../users/user.presenter.js';
 
@@ -13,7 +13,8 @@ export const presentCard = (item, viewerId) => ({
   priceUnit: item.priceUnit,
   cardUrl: cardPath({ id: item.coverPhotoId }),
   placeholder: item.coverPlaceholder,
-  ...ratingOf(item),
+  ratingAvg: averageRating(item),
+  ratingCount: item.ratingCount,
   mine: item.ownerId === viewerId,
 });
 

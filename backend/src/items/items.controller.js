@@ -1,12 +1,4 @@
-import {
-  Bind,
-  Controller,
-  Delete,
-  Dependencies,
-  Get,
-  Patch,
-  Post,
-} from '@nestjs/common';
+import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { PageQuery } from '../common/page.dto.js';
 import {
@@ -16,6 +8,7 @@ import {
   PathId,
   WriteId,
 } from '../common/route-decorators.js';
+import { Delete, Patch, Post } from '../common/write-routes.js';
 import { ItemChangesDto, NewItemDto } from './dto/item.dto.js';
 import { Items } from './items.service.js';
 import { Listings } from './listings.service.js';

@@ -4,7 +4,6 @@ import {
   Controller,
   Dependencies,
   Get,
-  Post,
   Res,
   UploadedFile,
   UseGuards,
@@ -18,6 +17,7 @@ import {
   Open,
 } from '../common/route-decorators.js';
 import { CACHE_FOREVER } from '../common/web-build.js';
+import { Post } from '../common/write-routes.js';
 import {
   PhotoPath,
   SignatureQuery,

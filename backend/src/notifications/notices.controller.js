@@ -1,11 +1,4 @@
-import {
-  Bind,
-  Controller,
-  Dependencies,
-  Get,
-  HttpCode,
-  Post,
-} from '@nestjs/common';
+import { Bind, Controller, Dependencies, Get, HttpCode } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { PageQuery } from '../common/page.dto.js';
 import {
@@ -13,6 +6,7 @@ import {
   CheckedQuery,
   Member,
 } from '../common/route-decorators.js';
+import { Post } from '../common/write-routes.js';
 import { SeenDto } from './dto/notice.dto.js';
 import { Notices } from './notices.service.js';
 

@@ -1,15 +1,8 @@
-import {
-  Bind,
-  Controller,
-  Dependencies,
-  Get,
-  Post,
-  Req,
-  Res,
-} from '@nestjs/common';
+import { Bind, Controller, Dependencies, Get, Req, Res } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { CheckedPath, Member, Open } from '../common/route-decorators.js';
 import { Settings } from '../common/settings.js';
+import { Post } from '../common/write-routes.js';
 import { PayoutLinkPath } from './dto/payout.dto.js';
 import { DONE_PAGE, EXPIRED_PAGE, onboardingPage } from './payout-page.js';
 import { PayoutSetup } from './payout-setup.service.js';

@@ -1,4 +1,4 @@
-import { Bind, Controller, Dependencies, Get, Post } from '@nestjs/common';
+import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { PageQuery } from '../common/page.dto.js';
 import {
@@ -8,6 +8,7 @@ import {
   PathId,
   WriteId,
 } from '../common/route-decorators.js';
+import { Post } from '../common/write-routes.js';
 import { ReviewDto } from './dto/review.dto.js';
 import { Reviews } from './reviews.service.js';
 

@@ -1,4 +1,4 @@
-import { ratingOf } from '@nearlend/rules/reviews';
+import { averageRating } from '@nearlend/rules/reviews';
 import { fullPath } from '../media/photo-paths.js';
 
 /** All that one member may know of another. */
@@ -6,7 +6,8 @@ export const presentUser = (user) => ({
   id: user.id,
   displayName: user.displayName,
   photoUrl: user.photoId && fullPath({ id: user.photoId }),
-  ...ratingOf(user),
+  ratingAvg: averageRating(user),
+  ratingCount: user.ratingCount,
   createdAt: user.createdAt,
 });
 

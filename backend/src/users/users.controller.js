@@ -1,6 +1,7 @@
-import { Bind, Controller, Dependencies, Get, Patch } from '@nestjs/common';
+import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { CheckedBody, Member } from '../common/route-decorators.js';
+import { Patch } from '../common/write-routes.js';
 import { ProfileDto } from './dto/user.dto.js';
 import { Users } from './users.service.js';
 

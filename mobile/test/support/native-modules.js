@@ -107,6 +107,17 @@ jest.mock('react-native-maps', () => {
   };
 });
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: {},
+}));
+
+// Jest cannot run the dynamic import that loads the calendar.
+jest.mock('../../src/components/form/DayCalendar', () => ({
+  DayCalendar: require('../../src/components/form/MonthGrid').default,
+}));
+
 jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
 }));
