@@ -122,7 +122,7 @@ export default [
     rules: forbidImports(NOT_BACKEND),
   },
   {
-    files: ['mobile/**/*.web.js'],
+    files: ['mobile/**/*.web.js', 'mobile/public/*.js'],
     languageOptions: { globals: globals.browser },
   },
   {

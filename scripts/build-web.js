@@ -65,6 +65,7 @@ const writeServiceWorker = () =>
     globPatterns: [
       'index.html',
       'favicon.ico',
+      'photo-worker.js',
       '_expo/**/*.{js,css}',
       'assets/**/*.ttf',
       'assets/assets/*.png',

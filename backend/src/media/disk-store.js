@@ -1,23 +1,21 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { basename, join } from 'node:path';
 import { makeSyncedFolder, syncPath } from '../common/synced-files.js';
-import { photoOfName } from './photo-paths.js';
 
 export class DiskStore {
-  constructor(folder) {
-    this.folder = folder;
+  static async open(folder) {
+    await makeSyncedFolder(folder);
+    return Object.assign(new DiskStore(), { folder });
   }
 
   pathOf(name) {
-    return join(this.folder, photoOfName(name).id.slice(0, 2), name);
+    return join(this.folder, basename(name));
   }
 
   /** Resolves once the bytes and the name are on the disk. */
   async put(name, bytes) {
-    const path = this.pathOf(name);
-    await makeSyncedFolder(dirname(path));
-    await writeFile(path, bytes, { flush: true });
-    await syncPath(dirname(path));
+    await writeFile(this.pathOf(name), bytes, { flush: true });
+    await syncPath(this.folder);
   }
 
   async get(name) {

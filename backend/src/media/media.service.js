@@ -34,14 +34,18 @@ export class Media {
     };
     // Files first, so that no row ever points at a photo that is not there.
     await putPhoto(this.store, photo, { full, card }).catch(storeFailed);
-    await this.database.client.photo.createMany({
-      data: {
-        ...photo,
-        ...shape,
-        ownerId: member.id,
-        createdAt: this.clock.now(),
-      },
-    });
+    await this.database.prepared(
+      'INSERT INTO photos (id, owner_id, restricted, width, height, placeholder, created_at) VALUES ($1, $2, $3, $4, $5, $6, $7)',
+      [
+        photo.id,
+        member.id,
+        photo.restricted,
+        shape.width,
+        shape.height,
+        shape.placeholder,
+        this.clock.now(),
+      ],
+    );
     return { ...this.links.of(photo), ...shape };
   }
 

@@ -6,7 +6,7 @@ export const PHOTO_STORE = Symbol('photo store');
 
 /** A store has `put(name, bytes)`, `get(name)` (null if absent) and `remove(name)`. */
 export async function openPhotoStore(settings) {
-  if (!settings.s3) return new DiskStore(join(settings.dataDir, 'photos'));
+  if (!settings.s3) return DiskStore.open(join(settings.dataDir, 'photos'));
   // The SDK is large, and most installations never need it.
   const { S3Store } = await import('./s3-store.js');
   return new S3Store(settings.s3);

@@ -12,9 +12,7 @@ export function usePhotoDrops(onFiles) {
         setDragging(false);
         if (files.length === 0) return;
         event.preventDefault();
-        latest.current(
-          [...files].map((blob) => ({ blob, uri: URL.createObjectURL(blob) })),
-        );
+        latest.current([...files].map((blob) => ({ blob })));
       };
       const stop = new AbortController();
       const listen = (name, listener) =>

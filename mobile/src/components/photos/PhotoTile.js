@@ -4,6 +4,7 @@ import { PhotoState } from '../../store/photos';
 import { centred, covering, RADIUS, stylesHook } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Photo } from '../ui/Photo';
+import { Spinner } from '../ui/Spinner';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
@@ -78,6 +79,9 @@ export function PhotoTile({
           <Tag label="Cover" tone="onFill" style={styles.foot} />
         )}
       </Touch>
+      {state === PhotoState.WORKING && !previewUri && (
+        <Spinner aria-hidden style={styles.passive} />
+      )}
       {state === PhotoState.WORKING && (
         <View style={[styles.foot, styles.progress]}>
           <ProgressBar
@@ -120,6 +124,7 @@ const useStyles = stylesHook((colors) => ({
   },
   add: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.primary },
   lit: { backgroundColor: colors.primaryContainer },
+  passive: { pointerEvents: 'none' },
   foot: { position: 'absolute', left: 6, bottom: 6 },
   progress: { right: 6, height: 5, pointerEvents: 'none' },
   bar: { height: 5, borderRadius: 3, backgroundColor: colors.scrim },

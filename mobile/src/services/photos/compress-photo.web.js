@@ -1,8 +1,7 @@
-import { LIGHT } from '../../theme/palettes';
 import { fittedSize, JPEG_QUALITY } from './fit-photo';
 
 // expo-image-manipulator resizes on the page's own thread here, which freezes typing.
-// The browser's decoder and encoder work off it.
+// The browser's own decoder and a worker do the same job off it.
 
 async function decode(blob) {
   try {
@@ -16,25 +15,24 @@ async function decode(blob) {
   }
 }
 
-export async function compressPhoto({ blob }) {
-  const bitmap = await decode(blob);
-  const { width, height } = fittedSize(bitmap);
-  const fitted = await createImageBitmap(bitmap, {
-    resizeWidth: width,
-    resizeHeight: height,
-    resizeQuality: 'medium',
-  });
-  bitmap.close();
+// A worker takes a while to start, so each is kept for the next photo.
+const idleWorkers = [];
 
-  const canvas = new OffscreenCanvas(width, height);
-  const pen = canvas.getContext('2d');
-  pen.fillStyle = LIGHT.paper;
-  pen.fillRect(0, 0, width, height);
-  pen.drawImage(fitted, 0, 0);
-  fitted.close();
-  const jpeg = await canvas.convertToBlob({
-    type: 'image/jpeg',
-    quality: JPEG_QUALITY,
+async function encode(bitmap) {
+  const worker = idleWorkers.pop() ?? new Worker('/photo-worker.js');
+  const jpeg = await new Promise((resolve, reject) => {
+    worker.onmessage = ({ data }) => resolve(data);
+    worker.onerror = reject;
+    worker.postMessage(
+      { bitmap, ...fittedSize(bitmap), quality: JPEG_QUALITY },
+      [bitmap],
+    );
   });
+  idleWorkers.push(worker);
+  return jpeg;
+}
+
+export async function compressPhoto({ blob }) {
+  const jpeg = await encode(await decode(blob));
   return { blob: jpeg, uri: URL.createObjectURL(jpeg) };
 }

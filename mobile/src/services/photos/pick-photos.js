@@ -15,8 +15,11 @@ const FAILED = 'That could not be opened as a photo. Try another.';
 
 const OPTIONS = { mediaTypes: ['images'], quality: 1 };
 
+// A browser's file has no `uri` to preview: drawing it at full size takes as long as compressing it, and stalls typing.
 const filesOf = (result) =>
-  (result?.assets ?? []).map(({ uri, file }) => ({ uri, blob: file }));
+  (result?.assets ?? []).map(({ uri, file }) =>
+    file ? { blob: file } : { uri },
+  );
 
 async function launch(source, room) {
   // The system's gallery picker needs no permission up front. Old systems refuse at launch.

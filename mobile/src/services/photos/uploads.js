@@ -16,7 +16,7 @@ import { keepFile, openFile, removeFile } from './photo-files';
 
 /* Takes each picked photo through keep, compress and upload, whichever screen is open. */
 
-const compressInTurn = pLimit(1);
+const compressInTurn = pLimit(2);
 const uploadInTurn = pLimit(3);
 
 const UNREADABLE =
