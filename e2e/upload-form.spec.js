@@ -1,25 +1,8 @@
 import { distanceKm } from '@nearlend/rules/geography';
-import { newLender, publish, request } from '../testing/factories.js';
+import { newLender, publish } from '../testing/factories.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  dayName,
-  isPublishCall,
-  nextMonth,
-  OFFLINE_READY,
-  ownItems,
-  shellIsCached,
-} from './support/helpers.js';
-
-async function fillBasics(app, title = 'Cordless drill') {
-  await app.addPhotos(['clear.png']);
-  await app.fill({ Title: title, Price: '12' });
-}
-
-async function publishForm(app, lender) {
-  await app.tap('Publish');
-  await app.sees('Published');
-  return (await ownItems(lender))[0];
-}
+import { dayName, nextMonth } from './support/helpers.js';
+import { fillBasics, publishForm } from './support/listing.js';
 
 test('four inputs and at most 8 taps lead from My items to published', async ({
   open,
@@ -44,107 +27,6 @@ test('four inputs and at most 8 taps lead from My items to published', async ({
     priceUnit: 'day',
   });
   expect(await app.page.evaluate(() => window.taps)).toBe(6);
-});
-
-test.describe('the draft', () => {
-  test('survives a reload in mid-upload, photos included', async ({
-    open,
-    lender,
-  }) => {
-    const app = await open(lender, '/upload');
-    await app.addPhotos(['tall.jpg']);
-    await app.uploaded(1);
-    await app.page.route('**/api/media', () => {}, { times: 1 });
-    await Promise.all([
-      app.page.waitForRequest('**/api/media'),
-      app.addPhotos(['cmyk.jpg']),
-    ]);
-    await app.fill({
-      Title: 'Half a kayak',
-      Price: '7',
-      Description: 'Typed before the reload',
-    });
-    await app.stored('Typed before the reload');
-
-    await app.page.reload();
-    await expect(app.field('Description')).toHaveValue(
-      'Typed before the reload',
-    );
-    await app.uploaded(2);
-    expect(await publishForm(app, lender)).toMatchObject({
-      title: 'Half a kayak',
-      price: 700,
-      photos: [{ height: 1600 }, {}],
-    });
-    await expect.poll(() => app.keptPhotoCount()).toBe(0);
-  });
-
-  test('can be written offline, outlives the closed app, and goes up on reconnect', async ({
-    open,
-    lender,
-  }) => {
-    const app = await open(lender, '/upload', OFFLINE_READY);
-    const context = app.page.context();
-    await Promise.all([shellIsCached(app.page), app.stored('USD')]);
-    await context.setOffline(true);
-    await fillBasics(app, 'Offline tent');
-    await expect(app.button('Publish')).toBeDisabled();
-    await Promise.all([app.stored('Offline tent'), app.stored('failed')]);
-
-    await app.page.goto('about:blank');
-    await app.page.goto('/my-items');
-    await app.tap(/^Continue your draft/);
-    await context.setOffline(false);
-    await app.uploaded(1);
-    expect((await publishForm(app, lender)).title).toBe('Offline tent');
-  });
-
-  test('never mixes with an edit, and can be discarded', async ({
-    open,
-    lender,
-  }) => {
-    await publish(lender, { title: 'Listed saw' });
-    const app = await open(lender, '/my-items');
-    await app.tap('Edit Listed saw');
-    await app.fill({ Title: 'Abandoned edit' });
-    await app.tap('Close');
-    await app.tap('Discard');
-    await app.tap('Upload item');
-    await expect(app.field('Title')).toHaveValue('');
-
-    await fillBasics(app, 'New draft');
-    await app.tap('Close');
-    await app.tap('Edit Listed saw');
-    await expect(app.field('Title')).toHaveValue('Listed saw');
-    await app.tap('Close');
-    await app.tap(/^Continue your draft New draft/);
-    await app.tap('Discard draft');
-    await app.tap('Discard');
-    await expect(app.field('Title')).toHaveValue('');
-    await app.sees('0 of 8');
-  });
-
-  for (const retitled of [false, true]) {
-    test(`makes one item when the answer to Publish is lost${retitled ? ' and the form then changes' : ''}`, async ({
-      open,
-      lender,
-    }) => {
-      const app = await open(lender, '/upload');
-      await app.page.route(
-        isPublishCall,
-        (route) => route.fetch().then(() => route.abort()),
-        { times: 1 },
-      );
-      await fillBasics(app);
-      await app.tap('Publish');
-      await app.sees('cannot be reached');
-      if (retitled) await app.fill({ Title: 'Hammer drill' });
-      await publishForm(app, lender);
-      expect(await ownItems(lender)).toMatchObject([
-        { title: retitled ? 'Hammer drill' : 'Cordless drill' },
-      ]);
-    });
-  }
 });
 
 test.describe('the form', () => {
@@ -288,52 +170,5 @@ test.describe('the form', () => {
         end: `${nextMonth(11)}T18:30:00.000Z`,
       },
     ]);
-  });
-});
-
-test.describe('My items', () => {
-  test('edit, pause, resume and delete each show in the feed at once', async ({
-    open,
-    place,
-    lender,
-  }) => {
-    await publish(lender, { ...place, title: 'Ladder' });
-    const app = await open(lender);
-    const feedShows = async (titles) => {
-      await app.goTo('Feed');
-      await app.seesCards(titles);
-      await app.goTo('My items');
-    };
-    await expect(app.cards).toContainText('Yours');
-    await feedShows(['Ladder']);
-
-    await app.tap('Edit Ladder');
-    await app.uploaded(1);
-    await app.fill({ Title: 'Steps' });
-    await app.tap('Save');
-    await feedShows(['Steps']);
-    await app.tap('Pause Steps');
-    await app.sees(/^paused$/);
-    await feedShows([]);
-    await app.tap('Resume Steps');
-    await feedShows(['Steps']);
-    await app.tap('Delete Steps');
-    await app.tap('Delete');
-    await app.sees('Lend your first item');
-    await feedShows([]);
-  });
-
-  test('pages, and says why a booked item cannot be deleted', async ({
-    open,
-    lender,
-    borrower,
-  }) => {
-    await request(borrower, await publish(lender, { title: 'Oldest' }));
-    for (let index = 0; index < 24; index += 1) await publish(lender);
-    const app = await open(lender, '/my-items');
-    await app.scrollTo(app.button('Delete Oldest'));
-    await app.tap('Delete Oldest');
-    await app.tap('Delete');
-    await app.sees('This item has bookings under way');
   });
 });

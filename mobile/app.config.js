@@ -11,6 +11,10 @@ module.exports = {
   ios: { bundleIdentifier: 'app.nearlend', supportsTablet: true },
   android: {
     package: 'app.nearlend',
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/icon.png',
       backgroundColor: '#4f46e5',
@@ -38,6 +42,7 @@ module.exports = {
         locationWhenInUsePermission:
           'Nearlend uses your position to show what is nearby.',
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
     ],

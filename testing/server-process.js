@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-export const BUILT_COMMAND = fileURLToPath(
+const BUILT_COMMAND = fileURLToPath(
   new URL('../dist/server/nearlend.js', import.meta.url),
 );
 const MOVABLE_CLOCK = new URL('movable-clock.js', import.meta.url).href;

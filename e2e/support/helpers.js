@@ -1,4 +1,7 @@
+import { travel } from '@nearlend/rules/geography';
 import { DAY } from '@nearlend/rules/time';
+
+export const north = (place, km) => travel(place, km, 0);
 
 /** The UTC date `days` from now, as "yyyy-MM-dd". */
 export const dayAhead = (days) =>

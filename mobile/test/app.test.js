@@ -155,6 +155,7 @@ test('the pin picker has a map, except in an Android build with no key', async (
     await press('Use my position');
     sees('Chosen: 51.5000, -0.1200');
   } else {
+    await fire(screen.getByTestId('map'), 'touchStart');
     await fire(screen.getByTestId('map'), 'regionChangeComplete', {
       latitude: 51.5,
       longitude: -0.12,

@@ -1,6 +1,6 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
-import { accountsApi } from '../src/api/accounts';
-import { itemsApi } from '../src/api/items';
+import { accountCalls } from '../src/api/accounts';
+import { itemCalls } from '../src/api/items';
 import { createStore } from '../src/store';
 import { connectionChanged } from '../src/store/connection';
 import { serve, SESSION } from './support/fake-server';
@@ -20,9 +20,9 @@ async function readFiveWithExpiredToken(refresh) {
     'POST /sessions/refresh': refresh,
     ...Object.fromEntries(IDS.map((id) => [`GET /items/${id}`, forFreshToken])),
   });
-  await store.dispatch(accountsApi.endpoints.signIn.initiate({}));
+  await store.dispatch(accountCalls.endpoints.signIn.initiate({}));
   const results = await Promise.all(
-    IDS.map((id) => store.dispatch(itemsApi.endpoints.item.initiate(id))),
+    IDS.map((id) => store.dispatch(itemCalls.endpoints.item.initiate(id))),
   );
   return {
     loaded: results.filter(({ data }) => data).length,
@@ -57,7 +57,7 @@ test('offline, no write is sent', async () => {
   const [store, calls] = [createStore(), serve({})];
   store.dispatch(connectionChanged(false));
   const { error } = await store.dispatch(
-    itemsApi.endpoints.deleteItem.initiate('a'),
+    itemCalls.endpoints.deleteItem.initiate('a'),
   );
   expect([error.message, calls]).toEqual(['Reconnect to continue', []]);
 });

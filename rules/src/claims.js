@@ -18,7 +18,7 @@ export const RESPONSE_HOURS = Object.freeze({
   [ClaimSeverity.LOW]: 48,
 });
 
-export const UNDECIDED_STATUSES = [ClaimStatus.OPEN, ClaimStatus.IN_REVIEW];
+const UNDECIDED_STATUSES = [ClaimStatus.OPEN, ClaimStatus.IN_REVIEW];
 export const isUndecided = (claim) => UNDECIDED_STATUSES.includes(claim.status);
 
 const CLAIMABLE = [

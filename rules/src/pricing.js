@@ -1,3 +1,4 @@
+import { countOf } from './counting.js';
 import { percentOf } from './money.js';
 import { DAY, HOUR, MINUTE, millis } from './time.js';
 import { Party, PriceUnit } from './vocabulary.js';
@@ -38,9 +39,6 @@ export function quote({ price, priceUnit }, period) {
   const units = unitsIn(period, priceUnit);
   return { units, ...chargesFor(price * units) };
 }
-
-export const countOf = (count, noun) =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** "3 days" for whole units, otherwise "25 h, billed as 2 days". */
 export function describeUnits(period, priceUnit) {

@@ -39,17 +39,16 @@ export class Accounts {
   }
 
   async signIn({ email, password }, ip) {
-    // Spent before the check and given back on success, so that simultaneous guesses count too.
     const limits = [
       ['wrongPasswordsByAccountAndAddress', `${email} ${ip}`],
       ['wrongPasswordsByAccount', email],
       ['wrongPasswordsByAddress', ip],
     ];
-    for (const limit of limits) await this.rateLimits.spend(...limit);
     const account = await this.find({ email });
-    if (!(await passwordMatches(password, account?.passwordHash)))
-      throw new Refusal(REFUSALS.WRONG_PASSWORD);
-    for (const limit of limits) await this.rateLimits.giveBack(...limit);
+    const matches = await this.rateLimits.countFailure(limits, () =>
+      passwordMatches(password, account?.passwordHash),
+    );
+    if (!matches) throw new Refusal(REFUSALS.WRONG_PASSWORD);
     return this.sessions.start(account.user);
   }
 

@@ -19,7 +19,7 @@ function onSide({ id }, side) {
 }
 
 /** To anyone but its two parties, a booking does not exist. */
-export const visibleTo = (member, side) => ({
+const visibleTo = (member, side) => ({
   ...onSide(member, side),
   status: { not: AUTHORIZING },
 });

@@ -26,25 +26,10 @@ export class Chats {
     this.realtime = realtime;
   }
 
-  presentMessage({
-    id,
-    chatId,
-    position,
-    authorId,
-    clientId,
-    body,
-    photoId,
-    sentAt,
-  }) {
+  presentMessage({ photoId, ...message }) {
     return {
-      id,
-      chatId,
-      position,
-      authorId,
-      clientId,
-      body,
+      ...message,
       mediaUrl: photoId && this.links.restrictedUrl(photoId),
-      sentAt,
     };
   }
 

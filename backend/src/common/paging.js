@@ -4,7 +4,7 @@ import { queryDtoOf } from './dto.js';
 
 const BAD_CURSOR = { error: 'This cursor is not one that the list gave out.' };
 
-export const encodeCursor = (values) =>
+const encodeCursor = (values) =>
   Buffer.from(JSON.stringify(values)).toString('base64url');
 
 function decodeCursor(text) {

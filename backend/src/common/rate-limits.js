@@ -69,8 +69,21 @@ export class RateLimits {
     }
   }
 
-  async giveBack(rate, key) {
-    await this.limiters[rate].reward(storedKey(rate, key));
+  /** Counts `attempt` against each `[rate, key]` only if it fails. It is counted up front, so that simultaneous guesses cannot slip through. */
+  async countFailure(limits, attempt) {
+    const counted = [];
+    let failed = false;
+    try {
+      for (const limit of limits) {
+        counted.push(limit);
+        await this.spend(...limit);
+      }
+      failed = !(await attempt());
+      return !failed;
+    } finally {
+      for (const [rate, key] of failed ? [] : counted)
+        await this.limiters[rate].reward(storedKey(rate, key));
+    }
   }
 
   async forgetExpired() {

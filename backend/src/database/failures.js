@@ -12,6 +12,3 @@ export const isConnectionFailure = (error) =>
   ) || DRIVER_MESSAGE.test(error.message);
 
 export const isUniqueViolation = (error) => error.code === 'P2002';
-
-export const isForeignKeyViolation = (error) =>
-  error.code === 'P2003' || error.code === '23503';

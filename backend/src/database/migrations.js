@@ -6,7 +6,7 @@ import { MIGRATIONS_DIR } from '../paths.js';
 
 export const MIGRATIONS_TABLE = 'migrations';
 
-export const knownMigrations = () =>
+const knownMigrations = () =>
   readdirSync(MIGRATIONS_DIR)
     .map((file) => basename(file, '.sql'))
     .sort();

@@ -11,6 +11,8 @@ import { textQuery } from './words.js';
 
 const NIL_ID = '00000000-0000-0000-0000-000000000000';
 
+const START = { distance: 0, id: NIL_ID };
+
 function statement(write) {
   const values = [];
   const value = (given, type) => `(SELECT $${values.push(given)}::${type})`;
@@ -53,13 +55,7 @@ export const isFiltered = ({ category, maxPrice, priceUnit, terms, start }) =>
  */
 export const walkOutward = (search, entriesToTest) =>
   statement((value) => {
-    const {
-      origin,
-      reach,
-      after = { distance: 0, id: NIL_ID },
-      count,
-      terms,
-    } = search;
+    const { origin, reach, after = START, count, terms } = search;
     const centre = value(`(${origin})`, 'cube');
     const bounds = value(
       `(${origin.map((at) => at - reach)}),(${origin.map((at) => at + reach)})`,
@@ -75,7 +71,8 @@ export const walkOutward = (search, entriesToTest) =>
       freeFilter(search, value),
     ];
     // Ordering by distance alone needs no sort, so the walk stops as soon as it has enough.
-    // The ties that come with it are then put in order of id.
+    // The ties that come with it are then put in order of id. The innermost LIMIT is never
+    // reached: it makes the planner favour the index, which starts at once, over a sort.
     return withCards(`
       SELECT * FROM (
        SELECT distance, item_id FROM (
@@ -98,45 +95,48 @@ export const walkOutward = (search, entriesToTest) =>
       ORDER BY distance, item_id LIMIT ${wanted}`);
   });
 
+const CANDIDATE = 'item_id, x, y, z, category, price, price_unit';
+
+function matchingWords(search, regions, value) {
+  const { terms, category } = search;
+  // An item's category is among its words, so the word index can narrow by it too.
+  const queries = regions.map(
+    (region) =>
+      textQuery(terms, `${region}_`) +
+      (category ? `&'${region}_${category}'` : ''),
+  );
+  // The other filters stay outside, or the planner might use their index and not the words'.
+  return `
+    SELECT found.* FROM unnest(${value(queries, 'tsquery[]')}) AS probe(query), LATERAL (
+      SELECT ${CANDIDATE} FROM feed_entries WHERE regional_words(region, words) @@ query OFFSET 0
+    ) found
+    WHERE ${all(kindFilters(search, value))}`;
+}
+
+function matchingKind(search, regions, value) {
+  const categories = search.category
+    ? [search.category]
+    : Object.values(Category);
+  return `
+    SELECT found.* FROM unnest(${value(regions, 'int[]')}) AS area(id),
+      unnest(${value(categories, 'text[]')}) AS kind(name), LATERAL (
+      SELECT ${CANDIDATE} FROM feed_entries
+      WHERE region = area.id AND category = kind.name AND ${all(kindFilters(search, value))} OFFSET 0
+    ) found`;
+}
+
 /** Gathers every match in the regions around, by word or by kind, and sorts them. */
 export const gatherMatches = (search) =>
   statement((value) => {
-    const {
-      origin,
-      reach,
-      after = { distance: 0, id: NIL_ID },
-      count,
-      terms,
-      category,
-    } = search;
-    const regions = regionsWithin(origin, reach);
-    // With words, these are tested afterwards, or the planner might use their index and not the words'.
-    const ofKind = all(kindFilters(search, value));
-    // An item's category is among its words, so the word index can narrow by it too.
-    const inRegion = (region) =>
-      textQuery(terms, `${region}_`) +
-      (category ? `&'${region}_${category}'` : '');
-    const [probes, match] = terms
-      ? [
-          `unnest(${value(
-            regions.map(inRegion),
-            'tsquery[]',
-          )}) AS probe(query)`,
-          'regional_words(region, words) @@ query',
-        ]
-      : [
-          `unnest(${value(regions, 'int[]')}) AS area(id), unnest(${value(category ? [category] : Object.values(Category), 'text[]')}) AS kind(name)`,
-          'region = area.id AND category = kind.name',
-        ];
+    const { origin, reach, after = START, count, terms } = search;
+    const matching = terms ? matchingWords : matchingKind;
     return withCards(`
       SELECT distance, item_id FROM (
-        SELECT distance, item_id
-        FROM ${probes}, LATERAL (
-          SELECT item_id, category, price, price_unit,
-                 cube(ARRAY[x, y, z]) <-> ${value(`(${origin})`, 'cube')} AS distance
-          FROM feed_entries WHERE ${match} AND ${terms ? 'true' : ofKind} OFFSET 0
-        ) matching
-        WHERE ${terms ? ofKind : 'true'} AND distance <= ${value(reach, 'float8')}
+        SELECT * FROM (
+          SELECT cube(ARRAY[x, y, z]) <-> ${value(`(${origin})`, 'cube')} AS distance, item_id
+          FROM (${matching(search, regionsWithin(origin, reach), value)}) matches OFFSET 0
+        ) measured
+        WHERE distance <= ${value(reach, 'float8')}
           AND (distance, item_id) > (${value(after.distance, 'float8')}, ${value(after.id, 'uuid')})
         ORDER BY distance, item_id
       ) entry

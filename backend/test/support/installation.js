@@ -5,7 +5,7 @@ import {
   ServerProcess,
 } from '../../../testing/server-process.js';
 
-export const onPostgres = globalThis.DATABASE_KIND === 'postgres';
+const onPostgres = globalThis.DATABASE_KIND === 'postgres';
 
 const cleanUps = [];
 

@@ -11,7 +11,7 @@ const signInAt = (build, url) =>
     },
   });
 
-export const accountsApi = api.injectEndpoints({
+export const accountCalls = api.injectEndpoints({
   endpoints: (build) => ({
     installation: build.query({ query: () => ({ url: '/installation' }) }),
     createAccount: signInAt(build, '/accounts'),

@@ -8,7 +8,7 @@ export const bookingTags = (id) => [
 
 const itemTag = (id) => ({ type: 'Item', id });
 
-export const bookingsApi = api.injectEndpoints({
+export const bookingCalls = api.injectEndpoints({
   endpoints: (build) => ({
     bookings: pagedList(
       build,

@@ -18,7 +18,7 @@ async function readSince({ chatId, since }, _api, _options, send) {
   return { data: messages };
 }
 
-export const chatsApi = api.injectEndpoints({
+export const chatCalls = api.injectEndpoints({
   endpoints: (build) => ({
     chats: pagedList(build, () => ({ url: '/chats' }), {
       providesTags: ['Chats'],

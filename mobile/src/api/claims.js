@@ -3,7 +3,7 @@ import { bookingTags } from './bookings';
 
 const invalidatesTags = ['Claims'];
 
-export const claimsApi = api.injectEndpoints({
+export const claimCalls = api.injectEndpoints({
   endpoints: (build) => ({
     claim: build.query({
       query: (id) => ({ url: `/claims/${encodeURIComponent(id)}` }),

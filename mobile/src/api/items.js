@@ -36,7 +36,7 @@ async function findLoosenings(search, _api, _options, send) {
   };
 }
 
-export const itemsApi = api.injectEndpoints({
+export const itemCalls = api.injectEndpoints({
   endpoints: (build) => ({
     feed: pagedList(build, nearby, { providesTags, ...KEPT }),
     search: pagedList(build, nearby, { providesTags }),

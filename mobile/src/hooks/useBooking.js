@@ -1,20 +1,20 @@
 import { useSelector } from 'react-redux';
-import { bookingsApi } from '../api/bookings';
+import { bookingCalls } from '../api/bookings';
 import { useSocketEvent } from './useSocketEvent';
 
 const selectListed = (state, id) =>
-  bookingsApi.util
+  bookingCalls.util
     .selectCachedArgsForQuery(state, 'bookings')
     .flatMap(
       (side) =>
-        bookingsApi.endpoints.bookings.select(side)(state).data?.pages ?? [],
+        bookingCalls.endpoints.bookings.select(side)(state).data?.pages ?? [],
     )
     .flatMap((page) => page.items)
     .find((booking) => booking.id === id);
 
 /** A booking's query. Until it answers, and offline, the copy in the Bookings list stands in. */
 export function useBooking(id) {
-  const query = bookingsApi.useBookingQuery(id);
+  const query = bookingCalls.useBookingQuery(id);
   const listed = useSelector((state) => selectListed(state, id));
   useSocketEvent('connect', query.refetch);
   const own = query.currentData;

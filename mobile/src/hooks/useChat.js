@@ -1,7 +1,7 @@
 import { SocketEvent } from '@nearlend/rules/vocabulary';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { chatsApi } from '../api/chats';
+import { chatCalls } from '../api/chats';
 import { newId } from '../services/ids';
 import { ask } from '../services/socket';
 import { useSocketEvent } from './useSocketEvent';
@@ -24,10 +24,10 @@ const lastUnbroken = (messages) =>
 
 /** One chat: its history, what arrives live, and what was missed while the socket was down. */
 export function useChat(chatId) {
-  const history = chatsApi.useMessagesInfiniteQuery(chatId, {
+  const history = chatCalls.useMessagesInfiniteQuery(chatId, {
     refetchOnReconnect: false,
   });
-  const [readSince] = chatsApi.useLazyMessagesSinceQuery();
+  const [readSince] = chatCalls.useLazyMessagesSinceQuery();
   const [arrived, setArrived] = useState([]);
   const add = (messages) => setArrived((earlier) => [...earlier, ...messages]);
 

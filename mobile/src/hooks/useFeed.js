@@ -1,13 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useSelector } from 'react-redux';
-import { itemsApi } from '../api/items';
+import { itemCalls } from '../api/items';
 import { selectArea } from '../store/browsing';
 
 function selectLatestFeed(state, category) {
-  const kept = itemsApi.util
+  const kept = itemCalls.util
     .selectCachedArgsForQuery(state, 'feed')
     .filter((query) => query.category === category)
-    .map((query) => itemsApi.endpoints.feed.select(query)(state))
+    .map((query) => itemCalls.endpoints.feed.select(query)(state))
     .filter(({ data }) => data);
   return kept.sort((a, b) => b.fulfilledTimeStamp - a.fulfilledTimeStamp)[0]
     ?.data;
@@ -16,7 +16,7 @@ function selectLatestFeed(state, category) {
 /** The nearby feed. Offline, a device that has moved gets the last feed that it saw. */
 export function useFeed(category) {
   const { origin, radius } = useSelector(selectArea);
-  const feed = itemsApi.useFeedInfiniteQuery(
+  const feed = itemCalls.useFeedInfiniteQuery(
     origin ? { ...origin, radius, category } : skipToken,
   );
   const lastSeen = useSelector((state) =>

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { chatsApi } from '../api/chats';
+import { chatCalls } from '../api/chats';
 
 /** Looking at a booking or one of its claims counts as seeing the notices about it. */
 export function useSeenNotices(bookingId) {
   const focused = useIsFocused();
-  const [markSeen] = chatsApi.useMarkNoticesSeenMutation();
-  const notices = chatsApi.useNoticesInfiniteQuery(undefined, {
+  const [markSeen] = chatCalls.useMarkNoticesSeenMutation();
+  const notices = chatCalls.useNoticesInfiniteQuery(undefined, {
     refetchOnMountOrArgChange: false,
   }).data?.pages[0].items;
   const until = notices?.find(

@@ -2,8 +2,8 @@ import { BookingSide, SocketEvent } from '@nearlend/rules/vocabulary';
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { api } from '../api';
-import { accountsApi } from '../api/accounts';
-import { bookingsApi, bookingTags } from '../api/bookings';
+import { accountCalls } from '../api/accounts';
+import { bookingCalls, bookingTags } from '../api/bookings';
 import { notify } from '../services/notifications';
 import { discardStrayPhotos, resumePhotos } from '../services/photos/uploads';
 import { openSocket } from '../services/socket';
@@ -18,9 +18,9 @@ export function useSignedInServices() {
   const online = useOnline();
   const reload = (...tags) => dispatch(api.util.invalidateTags(tags));
 
-  accountsApi.useMeQuery(undefined, { refetchOnFocus: true, ...NO_RENDER });
-  bookingsApi.useBookingsInfiniteQuery(BookingSide.BORROWING, NO_RENDER);
-  bookingsApi.useBookingsInfiniteQuery(BookingSide.LENDING, NO_RENDER);
+  accountCalls.useMeQuery(undefined, { refetchOnFocus: true, ...NO_RENDER });
+  bookingCalls.useBookingsInfiniteQuery(BookingSide.BORROWING, NO_RENDER);
+  bookingCalls.useBookingsInfiniteQuery(BookingSide.LENDING, NO_RENDER);
 
   useEffect(() => {
     dispatch(discardStrayPhotos());

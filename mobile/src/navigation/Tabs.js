@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { chatsApi } from '../api/chats';
+import { chatCalls } from '../api/chats';
 import { BookingsScreen } from '../screens/BookingsScreen';
 import { FeedScreen } from '../screens/FeedScreen';
 import { InboxScreen } from '../screens/InboxScreen';
@@ -13,10 +13,10 @@ const Tab = createBottomTabNavigator();
 
 export function Tabs() {
   const unreadMessages =
-    chatsApi.useChatsInfiniteQuery().data?.pages[0].unreadTotal ?? 0;
+    chatCalls.useChatsInfiniteQuery().data?.pages[0].unreadTotal ?? 0;
   const unread =
     unreadMessages +
-    (chatsApi.useNoticesInfiniteQuery().data?.pages[0].unseen ?? 0);
+    (chatCalls.useNoticesInfiniteQuery().data?.pages[0].unseen ?? 0);
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
-import { accountsApi } from '../api/accounts';
+import { accountCalls } from '../api/accounts';
 import { Screen } from '../components/layout/Screen';
 import { Loaded } from '../components/ui/Loaded';
 import { useSignedInServices } from '../hooks/useSignedInServices';
@@ -40,7 +40,7 @@ function SignedIn({ user }) {
 export function Navigation() {
   const user = useSelector(selectUser);
   const installation = useSelector(selectInstallation);
-  const query = accountsApi.useInstallationQuery();
+  const query = accountCalls.useInstallationQuery();
 
   if (!user)
     return (

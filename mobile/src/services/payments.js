@@ -1,6 +1,6 @@
 import { defineCheck } from '@nearlend/rules/checks';
 import { TestCard } from '@nearlend/rules/vocabulary';
-import { bookingsApi } from '../api/bookings';
+import { bookingCalls } from '../api/bookings';
 
 /*
  * The app's payments interface. A card becomes a token on the device, so its
@@ -34,7 +34,7 @@ export const cardToken = defineCheck({ type: 'string' }, (typed) => {
     : { error: 'Payments are in test mode. Use one of the test cards.' };
 });
 
-const { requestItem, actOnBooking } = bookingsApi.endpoints;
+const { requestItem, actOnBooking } = bookingCalls.endpoints;
 
 /** Requesting an item authorizes the card. */
 export const authorize = (request) => (dispatch) =>

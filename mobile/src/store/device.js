@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { accountsApi } from '../api/accounts';
+import { accountCalls } from '../api/accounts';
 
 /** What belongs to the device and its server, whoever is signed in. */
 export const deviceSlice = createSlice({
@@ -12,7 +12,7 @@ export const deviceSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addMatcher(
-      accountsApi.endpoints.installation.matchFulfilled,
+      accountCalls.endpoints.installation.matchFulfilled,
       (state, { payload }) => {
         state.installation = payload;
       },

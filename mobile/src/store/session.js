@@ -1,9 +1,9 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { accountsApi } from '../api/accounts';
+import { accountCalls } from '../api/accounts';
 import { sessionExpired, signedOut } from './events';
 
 const { createAccount, signIn, signInByPhone, resetPassword, me, saveProfile } =
-  accountsApi.endpoints;
+  accountCalls.endpoints;
 const fulfilled = (...endpoints) =>
   isAnyOf(...endpoints.map((endpoint) => endpoint.matchFulfilled));
 

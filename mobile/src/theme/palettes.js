@@ -7,7 +7,6 @@ const both = {
   onScrim: '#ffffff',
   photoGround: '#000000',
   backdrop: 'rgba(0, 0, 0, 0.55)',
-  paper: '#ffffff',
 };
 
 export const DARK = {

@@ -1,5 +1,5 @@
 import { lazy, Suspense } from 'react';
-import { View } from 'react-native';
+import { Spinner } from '../ui/Spinner';
 
 // In a browser, the calendar library loads when a calendar is first shown.
 const MonthGrid = lazy(() => import('./MonthGrid'));
@@ -9,7 +9,7 @@ const MonthGrid = lazy(() => import('./MonthGrid'));
  * is what a screen reader says of a taken day, which `canChooseTaken` leaves tappable.
  */
 export const DayCalendar = (props) => (
-  <Suspense fallback={<View style={{ height: 300 }} />}>
+  <Suspense fallback={<Spinner style={{ height: 300 }} />}>
     <MonthGrid {...props} />
   </Suspense>
 );

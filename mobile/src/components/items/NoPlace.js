@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { accountsApi } from '../../api/accounts';
+import { accountCalls } from '../../api/accounts';
 import { NO_POSITION, PATIENT_WAIT_MS, useLocate } from '../../hooks/useLocate';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { selectArea } from '../../store/browsing';
@@ -19,7 +19,7 @@ export function NoPlace() {
   const locate = useLocate();
   const { room } = useTabBarRoom();
   const { locating } = useSelector(selectArea);
-  const [saveProfile, saving] = accountsApi.useSaveProfileMutation();
+  const [saveProfile, saving] = accountCalls.useSaveProfileMutation();
   const [picking, setPicking] = useState(false);
 
   async function saveHome({ lat, lng }) {

@@ -3,13 +3,15 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, GUTTER, stylesHook, WIDTH } from '../../theme';
 import { BannerHeight } from './banner-height';
+import { ContentWidth } from './content-width';
 
 /** A page clear of the system bars and the keyboard. `footer` sticks to the bottom. */
 export function Screen({ header, footer, wide, bleed, children }) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const bannerHeight = useContext(BannerHeight);
-  const width = wide ? styles.wide : styles.readable;
+  const maxWidth = wide ? WIDTH.wide : WIDTH.readable;
+  const width = column(maxWidth);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -20,7 +22,9 @@ export function Screen({ header, footer, wide, bleed, children }) {
       ]}
     >
       {header && <View style={width}>{header}</View>}
-      <View style={[styles.body, width]}>{children}</View>
+      <ContentWidth.Provider value={maxWidth}>
+        <View style={styles.body}>{children}</View>
+      </ContentWidth.Provider>
       {Boolean(footer) && (
         <View style={[styles.footer, { paddingBottom: bottom }]}>
           <View style={[width, styles.footerContent]}>{footer}</View>
@@ -33,8 +37,7 @@ export function Screen({ header, footer, wide, bleed, children }) {
 const useStyles = stylesHook((colors) => ({
   page: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  readable: column(WIDTH.readable),
-  wide: column(WIDTH.wide),
+
   footer: {
     backgroundColor: colors.surface,
     borderTopWidth: 1,

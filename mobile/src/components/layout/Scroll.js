@@ -8,6 +8,7 @@ import {
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../../theme';
+import { useSideRoom } from './content-width';
 
 const MARGIN = 16;
 
@@ -26,6 +27,7 @@ export function Scroll({
   children,
 }) {
   const { bottom } = useSafeAreaInsets();
+  const sideRoom = useSideRoom();
   const scroller = useRef(null);
   const content = useRef(null);
   const viewport = useRef({ top: 0, height: 0 });
@@ -73,7 +75,7 @@ export function Scroll({
         ref={scroller}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
-        contentContainerStyle={{ flexGrow: 1 }}
+        contentContainerStyle={{ flexGrow: 1, paddingHorizontal: sideRoom }}
         onScroll={({ nativeEvent }) =>
           (viewport.current.top = nativeEvent.contentOffset.y)
         }

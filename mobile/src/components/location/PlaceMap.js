@@ -25,6 +25,8 @@ const regionOf = (point) =>
 export function PlaceMap({ focus, onMove, area, home, fix }) {
   const { dark, colors } = useTheme();
   const map = useRef(null);
+  // The map also reports where it first settled, which is nobody's choice.
+  const touched = useRef(false);
   useEffect(() => {
     if (focus) map.current.animateToRegion(regionOf(focus));
   }, [focus]);
@@ -39,8 +41,9 @@ export function PlaceMap({ focus, onMove, area, home, fix }) {
       showsMyLocationButton={false}
       rotateEnabled={false}
       pitchEnabled={false}
+      onTouchStart={() => (touched.current = true)}
       onRegionChangeComplete={({ latitude, longitude }) =>
-        onMove?.({ lat: latitude, lng: longitude })
+        touched.current && onMove?.({ lat: latitude, lng: longitude })
       }
     >
       {home && (

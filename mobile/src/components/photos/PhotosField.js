@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { usePhotoDrops } from '../../hooks/usePhotoDrops';
 import { PhotoSource } from '../../services/photos/pick-photos';
+import { WIDTH } from '../../theme';
 import { Field } from '../form/Field';
 import { Row } from '../layout/Stack';
 import { Button } from '../ui/Button';
@@ -11,7 +12,6 @@ import { Problem } from '../ui/Text';
 import { AddTile, PhotoTile } from './PhotoTile';
 
 const GRID = { margin: -4 };
-const cell = (index) => ({ width: '25%', padding: 4, zIndex: 20 - index });
 
 function PhotoSheet({ list, index, hasCover, onClose }) {
   const { key, previewUri, url, problem } = list.photos[index];
@@ -76,6 +76,9 @@ function PhotoSheet({ list, index, hasCover, onClose }) {
 /** `list` comes from `usePhotoList`. With `hasCover`, the first photo is the cover. */
 export function PhotosField({ list, hasCover, ...field }) {
   const { photos, max, notice } = list;
+  const width = useWindowDimensions().width < WIDTH.readable ? '25%' : '20%';
+  // Earlier tiles lie on top, since their remove button reaches over the next one.
+  const cell = (index) => ({ width, padding: 4, zIndex: max - index });
   const dragging = usePhotoDrops(list.add);
   const [openKey, setOpenKey] = useState(null);
   const openIndex = photos.findIndex(({ key }) => key === openKey);

@@ -2,7 +2,7 @@ import { PROFILE_FIELDS } from '@nearlend/rules/fields';
 import { PhotoPurpose } from '@nearlend/rules/vocabulary';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { accountsApi } from '../../api/accounts';
+import { accountCalls } from '../../api/accounts';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useScreenPhotos } from '../../hooks/usePhotoList';
 import { PhotoSource } from '../../services/photos/pick-photos';
@@ -22,7 +22,7 @@ import { PayoutCard } from './PayoutCard';
 export function useProfileForm() {
   const user = useSelector(selectUser);
   const savedHome = useSelector(selectHome);
-  const [saveProfile] = accountsApi.useSaveProfileMutation();
+  const [saveProfile] = accountCalls.useSaveProfileMutation();
   const form = useCheckedForm(
     { displayName: PROFILE_FIELDS.displayName },
     { displayName: user.displayName },

@@ -5,6 +5,7 @@ import { useOnline } from '../../hooks/useOnline';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { GUTTER, useColors } from '../../theme';
 import { Stack } from '../layout/Stack';
+import { useSideRoom } from '../layout/content-width';
 import { Button, IconButton } from './Button';
 import { FailedState } from './EmptyState';
 import { Waiting } from './Loaded';
@@ -60,6 +61,7 @@ export function PagedList({
 }) {
   const colors = useColors();
   const online = useOnline();
+  const sideRoom = useSideRoom();
   const { room } = useTabBarRoom();
   const [refreshing, setRefreshing] = useState(false);
   const all = useEntries(query.currentData);
@@ -84,7 +86,7 @@ export function PagedList({
       data={shown}
       keyExtractor={idOf}
       contentContainerStyle={{
-        paddingHorizontal: GUTTER - HALF_GAP,
+        paddingHorizontal: sideRoom + GUTTER - HALF_GAP,
         paddingBottom: room,
       }}
       keyboardShouldPersistTaps="handled"

@@ -2,7 +2,7 @@ import { Row } from '../layout/Stack';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export const ratingInWords = ({ ratingAvg, ratingCount }) =>
+const ratingInWords = ({ ratingAvg, ratingCount }) =>
   ratingCount === 0 ? 'New' : `${ratingAvg.toFixed(1)} (${ratingCount})`;
 
 export const Rating = ({ of }) => (

@@ -1,9 +1,10 @@
 import { useWindowDimensions } from 'react-native';
-import { claimsApi } from '../../api/claims';
+import { claimCalls } from '../../api/claims';
 import { CLAIM_TYPE_NAMES, ClaimTags } from '../../components/claims/ClaimTags';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Card, Row, Stack } from '../../components/layout/Stack';
+import { ContentWidth } from '../../components/layout/content-width';
 import { EmptyState } from '../../components/ui/EmptyState';
 import {
   PagedList,
@@ -20,7 +21,7 @@ const SIDE_BY_SIDE_FROM = 860;
 export function AdminConsoleScreen({ navigation, route }) {
   const styles = useStyles();
   const wide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
-  const query = claimsApi.useClaimQueueInfiniteQuery();
+  const query = claimCalls.useClaimQueueInfiniteQuery();
   const openId = route.params?.claim;
   const open = (claim) => navigation.setParams({ claim });
 
@@ -51,36 +52,38 @@ export function AdminConsoleScreen({ navigation, route }) {
 
   return (
     <Screen wide header={header}>
-      <Row grow gap={0} align="stretch">
-        {(wide || !openId) && (
-          <Stack grow={!wide} style={wide && styles.queue}>
-            <PagedList
-              query={query}
-              renderItem={renderItem}
-              empty={
-                <EmptyState
-                  icon="checkmark-done-outline"
-                  title="No open claims"
-                  body="New ones appear here, soonest due first."
-                />
-              }
-            />
-          </Stack>
-        )}
-        {(wide || openId) && (
-          <Stack grow>
-            {openId ? (
-              <ClaimDesk key={openId} id={openId} />
-            ) : (
-              <EmptyState
-                icon="shield-outline"
-                title="Choose a claim"
-                body="The queue is in order of due time."
+      <ContentWidth.Provider value={Infinity}>
+        <Row grow gap={0} align="stretch" style={styles.panes}>
+          {(wide || !openId) && (
+            <Stack grow={!wide} style={wide && styles.queue}>
+              <PagedList
+                query={query}
+                renderItem={renderItem}
+                empty={
+                  <EmptyState
+                    icon="checkmark-done-outline"
+                    title="No open claims"
+                    body="New ones appear here, soonest due first."
+                  />
+                }
               />
-            )}
-          </Stack>
-        )}
-      </Row>
+            </Stack>
+          )}
+          {(wide || openId) && (
+            <Stack grow>
+              {openId ? (
+                <ClaimDesk key={openId} id={openId} />
+              ) : (
+                <EmptyState
+                  icon="shield-outline"
+                  title="Choose a claim"
+                  body="The queue is in order of due time."
+                />
+              )}
+            </Stack>
+          )}
+        </Row>
+      </ContentWidth.Provider>
     </Screen>
   );
 }

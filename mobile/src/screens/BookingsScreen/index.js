@@ -1,6 +1,6 @@
 import { BookingSide, BookingStatus } from '@nearlend/rules/vocabulary';
 import { useMemo } from 'react';
-import { bookingsApi } from '../../api/bookings';
+import { bookingCalls } from '../../api/bookings';
 import { BookingSummary } from '../../components/bookings/BookingSummary';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
@@ -46,7 +46,7 @@ export function BookingsScreen({ navigation, route }) {
     route.params?.side === BookingSide.LENDING
       ? BookingSide.LENDING
       : BookingSide.BORROWING;
-  const query = bookingsApi.useBookingsInfiniteQuery(side);
+  const query = bookingCalls.useBookingsInfiniteQuery(side);
   const bookings = useEntries(query.currentData);
   const rows = useMemo(() => bookings && groupByStatus(bookings), [bookings]);
   const { title, body, action, tab } = EMPTY[side];

@@ -1,7 +1,7 @@
-import { GUTTER, raised, stylesHook } from '../../theme';
+import { column, GUTTER, raised, stylesHook, WIDTH } from '../../theme';
 
 export const useStyles = stylesHook((colors) => ({
-  thread: { padding: GUTTER, gap: 8 },
+  thread: { ...column(WIDTH.readable), padding: GUTTER, gap: 8 },
   bubble: {
     ...raised(colors, 18),
     maxWidth: '82%',

@@ -5,7 +5,7 @@ import { LIMITS } from '@nearlend/rules/limits';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { ClaimType, PhotoPurpose } from '@nearlend/rules/vocabulary';
 import { useController } from 'react-hook-form';
-import { claimsApi } from '../../api/claims';
+import { claimCalls } from '../../api/claims';
 import { CLAIM_TYPE_NAMES } from '../../components/claims/ClaimTags';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -69,7 +69,7 @@ function TypeChoice({ form, booking }) {
 }
 
 function ClaimForm({ booking, header, navigation }) {
-  const [fileClaim] = claimsApi.useFileClaimMutation();
+  const [fileClaim] = claimCalls.useFileClaimMutation();
   const form = useCheckedForm(
     { type: CLAIM_FIELDS.type, description: CLAIM_FIELDS.description },
     { type: null, description: '' },

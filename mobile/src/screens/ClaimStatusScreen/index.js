@@ -1,4 +1,4 @@
-import { claimsApi } from '../../api/claims';
+import { claimCalls } from '../../api/claims';
 import { BookingSummary } from '../../components/bookings/BookingSummary';
 import { ClaimDetails } from '../../components/claims/ClaimDetails';
 import { LoadedScreen } from '../../components/layout/LoadedScreen';
@@ -7,7 +7,7 @@ import { Scroll } from '../../components/layout/Scroll';
 import { Button } from '../../components/ui/Button';
 
 export const ClaimStatusScreen = ({ navigation, route }) => (
-  <LoadedScreen title="Claim" query={claimsApi.useClaimQuery(route.params.id)}>
+  <LoadedScreen title="Claim" query={claimCalls.useClaimQuery(route.params.id)}>
     {(claim, header) => (
       <Screen header={header}>
         <Scroll gap={12}>

@@ -1,4 +1,4 @@
-import { chatsApi } from '../../api/chats';
+import { chatCalls } from '../../api/chats';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Card, Row, Stack } from '../../components/layout/Stack';
@@ -60,8 +60,8 @@ function Thread({
 }
 
 export function InboxScreen({ navigation }) {
-  const query = chatsApi.useChatsInfiniteQuery();
-  const unseen = chatsApi.useNoticesInfiniteQuery().data?.pages[0].unseen;
+  const query = chatCalls.useChatsInfiniteQuery();
+  const unseen = chatCalls.useNoticesInfiniteQuery().data?.pages[0].unseen;
   const header = (
     <TabHeader title="Inbox">
       <RefreshButton onPress={() => reloadList(query)} />

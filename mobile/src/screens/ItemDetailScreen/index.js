@@ -3,13 +3,14 @@ import { REFUSALS } from '@nearlend/rules/refusals';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import { itemsApi } from '../../api/items';
+import { itemCalls } from '../../api/items';
 import { ItemPresentation } from '../../components/items/ItemPresentation';
 import { PriceWithFees } from '../../components/items/PriceWithFees';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
 import { Card, Row } from '../../components/layout/Stack';
+import { useSideRoom } from '../../components/layout/content-width';
 import { Button, IconButton } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Loaded } from '../../components/ui/Loaded';
@@ -38,9 +39,10 @@ export function ItemDetailScreen({
 }) {
   const styles = useStyles();
   const dispatch = useDispatch();
+  const sideRoom = useSideRoom();
   const { top } = useSafeAreaInsets();
   const { origin } = useSelector(selectArea);
-  const query = itemsApi.useItemQuery(id);
+  const query = itemCalls.useItemQuery(id);
   const item = query.currentData ?? cardThatOpened(id);
   const gone = GONE.includes(query.error?.code);
 
@@ -130,7 +132,13 @@ export function ItemDetailScreen({
           </Loaded>
         </ItemPresentation>
       </Scroll>
-      <Row spread style={[styles.overPhoto, { top: top + 12 }]}>
+      <Row
+        spread
+        style={[
+          styles.overPhoto,
+          { top: top + 12, marginHorizontal: sideRoom },
+        ]}
+      >
         <IconButton
           name="Back"
           icon="arrow-back"

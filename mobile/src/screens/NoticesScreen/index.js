@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { chatsApi } from '../../api/chats';
+import { chatCalls } from '../../api/chats';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Card, Row } from '../../components/layout/Stack';
@@ -11,8 +11,8 @@ import { formatMoment } from '../../services/format';
 import { screenOfNotice } from '../../services/notifications';
 
 export function NoticesScreen({ navigation }) {
-  const query = chatsApi.useNoticesInfiniteQuery();
-  const [markSeen] = chatsApi.useMarkNoticesSeenMutation();
+  const query = chatCalls.useNoticesInfiniteQuery();
+  const [markSeen] = chatCalls.useMarkNoticesSeenMutation();
   const page = query.currentData?.pages[0];
   // They count as seen at once, but stay marked for this visit.
   const [fresh, setFresh] = useState([]);

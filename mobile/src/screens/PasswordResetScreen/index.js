@@ -2,7 +2,7 @@ import {
   RESET_FIELDS,
   RESET_REQUEST_FIELDS,
 } from '@nearlend/rules/account-fields';
-import { accountsApi } from '../../api/accounts';
+import { accountCalls } from '../../api/accounts';
 import {
   CodeField,
   EmailField,
@@ -19,8 +19,8 @@ export function PasswordResetScreen({ navigation, route }) {
     askChecks: RESET_REQUEST_FIELDS,
     enterChecks: RESET_FIELDS,
     defaults: { email: route.params.email, code: '', password: '' },
-    sendCode: accountsApi.useSendResetCodeMutation()[0],
-    enterCode: accountsApi.useResetPasswordMutation()[0],
+    sendCode: accountCalls.useSendResetCodeMutation()[0],
+    enterCode: accountCalls.useResetPasswordMutation()[0],
   });
 
   return (

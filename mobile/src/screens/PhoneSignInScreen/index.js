@@ -2,7 +2,7 @@ import {
   PHONE_FIELDS,
   PHONE_SIGN_IN_FIELDS,
 } from '@nearlend/rules/account-fields';
-import { accountsApi } from '../../api/accounts';
+import { accountCalls } from '../../api/accounts';
 import {
   CodeField,
   SignInPage,
@@ -18,8 +18,8 @@ export function PhoneSignInScreen({ navigation }) {
     askChecks: PHONE_FIELDS,
     enterChecks: PHONE_SIGN_IN_FIELDS,
     defaults: { phone: '', code: '' },
-    sendCode: accountsApi.useSendPhoneCodeMutation()[0],
-    enterCode: accountsApi.useSignInByPhoneMutation()[0],
+    sendCode: accountCalls.useSendPhoneCodeMutation()[0],
+    enterCode: accountCalls.useSignInByPhoneMutation()[0],
   });
 
   return (

@@ -4,7 +4,7 @@ import { quote } from '@nearlend/rules/pricing';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { itemsApi } from '../../api/items';
+import { itemCalls } from '../../api/items';
 import { Charges } from '../../components/bookings/Charges';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormText } from '../../components/form/TextField';
@@ -109,7 +109,7 @@ export const RequestFormScreen = ({ navigation, route }) => (
   <LoadedScreen
     title="Request"
     modal
-    query={itemsApi.useItemQuery(route.params.id)}
+    query={itemCalls.useItemQuery(route.params.id)}
   >
     {(item, header) => (
       <RequestForm item={item} header={header} navigation={navigation} />

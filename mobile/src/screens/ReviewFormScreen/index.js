@@ -1,9 +1,9 @@
+import { countOf } from '@nearlend/rules/counting';
 import { REVIEW_FIELDS } from '@nearlend/rules/fields';
-import { countOf } from '@nearlend/rules/pricing';
 import { Party } from '@nearlend/rules/vocabulary';
 import { useController } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import { bookingsApi } from '../../api/bookings';
+import { bookingCalls } from '../../api/bookings';
 import { BookingSummary } from '../../components/bookings/BookingSummary';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -53,7 +53,7 @@ export function ReviewFormScreen({
   },
 }) {
   const dispatch = useDispatch();
-  const [postReview] = bookingsApi.usePostReviewMutation();
+  const [postReview] = bookingCalls.usePostReviewMutation();
   const form = useCheckedForm(REVIEW_FIELDS, { stars: 0, comment: '' });
   const leave = useLeaveGuard(form.isDirty);
   const submit = form.submit(async (fields, key) => {

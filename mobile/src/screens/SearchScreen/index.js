@@ -3,7 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useEffect, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { itemsApi } from '../../api/items';
+import { itemCalls } from '../../api/items';
 import { useFieldBox } from '../../components/form/field-box';
 import { CardList } from '../../components/items/CardList';
 import { CategoryChips } from '../../components/items/CategoryChips';
@@ -17,6 +17,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Row, Stack } from '../../components/layout/Stack';
 import { IconButton } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
+import { Spinner } from '../../components/ui/Spinner';
 import { Text } from '../../components/ui/Text';
 import { useDebounced } from '../../hooks/useDebounced';
 import { filtersOf, queryOf } from '../../services/search-filters';
@@ -51,7 +52,7 @@ export function SearchScreen({ navigation, route }) {
 
   // Each search has its own cache entry, so a late answer can never replace a newer one.
   const search = area.origin ? queryOf(filters, area) : skipToken;
-  const results = itemsApi.useSearchInfiniteQuery(search);
+  const results = itemCalls.useSearchInfiniteQuery(search);
   // The last results stay up while the next are on their way, so that typing does not flicker.
   const shown = results.isFetching
     ? { ...results, currentData: results.data }
@@ -63,7 +64,11 @@ export function SearchScreen({ navigation, route }) {
       <Row gap={4} style={styles.bar}>
         <IconButton name="Back" icon="arrow-back" onPress={navigation.goBack} />
         <View style={[pill, styles.pill]}>
-          <Icon name="search" tone="onSurfaceVariant" />
+          {results.isFetching && !results.currentData ? (
+            <Spinner size={20} />
+          ) : (
+            <Icon name="search" tone="onSurfaceVariant" />
+          )}
           <TextInput
             role="searchbox"
             aria-label="Search"

@@ -1,4 +1,4 @@
-import { itemsApi } from '../../api/items';
+import { itemCalls } from '../../api/items';
 import { LoadedScreen } from '../../components/layout/LoadedScreen';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -10,7 +10,7 @@ export const EditItemScreen = ({ route }) => (
   <LoadedScreen
     title="Edit item"
     modal
-    query={itemsApi.useItemQuery(route.params.id)}
+    query={itemCalls.useItemQuery(route.params.id)}
   >
     {(item, header) =>
       item.mine ? (

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import icon from '../../../assets/icon.png';
-import { accountsApi } from '../../api/accounts';
+import { accountCalls } from '../../api/accounts';
 import {
   EmailField,
   PasswordField,
@@ -23,8 +23,8 @@ export function WelcomeScreen({ navigation }) {
   const expired = useSelector((state) => state.session.expired);
   const demo = useSelector(selectInstallation)?.demo;
   const [isNew, setIsNew] = useState(false);
-  const [signIn] = accountsApi.useSignInMutation();
-  const [createAccount] = accountsApi.useCreateAccountMutation();
+  const [signIn] = accountCalls.useSignInMutation();
+  const [createAccount] = accountCalls.useCreateAccountMutation();
   const form = useCheckedForm(isNew ? SIGN_UP_FIELDS : SIGN_IN_FIELDS, {
     email: '',
     password: '',

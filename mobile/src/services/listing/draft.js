@@ -45,8 +45,7 @@ export const draftOfItem = ({
   meetupPref,
 });
 
-export const categoryOf = (draft) =>
-  draft.category ?? suggestCategory(draft.title);
+const categoryOf = (draft) => draft.category ?? suggestCategory(draft.title);
 
 export const blockedDaysOf = (draft, item) =>
   draft.blockedDays?.filter((day) => day >= today()) ??

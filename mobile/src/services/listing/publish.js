@@ -1,5 +1,5 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
-import { itemsApi } from '../../api/items';
+import { itemCalls } from '../../api/items';
 import { draftRemoved, pinUsed } from '../../store/drafts';
 import {
   awaitPhotos,
@@ -8,7 +8,7 @@ import {
   sendPhoto,
 } from '../photos/uploads';
 
-const { publishItem, changeItem } = itemsApi.endpoints;
+const { publishItem, changeItem } = itemCalls.endpoints;
 
 export const discardDraft = (name) => (dispatch, getState) => {
   const photoKeys = getState().drafts.byName[name]?.photoKeys ?? [];
@@ -23,9 +23,14 @@ async function send(dispatch, { itemId, key, fields }) {
     return await dispatch(publishItem.initiate({ key, fields })).unwrap();
   } catch (failure) {
     // An earlier try got through but its answer was lost, and the form has changed since.
-    if (failure.code === REFUSALS.KEY_REUSED.code)
-      return send(dispatch, { itemId: failure.firstId, fields });
-    throw failure;
+    // If that item was then deleted, its id serves as the key of a new one.
+    if (failure.code !== REFUSALS.KEY_REUSED.code) throw failure;
+    return send(dispatch, { itemId: failure.firstId, fields }).catch(
+      (refusal) => {
+        if (refusal.code !== REFUSALS.ITEM_DELETED.code) throw refusal;
+        return send(dispatch, { key: failure.firstId, fields });
+      },
+    );
   }
 }
 

@@ -18,21 +18,31 @@ async function decode(blob) {
 // A worker takes a while to start, so each is kept for the next photo.
 const idleWorkers = [];
 
-async function encode(bitmap) {
+async function encode(blob) {
   const worker = idleWorkers.pop() ?? new Worker('/photo-worker.js');
-  const jpeg = await new Promise((resolve, reject) => {
-    worker.onmessage = ({ data }) => resolve(data);
-    worker.onerror = reject;
+  const failed = new Promise(
+    (resolve) => (worker.onerror = () => resolve(null)),
+  );
+  try {
+    const bitmap = await decode(blob);
+    const encoded = new Promise(
+      (resolve) => (worker.onmessage = ({ data }) => resolve(data)),
+    );
     worker.postMessage(
       { bitmap, ...fittedSize(bitmap), quality: JPEG_QUALITY },
       [bitmap],
     );
-  });
-  idleWorkers.push(worker);
-  return jpeg;
+    const jpeg = await Promise.race([encoded, failed]);
+    if (!jpeg) throw new Error('The photo could not be encoded.');
+    idleWorkers.push(worker);
+    return jpeg;
+  } catch (error) {
+    worker.terminate();
+    throw error;
+  }
 }
 
 export async function compressPhoto({ blob }) {
-  const jpeg = await encode(await decode(blob));
+  const jpeg = await encode(blob);
   return { blob: jpeg, uri: URL.createObjectURL(jpeg) };
 }

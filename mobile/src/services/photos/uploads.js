@@ -38,30 +38,28 @@ const attempt = (promise) =>
     () => false,
   );
 
-async function compressedFile(key, picked, signal) {
-  const done = !picked && (await openFile(key));
-  if (done) return done;
+/** Gives the compressed `file`, or none. The upload need not wait for `keeping`, the copy onto the device. */
+async function prepare(key, picked, signal) {
+  const open = (name) => openFile(name).catch(() => null);
+  const done = !picked && (await open(key));
+  if (done) return { file: done };
 
   const originalKept = picked && attempt(keepFile(originalOf(key), picked));
-  const original = picked ?? (await openFile(originalOf(key)));
-  try {
-    const file = await compressInTurn(
-      () => !signal.aborted && compressPhoto(original),
-    );
-    if (file && (await attempt(keepFile(key, file)))) {
-      await originalKept;
-      await attempt(removeFile(originalOf(key)));
-    }
-    return file;
-  } finally {
+  const original = picked ?? (await open(originalOf(key)));
+  const file = await compressInTurn(
+    () => !signal.aborted && compressPhoto(original),
+  ).catch(() => null);
+  async function keepInPlaceOfOriginal() {
     await originalKept;
+    if (file && (await attempt(keepFile(key, file))))
+      await attempt(removeFile(originalOf(key)));
   }
+  return { file, keeping: keepInPlaceOfOriginal() };
 }
 
-async function process(key, picked, store) {
-  const { dispatch, getState, signal } = store;
-  dispatch(photoChanged({ key, state: PhotoState.WORKING, problem: null }));
-  const file = await compressedFile(key, picked, signal).catch(() => null);
+async function upload(key, file, store) {
+  const { dispatch, getState } = store;
+
   if (!file) return { state: PhotoState.UNUSABLE, problem: UNREADABLE };
   dispatch(photoProgressed({ key, previewUri: file.uri, progress: 0 }));
 
@@ -87,6 +85,16 @@ async function process(key, picked, store) {
       problem: error.message,
     };
   return { state: PhotoState.UPLOADED, url: data.url };
+}
+
+async function process(key, picked, store) {
+  store.dispatch(
+    photoChanged({ key, state: PhotoState.WORKING, problem: null }),
+  );
+  const { file, keeping } = await prepare(key, picked, store.signal);
+  const outcome = await upload(key, file, store);
+  await keeping;
+  return outcome;
 }
 
 /** Uploads a photo, or uploads it again. */

@@ -1,7 +1,7 @@
 import { isUndecided, RESPONSE_HOURS } from '@nearlend/rules/claims';
 import { OUTCOME_FIELDS, REPLY_FIELDS } from '@nearlend/rules/fields';
 import { ClaimSeverity, ClaimStatus } from '@nearlend/rules/vocabulary';
-import { claimsApi } from '../../../api/claims';
+import { claimCalls } from '../../../api/claims';
 import { BookingSummary } from '../../../components/bookings/BookingSummary';
 import { PaymentCard } from '../../../components/bookings/PaymentCard';
 import { Timeline } from '../../../components/bookings/Timeline';
@@ -25,9 +25,9 @@ const SEVERITIES = choicesOf(ClaimSeverity).map(({ value, label }) => ({
 
 function AgentTools({ claim: { id, severity } }) {
   const online = useOnline();
-  const [setSeverity, setting] = claimsApi.useSetSeverityMutation();
-  const [replyToClaim] = claimsApi.useReplyToClaimMutation();
-  const [closeClaim] = claimsApi.useCloseClaimMutation();
+  const [setSeverity, setting] = claimCalls.useSetSeverityMutation();
+  const [replyToClaim] = claimCalls.useReplyToClaimMutation();
+  const [closeClaim] = claimCalls.useCloseClaimMutation();
   const reply = useCheckedForm(REPLY_FIELDS, { body: '' });
   const outcome = useCheckedForm(
     { resolution: OUTCOME_FIELDS.resolution },
@@ -90,7 +90,7 @@ function AgentTools({ claim: { id, severity } }) {
 }
 
 export const ClaimDesk = ({ id }) => (
-  <Loaded query={claimsApi.useClaimQuery(id)}>
+  <Loaded query={claimCalls.useClaimQuery(id)}>
     {(claim) => (
       <Scroll gap={12}>
         <ClaimDetails claim={claim} />

@@ -1,4 +1,4 @@
-import { itemsApi } from '../../../api/items';
+import { itemCalls } from '../../../api/items';
 import { Price } from '../../../components/items/Price';
 import { Card, Row, Stack } from '../../../components/layout/Stack';
 import { nameOf } from '../../../components/profile/MemberRow';
@@ -10,7 +10,7 @@ import { useOpenItem } from '../../../hooks/useOpenItem';
 export function LenderItems({ item }) {
   const open = useOpenItem();
   const others =
-    itemsApi
+    itemCalls
       .useLenderItemsQuery(item.ownerId)
       .currentData?.items.filter(({ id }) => id !== item.id) ?? [];
   if (others.length === 0) return null;

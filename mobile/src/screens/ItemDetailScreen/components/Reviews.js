@@ -1,5 +1,5 @@
-import { countOf } from '@nearlend/rules/pricing';
-import { itemsApi } from '../../../api/items';
+import { countOf } from '@nearlend/rules/counting';
+import { itemCalls } from '../../../api/items';
 import { Card, Row, Stack } from '../../../components/layout/Stack';
 import { nameOf } from '../../../components/profile/MemberRow';
 import { Button } from '../../../components/ui/Button';
@@ -36,7 +36,7 @@ const Review = ({ review: { author, stars, comment, createdAt } }) => (
 
 export function Reviews({ item }) {
   const none = item.ratingCount === 0;
-  const query = itemsApi.useReviewsInfiniteQuery(item.id, { skip: none });
+  const query = itemCalls.useReviewsInfiniteQuery(item.id, { skip: none });
   const reviews = useEntries(query.currentData);
   return (
     <Card gap={none ? 4 : 16}>

@@ -1,11 +1,11 @@
-import { itemsApi } from '../../../api/items';
+import { itemCalls } from '../../../api/items';
 import { WidenButton } from '../../../components/items/WidenRadius';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 
 /** Offers only the changes that the server says would find something. */
 export function NoResults({ search, onChange, onClearWords }) {
-  const { currentData: loosenings } = itemsApi.useLooseningsQuery(search);
+  const { currentData: loosenings } = itemCalls.useLooseningsQuery(search);
   const offers = {
     maxPrice: ['Remove the max price', () => onChange({ maxPrice: undefined })],
     dates: [

@@ -1,4 +1,4 @@
-import { countOf } from '@nearlend/rules/pricing';
+import { countOf } from '@nearlend/rules/counting';
 import { useState } from 'react';
 import { ButtonField } from '../../../components/form/ButtonField';
 import { DayCalendar } from '../../../components/form/DayCalendar';

@@ -2,7 +2,7 @@ import { publicPoint } from '@nearlend/rules/geography';
 import { lenderShare } from '@nearlend/rules/pricing';
 import { PriceUnit } from '@nearlend/rules/vocabulary';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { itemsApi } from '../../../api/items';
+import { itemCalls } from '../../../api/items';
 import { TextField } from '../../../components/form/TextField';
 import { Segments } from '../../../components/ui/Segments';
 import { useMoney } from '../../../hooks/useMoney';
@@ -14,7 +14,7 @@ export function PriceField({ listing: { draft, fields, pin, change }, error }) {
   const money = useMoney();
   const { price, priceUnit, category } = fields;
   const { low, high } =
-    itemsApi.usePriceGuideQuery(
+    itemCalls.usePriceGuideQuery(
       pin && category
         ? { ...publicPoint(pin), category, priceUnit }
         : skipToken,
