@@ -100,9 +100,10 @@ export class ApiClient {
     });
     socket.heard = [];
     socket.onAny((...event) => socket.heard.push(event));
-    await new Promise((resolve, reject) =>
-      socket.once('connect', resolve).once('connect_error', reject),
-    );
+    await new Promise((resolve, reject) => {
+      socket.once('connect', resolve).once('connect_error', reject);
+      socket.io.once('close', (reason) => reject(new Error(reason)));
+    });
     return socket;
   }
 }
