@@ -7,6 +7,8 @@ export class App {
 
   constructor(page) {
     this.page = page;
+    // Listening from the start, since a listener added just before a tap can miss the chooser.
+    page.on('filechooser', () => {});
     page.on('pageerror', (error) =>
       this.errors.push(error.stack ?? String(error)),
     );

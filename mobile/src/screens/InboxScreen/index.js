@@ -14,7 +14,7 @@ import {
 import { Thumbnail } from '../../components/ui/Photo';
 import { Tag } from '../../components/ui/Tag';
 import { Text } from '../../components/ui/Text';
-import { formatShortMoment } from '../../services/format';
+import { formatDay } from '../../services/format';
 
 function Thread({
   chat: { cardUrl, title, otherParty, lastMessage, unreadCount, activeAt },
@@ -34,7 +34,7 @@ function Thread({
               {nameOf(otherParty)}
             </Text>
             <Text type="caption" quiet>
-              {formatShortMoment(activeAt)}
+              {formatDay(activeAt)}
             </Text>
           </Row>
           <Text type="caption" tone="primary" numberOfLines={1}>
