@@ -23,6 +23,7 @@ const api = (database) => ({
 
 export default {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     { displayName: 'rules', roots: ['<rootDir>/rules/test'], transform: {} },

@@ -193,3 +193,23 @@ test('a draft whose upload was swept sends it again', async ({
     UPRIGHT,
   );
 });
+
+test('code that failed to load spoils nothing, and loads on a second try', async ({
+  open,
+  lender,
+}) => {
+  const app = await open(lender, '/upload');
+  const lazyCode = /heic-to|MonthGrid/;
+  await app.page.route(lazyCode, (route) => route.abort());
+  await app.addPhotos(['heic-named.jpg']);
+  await app.sees('A HEIC photo needs a connection');
+  await app.tap(/^Blocked days/);
+  await app.sees('This part could not be loaded');
+
+  await app.page.unroute(lazyCode);
+  await app.tap('Try again');
+  await app.tap('Next month');
+  await app.tap('Done');
+  await app.tap('Retry photo 1');
+  await app.uploaded(1);
+});

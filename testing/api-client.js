@@ -102,7 +102,10 @@ export class ApiClient {
     socket.onAny((...event) => socket.heard.push(event));
     await new Promise((resolve, reject) => {
       socket.once('connect', resolve).once('connect_error', reject);
-      socket.io.once('close', (reason) => reject(new Error(reason)));
+      // A refusal closes the socket too, just before it is reported.
+      socket.io.once('close', (reason) =>
+        setImmediate(() => reject(new Error(reason))),
+      );
     });
     return socket;
   }

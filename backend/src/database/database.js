@@ -5,6 +5,23 @@ import pg from 'pg';
 
 const WAIT_MS = 20_000;
 
+function surviveDroppedConnections(pool) {
+  const lent = new WeakSet();
+  pool.on('acquire', (connection) => lent.add(connection));
+  pool.on('release', (error, connection) => lent.delete(connection));
+  // A drop fails the query that was on the connection. Unheard, it would end the process too.
+  pool.on('error', () => {});
+  pool.on('connect', (connection) => {
+    connection.on('error', () => {});
+    // Prisma and the socket adapter keep a dead connection, and a few database restarts would use up the pool.
+    connection.on('end', () => {
+      if (!lent.has(connection)) return;
+      connection.release(true);
+      connection.release = () => {};
+    });
+  });
+}
+
 export class Database {
   #commitListeners = new WeakMap();
   #statementNames = new WeakMap();
@@ -22,9 +39,7 @@ export class Database {
       connectionTimeoutMillis: WAIT_MS,
       options: '-c TimeZone=UTC -c jit=off',
     });
-    // A dropped connection fails the query that was on it. Unheard, it would end the process too.
-    this.pool.on('error', () => {});
-    this.pool.on('connect', (connected) => connected.on('error', () => {}));
+    surviveDroppedConnections(this.pool);
     this.client = new PrismaClient({
       adapter: new PrismaPg(this.pool),
       errorFormat: 'minimal',

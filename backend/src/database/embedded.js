@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, realpath, rm, writeFile } from 'node:fs/promises';
 import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -30,7 +30,11 @@ const connectTo = (socketDir, stopEngine) =>
 
 async function liveSocketDir(dataDir) {
   if (!existsSync(pointerIn(dataDir))) return null;
-  const socketDir = await readFile(pointerIn(dataDir), 'utf8');
+  const [socketDir, servedDir] = (
+    await readFile(pointerIn(dataDir), 'utf8')
+  ).split('\n');
+  // A copy of a live folder points at the original's server.
+  if (servedDir !== (await realpath(dataDir))) return null;
   const probe = connect(join(socketDir, SOCKET_NAME));
   try {
     await once(probe, 'connect');
@@ -95,7 +99,10 @@ export async function openEmbedded(dataDir, { mayJoin }) {
 
   const unlock = await lockFolder(dataDir);
   const { socketDir, stop } = await startEngine(join(dataDir, 'database'));
-  await writeFile(pointerIn(dataDir), socketDir);
+  await writeFile(
+    pointerIn(dataDir),
+    `${socketDir}\n${await realpath(dataDir)}`,
+  );
   return connectTo(socketDir, async () => {
     await rm(pointerIn(dataDir), { force: true });
     await stop();

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { cp } from 'node:fs/promises';
 import { request as httpRequest } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
@@ -19,7 +20,11 @@ import { runCommand } from '../../../testing/server-process.js';
 import { waitFor } from '../../../testing/wait-for.js';
 import { Settings } from '../../src/common/settings.js';
 import { connectDatabase } from '../../src/database/open-database.js';
-import { newInstallation, runServer } from '../support/installation.js';
+import {
+  newInstallation,
+  runServer,
+  temporaryFolder,
+} from '../support/installation.js';
 
 const fails = (pattern) => ({
   code: 1,
@@ -47,6 +52,14 @@ describe('one data folder', () => {
         PORT: server.env.PORT,
       }),
     ).toEqual(fails(/using that PORT/));
+  });
+
+  test('a copy of the live folder is an installation of its own', async () => {
+    const copy = { DATA_DIR: temporaryFolder(), AGENT_PASSWORD: PASSWORD };
+    await cp(env.DATA_DIR, copy.DATA_DIR, { recursive: true });
+    const email = newEmail();
+    expect((await runCommand(['agent', 'add', email], copy)).code).toBe(0);
+    await expect(signIn(server, email)).rejects.toMatchObject({ status: 401 });
   });
 
   test('after kill -9 it starts by itself, with sign-ins and chat messages intact, each once and in order', async () => {

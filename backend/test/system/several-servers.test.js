@@ -15,6 +15,8 @@ import {
 import { createDatabase, runSql } from '../../../testing/postgres.js';
 import { s3Settings } from '../../../testing/s3.js';
 import { waitFor } from '../../../testing/wait-for.js';
+import { Settings } from '../../src/common/settings.js';
+import { connectDatabase } from '../../src/database/open-database.js';
 import {
   afterFile,
   runServer,
@@ -117,6 +119,16 @@ test('with timers on both servers, each request expires once', async () => {
     async () => (await count("ledger_entries WHERE kind = 'release'")) === 6,
   );
   expect(await count("notices WHERE body LIKE '%expired%'")).toBe(12);
+});
+
+test('connections that die inside transactions do not use up the pool', async () => {
+  const pooled = await connectDatabase(new Settings(one.env));
+  afterFile(() => pooled.close());
+  const dropOwnConnection = (tx) =>
+    tx.$executeRaw`SELECT pg_terminate_backend(pg_backend_pid())`;
+  for (let drop = 0; drop < 15; drop += 1)
+    await expect(pooled.transaction(dropOwnConnection)).rejects.toThrow();
+  expect(await pooled.client.user.count()).toBeGreaterThan(0);
 });
 
 test('when one server is killed, the other serves all that it stored', async () => {

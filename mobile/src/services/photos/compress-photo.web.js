@@ -1,3 +1,4 @@
+import { NO_ANSWER } from '../../api/http';
 import { fittedSize, JPEG_QUALITY } from './fit-photo';
 
 // expo-image-manipulator resizes on the page's own thread here, which freezes typing.
@@ -10,7 +11,12 @@ async function decode(blob) {
     if (!/ftyp(hei|hev|mif1|msf1)/.test(await blob.slice(4, 12).text()))
       throw error;
     // Only Safari reads HEIC itself. The decoder is 3 MB, so it loads when it is needed.
-    const { heicTo } = await import('heic-to/csp');
+    const { heicTo } = await import('heic-to/csp').catch(() => {
+      throw {
+        code: NO_ANSWER,
+        message: 'A HEIC photo needs a connection to be read.',
+      };
+    });
     return heicTo({ blob, type: 'bitmap' });
   }
 }

@@ -1,5 +1,6 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import pLimit from 'p-limit';
+import { NO_ANSWER } from '../../api/http';
 import { uploadPhoto } from '../../api/media';
 import {
   photoAdded,
@@ -38,7 +39,7 @@ const attempt = (promise) =>
     () => false,
   );
 
-/** Gives the compressed `file`, or none. The upload need not wait for `keeping`, the copy onto the device. */
+/** Gives the compressed `file`, or a `failure`. The upload need not wait for `keeping`, the copy onto the device. */
 async function prepare(key, picked, signal) {
   const open = (name) => openFile(name).catch(() => null);
   const done = !picked && (await open(key));
@@ -46,21 +47,23 @@ async function prepare(key, picked, signal) {
 
   const originalKept = picked && attempt(keepFile(originalOf(key), picked));
   const original = picked ?? (await open(originalOf(key)));
-  const file = await compressInTurn(
+  const { file, failure } = await compressInTurn(
     () => !signal.aborted && compressPhoto(original),
-  ).catch(() => null);
+  ).then(
+    (file) => ({ file }),
+    (failure) => ({ failure }),
+  );
   async function keepInPlaceOfOriginal() {
     await originalKept;
     if (file && (await attempt(keepFile(key, file))))
       await attempt(removeFile(originalOf(key)));
   }
-  return { file, keeping: keepInPlaceOfOriginal() };
+  return { file, failure, keeping: keepInPlaceOfOriginal() };
 }
 
 async function upload(key, file, store) {
   const { dispatch, getState } = store;
 
-  if (!file) return { state: PhotoState.UNUSABLE, problem: UNREADABLE };
   dispatch(photoProgressed({ key, previewUri: file.uri, progress: 0 }));
 
   const { data, error } = await uploadInTurn(() => {
@@ -87,12 +90,19 @@ async function upload(key, file, store) {
   return { state: PhotoState.UPLOADED, url: data.url };
 }
 
+const outcomeOfFailed = (failure) =>
+  failure?.code === NO_ANSWER
+    ? { state: PhotoState.FAILED, problem: failure.message }
+    : { state: PhotoState.UNUSABLE, problem: UNREADABLE };
+
 async function process(key, picked, store) {
   store.dispatch(
     photoChanged({ key, state: PhotoState.WORKING, problem: null }),
   );
-  const { file, keeping } = await prepare(key, picked, store.signal);
-  const outcome = await upload(key, file, store);
+  const { file, failure, keeping } = await prepare(key, picked, store.signal);
+  const outcome = file
+    ? await upload(key, file, store)
+    : outcomeOfFailed(failure);
   await keeping;
   return outcome;
 }
