@@ -213,11 +213,12 @@ test.each(Object.entries(ROUTES))(
   async (name, { id, body, query = '', expect: expected }) => {
     const [method, pattern] = name.split(' ');
     const statuses = [];
+    let subject = await id?.();
     for (const caller of Object.values(callers)) {
-      const path = pattern.replace(/{\w+}/, await id?.());
-      statuses.push(
-        (await caller.send(method, path + query, await body?.())).status,
-      );
+      // A write that succeeded has used its subject up.
+      if (method !== 'GET' && statuses.at(-1) < 300) subject = await id?.();
+      const path = pattern.replace(/{\w+}/, subject) + query;
+      statuses.push((await caller.send(method, path, await body?.())).status);
     }
     expect(statuses).toEqual(expected);
   },
