@@ -1,26 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { PrismaClient } from '#prisma';
 import { PrismaPg } from '@prisma/adapter-pg';
-import pg from 'pg';
+import { Pool } from './pool.js';
 
 const WAIT_MS = 20_000;
-
-function surviveDroppedConnections(pool) {
-  const lent = new WeakSet();
-  pool.on('acquire', (connection) => lent.add(connection));
-  pool.on('release', (error, connection) => lent.delete(connection));
-  // A drop fails the query that was on the connection. Unheard, it would end the process too.
-  pool.on('error', () => {});
-  pool.on('connect', (connection) => {
-    connection.on('error', () => {});
-    // Prisma and the socket adapter keep a dead connection, and a few database restarts would use up the pool.
-    connection.on('end', () => {
-      if (!lent.has(connection)) return;
-      connection.release(true);
-      connection.release = () => {};
-    });
-  });
-}
 
 export class Database {
   #commitListeners = new WeakMap();
@@ -31,7 +14,7 @@ export class Database {
   constructor(connection, { embedded, stopEngine }) {
     this.embedded = embedded;
     this.#stopEngine = stopEngine;
-    this.pool = new pg.Pool({
+    this.pool = new Pool({
       ...connection,
       // The embedded engine is one session, so more connections would only queue there.
       max: embedded ? 1 : 12,
@@ -39,7 +22,7 @@ export class Database {
       connectionTimeoutMillis: WAIT_MS,
       options: '-c TimeZone=UTC -c jit=off',
     });
-    surviveDroppedConnections(this.pool);
+
     this.client = new PrismaClient({
       adapter: new PrismaPg(this.pool),
       errorFormat: 'minimal',
