@@ -19,6 +19,8 @@ test('the request form spells out the units, and shows a decline and a changed p
   await app.sees('25 h, billed as 2 days');
   const [call] = await Promise.all([
     app.page.waitForRequest('**/api/bookings'),
+    // A refusal reloads the item. The price must change only after that.
+    app.page.waitForResponse(`**/api/items/${item.id}`),
     app.tap(/^Send request/),
   ]);
   expect(call.postData()).not.toMatch(/4000 ?0000/);

@@ -3,7 +3,7 @@ const NETWORK_CODE =
 // PostgreSQL's classes for lost connections, exhausted resources and shutdowns, then Prisma's.
 const DATABASE_CODE = /^(08...|53...|57P0.|P100[128]|P1017|P202[48]|P2037)$/;
 const DRIVER_MESSAGE =
-  /Connection terminated|timeout exceeded when trying to connect|not queryable|database system is|terminating connection|Can't reach database/;
+  /Connection terminated|timeout exceeded when trying to connect|not queryable|Server has closed the connection|database system is|terminating connection|Can't reach database/;
 
 /** True if the database was out of reach, so that the same call may work later. */
 export const isConnectionFailure = (error) =>
