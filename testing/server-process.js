@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { loggedCode } from './logged-code.js';
 
 const BUILT_COMMAND = fileURLToPath(
   new URL('../dist/server/nearlend.js', import.meta.url),
@@ -96,8 +97,6 @@ export class ServerProcess {
   }
 
   codeSentTo(address) {
-    return this.log
-      .findLast((line) => line.includes(`code for ${address}:`))
-      ?.match(/: (\d{6})/)[1];
+    return loggedCode(this.log, address);
   }
 }

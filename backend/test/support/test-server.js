@@ -1,5 +1,6 @@
 import { ApiClient } from '../../../testing/api-client.js';
 import { newEmail, PASSWORD, signIn } from '../../../testing/factories.js';
+import { loggedCode } from '../../../testing/logged-code.js';
 import { createUserWithPassword } from '../../src/accounts/create-user.js';
 import { Clock } from '../../src/common/clock.js';
 import { createLog } from '../../src/common/log.js';
@@ -58,10 +59,7 @@ export async function startServer(env = {}, swaps = {}) {
     db: database.client,
     url: `http://127.0.0.1:${await listen()}`,
     runTimers: () => app.get(Timers).runDue(),
-    codeSentTo: (address) =>
-      logLines
-        .findLast((line) => line.includes(`code for ${address}:`))
-        ?.match(/: (\d{6})/)[1],
+    codeSentTo: (address) => loggedCode(logLines, address),
     async newAgent() {
       const email = newEmail();
       await createUserWithPassword(
