@@ -17,6 +17,53 @@ const NOT_MOBILE = {
   message: 'Share it through rules/.',
 };
 
+const NOT_IN_HERMES = "Hermes, the phones' engine, lacks this.";
+const HERMES_LACKS = {
+  globals: ['crypto', 'Iterator'].map((name) => ({ name })),
+  properties: [
+    ...['toSorted', 'toReversed', 'toSpliced', 'with'].map((property) => ({
+      property,
+    })),
+    { object: 'Object', property: 'groupBy' },
+    { object: 'Map', property: 'groupBy' },
+    { object: 'globalThis', property: 'crypto' },
+    ...['PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+      object: 'Intl',
+      property,
+    })),
+  ],
+  // A helper called on a fresh iterator. `Object.keys(value)` and its kin take an argument, and give arrays.
+  syntax: [
+    '[callee.property.name=/^(keys|values|entries)$/][arguments.length=0]',
+    '[callee.property.name="matchAll"]',
+  ].map((iterator) => ({
+    selector: `MemberExpression[computed=false][property.name!="next"] > CallExpression.object${iterator}`,
+  })),
+};
+
+/** For code that runs on phones. A later block replaces a rule's whole list, so `also` adds to these. */
+const onHermes = (also = {}) =>
+  Object.fromEntries(
+    Object.entries(HERMES_LACKS).map(([kind, lacking]) => [
+      `no-restricted-${kind}`,
+      [
+        'error',
+        ...lacking.map((each) => ({ ...each, message: NOT_IN_HERMES })),
+        ...(also[kind] ?? []),
+      ],
+    ]),
+  );
+
+const NO_CLOCK = {
+  object: 'Date',
+  property: 'now',
+  message: 'Take `now` as an argument.',
+};
+const NO_COLOURS = {
+  selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\()/i]',
+  message: 'Colours live in theme/.',
+};
+
 export default [
   {
     ignores: ['dist', 'data', 'backend/generated', 'test-results', '**/.expo'],
@@ -77,14 +124,7 @@ export default [
         group: ['node:*', 'react*'],
         message: 'Rules are pure.',
       }),
-      'no-restricted-properties': [
-        'error',
-        {
-          object: 'Date',
-          property: 'now',
-          message: 'Take `now` as an argument.',
-        },
-      ],
+      ...onHermes({ properties: [NO_CLOCK] }),
     },
   },
   { files: ['backend/**'], rules: forbidImports(NOT_MOBILE) },
@@ -126,16 +166,8 @@ export default [
     languageOptions: { globals: globals.browser },
   },
   {
-    files: ['mobile/src/**'],
-    ignores: ['mobile/src/theme/**'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\()/i]',
-          message: 'Colours live in theme/.',
-        },
-      ],
-    },
+    files: ['mobile/src/**', 'mobile/App.js', 'mobile/index.js'],
+    rules: onHermes({ syntax: [NO_COLOURS] }),
   },
+  { files: ['mobile/src/theme/**'], rules: onHermes() },
 ];

@@ -1,0 +1,54 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+
+const CHECKOUT = fileURLToPath(new URL('../../..', import.meta.url));
+
+const LACKING = [
+  'list.toSorted()',
+  'list.toReversed()',
+  'list.toSpliced(0, 1)',
+  'list.with(0, 1)',
+  'Object.groupBy(list, String)',
+  'Map.groupBy(list, String)',
+  'Iterator.from(list)',
+  'new Set(list).values().map(String)',
+  'new Map(list).keys().toArray()',
+  'list.entries().take(2)',
+  'String(list).matchAll(/a/g).find(Boolean)',
+  'crypto.randomUUID()',
+  'globalThis.crypto.randomUUID()',
+  'new Intl.PluralRules()',
+  'new Intl.RelativeTimeFormat()',
+  'new Intl.Segmenter()',
+];
+const PRESENT = [
+  '[...list].sort()',
+  'Object.values(list).map(String)',
+  '[...new Set(list).values()].map(String)',
+  'new Map(list).keys().next()',
+  'new Intl.NumberFormat()',
+];
+
+/** The expressions that ESLint refuses as missing from Hermes, in a file at `path`. */
+async function refusedIn(path, expressions) {
+  const report = await new Promise((resolve) => {
+    execFile(
+      'node_modules/.bin/eslint',
+      ['--format', 'json', '--stdin', '--stdin-filename', path],
+      { cwd: CHECKOUT },
+      (_, stdout) => resolve(stdout),
+    ).stdin.end(expressions.join(';\n'));
+  });
+  return JSON.parse(report)[0]
+    .messages.filter(({ message }) => message.includes('Hermes'))
+    .map(({ line }) => expressions[line - 1]);
+}
+
+test.each([
+  'rules/src/sample.js',
+  'mobile/App.js',
+  'mobile/src/services/sample.js',
+  'mobile/src/theme/sample.js',
+])('ESLint refuses what Hermes lacks, and no more, in %s', async (path) => {
+  expect(await refusedIn(path, [...LACKING, ...PRESENT])).toEqual(LACKING);
+});
