@@ -8,7 +8,8 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const TOOL_ENV = {
   PATH: join(ROOT, 'node_modules/.bin') + delimiter + process.env.PATH,
   EXPO_NO_TELEMETRY: '1',
-  EXPO_OFFLINE: '1',
+  // Offline, Expo ignores its sign-in, which Expo Go on an iPhone insists on.
+  EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
   CHECKPOINT_DISABLE: '1',
   SCARF_ANALYTICS: 'false',
 };
