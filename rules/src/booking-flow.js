@@ -35,6 +35,13 @@ const handoverField = (party) => `${party}HandoverAt`;
 export const hasConfirmedHandover = (booking, party) =>
   Boolean(booking[handoverField(party)]);
 
+export const NOT_BACK_AFTER = 24 * HOUR;
+
+/** The item went out, and a day after the end the booking has still not completed. */
+export const isNotBackYet = (booking, now) =>
+  bookingAt(booking, now).status === Status.RETURN_PENDING &&
+  millis(now) >= millis(booking.end) + NOT_BACK_AFTER;
+
 const EITHER = [Party.BORROWER, Party.LENDER];
 const atEnd = (booking) => millis(booking.end);
 const releaseHold = (booking) => ({ [MoneyMove.RELEASE]: booking.total });

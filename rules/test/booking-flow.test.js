@@ -4,6 +4,7 @@ import {
   bookingAt,
   changesFrom,
   holdsDates,
+  isNotBackYet,
 } from '../src/booking-flow.js';
 import { DAY, HOUR } from '../src/time.js';
 
@@ -50,6 +51,17 @@ test('an open claim stops a booking from completing by itself', () => {
   expect(bookingAt(booking('active'), end + 7 * DAY + 1).status).toBe(
     'completed',
   );
+});
+
+test.each([
+  ['active', end + DAY - 1, false],
+  ['active', end + DAY, true],
+  ['return_pending', end + 7 * DAY, true],
+  ['return_pending', end + 7 * DAY + 1, false],
+  ['approved', end + DAY, false],
+  ['completed', end + DAY, false],
+])('a booking stored as %s is not back yet at %i ms: %s', (status, now, is) => {
+  expect(isNotBackYet(booking(status), now)).toBe(is);
 });
 
 test('whatever the parties do, time ends the booking, and only the borrower’s word completes it', () => {
