@@ -17,6 +17,10 @@ const TABLE = {
   wrong_party: [403, 'Only the other person in this booking can do that.'],
   agents_only: [403, 'This is for lender services only.'],
   own_claim: [403, 'Another agent must handle a claim about your own booking.'],
+  own_dispute: [
+    403,
+    'Another agent must settle a dispute about your own booking.',
+  ],
   link_expired: [403, 'This link has expired.'],
 
   not_found: [404, 'That could not be found.'],
@@ -37,6 +41,10 @@ const TABLE = {
     'A booking already holds some of the days that you blocked.',
   ],
   item_paused: [409, 'This item is not taking requests right now.'],
+  item_not_back: [
+    409,
+    'This item is not back from its last rental yet, so it takes no requests.',
+  ],
   own_item: [409, 'You cannot request your own item.'],
   dates_unavailable: [409, 'Dates unavailable'],
   price_changed: [
@@ -51,16 +59,29 @@ const TABLE = {
     409,
     'This booking has moved on, so that is no longer possible.',
   ],
+  approval_pending: [
+    409,
+    'The approval is waiting for the payment provider. It goes through by itself.',
+  ],
   refund_changed: [
     409,
     'The refund has changed. Check the new amount before you cancel.',
   ],
   already_started: [409, 'The rental has started, so it cannot be cancelled.'],
+  cancel_after_handover: [
+    409,
+    'You have confirmed the handover, so you cannot cancel.',
+  ],
   handover_too_early: [
     409,
     'Handover can be confirmed from 24 hours before the start.',
   ],
   already_confirmed: [409, 'You have confirmed. Waiting for the other person.'],
+  no_show_too_early: [
+    409,
+    'A no-show can be reported from 2 hours after the start.',
+  ],
+  dispute_closed: [409, 'This dispute has already been settled.'],
   return_too_early: [
     409,
     'The return can be confirmed once the rental has ended.',
@@ -77,6 +98,10 @@ const TABLE = {
   claim_closed: [409, 'This claim already has an outcome.'],
   review_too_early: [409, 'Reviews open once the booking is completed.'],
   review_too_late: [409, 'Reviews close 14 days after completion.'],
+  review_not_returned: [
+    409,
+    'The item was not returned, so you cannot review this booking.',
+  ],
   already_reviewed: [409, 'You have already reviewed this booking.'],
 
   too_large: [413, 'This request is too large.'],
