@@ -14,6 +14,10 @@ export const LIMITS = Object.freeze({
   photoEdge: 1600,
   photoBytes: 20 * 1024 * 1024,
   photoPixels: 50_000_000,
+  unusedPhotoBytes: 2 * 2 ** 30,
+  memberPhotoBytes: 20 * 2 ** 30,
+  uploadsAtOnce: 120,
+  socketsAtOnce: 100,
   blockedPeriods: 400,
   // A leap year, plus the rest of its last day in any time zone.
   blockAhead: 368 * DAY,

@@ -103,6 +103,14 @@ const TABLE = {
     'The item was not returned, so you cannot review this booking.',
   ],
   already_reviewed: [409, 'You have already reviewed this booking.'],
+  unused_photos_full: [
+    409,
+    `You have ${LIMITS.unusedPhotoBytes / 2 ** 30} GB of photos that nothing uses, which is the limit. Publish your drafts, or wait: unused photos are deleted after 30 days.`,
+  ],
+  photos_full: [
+    409,
+    `Your photos take up ${LIMITS.memberPhotoBytes / 2 ** 30} GB, which is the limit for one member.`,
+  ],
 
   too_large: [413, 'This request is too large.'],
   photo_too_large: [
@@ -116,6 +124,14 @@ const TABLE = {
   ],
   photo_damaged: [415, 'This photo is damaged or incomplete.'],
   too_fast: [429, 'Too many tries. Wait a little, then try again.'],
+  too_many_uploads: [
+    429,
+    `You have ${LIMITS.uploadsAtOnce} uploads under way. Let some finish, then try again.`,
+  ],
+  too_many_sockets: [
+    429,
+    `Nearlend is open in ${LIMITS.socketsAtOnce} places with your account. Close some of them.`,
+  ],
 
   server_fault: [500, 'Something went wrong on our side. Try again.'],
   unavailable: [503, 'Nearlend is briefly unavailable. Try again in a moment.'],
