@@ -1,12 +1,8 @@
 import { LIMITS } from '@nearlend/rules/limits';
-import { api, KEPT, pagedList, patch, post } from '.';
+import { api, KEPT, pagedList } from '.';
 
 const providesTags = ['Cards'];
 const itemTag = (result, error, id) => [{ type: 'Item', id }];
-const afterChange = {
-  invalidatesTags: (item) =>
-    item ? ['Cards', { type: 'Item', id: item.id }] : [],
-};
 
 const nearby = (params) => ({ url: '/items', params });
 
@@ -57,22 +53,6 @@ export const itemCalls = api.injectEndpoints({
     lenderItems: build.query({
       query: (id) => ({ url: `/users/${id}/items`, params: { limit: 9 } }),
       providesTags,
-    }),
-    ownItems: pagedList(build, () => ({ url: '/me/items' }), {
-      providesTags,
-      ...KEPT,
-    }),
-    publishItem: build.mutation({
-      query: ({ key, fields }) => post('/items', fields, key),
-      ...afterChange,
-    }),
-    changeItem: build.mutation({
-      query: ({ id, ...fields }) => patch(`/items/${id}`, fields),
-      ...afterChange,
-    }),
-    deleteItem: build.mutation({
-      query: (id) => ({ method: 'DELETE', url: `/items/${id}` }),
-      ...afterChange,
     }),
   }),
 });

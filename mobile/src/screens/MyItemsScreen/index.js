@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { itemCalls } from '../../api/items';
+import { listingCalls } from '../../api/listings';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Card } from '../../components/layout/Stack';
@@ -19,7 +19,7 @@ import { OwnItem } from './components/OwnItem';
 const renderItem = ({ item }) => <OwnItem key={item.id} item={item} />;
 
 export function MyItemsScreen({ navigation }) {
-  const query = itemCalls.useOwnItemsInfiniteQuery();
+  const query = listingCalls.useOwnItemsInfiniteQuery();
   const draftTitle = useSelector(
     (state) => state.drafts.byName[draftName(selectUser(state)?.id)]?.title,
   );

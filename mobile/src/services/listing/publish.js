@@ -1,5 +1,5 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
-import { itemCalls } from '../../api/items';
+import { listingCalls } from '../../api/listings';
 import { draftRemoved, pinUsed } from '../../store/drafts';
 import {
   awaitPhotos,
@@ -8,7 +8,7 @@ import {
   sendPhoto,
 } from '../photos/uploads';
 
-const { publishItem, changeItem } = itemCalls.endpoints;
+const { publishItem, changeItem } = listingCalls.endpoints;
 
 export const discardDraft = (name) => (dispatch, getState) => {
   const photoKeys = getState().drafts.byName[name]?.photoKeys ?? [];

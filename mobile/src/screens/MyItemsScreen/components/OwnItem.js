@@ -1,7 +1,7 @@
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
-import { itemCalls } from '../../../api/items';
+import { listingCalls } from '../../../api/listings';
 import { Price } from '../../../components/items/Price';
 import { Card, Row, Stack } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
@@ -21,8 +21,8 @@ export function OwnItem({ item }) {
   const dispatch = useDispatch();
   const open = useOpenItem();
   const confirm = useConfirm();
-  const [changeItem, changing] = itemCalls.useChangeItemMutation();
-  const [deleteItem, deleting] = itemCalls.useDeleteItemMutation();
+  const [changeItem, changing] = listingCalls.useChangeItemMutation();
+  const [deleteItem, deleting] = listingCalls.useDeleteItemMutation();
   const active = status === ItemStatus.ACTIVE;
 
   function toggle() {
