@@ -25,12 +25,13 @@ const DRAIN_MS = 10_000;
 /** Builds the app on an open database. `swaps` replaces the clock, the log or a local integration. */
 export async function createServer(settings, database, swaps = {}) {
   const log = swaps.log ?? createLog(settings);
+  const clock = swaps.clock ?? new Clock();
   const module = AppModule.around([
     [Settings, settings],
     [Database, database],
     [Signer, await prepareDatabase(database, settings)],
     [LOG, log],
-    [Clock, swaps.clock ?? new Clock()],
+    [Clock, clock],
     [PHOTO_STORE, swaps.photoStore ?? (await openPhotoStore(settings))],
     [
       PAYMENT_PROVIDER,
@@ -46,7 +47,7 @@ export async function createServer(settings, database, swaps = {}) {
   });
   app.set('trust proxy', settings.proxyHops).set('etag', false);
   app.use(logRequests(log), securityHeaders(settings), webBuild());
-  app.use('/api', keepOutOfCaches, compression(), jsonBody);
+  app.use('/api', keepOutOfCaches, tellTime(clock), compression(), jsonBody);
   serveOpenApi(app);
   const sockets = serveSockets(app);
   await app.init();
@@ -84,3 +85,9 @@ function keepOutOfCaches(request, response, next) {
   response.setHeader('Cache-Control', 'no-store');
   next();
 }
+
+// Finer than the Date header, which a proxy may also replace.
+const tellTime = (clock) => (request, response, next) => {
+  response.setHeader('Server-Time', clock.now().toISOString());
+  next();
+};
