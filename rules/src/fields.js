@@ -47,6 +47,20 @@ const period = refine(record({ start: instant, end: instant }), (value) =>
   value.end > value.start ? { value } : { error: END_BEFORE_START },
 );
 
+const NOT_A_ZONE = {
+  error: 'Give a time zone by its name, such as Europe/London.',
+};
+const timeZone = refine(text('a time zone', { min: 1, max: 64 }), (value) => {
+  // Only some engines take a bare offset, and it knows nothing of clock changes.
+  if (/^[+-]/.test(value)) return NOT_A_ZONE;
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: value });
+    return { value };
+  } catch {
+    return NOT_A_ZONE;
+  }
+});
+
 export const PROFILE_FIELDS = {
   displayName: text('your name', { min: 1, max: LIMITS.displayName }),
   photoUrl: nullable(photoUrl),
@@ -74,6 +88,7 @@ export const ITEM_FIELDS = {
       error: `Give a list of at most ${LIMITS.blockedPeriods} periods.`,
     }),
   ),
+  timeZone: optional(nullable(timeZone)),
 };
 
 export const REQUEST_FIELDS = {

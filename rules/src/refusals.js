@@ -25,6 +25,10 @@ const TABLE = {
 
   not_found: [404, 'That could not be found.'],
   item_deleted: [404, 'The lender has removed this item.'],
+  nothing_to_recall: [
+    404,
+    'No call with this Idempotency-Key has taken effect.',
+  ],
 
   email_taken: [409, 'An account with this email address already exists.'],
   key_reused: [
@@ -32,6 +36,10 @@ const TABLE = {
     'This Idempotency-Key was already used with a different request.',
   ],
   payouts_required: [409, 'Set up payouts before you publish an item.'],
+  too_many_items: [
+    409,
+    `You have ${LIMITS.memberItems} items, which is the most that a member can have. Delete one first.`,
+  ],
   item_has_bookings: [
     409,
     'This item has bookings under way. Pause it instead, or delete it once they have ended.',
