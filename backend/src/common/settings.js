@@ -60,6 +60,7 @@ const KINDS = {
       ['{z}', '{x}', '{y}'].every((part) => text.includes(part)),
   ),
   MAP_ATTRIBUTION: anyText,
+  VOCABULARY_FILE: anyText,
   S3_ENDPOINT: matching('an http(s) URL', isWebUrl),
   S3_BUCKET: anyText,
   S3_REGION: anyText,
@@ -95,6 +96,7 @@ export class Settings {
     this.logLevel = optional('LOG_LEVEL') ?? 'info';
     this.mapTileUrl = optional('MAP_TILE_URL') ?? null;
     this.mapAttribution = optional('MAP_ATTRIBUTION') ?? null;
+    this.vocabularyFile = optional('VOCABULARY_FILE');
     this.demo = false;
 
     const usesS3 = Object.keys(KINDS).some(
