@@ -9,6 +9,8 @@ const ANSWERS_KEPT = {
   bookings: 2,
   booking: 20,
   chats: 1,
+  chat: 20,
+  notices: 1,
 };
 const PAGES_KEPT = 3;
 

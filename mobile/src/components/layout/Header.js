@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { GUTTER, stylesHook } from '../../theme';
 import { IconButton } from '../ui/Button';
-import { Heading } from '../ui/Text';
+import { Heading, Text } from '../ui/Text';
 import { Row } from './Stack';
 
 export function TabHeader({ title, children }) {
@@ -18,7 +18,7 @@ export function TabHeader({ title, children }) {
 }
 
 /** A `modal` has a cross where a pushed screen has an arrow. */
-export function Header({ title, modal, onBack, children }) {
+export function Header({ title, subtitle, modal, onBack, children }) {
   const styles = useStyles();
   return (
     <Row gap={4} style={styles.bar}>
@@ -31,9 +31,16 @@ export function Header({ title, modal, onBack, children }) {
           />
         )}
       </View>
-      <Heading level={1} centre numberOfLines={1}>
-        {title}
-      </Heading>
+      <View style={styles.titles}>
+        <Heading level={1} centre numberOfLines={1}>
+          {title}
+        </Heading>
+        {Boolean(subtitle) && (
+          <Text type="caption" quiet centre numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
       <View style={[styles.side, styles.end]}>{children}</View>
     </Row>
   );
@@ -47,6 +54,7 @@ const useStyles = stylesHook(() => ({
     paddingBottom: 8,
   },
   bar: { minHeight: 56, paddingHorizontal: 6 },
+  titles: { flexShrink: 1 },
   side: { flex: 1, minWidth: 44 },
   end: { alignItems: 'flex-end' },
 }));
