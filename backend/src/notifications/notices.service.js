@@ -4,14 +4,7 @@ import { findPage } from '../common/paging.js';
 import { Database } from '../database/database.js';
 import { NoticeSender } from './notice-sender.js';
 
-const presentNotice = ({ id, body, bookingId, claimId, seen, createdAt }) => ({
-  id,
-  body,
-  bookingId,
-  claimId,
-  seen,
-  createdAt,
-});
+const presentNotice = ({ userId, ...notice }) => notice;
 
 @Injectable()
 @Dependencies(Database, Clock, NoticeSender)
