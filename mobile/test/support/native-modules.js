@@ -36,13 +36,7 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
 
-jest.mock('expo-location', () => ({
-  Accuracy: {},
-  requestForegroundPermissionsAsync: async () => ({ granted: true }),
-  getCurrentPositionAsync: async () => ({
-    coords: { latitude: 51.5, longitude: -0.12 },
-  }),
-}));
+jest.mock('expo-location', () => require('./expo-location'));
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
