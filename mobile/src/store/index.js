@@ -12,8 +12,10 @@ import { deviceSlice } from './device';
 import { draftsSlice } from './drafts';
 import { sessionExpired, signedOut } from './events';
 import { boundCache } from './offline-cache';
+import { outboxSlice } from './outbox';
 import { photosSlice } from './photos';
 import { sessionSlice } from './session';
+import { boundThreads, threadsSlice } from './threads';
 import { toastSlice } from './toast';
 
 // Each part has its own row, so that a cache write can never overwrite a draft.
@@ -45,8 +47,13 @@ export function createStore() {
       connection: connectionSlice.reducer,
       device: kept('device', deviceSlice.reducer),
       drafts: kept('drafts', draftsSlice.reducer),
+      outbox: kept('outbox', outboxSlice.reducer),
       photos: kept('photos', photosSlice.reducer, { whitelist: ['kept'] }),
       session: kept('session', sessionSlice.reducer),
+      threads: kept('threads', threadsSlice.reducer, {
+        whitelist: ['byId'],
+        transforms: [boundThreads],
+      }),
       toast: toastSlice.reducer,
     },
     // redux-persist's own actions carry functions.
