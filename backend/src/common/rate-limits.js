@@ -16,7 +16,7 @@ const { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } = flexible;
 export const RATES = {
   readsByMember: { points: 1200, minutes: 1 },
   writesByMember: { points: 300, minutes: 1 },
-  uploadsByMember: { points: 120, minutes: 10 },
+  uploadsByMember: { points: 300, minutes: 10 },
   messagesByMember: { points: 120, minutes: 1 },
   openCallsByAddress: { points: 30_000, minutes: 1 },
   wrongPasswordsByAccountAndAddress: { points: 10, minutes: 15, shared: true },
