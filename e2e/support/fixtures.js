@@ -14,6 +14,8 @@ import {
   ServerProcess,
 } from '../../testing/server-process.js';
 import { App } from './app.js';
+import { Line } from './line.js';
+import { startRelay } from './relay.js';
 
 async function withServer(use) {
   const server = await new ServerProcess({
@@ -67,9 +69,10 @@ export const test = base.extend({
     await use(await signIn(server, email));
   },
 
-  /** `open(member or server, path, options)` gives the app on a device of its own. */
+  /** `open(member or server, path, options)` gives the app on a device and a line of its own. */
   async open({ browser }, use) {
     const apps = [];
+    const relays = [];
     await use(
       async (
         who,
@@ -77,8 +80,12 @@ export const test = base.extend({
         { position, appearance, prepare, ...options } = {},
       ) => {
         const server = who.server ?? who;
+        const line = new Line();
+        const relay = await startRelay(line, server.url);
+        relays.push(relay);
         const context = await browser.newContext({
           baseURL: server.url,
+          proxy: { server: relay.url },
           ...(position && {
             geolocation: { latitude: position.lat, longitude: position.lng },
           }),
@@ -86,16 +93,17 @@ export const test = base.extend({
           ...options,
         });
         if (who.session) await signInBrowser(context, who, { appearance });
-        const app = new App(await context.newPage());
+        const app = Object.assign(new App(await context.newPage()), { line });
         apps.push(app);
         if (server.clock.now() - Date.now() > 60_000)
           await context.clock.setSystemTime(server.clock.now());
-        await prepare?.(app.page);
+        await prepare?.(app.page, line);
         await app.page.goto(path);
         return app;
       },
     );
     for (const app of apps) await app.page.context().close();
+    for (const relay of relays) relay.stop();
     expect(
       apps
         .flatMap(({ errors }) => errors)
