@@ -13,6 +13,7 @@ import { StatusController } from './common/status.controller.js';
 import { FeedModule } from './feed/feed.module.js';
 import { ItemsModule } from './items/items.module.js';
 import { TimersModule } from './jobs/jobs.module.js';
+import { MapModule } from './map/map.module.js';
 import { MediaModule } from './media/media.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PaymentsModule } from './payments/payments.module.js';
@@ -33,6 +34,7 @@ class FoundationModule {}
     ClaimsModule,
     ItemsModule,
     TimersModule,
+    MapModule,
     MediaModule,
     NotificationsModule,
     PaymentsModule,

@@ -84,6 +84,7 @@ const ROUTES = {
     query: '?lat=0&lng=0&category=tools&priceUnit=day',
     expect: members(200),
   },
+  'GET /api/map-start': { expect: members(200) },
   'POST /api/items': {
     body: () => itemFields(callers.lender),
     expect: [401, 400, 400, 201, 409],
