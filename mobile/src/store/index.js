@@ -11,6 +11,7 @@ import { connectionSlice } from './connection';
 import { deviceSlice } from './device';
 import { draftsSlice } from './drafts';
 import { sessionExpired, signedOut } from './events';
+import { spreadItemNews } from './item-news';
 import { boundCache } from './offline-cache';
 import { outboxSlice } from './outbox';
 import { photosSlice } from './photos';
@@ -60,7 +61,7 @@ export function createStore() {
     middleware: (defaults) =>
       defaults({ serializableCheck: false })
         .prepend(listeners.middleware)
-        .concat(api.middleware),
+        .concat(api.middleware, spreadItemNews),
   });
 }
 
