@@ -35,6 +35,13 @@ describe('a typed price', () => {
     ['.5', 50],
     ['12.', 1200],
     ['10000', 1_000_000],
+    ['১২০', 12000],
+    ['१२.५०', 1250],
+    ['๑๒๐', 12000],
+    ['١٬٢٠٠', 120000],
+    ['12,-', 1200],
+    ['12.–', 1200],
+    ['1,200/-', 120000],
   ])('%s is %i cents', (typed, value) => {
     expect(parsePrice(typed, US)).toEqual({ value });
   });
@@ -53,8 +60,51 @@ describe('a typed price', () => {
     '12 50',
     '1,200,50',
     '10000.01',
+    '120 kr',
+    '12-',
+    '12,50,-',
+    ',-',
+    '5²',
+    '1½',
   ])('%j gets a message', (typed) => {
     expect(parsePrice(typed, US)).toEqual({ error: expect.any(String) });
+  });
+
+  test.each([
+    ['120 kr', 'SEK', 'sv-SE', 12000],
+    ['120 kr', 'SEK', 'en-US', 12000],
+    ['120:-', 'SEK', 'sv-SE', 12000],
+    ['kr 1 200,-', 'NOK', 'nb-NO', 120000],
+    ['Kr. 120', 'NOK', 'nb-NO', 12000],
+    ['120 kr', 'DKK', 'da-DK', 12000],
+    ['12,50 kr.', 'DKK', 'en-GB', 1250],
+    ['12 zł', 'PLN', 'pl-PL', 1200],
+    ['12zł', 'PLN', 'en-US', 1200],
+    ['R 120', 'ZAR', 'en-ZA', 12000],
+    ['R.50', 'ZAR', 'en-US', 50],
+    ['1.200,- €', 'EUR', 'en-GB', 120000],
+    ['১,২০০৳', 'BDT', 'bn-BD', 120000],
+  ])(
+    '%s in %s on a %s device is %i cents',
+    (typed, currency, locale, value) => {
+      expect(parsePrice(typed, { currency, locale })).toEqual({ value });
+    },
+  );
+
+  test('the digits of every decimal numbering system are read', () => {
+    const typed = Intl.supportedValuesOf('numberingSystem')
+      .map((numberingSystem) =>
+        [1023, 4567, 89].map(
+          new Intl.NumberFormat('en', { numberingSystem, useGrouping: false })
+            .format,
+        ),
+      )
+      .filter((amounts) => /^\p{Nd}+$/u.test(amounts.join('')));
+    expect(typed.length).toBeGreaterThan(60);
+    for (const amounts of typed)
+      expect(amounts.map((text) => parsePrice(text, US).value)).toEqual([
+        102300, 456700, 8900,
+      ]);
   });
 
   test('a mark before three digits is a group mark only where the device uses it so', () => {
@@ -66,14 +116,13 @@ describe('a typed price', () => {
 
   test('whatever the app shows reads back as the same cents', () => {
     const styles = fc.record({
-      currency: fc.constantFrom('USD', 'EUR', 'GBP'),
+      currency: fc.constantFrom(
+        ...'USD EUR GBP SEK DKK PLN ZAR CHF BDT AED CZK'.split(' '),
+      ),
       locale: fc.constantFrom(
-        'en-US',
-        'en-GB',
-        'de-DE',
-        'de-CH',
-        'en-IN',
-        'pt-BR',
+        ...'en-US en-GB de-DE de-CH en-IN pt-BR fr-FR sv-SE da-DK pl-PL en-ZA bn-BD mr-IN ar-EG fa-IR he-IL'.split(
+          ' ',
+        ),
       ),
     });
     fc.assert(
