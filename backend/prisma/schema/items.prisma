@@ -15,6 +15,7 @@ model Item {
   createdAt        DateTime @map("created_at") @db.Timestamptz(6)
   meetupPref       String   @default("") @map("meetup_pref")
   description      String   @default("")
+  timeZone         String?  @map("time_zone")
 
   owner          User            @relation(fields: [ownerId], references: [id])
   photos         ItemPhoto[]

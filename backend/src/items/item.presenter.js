@@ -1,4 +1,4 @@
-import { isUnderWay } from '@nearlend/rules/booking-flow';
+import { isNotBackYet, isUnderWay } from '@nearlend/rules/booking-flow';
 import { publicPoint } from '@nearlend/rules/geography';
 import { mergePeriods } from '@nearlend/rules/periods';
 import { averageRating } from '@nearlend/rules/reviews';
@@ -26,8 +26,8 @@ const presentPhoto = ({ photo }) => ({
   height: photo.height,
 });
 
-/** `holding` is the item's bookings that hold their dates now. */
-export function presentItem(item, viewerId, holding) {
+/** `holding` is the item's bookings that hold their dates at `now`. */
+export function presentItem(item, viewerId, holding, now) {
   const card = presentCard(item, viewerId);
   const exactPin =
     card.mine ||
@@ -46,7 +46,10 @@ export function presentItem(item, viewerId, holding) {
     ...(exactPin ? { lat: item.lat, lng: item.lng } : publicPoint(item)),
     exactPin,
     status: item.status,
-    blockedPeriods: mergePeriods(item.blockedPeriods),
+    notBackYet: holding.some((booking) => isNotBackYet(booking, now)),
+    timeZone: item.timeZone,
+    // Blocked days can say when a home is empty.
+    ...(card.mine && { blockedPeriods: mergePeriods(item.blockedPeriods) }),
     unavailablePeriods: mergePeriods([...item.blockedPeriods, ...holding]),
     createdAt: item.createdAt,
   };

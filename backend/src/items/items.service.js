@@ -32,11 +32,8 @@ export class Items {
   }
 
   present(member, item) {
-    return presentItem(
-      item,
-      member.id,
-      stillHolding(item.bookings, this.clock.now()),
-    );
+    const now = this.clock.now();
+    return presentItem(item, member.id, stillHolding(item.bookings, now), now);
   }
 
   load(id) {

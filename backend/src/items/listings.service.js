@@ -1,87 +1,85 @@
-import {
-  blockedPeriodProblems,
-  mergePeriods,
-  overlaps,
-} from '@nearlend/rules/periods';
-import { REFUSALS } from '@nearlend/rules/refusals';
+import { blockedPeriodProblems, mergePeriods } from '@nearlend/rules/periods';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { stillHolding } from '../bookings/held-dates.js';
 import { Clock } from '../common/clock.js';
 import { requireTogether } from '../common/field-pairs.js';
-import { Refusal, rejectFields } from '../common/refusal.js';
-import { Database, lockRow } from '../database/database.js';
-import { reindexItem } from '../feed/feed-index.js';
+import { rejectFields } from '../common/refusal.js';
+import { Database } from '../database/database.js';
 import { attachPhotos } from '../media/attach-photos.js';
-import { Items, notDeleted } from './items.service.js';
+import { SearchIndexService } from '../search/search-index.service.js';
+import { Items } from './items.service.js';
+import {
+  checkIsRepeat,
+  checkMayChange,
+  checkMayPublish,
+} from './listing-checks.js';
 
 const coverOf = ([cover]) =>
   cover && { coverPhotoId: cover.id, coverPlaceholder: cover.placeholder };
 
 /** A lender's changes to their items. */
 @Injectable()
-@Dependencies(Database, Clock, Items)
+@Dependencies(Database, Clock, Items, SearchIndexService)
 export class Listings {
-  constructor(database, clock, items) {
+  #pinListeners = [];
+
+  constructor(database, clock, items, index) {
     this.database = database;
     this.clock = clock;
     this.items = items;
+    this.index = index;
+  }
+
+  /** `listener(tx, before, after)` runs in the transaction that moves an item's pin. */
+  onPinMoved(listener) {
+    this.#pinListeners.push(listener);
   }
 
   async publish(member, id, input) {
-    const { client } = this.database;
-    // A repeat of a publish whose answer a crash kept from being remembered.
-    if (await client.item.count({ where: { id } }))
-      return this.edit(member, id, input);
-    const { payoutsEnabled } = await client.user.findUnique({
-      where: { id: member.id },
-    });
-    if (!payoutsEnabled) throw new Refusal(REFUSALS.PAYOUTS_REQUIRED);
+    // A crash, or time, can leave a key with an item but no remembered answer.
+    const made = await this.items.load(id);
+    if (made) {
+      checkIsRepeat(made, input);
+      return this.items.present(member, made);
+    }
 
-    return this.save(member, input, (tx, fields) =>
-      tx.item.create({
-        data: {
-          ...fields,
-          id,
-          ownerId: member.id,
-          status: ItemStatus.ACTIVE,
-          createdAt: this.clock.now(),
-        },
-      }),
-    );
+    return this.save(member, input, {
+      check: (tx) => checkMayPublish(tx, member),
+      writeRow: (tx, fields) =>
+        tx.item.create({
+          data: {
+            ...fields,
+            id,
+            ownerId: member.id,
+            status: ItemStatus.ACTIVE,
+            createdAt: this.clock.now(),
+          },
+        }),
+    });
   }
 
   edit(member, id, input) {
     requireTogether(input, 'lat', 'lng');
-    const checkAllowed = async (tx) => {
-      // Requests take the same lock, so none can slip in between these checks and the write.
-      await lockRow(tx, 'items', id);
-      const item = notDeleted(
-        await tx.item.findUnique({
-          where: { id },
-          include: { bookings: { where: { holding: true } } },
-        }),
-      );
-      if (item.ownerId !== member.id) throw new Refusal(REFUSALS.NOT_YOURS);
-      const holding = stillHolding(item.bookings, this.clock.now());
-      if (input.status === ItemStatus.DELETED && holding.length > 0)
-        throw new Refusal(REFUSALS.ITEM_HAS_BOOKINGS);
-      if (
-        input.blockedPeriods?.some((period) =>
-          holding.some((booking) => overlaps(period, booking)),
-        )
-      ) {
-        throw new Refusal(REFUSALS.BLOCK_OVER_BOOKING, {
-          fields: { blockedPeriods: REFUSALS.BLOCK_OVER_BOOKING.message },
-        });
-      }
-    };
-    return this.save(
-      member,
-      input,
-      (tx, data) => tx.item.update({ where: { id }, data }),
-      checkAllowed,
-    );
+    return this.save(member, input, {
+      check: (tx) =>
+        checkMayChange(tx, { member, id, input, now: this.clock.now() }),
+      writeRow: async (tx, data, before) => {
+        const after = await tx.item.update({ where: { id }, data });
+        if (after.lat !== before.lat || after.lng !== before.lng)
+          for (const listener of this.#pinListeners)
+            await listener(tx, before, after);
+        return after;
+      },
+    });
+  }
+
+  /** Takes an active item off the feed, in the caller's transaction. */
+  async pause(tx, id) {
+    const [item] = await tx.item.updateManyAndReturn({
+      where: { id, status: ItemStatus.ACTIVE },
+      data: { status: ItemStatus.PAUSED },
+    });
+    if (item) await this.index.update(tx, item);
   }
 
   remove(member, id) {
@@ -91,18 +89,21 @@ export class Listings {
   async save(
     member,
     { photoUrls = [], blockedPeriods, ...fields },
-    writeRow,
-    checkAllowed,
+    { check, writeRow },
   ) {
     rejectFields(blockedPeriodProblems(blockedPeriods ?? [], this.clock.now()));
     const id = await this.database.transaction(async (tx) => {
-      await checkAllowed?.(tx);
+      const before = await check(tx);
       const photos = await attachPhotos(tx, {
         ownerId: member.id,
         field: 'photoUrls',
         urls: photoUrls,
       });
-      const item = await writeRow(tx, { ...fields, ...coverOf(photos) });
+      const item = await writeRow(
+        tx,
+        { ...fields, ...coverOf(photos) },
+        before,
+      );
       if (photos.length > 0) {
         await replaceRows(
           tx.itemPhoto,
@@ -116,7 +117,7 @@ export class Listings {
           item.id,
           mergePeriods(blockedPeriods),
         );
-      await reindexItem(tx, item);
+      await this.index.update(tx, item);
       return item.id;
     });
     return this.items.present(member, await this.items.load(id));
