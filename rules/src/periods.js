@@ -19,6 +19,23 @@ export function mergePeriods(periods) {
   return merged;
 }
 
+/** What is left of `periods` once `removed` is cut out of them. */
+export const subtractPeriods = (periods, removed) =>
+  mergePeriods(removed).reduce(
+    (left, cut) =>
+      left
+        .flatMap((period) =>
+          overlaps(period, cut)
+            ? [
+                { start: period.start, end: cut.start },
+                { start: cut.end, end: period.end },
+              ]
+            : [period],
+        )
+        .filter(({ start, end }) => start < end),
+    mergePeriods(periods),
+  );
+
 export const END_BEFORE_START = 'The end must be after the start.';
 
 /** Messages by field for a period that cannot be requested, or null. */

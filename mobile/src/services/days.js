@@ -1,34 +1,55 @@
+import { tzOffset } from '@date-fns/tz/tzOffset';
 import { mergePeriods } from '@nearlend/rules/periods';
-import { addDays } from 'date-fns/addDays';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
-import { startOfToday } from 'date-fns/startOfToday';
+import { DAY, millis, MINUTE } from '@nearlend/rules/time';
 
-/* A day is "yyyy-MM-dd" in the device's time zone. The server knows only instants. */
+/*
+ * A day is "yyyy-MM-dd" in `zone`: an item's `timeZone`, or the device's own if that
+ * is null or left out. The server knows only instants.
+ */
 
-export const dayOf = (instant) => lightFormat(instant, 'yyyy-MM-dd');
-export const startOfDay = (day) => parseISO(day);
-export const today = () => dayOf(new Date());
-export const aYearAhead = () => dayOf(addDays(new Date(), 365));
+export const deviceZone = () =>
+  new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
-export const periodOfDays = (first, last = first) => ({
-  start: startOfDay(first).toISOString(),
-  end: addDays(startOfDay(last), 1).toISOString(),
+// A phone knows only the zones that its system lists. For any other, its own is the best that it has.
+function offsetAt(time, zone) {
+  const date = new Date(time);
+  const minutes = zone ? tzOffset(zone, date) : NaN;
+  return (Number.isNaN(minutes) ? -date.getTimezoneOffset() : minutes) * MINUTE;
+}
+
+const utcDay = (time) => new Date(time).toISOString().slice(0, 10);
+
+export const daysAfter = (day, count) => utcDay(millis(day) + count * DAY);
+export const dayOf = (instant, zone) =>
+  utcDay(millis(instant) + offsetAt(instant, zone));
+export const today = (zone) => dayOf(new Date(), zone);
+export const aYearAhead = (zone) => daysAfter(today(zone), 365);
+
+/** A day's first instant. Where clocks change at midnight, a day has no midnight, or two. */
+export function startOfDay(day, zone) {
+  const midnight = millis(day);
+  const [early, late] = [-DAY, DAY]
+    .map((away) => midnight - offsetAt(midnight + away, zone))
+    .sort((a, b) => a - b);
+  return new Date(dayOf(early, zone) === day ? early : late);
+}
+
+export const periodOfDays = (first, last = first, zone = undefined) => ({
+  start: startOfDay(first, zone).toISOString(),
+  end: startOfDay(daysAfter(last, 1), zone).toISOString(),
 });
 
-export const periodsOfDays = (days) =>
-  mergePeriods(days.map((day) => periodOfDays(day))).map(({ start, end }) => ({
-    start: start.toISOString(),
-    end: end.toISOString(),
-  }));
+export const periodsOfDays = (days, zone) =>
+  mergePeriods(days.map((day) => periodOfDays(day, day, zone)));
 
 /** Each day from today on that any of the periods touches. */
-export function daysOfPeriods(periods) {
-  const days = periods.flatMap((period) => {
-    const start = Math.max(new Date(period.start), startOfToday());
-    const end = new Date(period.end) - 1;
-    return start <= end ? eachDayOfInterval({ start, end }).map(dayOf) : [];
-  });
-  return [...new Set(days)];
+export function daysOfPeriods(periods, zone) {
+  const days = new Set();
+  const earliest = today(zone);
+  for (const { start, end } of periods) {
+    const [first, last] = [dayOf(start, zone), dayOf(millis(end) - 1, zone)];
+    let day = first < earliest ? earliest : first;
+    for (; day <= last; day = daysAfter(day, 1)) days.add(day);
+  }
+  return [...days];
 }

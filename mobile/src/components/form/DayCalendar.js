@@ -1,7 +1,7 @@
 import { lazily } from '../ui/lazily';
 
 /**
- * The days from today to a year ahead. `chosen` and `taken` list days. `takenAs`
- * is what a screen reader says of a taken day, which `canChooseTaken` leaves tappable.
+ * The days from today, in `timeZone`, to a year ahead. `chosen` and `taken` list days.
+ * `takenAs` is what a screen reader says of a taken day, which `canChooseTaken` leaves tappable.
  */
 export const DayCalendar = lazily(() => import('./MonthGrid'), { height: 300 });

@@ -27,6 +27,7 @@ const dayName = new Intl.DateTimeFormat(LOCALE, {
 const Days = createContext(null);
 
 function MonthHeader({ month, addMonth }) {
+  const { first, last } = useContext(Days);
   const shown = month.toString('yyyy-MM');
   return (
     <View>
@@ -34,7 +35,7 @@ function MonthHeader({ month, addMonth }) {
         <IconButton
           name="Previous month"
           icon="chevron-back"
-          disabled={today().startsWith(shown)}
+          disabled={first.startsWith(shown)}
           onPress={() => addMonth(-1)}
         />
         <Text type="strong" aria-live="polite">
@@ -43,7 +44,7 @@ function MonthHeader({ month, addMonth }) {
         <IconButton
           name="Next month"
           icon="chevron-forward"
-          disabled={aYearAhead().startsWith(shown)}
+          disabled={last.startsWith(shown)}
           onPress={() => addMonth(1)}
         />
       </Row>
@@ -73,24 +74,29 @@ function Day({ date: { dateString: day, day: number }, state }) {
     takenAs = 'unavailable',
     canChooseTaken,
     onDay,
+    first,
   } = useContext(Days);
   const [isChosen, isTaken, isOutside] = [
     chosen.includes(day),
     taken.includes(day),
     state === 'disabled',
   ];
+  const isClosed = isTaken && !canChooseTaken;
+  // It was chosen before it was taken, and can only be given up.
+  const clashes = isClosed && isChosen;
   const name = `${dayName.format(startOfDay(day))}${isTaken ? `, ${takenAs}` : ''}`;
   const style = [
     styles.day,
-    day === today() && styles.today,
+    day === first && styles.today,
     isTaken && styles.taken,
     isChosen && styles.chosen,
+    clashes && styles.clash,
     isOutside && styles.outside,
   ];
   const label = (
     <Text
       type="small"
-      tone={isChosen ? 'onFill' : isTaken ? 'error' : 'onSurface'}
+      tone={isChosen && !clashes ? 'onFill' : isTaken ? 'error' : 'onSurface'}
       maxFontSizeMultiplier={1.6}
       style={isTaken && styles.struck}
     >
@@ -115,7 +121,7 @@ function Day({ date: { dateString: day, day: number }, state }) {
       role="checkbox"
       aria-label={name}
       aria-checked={isChosen}
-      disabled={isOutside || (isTaken && !canChooseTaken)}
+      disabled={isOutside || (isClosed && !clashes)}
       onPress={() => onDay(day)}
       style={style}
     >
@@ -124,13 +130,14 @@ function Day({ date: { dateString: day, day: number }, state }) {
   );
 }
 
-export default function MonthGrid({ showing, ...days }) {
+export default function MonthGrid({ showing, timeZone, ...days }) {
+  const [first, last] = [today(timeZone), aYearAhead(timeZone)];
   return (
-    <Days.Provider value={days}>
+    <Days.Provider value={{ ...days, first, last }}>
       <Calendar
-        initialDate={showing}
-        minDate={today()}
-        maxDate={aYearAhead()}
+        initialDate={showing ?? first}
+        minDate={first}
+        maxDate={last}
         firstDay={MONDAY}
         hideExtraDays
         theme={THEME}
@@ -154,6 +161,11 @@ const useStyles = stylesHook((colors) => ({
   today: { borderWidth: 1, borderColor: colors.outline },
   taken: { backgroundColor: colors.errorContainer },
   chosen: { backgroundColor: colors.fill },
+  clash: {
+    backgroundColor: colors.errorContainer,
+    borderWidth: 2,
+    borderColor: colors.error,
+  },
   outside: { opacity: 0.35 },
   struck: { textDecorationLine: 'line-through' },
 }));
