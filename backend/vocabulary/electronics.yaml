@@ -2,10 +2,10 @@ electronics:
   # Cameras
   electronics:
     names: electronic device, gadget
-    models: Sony, Panasonic, Samsung, Toshiba, Huawei, Anker, Logitech, Garmin, Belkin
+    models: Sony, Panasonic, Samsung, Toshiba, Huawei, Anker, Logitech, Garmin, Belkin, Apple, LG, Microsoft, Epson, JVC, Xiaomi, Motorola, Elgato
   camera gear:
     names: camera equipment, photography equipment, photography gear, film equipment, filming equipment, video equipment
-    models: Canon, Nikon, Fujifilm, Fuji, Olympus, Pentax, Leica, Hasselblad, Blackmagic, Arri, DJI, Kodak, Minolta, Tilta, SmallRig, Neewer, Zacuto, Wooden Camera, Lanparte, Redrock Micro, Vocas, Movcam, Chrosziel, Came-TV, PolarPro, Ulanzi, Ikan, Fotodiox
+    models: Canon, Nikon, Fujifilm, Fuji, Olympus, Pentax, Leica, Hasselblad, Blackmagic, Arri, DJI, Kodak, Minolta, Tilta, SmallRig, Neewer, Zacuto, Wooden Camera, Lanparte, Redrock Micro, Vocas, Movcam, Chrosziel, Came-TV, PolarPro, Ulanzi, Ikan, Fotodiox, E-Mount, EF Mount, RF Mount, FE Mount, PL Mount, F-Mount, Z-Mount, L-Mount, MFT Mount, Canon Mount, Nikon Mount, Sony Mount, Micro Four Thirds
   camera:
     kind: camera gear
     names: cam, camera body
@@ -23,7 +23,7 @@ electronics:
   mirrorless camera:
     kind: digital camera
     names: mirrorless, compact system camera
-    models: 'Sony A#, Sony Alpha A#, A7S, A7SII, A7SIII, A7R, A7RII, A7RIII, A7RIV, A7II, A7III, A7IV, A7C, A6000, A6300, A6400, A6500, A6600, A6700, Sony NEX, Sony ZV-E#, EOS R, EOS RP, EOS M, Canon R#, Canon RP, Canon M#, Nikon Z#, Nikon Zf, Nikon Zfc, GH#, Lumix G#, Lumix GX#, Lumix S#, Panasonic G#, Panasonic GX#, Panasonic S#, X-T#, Fuji XT#, Fujifilm XT#, X-Pro#, X-H#, X-E#, X-S#, OM-D, Olympus OMD, E-M#, Olympus Pen, OM System, Sigma fp'
+    models: 'Sony A#, Sony Alpha A#, A7S, A7SII, A7SIII, A7R, A7RII, A7RIII, A7RIV, A7II, A7III, A7IV, A7C, A6000, A6300, A6400, A6500, A6600, A6700, Sony NEX, Sony ZV-E#, EOS R, EOS RP, EOS M, Canon R#, Canon RP, Canon M#, Nikon Z#, Nikon Zf, Nikon Zfc, GH#, Lumix G#, Lumix GX#, Lumix S#, Panasonic G#, Panasonic GX#, Panasonic S#, Fuji XT#, Fujifilm XT#, X-Pro#, OM-D, Olympus OMD, Olympus Pen, OM System, Sigma fp, X-T1, X-T2, X-T3, X-T4, X-T5, X-T10, X-T20, X-T30, X-H1, X-H2, X-E2, X-E3, X-E4, X-S10, X-S20, E-M1, E-M5, E-M10'
     jobs: photograph wedding, film wedding, shoot portraits
   compact camera:
     kind: digital camera
@@ -42,7 +42,7 @@ electronics:
   medium format camera:
     kind: camera
     names: medium format
-    models: 'GFX, Phase One, Mamiya, Bronica, Rolleiflex, Hasselblad H#, Hasselblad X#, Hasselblad #, Pentax 645, Pentax 67, RZ67, RB67'
+    models: 'GFX, Phase One, Mamiya, Bronica, Rolleiflex, Hasselblad H#, Hasselblad X#, Pentax 645, Pentax 67, RZ67, RB67, Hasselblad 500, Hasselblad 501, Hasselblad 503'
     jobs: shoot fashion
   film camera:
     kind: camera
@@ -83,7 +83,7 @@ electronics:
   cinema camera:
     kind: video camera
     names: cine camera, digital cinema camera, production camera
-    models: 'Sony FS#, Sony FX#, PXW-FS#, PXW-FX#, NEX-FS#, FS5, FS7, FS700, FX3, FX6, FX9, FX30, Sony F55, Sony F5, Sony Venice, Sony Burano, Canon C#, EOS C#, C100, C300, Cinema EOS, Arri Alexa, Alexa Mini, Alexa Classic, Alexa XT, Alexa LF, Amira, RED Epic, RED Scarlet, RED Dragon, RED Raven, RED Weapon, RED Helium, RED Gemini, RED Monstro, RED Komodo, RED One, V-Raptor, DSMC#, Ursa, BMPCC, BMCC, BMPC, Blackmagic Pocket, Blackmagic Micro, Pyxis, EVA#, VariCam, Panasonic AF#, Z Cam, Kinefinity, Ronin 4D'
+    models: 'Sony FS#, Sony FX#, PXW-FS#, PXW-FX#, NEX-FS#, FS5, FS7, FS700, FX3, FX6, FX9, FX30, Sony F55, Sony F5, Sony Venice, Sony Burano, Canon C#, EOS C#, C100, C300, Cinema EOS, Arri Alexa, Alexa Mini, Alexa Classic, Alexa XT, Alexa LF, Amira, RED Epic, RED Scarlet, RED Dragon, RED Raven, RED Weapon, RED Helium, RED Gemini, RED Monstro, RED Komodo, V-Raptor, DSMC#, Ursa, BMPCC, BMCC, BMPC, Blackmagic Pocket, Blackmagic Micro, Pyxis, EVA#, VariCam, Panasonic AF#, Z Cam, Kinefinity, Ronin 4D, RED One MX, Pocket 4K, Pocket 6K, Blackmagic #K, Scarlet-W, Epic-W'
     jobs: shoot short film, film music video, film documentary, shoot commercial
   action camera:
     kind: video camera
@@ -97,7 +97,7 @@ electronics:
     jobs: make virtual tour
   gimbal camera:
     kind: video camera
-    models: Osmo Pocket, DJI Pocket, DJI Osmo, Osmo Pro, Osmo Plus, Osmo Raw
+    models: Osmo Pocket, DJI Pocket, DJI Osmo, Osmo Pro, Osmo Plus, Osmo Raw, Osmo
     jobs: film vlog
   slow motion camera:
     kind: video camera
@@ -130,24 +130,22 @@ electronics:
   lens:
     kind: camera gear
     names: camera lens, lense
-    models: '#mm f#, #-#mm, f#.# #mm, Canon EF, Canon RF, EF-S, Canon #mm, Nikon #mm, Sony #mm, Sony FE, G Master, Nikkor, Nikon AF-S, Sigma, Tamron, Tokina, Samyang, Rokinon, Zeiss, Voigtlander, Fujinon, Zuiko, Laowa, Viltrox, Meike, 7Artisans, TTArtisan, Irix, SLR Magic'
+    models: 'Canon EF, Canon RF, EF-S, Canon #mm, Nikon #mm, Sony #mm, Sony FE, G Master, Nikkor, Nikon AF-S, Sigma, Tamron, Tokina, Samyang, Rokinon, Zeiss, Voigtlander, Fujinon, Zuiko, Laowa, Viltrox, Meike, 7Artisans, TTArtisan, Irix, SLR Magic'
   prime lens:
     kind: lens
     names: prime, fixed lens
-    models: Batis, Loxia, Otus, Milvus, Distagon, Zeiss Planar, Summicron, Summilux, Noctilux, Nocticron, Nokton
+    models: 'Batis, Loxia, Otus, Milvus, Distagon, Zeiss Planar, Summicron, Summilux, Noctilux, Nocticron, Nokton, #mm f#, f# #mm'
   zoom lens:
     kind: lens
-    models: '#-#mm f#, 24-70, 24-105, 18-35, 18-55, 17-55, 12-35, 28-75, Lumix G Vario, Vario-Tessar, Vario-Elmarit'
+    models: '#-#mm f#, 24-70, 24-105, 18-35, 18-55, 17-55, 12-35, 28-75, Lumix G Vario, Vario-Tessar, Vario-Elmarit, #-#mm, #mm-#mm f#, #-# f#, f# #-#mm'
     jobs: photograph events
   wide angle lens:
     kind: lens
     names: wide lens, wide angle, ultra wide lens
-    models: '16-35mm, 17-40mm, 14-24mm, 11-16mm, 10-18mm, 10-20mm, 10-22mm, 12-24mm, 7-14mm, 15-35mm'
     jobs: photograph landscapes, photograph interiors, photograph stars
   telephoto lens:
     kind: lens
     names: telephoto, tele lens, long lens
-    models: '70-200, 70-300, 75-300, 55-250, 100-400, 100-500, 150-600, 200-500, 200-600'
     jobs: photograph wildlife, photograph sport, photograph birds
   macro lens:
     kind: lens
@@ -170,7 +168,7 @@ electronics:
   cine lens:
     kind: lens
     names: cinema lens
-    models: '#mm T#, Cooke, Angenieux, CN-E, DZOFilm, Fujinon MK, VDSLR'
+    models: Cooke, Angenieux, CN-E, DZOFilm, Fujinon MK, VDSLR
     jobs: shoot short film
   vintage lens:
     kind: lens
@@ -200,11 +198,19 @@ electronics:
   cine prime:
     kind: cine lens, prime lens
     names: cine prime lens, cinema prime
-    models: 'Xeen, Zeiss CP, Compact Prime, Ultra Prime, Master Prime, Zeiss Super Speed, Cooke S#, Panchro, Vespid, Schneider Xenon'
+    models: 'Xeen, Zeiss CP, Compact Prime, Ultra Prime, Master Prime, Zeiss Super Speed, Cooke S#, Panchro, Vespid, Schneider Xenon, #mm T#'
   cine zoom:
     kind: cine lens, zoom lens
     names: cine zoom lens, cinema zoom
-    models: 'Optimo, Arri Alura, Fujinon Cabrio, Pictor, Canon CN#'
+    models: 'Optimo, Arri Alura, Fujinon Cabrio, Pictor, Canon CN#, #-#mm T#'
+  telephoto zoom:
+    kind: telephoto lens, zoom lens
+    names: telephoto zoom lens
+    models: '70-200, 100-400, 70-200mm, 70-200mm f2.8, 70-200mm f4, 70-300mm, 70-300mm f4, 70-300mm f4.5, 75-300mm, 75-300mm f4, 55-250mm, 55-250mm f4, 100-400mm, 100-400mm f4.5, 100-500mm, 100-500mm f4.5, 150-600mm, 150-600mm f5, 200-500mm, 200-500mm f5.6, 200-600mm, 200-600mm f5.6'
+  wide angle zoom:
+    kind: wide angle lens, zoom lens
+    names: wide zoom, wide angle zoom lens
+    models: '16-35mm, 16-35mm f2.8, 16-35mm f4, 17-40mm, 17-40mm f4, 14-24mm, 14-24mm f2.8, 11-16mm, 11-16mm f2.8, 10-18mm, 10-18mm f4, 10-18mm f4.5, 10-20mm, 10-20mm f3.5, 10-20mm f4, 10-22mm, 10-22mm f3.5, 12-24mm, 12-24mm f4, 7-14mm, 7-14mm f2.8, 7-14mm f4, 15-35mm, 15-35mm f2.8'
 
   # Filters and camera accessories
   camera accessory:
@@ -254,7 +260,10 @@ electronics:
     names: dslr rig, video rig
   camera handle:
     kind: camera accessory
-    names: top handle, side handle
+  top handle:
+    kind: camera handle
+  side handle:
+    kind: camera handle
   baseplate:
     kind: camera accessory
     names: bridge plate, dovetail plate
@@ -280,7 +289,10 @@ electronics:
     jobs: power camera
   camera battery charger:
     kind: camera accessory
-    names: camera charger, v lock charger, v mount charger
+    names: camera charger
+  v lock charger:
+    kind: camera battery charger
+    names: v mount charger
   battery grip:
     kind: camera accessory
     names: vertical grip
@@ -288,14 +300,19 @@ electronics:
   battery plate:
     kind: camera accessory
     names: v lock plate, v mount plate
+  d-tap cable:
+    kind: camera accessory
   dummy battery:
     kind: camera accessory
     names: dc coupler
   camera bag:
     kind: camera accessory
-    names: camera backpack, camera rucksack, camera case
+    names: camera case
     models: Lowepro, Think Tank, Billingham, Tenba, Porta Brace, Domke, CineBags
     jobs: carry camera
+  camera backpack:
+    kind: camera bag
+    names: camera rucksack
   hard case:
     kind: camera accessory
     names: peli case, pelican case, protective case
@@ -314,7 +331,11 @@ electronics:
     jobs: film underwater
   action camera mount:
     kind: camera accessory
-    names: gopro mount, chest mount, helmet mount, gopro accessories
+    names: gopro mount, gopro accessories
+  chest mount:
+    kind: action camera mount
+  helmet mount:
+    kind: action camera mount
   shutter release:
     kind: camera accessory
     names: remote shutter, intervalometer, cable release, camera remote
@@ -358,7 +379,7 @@ electronics:
   video recorder:
     kind: camera accessory
     names: external recorder, monitor recorder
-    models: Atomos, Atomos Ninja, Atomos Shogun, Ninja V, Ninja Flame, Ninja Inferno, Ninja Blade, Ninja Assassin, Shogun Inferno, Shogun Flame, Video Assist, Odyssey 7Q, Convergent Design
+    models: Atomos, Atomos Ninja, Atomos Shogun, Ninja V, Ninja Flame, Ninja Inferno, Ninja Blade, Ninja Assassin, Shogun Inferno, Shogun Flame, Video Assist, Odyssey 7Q, Convergent Design, Samurai Blade
     jobs: record prores
   video transmitter:
     kind: camera accessory
@@ -412,8 +433,8 @@ electronics:
     models: Anton Bauer
   nd filter:
     kind: lens filter
-    names: neutral density filter, neutral density, nd
-    models: Big Stopper, Little Stopper, IRND
+    names: neutral density filter, neutral density
+    models: 'ND#, Big Stopper, Little Stopper, IRND'
     jobs: shoot long exposure
   polarising filter:
     kind: lens filter
@@ -481,9 +502,13 @@ electronics:
     jobs: shoot tracking shots
   camera dolly:
     kind: camera support
-    names: dolly, track dolly, doorway dolly, tripod dolly
+    names: dolly, track dolly
     models: Dana Dolly, Wally Dolly, Indie Dolly
     jobs: shoot tracking shots
+  doorway dolly:
+    kind: camera dolly
+  tripod dolly:
+    kind: camera dolly
   dolly track:
     kind: camera support
     names: camera track
@@ -522,7 +547,7 @@ electronics:
   video tripod:
     kind: tripod
     names: fluid head tripod
-    models: Sachtler, Vinten, Libec, Cartoni, Miller Solo, Miller Compass, Flowtech, E-Image, Ronford
+    models: 'Sachtler, Vinten, Libec, Cartoni, Miller Solo, Miller Compass, Flowtech, E-Image, Ronford, Miller DS#, Miller Air'
   travel tripod:
     kind: tripod
     names: compact tripod
@@ -546,7 +571,7 @@ electronics:
   gimbal:
     kind: camera stabiliser
     names: gimbal stabiliser, camera gimbal, 3 axis gimbal, gimble
-    models: 'Ronin, DJI RS#, DJI RSC, Zhiyun, Zhiyun Crane, Weebill, Movi, Freefly, Moza, Feiyu, FeiyuTech, Pilotfly, Letus Helix, Karma Grip'
+    models: 'Ronin, DJI RS#, DJI RSC, Zhiyun, Zhiyun Crane, Weebill, Movi, Freefly, Moza, Feiyu, FeiyuTech, Pilotfly, Letus Helix, Karma Grip, Crane 2, Crane 3, Crane Plus, Crane V2, Crane M#'
     jobs: film walking shots
   steadicam:
     kind: camera stabiliser
@@ -603,7 +628,7 @@ electronics:
   film light:
     kind: camera gear
     names: video light, studio light, photography light, film lighting, studio lighting, photography lighting, video lighting, continuous light, continuous lighting, lighting kit, light kit
-    models: Aputure, Amaran, Nanlite, Nanguang, Nanlux, Godox, Litepanels, Rotolight, Lupo, Falcon Eyes, Lowel, Photon Beard, Mole Richardson, Fiilex, Dracast, Westcott, Pixapro, Ianiro, GVM
+    models: Aputure, Amaran, Nanlite, Nanguang, Nanlux, Godox, Litepanels, Rotolight, Lupo, Falcon Eyes, Lowel, Photon Beard, Mole Richardson, Fiilex, Dracast, Westcott, Pixapro, Ianiro, GVM, LED Light
     jobs: light interview, light video, light photo shoot
   light modifier:
     kind: camera gear
@@ -653,7 +678,7 @@ electronics:
   fluorescent film light:
     kind: film light
     names: kino flo, fluorescent bank
-    models: 'Diva-Lite, Kino, #Bank'
+    models: Diva-Lite, Kino, 4Bank
   tube light:
     kind: film light
     names: led tube, light wand, pixel tube, light stick
@@ -728,7 +753,8 @@ electronics:
     kind: light modifier
   snoot:
     kind: light modifier
-    names: spotlight attachment
+  spotlight attachment:
+    kind: light modifier
   octabox:
     kind: softbox
     names: octa, octagon softbox
@@ -744,7 +770,7 @@ electronics:
   audio equipment:
     kind: electronics
     names: sound equipment, audio gear, sound gear, sound kit, recording equipment
-    models: Sennheiser, Audio-Technica, AKG, Behringer, Tascam, Bose, JBL, Beyerdynamic, PreSonus, M-Audio, Saramonic, Bang & Olufsen
+    models: Sennheiser, Audio-Technica, AKG, Behringer, Tascam, Bose, JBL, Beyerdynamic, PreSonus, M-Audio, Saramonic, Bang & Olufsen, Peavey, Alto Professional, Denon, Marantz
   microphone:
     kind: audio equipment
     names: mic
@@ -1054,7 +1080,7 @@ electronics:
     kind: electronics
     names: gps, gps navigator, satellite navigation
     models: TomTom, Garmin Nuvi, Garmin Drive
-    jobs: find route
+    jobs: plan route
   laptop:
     kind: computer
     names: notebook computer, laptop computer
@@ -1062,8 +1088,8 @@ electronics:
     jobs: work remotely, edit video
   desktop computer:
     kind: computer
-    names: desktop pc, pc
-    models: iMac, Mac Mini, Mac Pro, Mac Studio, OptiPlex
+    names: desktop pc
+    models: PC, iMac, Mac Mini, Mac Pro, Mac Studio, OptiPlex
     jobs: edit video
   gaming pc:
     kind: computer
@@ -1126,6 +1152,9 @@ electronics:
     kind: computer accessory
     names: solid state drive
     models: 'Samsung T#, RED Mini-Mag'
+  usb stick:
+    kind: computer accessory
+    names: flash drive, memory stick, thumb drive
   network storage:
     kind: computer accessory
     names: nas
@@ -1161,7 +1190,7 @@ electronics:
   mobile hotspot:
     kind: computer accessory
     names: mifi, portable wifi, 4g router, 5g router, wifi dongle
-    jobs: get internet
+    jobs: access internet
   wifi extender:
     kind: computer accessory
     names: wifi booster, range extender
@@ -1169,7 +1198,7 @@ electronics:
   satellite internet:
     kind: computer accessory
     models: Starlink
-    jobs: get internet
+    jobs: access internet
   network switch:
     kind: computer accessory
     names: ethernet switch

@@ -55,7 +55,7 @@ home:
     kind: cleaning machine
     names: jet wash, jet washer, power washer, water blaster, gerni, pressure cleaner, high pressure cleaner, power wash
     models: 'Karcher K#, Nilfisk Core, Nilfisk C#, Aquatak, Bosch AQT, Kranzle, Stihl RE#'
-    jobs: clean patio, clean decking, clean driveway, wash car, clean paving, wash bike
+    jobs: clean patio, clean decking, clean driveway, wash car, clean paving, wash bike, clean deck, wash patio
   vacuum cleaner:
     kind: cleaning machine
     names: vacuum, hoover, vac
@@ -192,8 +192,10 @@ home:
     jobs: iron clothes
   clothes airer:
     kind: household item
-    names: airer, clothes horse, drying rack, heated airer
+    names: airer, clothes horse, drying rack
     jobs: dry clothes
+  heated airer:
+    kind: clothes airer
   dressmakers dummy:
     kind: household item
     names: dress form, tailors dummy
@@ -278,8 +280,10 @@ home:
     kind: kitchen appliance
   portable hob:
     kind: kitchen appliance
-    names: hot plate, induction hob, portable cooktop, hob
+    names: hot plate, portable cooktop, hob
     jobs: cook without kitchen
+  induction hob:
+    kind: portable hob
   air fryer:
     kind: kitchen appliance
     models: ActiFry, Cosori
@@ -394,8 +398,10 @@ home:
     jobs: chill food, chill drinks
   freezer:
     kind: kitchen appliance
-    names: chest freezer, deep freeze
+    names: deep freeze
     jobs: freeze food
+  chest freezer:
+    kind: freezer
   dishwasher:
     kind: kitchen appliance
     jobs: wash dishes
@@ -501,8 +507,12 @@ home:
     names: french press, coffee plunger
   fruit press:
     kind: kitchen utensil
-    names: apple press, cider press, wine press
     jobs: press apples, make cider
+  apple press:
+    kind: fruit press
+    names: cider press
+  wine press:
+    kind: fruit press
   fruit crusher:
     kind: kitchen utensil
     names: apple crusher, scratter
@@ -514,8 +524,10 @@ home:
     jobs: brew beer
   fermenter:
     kind: kitchen utensil
-    names: demijohn, carboy
     jobs: make wine
+  demijohn:
+    kind: fermenter
+    names: carboy
   bottle capper:
     kind: kitchen utensil
     jobs: bottle beer
@@ -626,10 +638,13 @@ home:
     names: folding screen, privacy screen
   mirror:
     kind: furniture
-    names: full length mirror
+  full length mirror:
+    kind: mirror
   shelving unit:
     kind: furniture
-    names: bookcase, bookshelf
+  bookcase:
+    kind: shelving unit
+    names: bookshelf
   desk:
     kind: furniture
     jobs: work from home
@@ -637,7 +652,10 @@ home:
     kind: furniture
   lamp:
     kind: furniture
-    names: floor lamp, table lamp
+  floor lamp:
+    kind: lamp
+  table lamp:
+    kind: lamp
   garden furniture:
     kind: furniture
     names: patio furniture, outdoor furniture, patio set
@@ -698,7 +716,8 @@ home:
     names: bed linen
   cushion:
     kind: household item
-    names: floor cushion
+  floor cushion:
+    kind: cushion
   blackout blind:
     kind: household item
     names: travel blind
@@ -810,7 +829,9 @@ home:
     names: car seat base
   cot:
     kind: baby gear
-    names: crib, baby cot, cot bed, baby bed
+    names: crib, baby cot, baby bed
+  cot bed:
+    kind: cot
   moses basket:
     kind: baby gear
     names: bassinet
@@ -838,7 +859,9 @@ home:
     models: mamaRoo
   baby jumper:
     kind: baby gear
-    names: jumperoo, door bouncer, activity centre
+    names: jumperoo, activity centre
+  door bouncer:
+    kind: baby gear
   baby walker:
     kind: baby gear
     names: push walker
@@ -1053,7 +1076,8 @@ home:
     names: hollywood mirror, vanity mirror
   makeup chair:
     kind: beauty equipment
-    names: directors chair
+  directors chair:
+    kind: chair
   spray tan machine:
     kind: beauty equipment
     names: spray tan kit

@@ -2,11 +2,11 @@ other:
   # Broad kinds
   music gear:
     names: music equipment, backline
-    models: Roland, Korg, Fender, Akai, Native Instruments, Arturia, Novation, Alesis, Elektron, Teenage Engineering
+    models: Roland, Korg, Fender, Akai, Native Instruments, Arturia, Novation, Alesis, Elektron, Teenage Engineering, Yamaha, Marshall, Casio, Line 6, Gretsch
   fitness equipment:
     names: gym equipment, exercise equipment
     models: NordicTrack, Technogym, Mirafit
-    jobs: get fit, work out
+    jobs: keep fit, exercise at home
   luggage:
     names: baggage
     models: Samsonite, Rimowa, American Tourister
@@ -156,8 +156,9 @@ other:
     kind: percussion instrument
   cymbal:
     kind: percussion instrument
-    names: hi hat
     models: Zildjian, Sabian, Paiste
+  hi hat:
+    kind: cymbal
   tambourine:
     kind: percussion instrument
   maracas:
@@ -444,19 +445,21 @@ other:
     kind: fitness equipment
     names: exercise mat
     models: Liforme, Manduka
-    jobs: do yoga
+    jobs: practise yoga
   yoga block:
     kind: fitness equipment
   pilates reformer:
     kind: fitness equipment
     names: reformer
-    jobs: do pilates
+    jobs: practise pilates
   mini trampoline:
-    kind: fitness equipment
+    kind: trampoline, fitness equipment
     names: rebounder, fitness trampoline, trampette
   gymnastics mat:
     kind: fitness equipment
-    names: air track, tumbling mat, crash mat
+    names: tumbling mat, crash mat
+  air track:
+    kind: gymnastics mat
   balance beam:
     kind: fitness equipment
   dance pole:
@@ -600,7 +603,6 @@ other:
     names: jewelry
   wristwatch:
     kind: fashion accessory
-    names: watch
     models: Rolex
   veil:
     kind: fashion accessory
@@ -714,7 +716,9 @@ other:
     names: wood burning pen, pyrography kit
   leatherworking kit:
     kind: craft equipment
-    names: leather tools, leather punch
+    names: leather tools
+  leather punch:
+    kind: craft equipment
   jewellery making kit:
     kind: craft equipment
     names: jewellers tools
@@ -920,7 +924,6 @@ other:
     models: Cozy Coupe
   dolls house:
     kind: toy
-    names: dollhouse
   play kitchen:
     kind: toy
     names: toy kitchen

@@ -35,7 +35,7 @@ outdoor:
     kind: camping gear
     names: camping tent
     models: Hilleberg, Terra Nova, Zempire, Oztent
-    jobs: sleep outdoors, camp at festival
+    jobs: sleep outdoors, camp at festival, go camping
   awning:
     kind: camping gear
     names: caravan awning, campervan awning, drive away awning
@@ -95,7 +95,11 @@ outdoor:
     jobs: heat tent
   camping cookware:
     kind: camping gear
-    names: mess kit, camping cook set, mess tin, billy can
+    names: mess kit, camping cook set
+  mess tin:
+    kind: camping cookware
+  billy can:
+    kind: camping cookware
   camping kettle:
     kind: camping gear
     names: kelly kettle, storm kettle
@@ -114,7 +118,7 @@ outdoor:
     kind: camping gear
     names: cooler bag
   camping fridge:
-    kind: camping gear
+    kind: camping gear, fridge
     names: car fridge, portable fridge, 12v fridge
     models: Dometic CFX, Engel, Waeco, Alpicool
     jobs: keep food cold
@@ -282,7 +286,7 @@ outdoor:
     names: night vision, night vision goggles
   bat detector:
     kind: outdoor gear
-    jobs: find bats
+    jobs: detect bats
   wildlife hide:
     kind: outdoor gear
     names: bird hide, photography hide
@@ -313,7 +317,10 @@ outdoor:
     kind: climbing gear
   trad rack:
     kind: climbing gear
-    names: climbing cam, climbing nuts
+  climbing cam:
+    kind: climbing gear
+  climbing nuts:
+    kind: climbing gear
   bouldering mat:
     kind: climbing gear
     names: crash pad, bouldering pad

@@ -166,7 +166,10 @@ party:
     names: neon light
   light up letters:
     kind: party light
-    names: marquee letters, love letters, giant letters, light up numbers
+    names: marquee letters, love letters, giant letters
+  light up numbers:
+    kind: party light
+    names: marquee numbers
   led strip:
     kind: party light
     names: led strip light, led tape
@@ -197,10 +200,11 @@ party:
     models: SlimPAR
   follow spot:
     kind: stage light
-    names: spotlight
   wash light:
     kind: stage light
-    names: led bar, light bar, led batten
+  led bar:
+    kind: wash light
+    names: light bar, led batten
   pin spot:
     kind: stage light
   festoon lights:
@@ -416,7 +420,9 @@ party:
     jobs: lay table
   crockery:
     kind: tableware
-    names: dinner set, dinner plate, dinnerware
+    names: dinner set, dinnerware
+  dinner plate:
+    kind: crockery
   cutlery:
     kind: tableware
     names: flatware, silverware, knives and forks
@@ -425,8 +431,11 @@ party:
     names: drinking glass
   tea set:
     kind: tableware
-    names: vintage china, teacup, cups and saucers
+    names: vintage china
     jobs: serve afternoon tea
+  teacup:
+    kind: tableware
+    names: cups and saucers
   teapot:
     kind: tableware
   serving platter:
@@ -436,7 +445,9 @@ party:
     kind: tableware
   water jug:
     kind: tableware
-    names: pitcher, carafe
+    names: pitcher
+  carafe:
+    kind: tableware
   punch bowl:
     kind: tableware
   cake stand:
@@ -463,12 +474,16 @@ party:
     jobs: keep food warm, serve buffet
   food warmer:
     kind: catering equipment
-    names: buffet warmer, bain marie, buffet server, warming tray
+    names: buffet warmer, buffet server, warming tray
     jobs: keep food warm
+  bain marie:
+    kind: food warmer
   hot cupboard:
     kind: catering equipment
-    names: hostess trolley, plate warmer
+    names: hostess trolley
     jobs: keep food warm
+  plate warmer:
+    kind: catering equipment
   insulated food carrier:
     kind: catering equipment
     names: hot box
@@ -496,9 +511,11 @@ party:
     jobs: serve drinks
   beer dispenser:
     kind: catering equipment
-    names: beer tap, kegerator, beer pump, keg tap
+    names: beer tap, beer pump, keg tap
     models: PerfectDraft, Lindr
     jobs: pour draught beer
+  kegerator:
+    kind: beer dispenser
   ice bucket:
     kind: catering equipment
     names: champagne bucket, drinks tub
@@ -509,7 +526,9 @@ party:
     jobs: make ice
   ice crusher:
     kind: catering equipment
-    names: snow cone machine, shaved ice machine
+  snow cone machine:
+    kind: catering equipment
+    names: shaved ice machine
   cocktail kit:
     kind: catering equipment
     names: cocktail shaker, cocktail set
@@ -654,8 +673,11 @@ party:
     jobs: play poker
   casino table:
     kind: party game
-    names: poker table, blackjack table
     jobs: host casino night
+  poker table:
+    kind: casino table
+  blackjack table:
+    kind: casino table
   roulette wheel:
     kind: party game
     names: roulette, roulette table
@@ -737,7 +759,8 @@ party:
     names: mini golf, putt putt
   sports day kit:
     kind: garden game
-    names: sack race
+  sack race:
+    kind: garden game
 
   # Decorations and weddings
   party decoration:
@@ -791,7 +814,8 @@ party:
     names: silk flowers, fake flowers
   artificial tree:
     kind: party decoration
-    names: blossom tree
+  blossom tree:
+    kind: artificial tree
   garland:
     kind: party decoration
   paper lantern:

@@ -2,11 +2,11 @@ tools:
   # Broad kinds
   tool:
     names: diy tool
-    models: Draper, Sealey, Silverline, Wolfcraft, Kincrome
+    models: Draper, Sealey, Silverline, Wolfcraft, Kincrome, Stanley, Clarke
   power tool:
     kind: tool
     names: electric tool, cordless tool
-    models: DeWalt, Makita, Milwaukee, Ryobi, Festool, Black & Decker, Bosch Professional, Hilti, Metabo, HiKOKI, Einhell, Erbauer, Mac Allister, Worx, Parkside, Ozito, Ridgid, Porter-Cable, Skil, Mafell, Fein
+    models: DeWalt, Makita, Milwaukee, Ryobi, Festool, Black & Decker, Hilti, Metabo, HiKOKI, Einhell, Erbauer, Mac Allister, Worx, Parkside, Ozito, Ridgid, Porter-Cable, Skil, Mafell, Fein, Bosch, Hitachi
   hand tool:
     kind: tool
     models: Stanley FatMax, Bahco, Irwin, Wera, Wiha, Estwing, Faithfull, Roughneck, Magnusson, Snap-on Tools
@@ -205,7 +205,7 @@ tools:
     jobs: cut steel, cut metal
   disc cutter:
     kind: power saw
-    names: concrete saw, cut off saw, stihl saw, petrol saw, demolition saw, stone saw, consaw
+    names: concrete saw, cut off saw, stihl saw, demolition saw, stone saw, consaw
     models: 'Stihl TS#, Husqvarna K#'
     jobs: cut concrete, cut paving slabs, cut stone
   masonry saw:
@@ -314,7 +314,7 @@ tools:
     kind: power tool
     names: electric sander, power sander, sanding machine
     models: Mirka
-    jobs: sand wood, sand deck, sand furniture, sand door, sand table, remove varnish
+    jobs: sand wood, sand deck, sand furniture, sand door, sand table, remove varnish, sand decking, sand floor
   wood router:
     kind: power tool
     names: router
@@ -671,7 +671,10 @@ tools:
     jobs: fit door hinges, fit door lock
   cold chisel:
     kind: chisel
-    names: bolster chisel, brick bolster
+    jobs: cut bricks
+  bolster chisel:
+    kind: chisel
+    names: brick bolster
     jobs: cut bricks
   carving chisel:
     kind: chisel
@@ -862,8 +865,9 @@ tools:
     jobs: clear brambles
   billhook:
     kind: garden tool
-    names: slasher
     jobs: lay hedge
+  slasher:
+    kind: garden tool
   scythe:
     kind: garden tool
     jobs: cut meadow
@@ -904,9 +908,11 @@ tools:
     jobs: sieve soil
   garden hose:
     kind: garden tool
-    names: hose, hosepipe, hose reel
+    names: hose, hosepipe
     models: Hozelock
     jobs: water garden, fill pool
+  hose reel:
+    kind: garden tool
   sprinkler:
     kind: garden tool
     names: lawn sprinkler
@@ -1206,8 +1212,12 @@ tools:
     jobs: lay roofing felt
   generator:
     kind: site equipment
-    names: genny, genset, petrol generator, portable generator
+    names: genny, genset, portable generator
     jobs: power event, survive power cut, power site
+  petrol generator:
+    kind: generator
+  diesel generator:
+    kind: generator
   site transformer:
     kind: site equipment
     names: '110v transformer, transformer'
@@ -1341,7 +1351,7 @@ tools:
     kind: tiling tool
     names: tile cutting machine
     models: Rubi, Montolit
-    jobs: cut tiles, tile bathroom, tile floor, cut porcelain
+    jobs: cut tiles, tile bathroom, tile floor, cut porcelain, cut ceramic
   tile nippers:
     kind: tiling tool
     names: tile nibbler
@@ -1361,7 +1371,7 @@ tools:
     kind: tiling tool
     names: tile leveller
   wet tile saw:
-    kind: tile cutter
+    kind: tile cutter, power saw
     names: tile saw, wet saw, electric tile cutter, wet tile cutter
   manual tile cutter:
     kind: tile cutter
@@ -1438,8 +1448,10 @@ tools:
     jobs: unblock drain, clear blocked drain
   drain snake:
     kind: plumbing tool
-    names: drain auger, plumbers snake, drain unblocker, toilet auger, drain cleaner
+    names: drain auger, plumbers snake, drain unblocker, drain cleaner
     jobs: unblock sink, unblock toilet, unblock drain
+  toilet auger:
+    kind: drain snake
   plunger:
     kind: plumbing tool
     jobs: unblock toilet, unblock sink
@@ -1501,9 +1513,11 @@ tools:
     jobs: test appliances
   installation tester:
     kind: electrical tool
-    names: multifunction tester, insulation tester
+    names: multifunction tester
     models: Megger, Kewtech
     jobs: test wiring
+  insulation tester:
+    kind: electrical tool
   wire stripper:
     kind: electrical tool
     names: cable stripper
@@ -1604,9 +1618,14 @@ tools:
     names: tracking gauge
   car polisher:
     kind: car tool
-    names: polisher, machine polisher, da polisher, dual action polisher, car buffer, rotary polisher
+    names: polisher, machine polisher, car buffer
     models: Rupes, DAS-6
     jobs: polish car, remove scratches
+  dual action polisher:
+    kind: car polisher
+    names: da polisher
+  rotary polisher:
+    kind: car polisher
   brake bleeder:
     kind: car tool
     names: brake bleeding kit
@@ -1628,8 +1647,10 @@ tools:
     names: ball joint separator
   bearing puller:
     kind: car tool
-    names: gear puller, hub puller
+    names: gear puller
     jobs: remove bearings
+  hub puller:
+    kind: bearing puller
   slide hammer:
     kind: car tool
   dent puller:
@@ -1691,7 +1712,8 @@ tools:
     names: chain splitter, chain breaker
   chain whip:
     kind: bike tool
-    names: cassette tool
+  cassette tool:
+    kind: bike tool
   crank puller:
     kind: bike tool
     names: crank extractor
@@ -1705,8 +1727,9 @@ tools:
     jobs: true wheel
   puncture repair kit:
     kind: bike tool
-    names: tyre lever
     jobs: fix puncture
+  tyre lever:
+    kind: bike tool
 
   # Measuring and finding
   tape measure:
@@ -1745,8 +1768,12 @@ tools:
     jobs: measure distance
   stud finder:
     kind: measuring tool
-    names: stud detector, wall scanner, pipe detector, cable detector
-    jobs: find studs, find hidden pipes
+    names: stud detector, wall scanner
+    jobs: locate studs, find hidden pipes
+  pipe detector:
+    kind: measuring tool
+    names: cable detector, pipe and cable detector
+    jobs: find hidden pipes
   cable locator:
     kind: measuring tool
     names: cable avoidance tool, cat scanner
@@ -1761,7 +1788,7 @@ tools:
     kind: measuring tool
     names: thermal imaging camera, thermal imager, infrared camera, heat camera
     models: FLIR, Seek Thermal, Hikmicro
-    jobs: find heat loss, find draughts, find leak
+    jobs: find heat loss, trace draughts, trace leak
   infrared thermometer:
     kind: measuring tool
     names: laser thermometer, temperature gun
@@ -1809,7 +1836,13 @@ tools:
     names: paint depth gauge
   carpenters square:
     kind: measuring tool
-    names: combination square, try square, speed square, framing square
+    names: framing square
+  combination square:
+    kind: carpenters square
+  speed square:
+    kind: carpenters square
+  try square:
+    kind: carpenters square
   angle finder:
     kind: measuring tool
     names: digital protractor, sliding bevel

@@ -12,7 +12,7 @@ vehicles:
   bike:
     kind: vehicle
     names: bicycle, cycle, pushbike, pedal bike
-    models: Raleigh, Cannondale, Boardman, Carrera, Btwin, Bianchi, Pinarello, Orbea, Ridgeback, Dawes, Ribble, Whyte, Merida, Cervelo, Colnago, Marin
+    models: Raleigh, Cannondale, Boardman, Carrera, Btwin, Bianchi, Pinarello, Orbea, Ridgeback, Dawes, Ribble, Whyte, Merida, Cervelo, Colnago, Marin, Specialized
     jobs: go cycling, ride to work
   tricycle:
     kind: vehicle
@@ -24,9 +24,15 @@ vehicles:
     names: rickshaw
   mountain bike:
     kind: bike
-    names: mtb, mountain bicycle, hardtail
+    names: mtb, mountain bicycle
     models: Rockhopper, Stumpjumper, Trek Marlin, Trek Fuel, Giant Talon, Giant Trance, Rockrider, Voodoo Bizango, Canyon Spectral, Scott Scale, Scott Spark, Cube Aim, Carrera Vengeance
     jobs: ride trails
+  hardtail:
+    kind: mountain bike
+    names: hardtail mountain bike
+  full suspension bike:
+    kind: mountain bike
+    names: full suspension mountain bike
   road bike:
     kind: bike
     names: racing bike, road bicycle
@@ -159,7 +165,7 @@ vehicles:
   scooter:
     kind: vehicle
   electric skateboard:
-    kind: vehicle
+    kind: skateboard
     names: e skateboard
     models: Boosted Board, Onewheel
   hoverboard:
@@ -214,7 +220,7 @@ vehicles:
   car:
     kind: vehicle
     names: automobile, motor car
-    models: Toyota, BMW, Audi, Mercedes, Volkswagen, Vauxhall, Nissan, Kia, Skoda, Mazda, Volvo, Renault, Citroen, Fiat, Lexus, Subaru
+    models: Toyota, BMW, Audi, Mercedes, Volkswagen, Vauxhall, Nissan, Kia, Skoda, Mazda, Volvo, Renault, Citroen, Fiat, Lexus, Subaru, Ford, Peugeot, VW
     jobs: take road trip
   van:
     kind: vehicle
@@ -223,7 +229,7 @@ vehicles:
     jobs: move house, move sofa, move furniture, collect furniture
   pickup truck:
     kind: vehicle
-    names: ute, pickup
+    names: ute
     models: Hilux, Ford Ranger, Navara, Mitsubishi L200, Ford F-150, Amarok
     jobs: haul load
   lorry:

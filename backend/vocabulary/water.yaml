@@ -333,7 +333,7 @@ water:
     kind: diving gear
     models: 'Shearwater, Suunto Zoop, Suunto D#'
   dive torch:
-    kind: diving gear
+    kind: diving gear, torch
     names: dive light
   dive weights:
     kind: diving gear
