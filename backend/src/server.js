@@ -12,6 +12,7 @@ import { OperatorError } from './common/operator-error.js';
 import { Signer } from './common/secrets.js';
 import { securityHeaders } from './common/security-headers.js';
 import { Settings } from './common/settings.js';
+import { trustProxies } from './common/trusted-proxies.js';
 import { webBuild } from './common/web-build.js';
 import { Database } from './database/database.js';
 import { prepareDatabase } from './database/open-database.js';
@@ -45,7 +46,8 @@ export async function createServer(settings, database, swaps = {}) {
     bodyParser: false,
     abortOnError: false,
   });
-  app.set('trust proxy', settings.proxyHops).set('etag', false);
+  trustProxies(app, settings);
+  app.set('etag', false);
   app.use(logRequests(log), securityHeaders(settings), webBuild());
   app.use('/api', keepOutOfCaches, tellTime(clock), compression(), jsonBody);
   serveOpenApi(app);

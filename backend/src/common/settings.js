@@ -92,7 +92,7 @@ export class Settings {
     this.publicUrl = optional('PUBLIC_URL')?.replace(/\/$/, '');
     this.currency = optional('CURRENCY') ?? 'USD';
     this.rateLimitScale = optional('RATE_LIMIT_SCALE') ?? 1;
-    this.proxyHops = optional('PROXY_HOPS') ?? 0;
+    this.proxyHops = optional('PROXY_HOPS');
     this.logLevel = optional('LOG_LEVEL') ?? 'info';
     this.mapTileUrl = optional('MAP_TILE_URL') ?? null;
     this.mapAttribution = optional('MAP_ATTRIBUTION') ?? null;
