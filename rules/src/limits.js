@@ -17,6 +17,7 @@ export const LIMITS = Object.freeze({
   photoPixels: 50_000_000,
   unusedPhotoBytes: 2 * 2 ** 30,
   memberPhotoBytes: 20 * 2 ** 30,
+  callsAtOnce: 50,
   uploadsAtOnce: 120,
   socketsAtOnce: 100,
   blockedPeriods: 400,

@@ -143,6 +143,10 @@ const TABLE = {
 
   server_fault: [500, 'Something went wrong on our side. Try again.'],
   unavailable: [503, 'Nearlend is briefly unavailable. Try again in a moment.'],
+  disk_full: [
+    503,
+    'The server is out of storage space, so this cannot be saved right now. Try again later.',
+  ],
   payments_unavailable: [
     503,
     'The payment provider is not answering. Try again in a moment.',
