@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { discardStrayPhotos, resumePhotos } from '../services/photos/uploads';
+import { useOnline } from './useOnline';
+
+/** Goes on with what the end of the app, of a sign-in or of a connection cut short. */
+export function useUnfinishedWork() {
+  const dispatch = useDispatch();
+  const online = useOnline();
+
+  useEffect(() => {
+    dispatch(discardStrayPhotos());
+  }, [dispatch]);
+
+  useEffect(() => {
+    dispatch(resumePhotos());
+  }, [dispatch, online]);
+}
