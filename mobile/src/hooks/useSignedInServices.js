@@ -5,31 +5,23 @@ import { api } from '../api';
 import { accountCalls } from '../api/accounts';
 import { bookingCalls, bookingTags } from '../api/bookings';
 import { notify } from '../services/notifications';
-import { discardStrayPhotos, resumePhotos } from '../services/photos/uploads';
 import { openSocket } from '../services/socket';
-import { useOnline } from './useOnline';
 import { useSocketEvent } from './useSocketEvent';
+import { useUnfinishedWork } from './useUnfinishedWork';
 
 const NO_RENDER = { selectFromResult: () => ({}) };
 
 /** What runs for as long as somebody is signed in: the socket, uploads, and what must be there offline. */
 export function useSignedInServices() {
   const dispatch = useDispatch();
-  const online = useOnline();
   const reload = (...tags) => dispatch(api.util.invalidateTags(tags));
 
   accountCalls.useMeQuery(undefined, { refetchOnFocus: true, ...NO_RENDER });
   bookingCalls.useBookingsInfiniteQuery(BookingSide.BORROWING, NO_RENDER);
   bookingCalls.useBookingsInfiniteQuery(BookingSide.LENDING, NO_RENDER);
 
-  useEffect(() => {
-    dispatch(discardStrayPhotos());
-    return openSocket(dispatch);
-  }, [dispatch]);
-
-  useEffect(() => {
-    dispatch(resumePhotos());
-  }, [dispatch, online]);
+  useUnfinishedWork();
+  useEffect(() => openSocket(dispatch), [dispatch]);
 
   // Whatever happened while the socket was down was not heard.
   useSocketEvent('connect', () =>

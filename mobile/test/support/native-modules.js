@@ -38,52 +38,13 @@ jest.mock('expo-crypto', () => ({
 
 jest.mock('expo-location', () => require('./expo-location'));
 
-jest.mock('expo-image-picker', () => ({
-  launchImageLibraryAsync: jest.fn(),
-  launchCameraAsync: jest.fn(),
-  requestCameraPermissionsAsync: jest.fn(),
-  getPendingResultAsync: jest.fn(async () => null),
-}));
-
-jest.mock('expo-image-manipulator', () => {
-  const manipulate = () => {
-    let size = { width: 3000, height: 4000 };
-    const context = {
-      release() {},
-      resize: (fitted) => ((size = fitted), context),
-      renderAsync: async () => ({
-        ...size,
-        release() {},
-        saveAsync: async ({ format }) => ({
-          uri: `file:///cache/${size.width}x${size.height}.${format}`,
-        }),
-      }),
-    };
-    return context;
-  };
-  return {
-    SaveFormat: { JPEG: 'jpg', PNG: 'png' },
-    ImageManipulator: { manipulate },
-  };
-});
-
-jest.mock('expo-file-system', () => {
-  const kept = new Map();
-  class File {
-    constructor(...parts) {
-      this.uri = parts.map((part) => part.uri ?? part).join('/');
-      this.name = this.uri.split('/').at(-1);
-      this.extension = this.name.match(/\.\w+$/)?.[0];
-    }
-    copy = async (target) => void kept.set(target.uri, target);
-    delete = () => kept.delete(this.uri);
-  }
-  class Directory extends File {
-    create() {}
-    list = () => [...kept.values()];
-  }
-  return { File, Directory, Paths: { document: 'file:///documents' } };
-});
+jest.mock('expo-image-picker', () => require('./photo-modules').imagePicker);
+jest.mock(
+  'expo-image-manipulator',
+  () => require('./photo-modules').imageManipulator,
+);
+jest.mock('expo-file-system', () => require('./photo-modules').fileSystem);
+jest.mock('expo-image', () => require('./photo-modules').image());
 
 jest.mock('react-native-maps', () => {
   const { Component, createElement } = require('react');
