@@ -1,6 +1,7 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { accountCalls } from '../src/api/accounts';
 import { itemCalls } from '../src/api/items';
+import { listingCalls } from '../src/api/listings';
 import { createStore } from '../src/store';
 import { connectionChanged } from '../src/store/connection';
 import { serve, SESSION } from './support/fake-server';
@@ -57,7 +58,7 @@ test('offline, no write is sent', async () => {
   const [store, calls] = [createStore(), serve({})];
   store.dispatch(connectionChanged(false));
   const { error } = await store.dispatch(
-    itemCalls.endpoints.deleteItem.initiate('a'),
+    listingCalls.endpoints.deleteItem.initiate('a'),
   );
   expect([error.message, calls]).toEqual(['Reconnect to continue', []]);
 });

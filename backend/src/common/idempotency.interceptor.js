@@ -2,10 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { uuid } from '@nearlend/rules/checks';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { DAY } from '@nearlend/rules/time';
+import { writeIdOf } from '@nearlend/rules/write-ids';
 import { Dependencies, Injectable } from '@nestjs/common';
 import isPlainObject from 'lodash/isPlainObject.js';
 import { from, lastValueFrom } from 'rxjs';
-import { v5 as derivedId } from 'uuid';
 import { Database } from '../database/database.js';
 import { Clock } from './clock.js';
 import { invalidFields, Refusal } from './refusal.js';
@@ -47,18 +47,26 @@ export class IdempotencyInterceptor {
       throw invalidFields({
         'Idempotency-Key': 'The Idempotency-Key must be a UUID.',
       });
-    request.writeId = derivedId(
-      `${request.member.id} ${request.method} ${request.path} ${key}`,
-      derivedId.URL,
-    );
+    const { member, method, path } = request;
+    request.writeId = writeIdOf({ memberId: member.id, method, path, key });
     const fingerprint = digest(
       JSON.stringify([request.body ?? {}, request.file?.digest], sortKeys),
     );
-    return from(
+    const answer = () =>
       this.once(request.writeId, fingerprint, () =>
         lastValueFrom(next.handle()),
-      ),
+      );
+    return from(
+      request.headers['idempotency-recall'] === undefined
+        ? answer()
+        : this.requireArrived(request.writeId).then(answer),
     );
+  }
+
+  /** A recall asks for the answer to an earlier call, and must not stand in for one that never came. */
+  async requireArrived(id) {
+    if (!(await this.writes.findUnique({ where: { id } })))
+      throw new Refusal(REFUSALS.NOTHING_TO_RECALL);
   }
 
   async once(id, fingerprint, write) {

@@ -2,6 +2,7 @@ import { REFUSALS } from '@nearlend/rules/refusals';
 import axios from 'axios';
 import { readTokens, writeTokens } from '../services/token-storage';
 import { SERVER_URL } from './server-address';
+import { learnServerTime } from './server-time';
 
 export const TIMEOUT_MS = 15_000;
 const PROBE_TIMEOUT_MS = 5000;
@@ -11,8 +12,9 @@ export const TIMED_OUT = {
   code: NO_ANSWER,
   message: 'The server took too long to answer. Try again.',
 };
-const UNREACHABLE = {
+export const UNREACHABLE = {
   code: NO_ANSWER,
+  untilOnline: true,
   message: 'Nearlend cannot be reached. Check your connection and try again.',
 };
 
@@ -38,7 +40,10 @@ async function send(config, token) {
       ...config.headers,
       ...(token && { Authorization: `Bearer ${token}` }),
     };
-    return (await http.request({ ...config, headers })).data;
+    const sentAt = Date.now();
+    const response = await http.request({ ...config, headers });
+    learnServerTime(response.headers?.['server-time'], sentAt);
+    return response.data;
   } catch (error) {
     throw failureOf(error);
   }
@@ -67,13 +72,18 @@ export async function tokenAfter(refused) {
   return refreshing;
 }
 
-export async function call(config) {
+/** `hasLeft()` keeps one member's call from going out with the next member's token. */
+export async function call(config, hasLeft) {
+  function sendWith(token) {
+    if (hasLeft()) throw REFUSALS.NOT_SIGNED_IN;
+    return send(config, token);
+  }
   const token = (await readTokens())?.sessionToken;
   try {
-    return await send(config, token);
+    return await sendWith(token);
   } catch (failure) {
-    if (!isSignedOut(failure)) throw failure;
-    return send(config, await tokenAfter(token));
+    if (!isSignedOut(failure) || hasLeft()) throw failure;
+    return sendWith(await tokenAfter(token));
   }
 }
 

@@ -1,28 +1,10 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
-import {
-  connectionDoubted,
-  RECONNECT_TO_CONTINUE,
-  sessionExpired,
-} from '../store/events';
-import { call, isSignedOut, NO_ANSWER } from './http';
+import { settledQuery } from './base-query';
 
-/** Every call goes through here. It gives `{ data }` or `{ error }`, and tells the store what a failure means. */
-export async function baseQuery(config, { dispatch, getState, signal }) {
-  const writes = Boolean(config.method);
-  if (writes && !getState().connection.online)
-    return { error: { code: NO_ANSWER, message: RECONNECT_TO_CONTINUE } };
-  try {
-    return { data: await call({ ...config, signal }) };
-  } catch (error) {
-    if (error.code === NO_ANSWER && !signal?.aborted)
-      dispatch(connectionDoubted());
-    if (isSignedOut(error)) dispatch(sessionExpired());
-    return { error };
-  }
-}
+export { baseQuery } from './base-query';
 
 export const api = createApi({
-  baseQuery,
+  baseQuery: settledQuery,
   tagTypes: [
     'Me',
     'Cards',
@@ -55,7 +37,7 @@ export const pagedList = (build, request, options) =>
     ...options,
   });
 
-/** With a `key`, a repeat after a lost answer has no second effect. */
+/** Calls that share a `key` have one effect between them. Without one, each call gets its own. */
 export const post = (url, data, key) => ({
   method: 'POST',
   url,

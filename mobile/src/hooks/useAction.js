@@ -1,4 +1,6 @@
-import { useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
+import { raiseShield } from '../services/double-taps';
+import { CountWrites } from './screen-writes';
 import { useOnline } from './useOnline';
 
 /**
@@ -8,20 +10,27 @@ import { useOnline } from './useOnline';
 export function useAction({ onPress, writes, disabled, busy }) {
   const [running, setRunning] = useState(false);
   const locked = useRef(false);
+  const countWrites = useContext(CountWrites);
   const online = useOnline();
   const needsConnection = Boolean(writes) && !online;
+
+  function setWaiting(waiting) {
+    locked.current = waiting;
+    setRunning(waiting);
+    if (writes) countWrites(waiting ? 1 : -1);
+  }
 
   async function press() {
     if (locked.current || busy) return;
     const result = onPress();
     if (!result?.then) return;
-    locked.current = true;
-    setRunning(true);
+    // On a fast line a write is over before the second tap, which would send it again.
+    if (writes) raiseShield();
+    setWaiting(true);
     try {
       await result;
     } finally {
-      locked.current = false;
-      setRunning(false);
+      setWaiting(false);
     }
   }
 

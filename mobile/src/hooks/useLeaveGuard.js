@@ -1,30 +1,41 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useContext, useRef } from 'react';
 import { useConfirm } from '../components/ui/Confirm';
+import { WritesUnderWay } from './screen-writes';
+
+const NOT_SAVED = {
+  title: 'Discard your changes?',
+  body: 'They have not been saved.',
+  yes: 'Discard',
+  no: 'Keep editing',
+  danger: true,
+};
+const BEING_SENT = {
+  title: 'This is still being sent',
+  body: 'Leaving will not call it back. You will be told if it does not go through.',
+  yes: 'Leave',
+  no: 'Wait here',
+};
 
 /** Asks before unsaved input is left behind. Call the result to leave without the question. */
 export function useLeaveGuard(hasChanges, onDiscard) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const sending = useContext(WritesUnderWay) > 0;
+  const confirm = useConfirm(sending);
   const free = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
     if (!free.current) {
-      const question = {
-        title: 'Discard your changes?',
-        body: 'They have not been saved.',
-        yes: 'Discard',
-        no: 'Keep editing',
-        danger: true,
-      };
-      if (!(await confirm(question))) return;
-      onDiscard?.();
+      if (!(await confirm(sending ? BEING_SENT : NOT_SAVED))) return;
+      if (!sending) onDiscard?.();
     }
     navigation.dispatch(data.action);
   });
 
   return (leave) => {
     free.current = true;
-    leave();
+    // From under another screen, or once gone, it would close whichever screen is on top.
+    if (navigation.isFocused()) leave();
+    else navigation.addListener('focus', leave);
   };
 }

@@ -1,13 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer } from 'react';
+import { onClockCorrected, serverNow } from '../api/server-time';
 
 const TICK_MS = 15_000;
 
-/** The time, refreshed often enough for buttons that open and close with it. */
+/** The server's time, refreshed often enough for buttons that open and close with it. */
 export function useNow() {
-  const [, setTicks] = useState(0);
+  const [, tick] = useReducer((ticks) => ticks + 1, 0);
   useEffect(() => {
-    const timer = setInterval(() => setTicks((ticks) => ticks + 1), TICK_MS);
+    const timer = setInterval(tick, TICK_MS);
     return () => clearInterval(timer);
   }, []);
-  return Date.now();
+  useEffect(() => onClockCorrected(tick), []);
+  return serverNow();
 }

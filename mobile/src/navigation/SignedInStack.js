@@ -12,8 +12,8 @@ import { RequestFormScreen } from '../screens/RequestFormScreen';
 import { ReviewFormScreen } from '../screens/ReviewFormScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { EditItemScreen, UploadItemScreen } from '../screens/UploadItemScreen';
+import { frameScreen } from './ScreenFrame';
 import { Tabs } from './Tabs';
-import { hideUnfocused } from './hide-unfocused';
 
 const Stack = createNativeStackNavigator();
 
@@ -27,7 +27,7 @@ const OPTIONS = {
 const SLIDES_UP = { animation: 'slide_from_bottom', gestureEnabled: false };
 
 export const SignedInStack = () => (
-  <Stack.Navigator screenOptions={OPTIONS} screenLayout={hideUnfocused}>
+  <Stack.Navigator screenOptions={OPTIONS} screenLayout={frameScreen}>
     <Stack.Screen name="Tabs" component={Tabs} />
     <Stack.Screen
       name="Search"

@@ -7,7 +7,7 @@ import { InboxScreen } from '../screens/InboxScreen';
 import { MyItemsScreen } from '../screens/MyItemsScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { FloatingTabBar } from './FloatingTabBar';
-import { hideUnfocused } from './hide-unfocused';
+import { frameScreen } from './ScreenFrame';
 
 const Tab = createBottomTabNavigator();
 
@@ -20,7 +20,7 @@ export function Tabs() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={hideUnfocused}
+      screenLayout={frameScreen}
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
       <Tab.Screen

@@ -10,6 +10,7 @@ import { selectInstallation } from '../store/device';
 import { selectUser } from '../store/session';
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
+import { TapShield } from './TapShield';
 import { linking } from './links';
 import { navigator } from './navigator';
 
@@ -37,7 +38,7 @@ function SignedIn({ user }) {
   );
 }
 
-export function Navigation() {
+function Screens() {
   const user = useSelector(selectUser);
   const installation = useSelector(selectInstallation);
   const query = accountCalls.useInstallationQuery();
@@ -57,3 +58,10 @@ export function Navigation() {
     );
   return <SignedIn key={user.id} user={user} />;
 }
+
+export const Navigation = () => (
+  <>
+    <Screens />
+    <TapShield />
+  </>
+);

@@ -3,7 +3,11 @@ import { AppState } from 'react-native';
 import { api } from '../api';
 import { serverAnswers } from '../api/http';
 import { connectionChanged } from '../store/connection';
-import { connectionDoubted } from '../store/events';
+import {
+  connectionDoubted,
+  serverAnswered,
+  writeLeftInDoubt,
+} from '../store/events';
 import { onNetworkEvent } from './network-events';
 
 const PROBE_EVERY_MS = 3000;
@@ -12,20 +16,23 @@ const PROBE_EVERY_MS = 3000;
 export function watchConnection({ dispatch, getState }) {
   let nextProbe;
   let latest = 0;
+  const reloadAll = () => dispatch(api.internalActions.onOnline());
 
   async function probe() {
     clearTimeout(nextProbe);
     const asked = ++latest;
     const online = await serverAnswers();
     if (asked !== latest) return;
-    if (!online) nextProbe = setTimeout(probe, PROBE_EVERY_MS);
+    if (online) dispatch(serverAnswered());
+    else nextProbe = setTimeout(probe, PROBE_EVERY_MS);
     if (online === getState().connection.online) return;
     dispatch(connectionChanged(online));
-    if (online) dispatch(api.internalActions.onOnline());
+    if (online) reloadAll();
   }
 
   onNetworkEvent(probe);
   dispatch(addListener({ actionCreator: connectionDoubted, effect: probe }));
+  dispatch(addListener({ actionCreator: writeLeftInDoubt, effect: reloadAll }));
   AppState.addEventListener(
     'change',
     (state) => state === 'active' && dispatch(api.internalActions.onFocus()),

@@ -7,6 +7,8 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
+const AWAITS_ANSWER = 'Reconnect to see if this went through';
+
 const TONES = {
   main: 'onFill',
   plain: 'onSurface',
@@ -31,8 +33,10 @@ export function Button({
   const styles = useStyles();
   const { press, isBusy, isDisabled, needsConnection } = useAction(action);
   const tone = TONES[kind];
-  const shownNote =
-    needsConnection && kind === 'main' ? RECONNECT_TO_CONTINUE : note;
+  const offlineNote = isBusy
+    ? AWAITS_ANSWER
+    : kind === 'main' && RECONNECT_TO_CONTINUE;
+  const shownNote = (needsConnection && offlineNote) || note;
   return (
     <View style={[styles.holder, grow && { flex: Number(grow) }]}>
       <View

@@ -1,4 +1,12 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+} from 'react';
+import { raiseShield } from '../../services/double-taps';
 import { Row } from '../layout/Stack';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -6,22 +14,37 @@ import { Text } from './Text';
 
 const ConfirmContext = createContext(null);
 
-/** Gives `confirm({ title, body, yes, no, danger })`, which resolves to the answer. */
-export const useConfirm = () => useContext(ConfirmContext);
+/**
+ * Gives `confirm({ title, body, yes, no, danger })`, which resolves to the answer.
+ * The question is withdrawn, as a no, when its asker goes or its `premise` changes.
+ */
+export function useConfirm(premise) {
+  const setAsked = useContext(ConfirmContext);
+  const asker = useId();
+  useEffect(
+    () => () => setAsked((asked) => (asked?.asker === asker ? null : asked)),
+    [asker, premise, setAsked],
+  );
+  return useCallback(
+    (question) =>
+      new Promise((resolve) => setAsked({ ...question, asker, resolve })),
+    [asker, setAsked],
+  );
+}
 
 export function ConfirmProvider({ children }) {
   const [asked, setAsked] = useState(null);
-  const confirm = useCallback(
-    (question) => new Promise((resolve) => setAsked({ ...question, resolve })),
-    [],
-  );
+  useEffect(() => {
+    raiseShield();
+    return () => asked?.resolve(false);
+  }, [asked]);
   const answer = (yes) => () => {
-    setAsked(null);
     asked.resolve(yes);
+    setAsked(null);
   };
 
   return (
-    <ConfirmContext.Provider value={confirm}>
+    <ConfirmContext.Provider value={setAsked}>
       {children}
       {asked && (
         <Sheet title={asked.title} onClose={answer(false)}>

@@ -1,6 +1,9 @@
 import { Role } from '@nearlend/rules/vocabulary';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { Platform, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { api } from '../../api';
 import { Field } from '../../components/form/Field';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
@@ -37,6 +40,13 @@ export function ProfileScreen({ navigation }) {
   const user = useSelector(selectUser);
   const appearance = useSelector((state) => state.device.appearance);
   const edit = () => navigation.navigate('EditProfile');
+  // A review changes the rating without any notice.
+  useFocusEffect(
+    useCallback(
+      () => void dispatch(api.util.invalidateTags(['Me'])),
+      [dispatch],
+    ),
+  );
 
   return (
     <Screen header={<TabHeader title="Profile" />}>
