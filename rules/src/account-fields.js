@@ -14,22 +14,28 @@ const email = refine(
 // Numbers copied from a contacts app come wrapped in invisible direction marks.
 const INVISIBLE = /\p{Cf}/gu;
 
-const phone = refine(
-  text('your phone number', { min: 1, max: 40 }),
-  (value) => {
-    const typed = value
-      .normalize('NFKC')
-      .replace(INVISIBLE, '')
-      .replace(/^00/, '+');
-    const parsed = parsePhoneNumber(typed);
-    return parsed?.isPossible()
+/** Without a `region`, such as "GB", a number needs its country code. */
+export const phoneIn = (region) =>
+  refine(text('your phone number', { min: 1, max: 40 }), (value) => {
+    const typed = value.normalize('NFKC').replace(INVISIBLE, '');
+    const readings = [
+      parsePhoneNumber(typed.replace(/^00/, '+')),
+      parsePhoneNumber(typed, { defaultCountry: region }),
+    ].filter((reading) => reading?.isPossible());
+    const parsed = readings.find((reading) => reading.isValid()) ?? readings[0];
+    return parsed
       ? { value: parsed.number }
       : {
           error:
             'Enter the number with its country code, such as +44 7911 123456.',
         };
-  },
-);
+  });
+
+const phone = phoneIn();
+
+/** A checked number, spaced for reading. */
+export const formatPhone = (number) =>
+  parsePhoneNumber(number).formatInternational();
 
 const CODE = new RegExp(`^\\d{${LIMITS.codeDigits}}$`);
 

@@ -4,6 +4,7 @@
  */
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
+import { asOneLine, visibleLength } from './visible-text.js';
 
 export const defineCheck = (schema, run) => Object.assign(run, { schema });
 
@@ -37,20 +38,49 @@ const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
 export const characterCount = (value) => [...value].length;
 
-export const text = (label, { min = 0, max, trim = true }) =>
+const textCheck = (label, { min = 0, max }, read) =>
   defineCheck({ type: 'string', minLength: min, maxLength: max }, (input) => {
     const missing = { error: `Enter ${label}.` };
     if (input === undefined) return missing;
     if (typeof input !== 'string') return { error: `Give ${label} as text.` };
     if (UNSTORABLE.test(input))
       return { error: 'This holds a character that cannot be stored.' };
-    const value = trim ? input.trim() : input;
-    const length = characterCount(value);
+    const { value, length } = read(input);
     if (length === 0 && min > 0) return missing;
     if (length < min) return { error: `Use at least ${min} characters.` };
     if (length > max) return { error: `Use at most ${max} characters.` };
     return { value };
   });
+
+/** Text that is not for reading, such as a password or a token. Every character counts. */
+export const text = (label, { trim = true, ...bounds }) =>
+  textCheck(label, bounds, (input) => {
+    const value = trim ? input.trim() : input;
+    return { value, length: characterCount(value) };
+  });
+
+// The longest emoji is ten characters. Past that rate, unseen ones count after all, which bounds what is stored.
+const STORED_PER_VISIBLE = 10;
+
+const readVisible = (tidy, max) => (input) => {
+  const value = tidy(input);
+  const length = visibleLength(value);
+  if (length === 0) return { value: '', length };
+  const isPadded = characterCount(value) > max * STORED_PER_VISIBLE;
+  return { value, length: isPadded ? Infinity : length };
+};
+
+/** Text that people read, such as a description. Its length is what can be seen of it. */
+export const prose = (label, bounds) =>
+  textCheck(
+    label,
+    bounds,
+    readVisible((input) => input.trim(), bounds.max),
+  );
+
+/** The same on one line, such as a title or a name. */
+export const line = (label, bounds) =>
+  textCheck(label, bounds, readVisible(asOneLine, bounds.max));
 
 export const number = (minimum, maximum, error) =>
   defineCheck({ type: 'number', minimum, maximum }, (value) =>
