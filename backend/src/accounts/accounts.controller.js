@@ -1,5 +1,6 @@
 import { Bind, Controller, Dependencies, HttpCode, Ip } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
+import { RemembersVisitors } from '../common/idempotency.interceptor.js';
 import { CheckedBody, Member, Open } from '../common/route-decorators.js';
 import { Delete, Post } from '../common/write-routes.js';
 import { Accounts } from './accounts.service.js';
@@ -11,7 +12,9 @@ import {
   ResetDto,
   ResetRequestDto,
   SignInDto,
+  SignOutDto,
 } from './dto/account.dto.js';
+import { RepeatKey } from './repeat-key.decorator.js';
 import { Sessions } from './sessions.service.js';
 
 @Controller('api')
@@ -27,9 +30,9 @@ export class AccountsController {
   @ApiOperation({
     summary: 'Create an account: { sessionToken, refreshToken, user }',
   })
-  @Bind(CheckedBody(NewAccountDto), Ip())
-  signUp(body, ip) {
-    return this.accounts.signUp(body, ip);
+  @Bind(CheckedBody(NewAccountDto), Ip(), RepeatKey())
+  signUp(body, ip, repeatKey) {
+    return this.accounts.signUp(body, ip, repeatKey);
   }
 
   @Post('sessions')
@@ -42,6 +45,7 @@ export class AccountsController {
   }
 
   @Post('phone-codes')
+  @RemembersVisitors()
   @Open()
   @HttpCode(202)
   @ApiOperation({ summary: 'Send a sign-in code to a phone' })
@@ -56,12 +60,13 @@ export class AccountsController {
   @ApiOperation({
     summary: 'Sign in with a phone code, creating the account if it is new',
   })
-  @Bind(CheckedBody(PhoneSignInDto))
-  signInByPhone(body) {
-    return this.accounts.signInByPhone(body);
+  @Bind(CheckedBody(PhoneSignInDto), RepeatKey())
+  signInByPhone(body, repeatKey) {
+    return this.accounts.signInByPhone(body, repeatKey);
   }
 
   @Post('reset-codes')
+  @RemembersVisitors()
   @Open()
   @HttpCode(202)
   @ApiOperation({
@@ -79,9 +84,9 @@ export class AccountsController {
     summary:
       'Set a new password with a code, end all other sign-ins, and sign in',
   })
-  @Bind(CheckedBody(ResetDto))
-  resetPassword(body) {
-    return this.accounts.resetPassword(body);
+  @Bind(CheckedBody(ResetDto), RepeatKey())
+  resetPassword(body, repeatKey) {
+    return this.accounts.resetPassword(body, repeatKey);
   }
 
   @Post('sessions/refresh')
@@ -91,6 +96,18 @@ export class AccountsController {
   @Bind(CheckedBody(RefreshDto))
   refresh({ refreshToken }) {
     return this.sessions.refresh(refreshToken);
+  }
+
+  @Post('sessions/end')
+  @Open()
+  @HttpCode(204)
+  @ApiOperation({
+    summary:
+      'Sign out with a session token of any age, cut off after its last dot',
+  })
+  @Bind(CheckedBody(SignOutDto))
+  signOutLater({ unsignedToken }) {
+    return this.sessions.signOutWith(unsignedToken);
   }
 
   @Delete('sessions/current')

@@ -1,5 +1,6 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { v5 as derivedId } from 'uuid';
 import { Clock } from '../common/clock.js';
 import { RateLimits } from '../common/rate-limits.js';
 import { Refusal } from '../common/refusal.js';
@@ -27,24 +28,32 @@ export class Accounts {
     });
   }
 
-  async signUp(credentials, ip) {
+  async signUp({ email, password }, ip, repeatKey) {
     await this.rateLimits.spend('signUpsByAddress', ip);
-    return this.sessions.start(
-      await createUserWithPassword(
-        this.database,
-        credentials,
-        this.clock.now(),
-      ),
-    );
+    // By this id, a repeat after a lost answer knows the account as its own work.
+    const id = derivedId(`${email} ${repeatKey}`, derivedId.URL);
+    const user = await createUserWithPassword(
+      this.database,
+      { id, email, password },
+      this.clock.now(),
+    ).catch(async (refusal) => {
+      const made = await this.find({ id });
+      if (made && (await passwordMatches(password, made.passwordHash)))
+        return made.user;
+      throw refusal;
+    });
+    return this.sessions.start(user);
   }
 
   async signIn({ email, password }, ip) {
+    const account = await this.find({ email });
+    // Guesses count against one password, so a new one starts with none.
+    const guessed = `${email} ${account?.passwordHash}`;
     const limits = [
-      ['wrongPasswordsByAccountAndAddress', `${email} ${ip}`],
-      ['wrongPasswordsByAccount', email],
+      ['wrongPasswordsByAccountAndAddress', `${guessed} ${ip}`],
+      ['wrongPasswordsByAccount', guessed],
       ['wrongPasswordsByAddress', ip],
     ];
-    const account = await this.find({ email });
     const matches = await this.rateLimits.countFailure(limits, () =>
       passwordMatches(password, account?.passwordHash),
     );
@@ -56,8 +65,8 @@ export class Accounts {
     return this.codes.issue({ channel: 'phone', to: phone, ip });
   }
 
-  async signInByPhone({ phone, code }) {
-    await this.codes.redeem(phone, code);
+  async signInByPhone({ phone, code }, repeatKey) {
+    await this.codes.redeem(phone, code, repeatKey);
     const account = await this.find({ phone });
     return this.sessions.start(
       account?.user ??
@@ -74,8 +83,8 @@ export class Accounts {
     });
   }
 
-  async resetPassword({ email, code, password }) {
-    await this.codes.redeem(email, code);
+  async resetPassword({ email, code, password }, repeatKey) {
+    await this.codes.redeem(email, code, repeatKey);
     const account = await this.find({ email });
     if (!account) throw new Refusal(REFUSALS.WRONG_CODE);
     const passwordHash = await hashPassword(password);

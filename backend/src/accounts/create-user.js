@@ -17,11 +17,11 @@ export const createUser = (client, account, now, profile = {}) =>
 
 export async function createUserWithPassword(
   database,
-  { email, password },
+  { id, email, password },
   now,
   profile,
 ) {
-  const account = { email, passwordHash: await hashPassword(password) };
+  const account = { id, email, passwordHash: await hashPassword(password) };
   try {
     return await database.transaction((tx) =>
       createUser(tx, account, now, profile),

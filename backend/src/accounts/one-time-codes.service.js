@@ -11,7 +11,10 @@ import { Database } from '../database/database.js';
 import { CODE_SENDER } from './code-sender.js';
 
 const LIFETIME = 10 * MINUTE;
-const MAX_ATTEMPTS = 5;
+const SPENT = {
+  message:
+    'Too many wrong tries. That code no longer works, so get another code.',
+};
 
 @Injectable()
 @Dependencies(Database, Clock, Signer, RateLimits, CODE_SENDER)
@@ -45,22 +48,28 @@ export class OneTimeCodes {
     if (deliver) await this.sender.send({ channel, to, code });
   }
 
-  async redeem(address, code) {
+  /** A used code stays good for the call that used it, which `repeatKey` names, in case its answer was lost. */
+  async redeem(address, code, repeatKey) {
     // Counting the attempt first keeps simultaneous guesses within the limit.
-    const attempt = await this.codes.updateMany({
-      where: {
-        address,
-        attempts: { lt: MAX_ATTEMPTS },
-        expiresAt: { gt: this.clock.now() },
-      },
+    const [live] = await this.codes.updateManyAndReturn({
+      where: { address, expiresAt: { gt: this.clock.now() } },
       data: { attempts: { increment: 1 } },
     });
+    const usedHash = this.hash(address, `${code} ${repeatKey}`);
     const used =
-      attempt.count === 1 &&
-      (await this.codes.deleteMany({
-        where: { address, codeHash: this.hash(address, code) },
+      live?.attempts <= LIMITS.codeGuesses &&
+      (await this.codes.updateMany({
+        where: {
+          address,
+          codeHash: { in: [this.hash(address, code), usedHash] },
+        },
+        data: { codeHash: usedHash, attempts: 0 },
       }));
-    if (!used?.count) throw new Refusal(REFUSALS.WRONG_CODE);
+    if (used?.count) return;
+    throw new Refusal(
+      REFUSALS.WRONG_CODE,
+      live?.attempts >= LIMITS.codeGuesses ? SPENT : {},
+    );
   }
 
   hash(address, code) {

@@ -1,12 +1,15 @@
+import { uuid } from '@nearlend/rules/checks';
+import { LIMITS } from '@nearlend/rules/limits';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { DAY, MINUTE } from '@nearlend/rules/time';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
+import attempt from 'lodash/attempt.js';
 import { LRUCache } from 'lru-cache';
 import { Clock } from '../common/clock.js';
 import { Refusal } from '../common/refusal.js';
 import { digest, randomToken, Signer } from '../common/secrets.js';
-import { Database } from '../database/database.js';
+import { Database, lockRow } from '../database/database.js';
 import { Realtime } from '../realtime/realtime.service.js';
 import { presentOwnUser } from '../users/user.presenter.js';
 
@@ -16,6 +19,7 @@ const SESSION_LIFETIME = 180 * DAY;
 const TRUST_CHECK_FOR_MS = 5000;
 
 const seconds = (date) => Math.floor(date.getTime() / 1000);
+const idsOf = (sessions) => sessions.map(({ id }) => id);
 
 export const bearerToken = (header) =>
   /^Bearer (\S+)$/i.exec(header ?? '')?.[1];
@@ -35,14 +39,25 @@ export class Sessions {
     realtime.onSessionsEnded(() => this.checked.clear());
   }
 
+  /** At the limit, the session that has gone longest without a refresh makes room. */
   async start(user) {
     const refreshToken = randomToken();
-    const session = await this.sessions.create({
-      data: {
-        userId: user.id,
-        refreshHash: digest(refreshToken),
-        expiresAt: this.clock.after(SESSION_LIFETIME),
-      },
+    const session = await this.database.transaction(async (tx) => {
+      await lockRow(tx, 'users', user.id);
+      const surplus = await tx.session.findMany({
+        where: { userId: user.id },
+        orderBy: { expiresAt: 'desc' },
+        skip: LIMITS.sessions - 1,
+      });
+      if (surplus.length > 0)
+        await this.end(tx, { id: { in: idsOf(surplus) } });
+      return tx.session.create({
+        data: {
+          userId: user.id,
+          refreshHash: digest(refreshToken),
+          expiresAt: this.clock.after(SESSION_LIFETIME),
+        },
+      });
     });
     return this.answer(session, user, refreshToken);
   }
@@ -120,9 +135,10 @@ export class Sessions {
   /** Ends the matching sessions, and closes their sockets on every server. */
   async end(tx, where) {
     const ended = await tx.session.findMany({ where, select: { id: true } });
+    if (ended.length === 0) return;
     await tx.session.deleteMany({ where });
     this.database.afterCommit(tx, () =>
-      this.realtime.endSessions(ended.map(({ id }) => id)),
+      this.realtime.endSessions(idsOf(ended)),
     );
   }
 
@@ -130,6 +146,13 @@ export class Sessions {
     return this.database.transaction((tx) =>
       this.end(tx, { id: member.sessionId }),
     );
+  }
+
+  /** Only its holder knows a session's id. So a device that signs out offline need keep nothing that could sign in. */
+  async signOutWith(unsignedToken) {
+    const claims = attempt(() => this.jwt.decode(unsignedToken));
+    const sessionId = uuid(claims?.sid).value;
+    if (sessionId) await this.signOut({ sessionId });
   }
 
   async forgetExpired() {

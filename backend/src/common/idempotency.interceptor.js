@@ -3,7 +3,7 @@ import { uuid } from '@nearlend/rules/checks';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { DAY } from '@nearlend/rules/time';
 import { writeIdOf } from '@nearlend/rules/write-ids';
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Dependencies, Injectable, SetMetadata } from '@nestjs/common';
 import isPlainObject from 'lodash/isPlainObject.js';
 import { from, lastValueFrom } from 'rxjs';
 import { Database } from '../database/database.js';
@@ -14,6 +14,11 @@ import { digest } from './secrets.js';
 const HOLD_MS = 6000;
 const POLL_MS = 50;
 const REMEMBER_FOR = 30 * DAY;
+
+const REMEMBERS_VISITORS = Symbol('remembers visitors');
+
+/** Honours keys on an open route. Its body's digest and its answer are stored, so neither may hold a secret. */
+export const RemembersVisitors = () => SetMetadata(REMEMBERS_VISITORS, true);
 
 const sortKeys = (key, value) =>
   isPlainObject(value)
@@ -40,18 +45,23 @@ export class IdempotencyInterceptor {
   intercept(context, next) {
     const request = context.switchToHttp().getRequest();
     const header = request.headers['idempotency-key'];
-    if (header === undefined || !request.member) return next.handle();
+    const honoured =
+      request.member ||
+      Reflect.getMetadata(REMEMBERS_VISITORS, context.getHandler());
+    if (header === undefined || !honoured) return next.handle();
 
     const key = uuid(header).value;
     if (!key)
       throw invalidFields({
         'Idempotency-Key': 'The Idempotency-Key must be a UUID.',
       });
-    const { member, method, path } = request;
-    request.writeId = writeIdOf({ memberId: member.id, method, path, key });
     const fingerprint = digest(
       JSON.stringify([request.body ?? {}, request.file?.digest], sortKeys),
     );
+    const { member, method, path } = request;
+    // A visitor's key belongs to what they sent.
+    const memberId = member?.id ?? fingerprint;
+    request.writeId = writeIdOf({ memberId, method, path, key });
     const answer = () =>
       this.once(request.writeId, fingerprint, () =>
         lastValueFrom(next.handle()),

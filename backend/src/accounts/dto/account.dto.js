@@ -18,3 +18,6 @@ export class ResetDto extends dtoOf(RESET_FIELDS) {}
 export class RefreshDto extends dtoOf({
   refreshToken: text('a refresh token', { min: 1, max: 500 }),
 }) {}
+export class SignOutDto extends dtoOf({
+  unsignedToken: text('a token', { min: 1, max: 500 }),
+}) {}
