@@ -42,6 +42,7 @@ beforeAll(async () => {
     phone: '+447911123456',
     code: '123456',
     refreshToken: 'x',
+    unsignedToken: 'x',
     until: booking.end,
     stars: 3,
     type: 'damaged',

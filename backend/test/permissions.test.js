@@ -65,6 +65,10 @@ const ROUTES = {
   'POST /api/reset-codes': { expect: anyone(400) },
   'POST /api/sessions/reset': { expect: anyone(400) },
   'POST /api/sessions/refresh': { expect: anyone(400) },
+  'POST /api/sessions/end': {
+    body: () => ({ unsignedToken: 'x' }),
+    expect: anyone(204),
+  },
   'GET /payouts/{token}': { id: randomUUID, expect: anyone(404) },
   'POST /payouts/{token}': { id: randomUUID, expect: anyone(404) },
   'GET /media/{name}': {

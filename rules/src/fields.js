@@ -1,11 +1,13 @@
 import {
   instant,
   integer,
+  line,
   listOf,
   nullable,
   number,
   oneOf,
   optional,
+  prose,
   record,
   refine,
   text,
@@ -62,7 +64,7 @@ const timeZone = refine(text('a time zone', { min: 1, max: 64 }), (value) => {
 });
 
 export const PROFILE_FIELDS = {
-  displayName: text('your name', { min: 1, max: LIMITS.displayName }),
+  displayName: line('your name', { min: 1, max: LIMITS.displayName }),
   photoUrl: nullable(photoUrl),
   homeLat: nullable(latitude),
   homeLng: nullable(longitude),
@@ -74,14 +76,14 @@ export const ITEM_FIELDS = {
     max: LIMITS.itemPhotos,
     error: `Add 1 to ${LIMITS.itemPhotos} photos.`,
   }),
-  title: text('a title', { min: LIMITS.titleMin, max: LIMITS.titleMax }),
+  title: line('a title', { min: LIMITS.titleMin, max: LIMITS.titleMax }),
   category,
   price,
   priceUnit,
   lat: latitude,
   lng: longitude,
-  description: optional(text('a description', { max: LIMITS.description })),
-  meetupPref: optional(text('a meetup time', { max: LIMITS.meetupPref })),
+  description: optional(prose('a description', { max: LIMITS.description })),
+  meetupPref: optional(line('a meetup time', { max: LIMITS.meetupPref })),
   blockedPeriods: optional(
     listOf(period, {
       max: LIMITS.blockedPeriods,
@@ -95,7 +97,7 @@ export const REQUEST_FIELDS = {
   itemId: uuid,
   start: instant,
   end: instant,
-  message: optional(text('a message', { max: LIMITS.requestMessage })),
+  message: optional(prose('a message', { max: LIMITS.requestMessage })),
   paymentMethod: text('a payment method', { min: 1, max: 200 }),
   expectedTotal: optional(cents),
 };
@@ -103,16 +105,16 @@ export const REQUEST_FIELDS = {
 export const MESSAGE_FIELDS = {
   chatId: uuid,
   clientId: text('a client id', { min: 1, max: 100 }),
-  body: optional(text('a message', { max: LIMITS.chatMessage })),
+  body: optional(prose('a message', { max: LIMITS.chatMessage })),
   mediaUrl: optional(nullable(photoUrl)),
 };
 
 export const REVIEW_FIELDS = {
   stars: integer(1, 5, 'Choose 1 to 5 stars.'),
-  comment: optional(text('a comment', { max: LIMITS.reviewComment })),
+  comment: optional(prose('a comment', { max: LIMITS.reviewComment })),
 };
 
-const claimText = (label) => text(label, { min: 1, max: LIMITS.claimText });
+const claimText = (label) => prose(label, { min: 1, max: LIMITS.claimText });
 
 export const CLAIM_FIELDS = {
   type: oneOf('what went wrong', ClaimType),
