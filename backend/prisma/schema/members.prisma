@@ -47,6 +47,7 @@ model Photo {
   width       Int
   height      Int
   placeholder String
+  bytes       Int?
   createdAt   DateTime @map("created_at") @db.Timestamptz(6)
 
   itemPhotos ItemPhoto[]

@@ -1,6 +1,11 @@
-import { readFile, rm, writeFile } from 'node:fs/promises';
+import { readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { makeSyncedFolder, syncPath } from '../common/synced-files.js';
+
+function nullIfAbsent(error) {
+  if (error.code === 'ENOENT') return null;
+  throw error;
+}
 
 export class DiskStore {
   static async open(folder) {
@@ -18,13 +23,12 @@ export class DiskStore {
     await syncPath(this.folder);
   }
 
-  async get(name) {
-    try {
-      return await readFile(this.pathOf(name));
-    } catch (error) {
-      if (error.code === 'ENOENT') return null;
-      throw error;
-    }
+  get(name) {
+    return readFile(this.pathOf(name)).catch(nullIfAbsent);
+  }
+
+  async sizeOf(name) {
+    return (await stat(this.pathOf(name)).catch(nullIfAbsent))?.size ?? 0;
   }
 
   async remove(name) {

@@ -55,11 +55,9 @@ export class MediaController {
   @Bind(CheckedPath(PhotoPath), CheckedQuery(SignatureQuery), Res())
   async read({ name }, signature, response) {
     const { bytes, restricted } = await this.media.read(name, signature);
+    // A browser's cache would keep a private photo for the next member on the device.
     response
-      .set(
-        'Cache-Control',
-        restricted ? 'private, max-age=3600' : CACHE_FOREVER,
-      )
+      .set('Cache-Control', restricted ? 'no-store' : CACHE_FOREVER)
       .type(extname(name))
       .send(bytes);
   }

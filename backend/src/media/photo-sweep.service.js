@@ -4,6 +4,7 @@ import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
 import { namesOf } from './photo-paths.js';
 import { PHOTO_STORE } from './photo-store.js';
+import { IS_UNUSED } from './photo-uses.js';
 
 const KEEP_UNUSED_FOR = 30 * DAY;
 const BATCH = 500;
@@ -28,18 +29,14 @@ export class PhotoSweep {
     } while (swept.length === BATCH);
   }
 
-  // Every use of a photo is a foreign key, so a use that is missing here fails the delete.
+  // Every use of a photo is a foreign key, so a use that IS_UNUSED misses fails the delete.
   async deleteUnusedRows() {
     const { rows } = await this.database.prepared(
       `DELETE FROM photos WHERE id IN (
          SELECT id FROM photos photo
          WHERE created_at < $1
            AND NOT EXISTS (SELECT FROM installation WHERE name = $2 AND value > $3)
-           AND NOT EXISTS (SELECT FROM users WHERE photo_id = photo.id)
-           AND NOT EXISTS (SELECT FROM item_photos WHERE photo_id = photo.id)
-           AND NOT EXISTS (SELECT FROM bookings WHERE cover_photo_id = photo.id)
-           AND NOT EXISTS (SELECT FROM messages WHERE photo_id = photo.id)
-           AND NOT EXISTS (SELECT FROM claim_photos WHERE photo_id = photo.id)
+           AND ${IS_UNUSED}
          LIMIT ${BATCH} FOR UPDATE SKIP LOCKED)
        RETURNING id, restricted`,
       [

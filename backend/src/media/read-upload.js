@@ -1,9 +1,9 @@
 import { LIMITS } from '@nearlend/rules/limits';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { fileTypeFromBuffer } from 'file-type';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { Refusal } from '../common/refusal.js';
+import { FairLane } from './fair-lane.js';
 import { renderPhoto } from './render-photo.js';
 
 const READABLE = ['jpg', 'png', 'apng', 'webp', 'avif'];
@@ -12,15 +12,15 @@ const MAX_WAITING = 200;
 
 // A large photo can take hundreds of megabytes to decode, so those go one at a
 // time, in a lane of their own where they do not hold up the app's small ones.
-const smallLane = pLimit(2);
-const largeLane = pLimit(1);
+const smallLane = new FairLane(2);
+const largeLane = new FairLane(1);
 
 function damaged() {
   throw new Refusal(REFUSALS.PHOTO_DAMAGED);
 }
 
 /** Renders an uploaded file, judged by its bytes alone. */
-export async function readUpload({ path, head }) {
+export async function readUpload({ path, head }, memberId) {
   const type = await fileTypeFromBuffer(head).catch(() => undefined);
   if (type?.ext === 'heic') throw new Refusal(REFUSALS.PHOTO_HEIC);
   if (!READABLE.includes(type?.ext)) throw new Refusal(REFUSALS.PHOTO_FORMAT);
@@ -32,7 +32,8 @@ export async function readUpload({ path, head }) {
     throw new Refusal(REFUSALS.PHOTO_TOO_LARGE);
 
   const lane = width * height > LARGE_PIXELS ? largeLane : smallLane;
-  if (lane.pendingCount >= MAX_WAITING)
+  // Those who filled the lane cannot shut out a member who has nothing in it.
+  if (lane.waiting >= MAX_WAITING && lane.hasWaiting(memberId))
     throw new Refusal(REFUSALS.PHOTOS_UNAVAILABLE);
-  return lane(() => renderPhoto(path).catch(damaged));
+  return lane.run(memberId, () => renderPhoto(path).catch(damaged));
 }

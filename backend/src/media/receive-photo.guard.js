@@ -6,6 +6,8 @@ import multer from 'multer';
 import { RateLimits } from '../common/rate-limits.js';
 import { invalidFields, Refusal } from '../common/refusal.js';
 import { IncomingFiles } from './incoming-files.js';
+import { storeFailed } from './photo-store.js';
+import { UploadGate } from './upload-gate.js';
 
 const FORM_OVERHEAD_BYTES = 16 * 1024;
 
@@ -18,6 +20,8 @@ const noFile = () =>
 @Injectable()
 @Dependencies(IncomingFiles, RateLimits)
 export class ReceivePhotoGuard {
+  #gate = new UploadGate();
+
   constructor(storage, rateLimits) {
     this.rateLimits = rateLimits;
     const limits = {
@@ -38,15 +42,17 @@ export class ReceivePhotoGuard {
     )
       throw new Refusal(REFUSALS.PHOTO_TOO_LARGE);
     await this.rateLimits.spend('uploadsByMember', request.member.id);
+    await this.#gate.enter(request);
+    // Multer would wait for good on a request that was abandoned at the gate.
+    if (request.readableAborted) throw noFile();
 
     try {
       await this.receive(request, request.res);
     } catch (error) {
       if (error.code === 'LIMIT_FILE_SIZE')
         throw new Refusal(REFUSALS.PHOTO_TOO_LARGE);
-      throw error.path
-        ? new Refusal(REFUSALS.PHOTOS_UNAVAILABLE, {}, error)
-        : noFile();
+      if (error.syscall) storeFailed(error);
+      throw noFile();
     }
     if (!request.file) throw noFile();
     return true;

@@ -2,9 +2,15 @@ import {
   CreateBucketCommand,
   DeleteObjectCommand,
   GetObjectCommand,
+  HeadObjectCommand,
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
+
+function nullIfAbsent(error) {
+  if (error.$metadata?.httpStatusCode === 404) return null;
+  throw error;
+}
 
 export class S3Store {
   constructor({ endpoint, bucket, region, accessKeyId, secretAccessKey }) {
@@ -19,6 +25,8 @@ export class S3Store {
         connectionTimeout: 2000,
         requestTimeout: 5000,
         throwOnRequestTimeout: true,
+        // The request's timeout ends with the headers. This one also frees a socket whose body stalls.
+        socketTimeout: 5000,
       },
     });
   }
@@ -38,15 +46,17 @@ export class S3Store {
   }
 
   async get(Key) {
-    try {
-      const { Body } = await this.s3.send(
-        new GetObjectCommand({ Bucket: this.Bucket, Key }),
-      );
-      return Buffer.from(await Body.transformToByteArray());
-    } catch (error) {
-      if (error.$metadata?.httpStatusCode === 404) return null;
-      throw error;
-    }
+    const object = await this.s3
+      .send(new GetObjectCommand({ Bucket: this.Bucket, Key }))
+      .catch(nullIfAbsent);
+    return object && Buffer.from(await object.Body.transformToByteArray());
+  }
+
+  async sizeOf(Key) {
+    const head = await this.s3
+      .send(new HeadObjectCommand({ Bucket: this.Bucket, Key }))
+      .catch(nullIfAbsent);
+    return head?.ContentLength ?? 0;
   }
 
   async remove(Key) {
