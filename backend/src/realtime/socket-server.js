@@ -8,6 +8,10 @@ import { MAX_BODY_BYTES } from '../common/json-body.js';
 import { LOG } from '../common/log.js';
 import { Database } from '../database/database.js';
 import { Realtime } from './realtime.service.js';
+import { SocketPlaces } from './socket-places.js';
+
+// PostgreSQL takes a notification only if it is shorter than 8,000 bytes.
+const LARGEST_NOTIFICATION = 7999;
 
 /** Serves Socket.IO on the app's port, with the same sign-in and error shape as HTTP. */
 export function serveSockets(app) {
@@ -27,21 +31,26 @@ export function serveSockets(app) {
   if (severalServers) {
     io.adapter(
       createAdapter(database.pool, {
+        payloadThreshold: LARGEST_NOTIFICATION,
         errorHandler: (err) => log.warn({ err }, 'socket relay'),
       }),
     );
   }
   realtime.attach(io, { severalServers });
 
+  const places = new SocketPlaces();
   io.use(async (socket, next) => {
     const { auth, headers } = socket.handshake;
     socket.token = auth.token ?? bearerToken(headers.authorization);
     try {
       socket.member = await sessions.authenticate(socket.token);
+      places.take(socket);
       next();
     } catch (error) {
       const { message, body } = asRefusal(error, log);
       next(Object.assign(new Error(message), { data: body }));
+      // Socket.IO sends the refusal, but would leave the link open.
+      setImmediate(() => socket.conn.close());
     }
   });
 
@@ -52,7 +61,10 @@ export function serveSockets(app) {
       () => socket.conn.close(),
       socket.member.expiresAt - clock.now(),
     );
-    socket.on('disconnect', () => clearTimeout(expiry));
+    socket.on('disconnect', () => {
+      clearTimeout(expiry);
+      socket.conn.close();
+    });
 
     // One event at a time, so that a member's messages are stored in the order sent.
     let previous = Promise.resolve();

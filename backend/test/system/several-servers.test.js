@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { DAY } from '@nearlend/rules/time';
+import pg from 'pg';
 import { ApiClient } from '../../../testing/api-client.js';
 import {
   idempotencyKey,
@@ -51,6 +52,20 @@ test('a photo uploaded on one server opens on the other, and is on neither’s d
   expect(readdirSync(one.env.DATA_DIR)).toEqual(['incoming']);
 });
 
+test('a photo from before sizes were recorded is measured in the store', async () => {
+  const member = await newMember(one);
+  const onOwnPhotos = (sql) =>
+    runSql(database.url, `${sql} WHERE owner_id = $1`, [member.id]);
+  await upload(member);
+  const [recorded] = await onOwnPhotos('SELECT bytes FROM photos');
+  await onOwnPhotos('UPDATE photos SET bytes = NULL');
+  await upload(member.at(two));
+  expect(await onOwnPhotos('SELECT bytes FROM photos')).toEqual([
+    recorded,
+    recorded,
+  ]);
+});
+
 test('chat and notices cross between servers', async () => {
   const listening = await borrower.connect();
   const { chatId } = (await rental({ lender, borrower }, 'approved')).booking;
@@ -65,6 +80,37 @@ test('chat and notices cross between servers', async () => {
     ['notice', { body: expect.stringMatching(/approved/) }],
     ['message:new', { body }],
   ]);
+});
+
+test('an event crosses whatever its size around PostgreSQL’s 8,000 bytes', async () => {
+  const { chatId } = (await rental({ lender, borrower }, 'approved')).booking;
+  const [sending, listening] = [
+    await lender.connect(),
+    await borrower.connect(),
+  ];
+  const send = (extraBytes) =>
+    sending.emitWithAck('message:send', {
+      chatId,
+      clientId: randomUUID(),
+      body: '电'.repeat(2000) + 'x'.repeat(extraBytes),
+    });
+
+  const observer = new pg.Client(database.url);
+  await observer.connect();
+  await observer.query('LISTEN "socket.io#/"');
+  const relayed = [];
+  observer.on('notification', ({ payload }) => relayed.push(payload));
+  const sent = [await send(0)];
+  const baseSize = Buffer.byteLength(
+    await waitFor(() => relayed.find((event) => event.includes(sent[0].id))),
+  );
+  await observer.end();
+
+  for (const size of [7999, 8000, 8001]) sent.push(await send(size - baseSize));
+  const isHeard = ({ id }) =>
+    listening.heard.some(([, each]) => each.id === id);
+  await waitFor(() => [sent[1], sent[3]].every(isHeard));
+  await waitFor(() => isHeard(sent[2]), 5000);
 });
 
 test('requests that race across servers give one booking', async () => {
