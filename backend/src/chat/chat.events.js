@@ -5,12 +5,13 @@ import { checkShape } from '../common/json-body.js';
 import { RateLimits } from '../common/rate-limits.js';
 import { Chats } from './chats.service.js';
 import { MessageDto, ReadDto } from './dto/chat.dto.js';
+import { InboxService } from './inbox.service.js';
 
 /** The socket events that members may send. `admit` runs on arrival, and `handle` in turn. */
 @Injectable()
-@Dependencies(Chats, RateLimits)
+@Dependencies(Chats, InboxService, RateLimits)
 export class ChatEvents {
-  constructor(chats, rateLimits) {
+  constructor(chats, inbox, rateLimits) {
     const event = (rate, Dto, run) => ({
       admit: (member) => rateLimits.spend(rate, member.id),
       async handle(member, payload) {
@@ -25,7 +26,7 @@ export class ChatEvents {
         (member, message) => chats.send(member, message),
       ),
       [SocketEvent.READ]: event('readsByMember', ReadDto, (member, read) =>
-        chats.markRead(member, read),
+        inbox.markRead(member, read),
       ),
     };
   }

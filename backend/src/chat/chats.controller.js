@@ -1,15 +1,16 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { PageQuery } from '../common/page.dto.js';
 import { CheckedQuery, Member, PathId } from '../common/route-decorators.js';
 import { Chats } from './chats.service.js';
-import { MessagesQuery } from './dto/chat.dto.js';
+import { InboxQuery, MessagesQuery } from './dto/chat.dto.js';
+import { InboxService } from './inbox.service.js';
 
 @Controller('api/chats')
-@Dependencies(Chats)
+@Dependencies(Chats, InboxService)
 export class ChatsController {
-  constructor(chats) {
+  constructor(chats, inbox) {
     this.chats = chats;
+    this.inbox = inbox;
   }
 
   @Get()
@@ -17,14 +18,22 @@ export class ChatsController {
     summary:
       'Your chats, most recently active first. unreadTotal counts up to 100 chats',
   })
-  @Bind(Member(), CheckedQuery(PageQuery))
-  inbox(member, query) {
-    return this.chats.inbox(member, query);
+  @Bind(Member(), CheckedQuery(InboxQuery))
+  list(member, query) {
+    return this.inbox.list(member, query);
+  }
+
+  @Get(':id')
+  @ApiOperation({ summary: 'One of your chats, with its unread count' })
+  @Bind(Member(), PathId())
+  one(member, { id }) {
+    return this.inbox.one(member, id);
   }
 
   @Get(':id/messages')
   @ApiOperation({
-    summary: 'Messages, newest first, or oldest first from since (inclusive)',
+    summary:
+      'Messages, newest first, or oldest first from since (inclusive). before is a position (exclusive)',
   })
   @Bind(Member(), PathId(), CheckedQuery(MessagesQuery))
   messages(member, { id }, query) {

@@ -1,81 +1,42 @@
-import { isUnderWay, otherParty, partyOf } from '@nearlend/rules/booking-flow';
+import { isUnderWay } from '@nearlend/rules/booking-flow';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { SocketEvent } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Bookings } from '../bookings/bookings.service.js';
-import { standingAt } from '../bookings/held-dates.js';
-import { Clock } from '../common/clock.js';
 import { findPage } from '../common/paging.js';
 import { found, invalidFields, Refusal } from '../common/refusal.js';
 import { Database } from '../database/database.js';
 import { attachPhotos } from '../media/attach-photos.js';
 import { PhotoLinks } from '../media/photo-links.service.js';
-import { cardPath } from '../media/photo-paths.js';
 import { Realtime } from '../realtime/realtime.service.js';
-import { presentUser } from '../users/user.presenter.js';
+import { presentMessage } from './chat.presenter.js';
 
 @Injectable()
-@Dependencies(Database, Clock, Bookings, PhotoLinks, Realtime)
+@Dependencies(Database, Bookings, PhotoLinks, Realtime)
 export class Chats {
-  constructor(database, clock, bookings, links, realtime) {
+  constructor(database, bookings, links, realtime) {
     this.database = database;
     this.seats = database.client.chatSeat;
-    this.clock = clock;
     this.bookings = bookings;
     this.links = links;
     this.realtime = realtime;
   }
 
-  presentMessage({ photoId, ...message }) {
-    return {
-      ...message,
-      mediaUrl: photoId && this.links.restrictedUrl(photoId),
-    };
-  }
-
-  presentSeat({ chatId, userId, booking, unread, lastMessage, activeAt }) {
-    return {
-      id: chatId,
-      bookingId: booking.id,
-      title: booking.title,
-      cardUrl: cardPath({ id: booking.coverPhotoId }),
-      otherParty: presentUser(booking[otherParty(partyOf(booking, userId))]),
-      readOnly: !isUnderWay(standingAt(booking, this.clock.now())),
-      unreadCount: unread,
-      lastMessage: lastMessage && this.presentMessage(lastMessage),
-      activeAt,
-    };
-  }
-
-  async inbox({ id: userId }, query) {
-    const include = {
-      lastMessage: true,
-      booking: { include: { borrower: true, lender: true } },
-    };
-    const page = await findPage(
-      this.seats,
-      { where: { userId }, include, by: ['activeAt', 'chatId'] },
-      query,
-      (seat) => this.presentSeat(seat),
-    );
-    const { rows } = await this.database.prepared(
-      'SELECT coalesce(sum(unread), 0)::int AS total FROM (SELECT unread FROM chat_seats WHERE user_id = $1 AND unread > 0 LIMIT 100) seats',
-      [userId],
-    );
-    return { ...page, unreadTotal: rows[0].total };
-  }
-
   /** Newest first, or oldest first from `since`, which is how a reconnect catches up. */
   async messages(member, chatId, query) {
     found(await this.seats.count({ where: { chatId, userId: member.id } }));
-    const { since } = query;
+    const { since, before } = query;
     const list = {
-      where: { chatId, sentAt: since && { gte: since } },
+      where: {
+        chatId,
+        sentAt: since && { gte: since },
+        position: before && { lt: before },
+      },
       by: ['sentAt', 'position'],
       direction: since ? 'asc' : 'desc',
     };
     return findPage(this.database.client.message, list, query, (message) =>
-      this.presentMessage(message),
+      presentMessage(message, this.links),
     );
   }
 
@@ -89,7 +50,7 @@ export class Chats {
         const resent = await tx.message.findFirst({
           where: { chatId, authorId: member.id, clientId },
         });
-        if (resent) return this.presentMessage(resent);
+        if (resent) return presentMessage(resent, this.links);
         if (!isUnderWay(booking)) throw new Refusal(REFUSALS.CHAT_READ_ONLY);
 
         const [photo] = await attachPhotos(tx, {
@@ -98,7 +59,7 @@ export class Chats {
           urls: mediaUrl ? [mediaUrl] : [],
           restricted: true,
         });
-        const message = this.presentMessage(
+        const message = presentMessage(
           await append(
             tx,
             {
@@ -110,6 +71,7 @@ export class Chats {
             },
             now,
           ),
+          this.links,
         );
         this.database.afterCommit(tx, () =>
           this.realtime.emit(
@@ -121,18 +83,6 @@ export class Chats {
         return message;
       },
     );
-  }
-
-  async markRead(member, { chatId }) {
-    const [seat] = await this.seats.updateManyAndReturn({
-      where: { chatId, userId: member.id },
-      data: { unread: 0 },
-      include: { booking: true },
-    });
-    const { borrowerId, lenderId } = found(seat).booking;
-    const read = { chatId, userId: member.id };
-    this.realtime.emit([borrowerId, lenderId], SocketEvent.READ, read);
-    return read;
   }
 }
 

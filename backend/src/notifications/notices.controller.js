@@ -30,7 +30,7 @@ export class NoticesController {
   @HttpCode(204)
   @ApiOperation({
     summary:
-      'Mark your notices up to a time as seen, or only those about one booking',
+      'Mark your notices up to a time as seen, or only those about one booking, or with the given ids',
   })
   @Bind(Member(), CheckedBody(SeenDto))
   markSeen(member, body) {

@@ -40,9 +40,15 @@ export class Notices {
     };
   }
 
-  async markSeen({ id: userId }, { until, bookingId }) {
+  async markSeen({ id: userId }, { until, bookingId, ids }) {
     await this.notices.updateMany({
-      where: { userId, bookingId, seen: false, createdAt: { lte: until } },
+      where: {
+        userId,
+        bookingId,
+        id: ids && { in: ids },
+        seen: false,
+        createdAt: { lte: until },
+      },
       data: { seen: true },
     });
   }

@@ -1,13 +1,30 @@
-import { instant, integer, optional, uuid } from '@nearlend/rules/checks';
+import {
+  instant,
+  integer,
+  oneOf,
+  optional,
+  uuid,
+} from '@nearlend/rules/checks';
 import { MESSAGE_FIELDS } from '@nearlend/rules/fields';
 import { dtoOf, queryDtoOf } from '../../common/dto.js';
 import { pageFields } from '../../common/paging.js';
 
+const position = integer(1, 2 ** 31 - 1, 'Give a message’s position, from 1.');
+
 export class MessageDto extends dtoOf(MESSAGE_FIELDS) {}
 
-export class ReadDto extends dtoOf({ chatId: uuid }) {}
+export class ReadDto extends dtoOf({
+  chatId: uuid,
+  position: optional(position),
+}) {}
+
+export class InboxQuery extends queryDtoOf({
+  only: optional(oneOf('which chats', { OPEN: 'open' })),
+  ...pageFields(instant, uuid),
+}) {}
 
 export class MessagesQuery extends queryDtoOf({
   since: optional(instant),
-  ...pageFields(instant, integer(1, 2 ** 31 - 1, 'Out of range.')),
+  before: optional(position),
+  ...pageFields(instant, position),
 }) {}
