@@ -1,3 +1,4 @@
+import { TRANSITIONS } from '@nearlend/rules/booking-flow';
 import { DAY, HOUR, MINUTE } from '@nearlend/rules/time';
 import fc from 'fast-check';
 import {
@@ -9,56 +10,97 @@ import {
 import { expectBooksToBalance } from './support/expect-books.js';
 import { startServer } from './support/test-server.js';
 
-// Written out from the product's rules, apart from the table that the server uses.
-const ALLOWED = [
-  'requested>approved:lender',
-  'requested>denied:lender',
-  'requested>cancelled:borrower',
-  'requested>expired:null',
-  'approved>approved:lender',
-  'approved>approved:borrower',
-  'approved>approved:null',
-  'approved>active:lender',
-  'approved>active:borrower',
-  'approved>cancelled:lender',
-  'approved>cancelled:borrower',
-  'approved>cancelled:null',
-  'approved>return_pending:null',
-  'active>return_pending:null',
-  'return_pending>completed:lender',
-  'return_pending>completed:null',
-];
+// Written out from the product's rules, apart from the table that the server uses:
+// each event, the changes of status that it may make, and who may bring it about.
+const EITHER = ['lender', 'borrower'];
+const TIME = [null];
+const ALLOWED = {
+  approved: ['requested>approved', ['lender']],
+  charge_failed: ['requested>requested', ['lender']],
+  resent: ['requested>requested', ['borrower']],
+  denied: ['requested>denied', ['lender']],
+  withdrawn: ['requested>cancelled', ['borrower']],
+  expired: ['requested>expired', TIME],
+  expired_unpaid: ['requested>expired', TIME],
+  handover_confirmed: ['approved>approved', EITHER],
+  handed_over: ['approved>active', EITHER],
+  cancelled: ['approved>cancelled', EITHER],
+  cancel_disputed: ['approved>approved', ['borrower']],
+  start_reached: ['approved>approved', TIME],
+  never_collected: ['approved>cancelled', TIME],
+  handover_disputed: ['approved>approved', TIME],
+  no_show_reported: ['approved>approved', EITHER],
+  no_show_agreed: ['approved>cancelled', EITHER],
+  no_show_objected: ['approved>approved', EITHER],
+  no_show_unanswered: ['approved>cancelled', TIME],
+  ruled_refund_all: ['approved>cancelled', ['agent']],
+  ruled_late_cancel: ['approved>cancelled', ['agent']],
+  ruled_handed_over: ['approved>active', ['agent']],
+  ended: ['approved>return_pending active>return_pending', TIME],
+  returned: ['return_pending>completed', ['lender']],
+  completed_by_time: ['return_pending>completed', TIME],
+  spot_moved: [
+    'approved>approved active>active return_pending>return_pending',
+    ['lender'],
+  ],
+};
+
+/** The part of the total that the borrower is due back, by how the booking ended. */
+function shareRefunded({ status, start, timeline, chatId }) {
+  if (status !== 'cancelled' || !chatId) return 0;
+  const { event, by, at } = timeline.at(-1);
+  const report = timeline.findLast((step) => step.event === 'no_show_reported');
+  const isLate =
+    event === 'ruled_late_cancel' ||
+    (event.startsWith('no_show') && report.by === 'lender') ||
+    (event === 'cancelled' && by === 'borrower' && start - new Date(at) <= DAY);
+  return isLate ? 0.5 : 1;
+}
 
 const weighted = (...pairs) =>
   fc.oneof(...pairs.map(([weight, arbitrary]) => ({ weight, arbitrary })));
 const failure = weighted(
-  [5, fc.constant(null)],
+  [6, fc.constant(null)],
   [1, fc.constantFrom('before', 'after')],
 );
-
-const requesting = fc.record({
-  startsIn: fc.constantFrom(2 * HOUR, 20 * HOUR, 30 * HOUR),
-  length: fc.constantFrom(HOUR, 7 * HOUR),
-  paymentMethod: weighted(
-    [8, fc.constant('card_ok')],
-    [1, fc.constantFrom('card_declined', 'card_capture_fails')],
-  ),
-});
-const acting = fc.record({
-  actor: weighted(
-    [5, fc.constant('lender')],
-    [4, fc.constant('borrower')],
-    [1, fc.constant('stranger')],
-  ),
-  action: weighted(
-    [3, fc.constant('approve')],
-    [4, fc.constant('handover')],
-    [2, fc.constant('return')],
-    [1, fc.constantFrom('deny', 'cancel', 'cancel')],
-  ),
-});
+const card = weighted(
+  [3, fc.constant('card_ok')],
+  [1, fc.constantFrom('card_declined', 'card_capture_fails')],
+);
+const member = weighted(
+  [9, fc.constantFrom(...EITHER)],
+  [1, fc.constant('stranger')],
+);
+const acting = weighted(
+  [
+    12,
+    fc.record({
+      actor: member,
+      action: weighted(
+        [3, fc.constantFrom('approve', 'handover', 'return')],
+        [3, fc.constantFrom('no-show', 'no-show/agree', 'no-show/object')],
+        [2, fc.constantFrom('deny', 'cancel', 'cancel')],
+      ),
+    }),
+  ],
+  [
+    2,
+    fc.record({
+      actor: fc.constant('borrower'),
+      action: fc.constant('resend'),
+      body: fc.record({ paymentMethod: card }),
+    }),
+  ],
+  [
+    2,
+    fc.record({
+      outcome: fc.constantFrom('refund_all', 'late_cancel', 'handed_over'),
+    }),
+  ],
+  [1, fc.record({ pin: fc.record({ lat: fc.nat(80), lng: fc.nat(80) }) })],
+);
 const step = weighted(
-  [1, fc.record({ request: requesting, failure })],
+  [1, fc.record({ card, failure })],
   [
     8,
     fc.record({
@@ -67,82 +109,164 @@ const step = weighted(
     }),
   ],
   [
-    2,
+    3,
     fc.record({
-      jump: fc.constantFrom(MINUTE, HOUR, 4 * HOUR, 9 * HOUR, DAY),
+      jump: fc.constantFrom(MINUTE, 4 * HOUR, DAY, 2 * DAY),
       timers: fc.boolean(),
       failure,
     }),
   ],
 );
 
-test('random actions, clock jumps and provider failures break no rule and lose no cent', async () => {
-  const server = await startServer();
-  const actors = {
+// Random steps alone seldom get far, so each run begins with one of these.
+const by = (actor, action) => ({ together: [{ actor, action }] });
+const REQUESTED = [{ card: 'card_ok' }];
+const APPROVED = [...REQUESTED, by('lender', 'approve')];
+const UNCOLLECTED = [...APPROVED, { jump: 32 * HOUR }];
+const LENDER_CONFIRMED = [...APPROVED, { jump: DAY }, by('lender', 'handover')];
+const OPENINGS = {
+  'a request': REQUESTED,
+  'a failed charge': [{ card: 'card_capture_fails' }, by('lender', 'approve')],
+  'an approval': APPROVED,
+  'the lender’s confirmation': LENDER_CONFIRMED,
+  'a handover': [
+    ...LENDER_CONFIRMED,
+    by('borrower', 'handover'),
+    { jump: DAY },
+  ],
+  'the lender’s report': [...UNCOLLECTED, by('lender', 'no-show')],
+  'the borrower’s report': [...UNCOLLECTED, by('borrower', 'no-show')],
+  'a dispute': [
+    ...UNCOLLECTED,
+    by('lender', 'no-show'),
+    by('borrower', 'no-show/object'),
+  ],
+};
+
+let server, actors;
+
+function attempt({ actor, action, body, outcome, pin }, item, id) {
+  if (pin) return actors.lender.send('PATCH', `/api/items/${item.id}`, pin);
+  if (!outcome)
+    return actors[actor].send('POST', `/api/bookings/${id}/${action}`, body);
+  return actors.agent.send('POST', `/api/agent/disputes/${id}/outcome`, {
+    outcome,
+  });
+}
+
+async function pass(time) {
+  server.clock.advance(time);
+  await server.runTimers();
+}
+
+async function play(price, steps) {
+  const item = await publish(actors.lender, { price, priceUnit: 'hour' });
+  let latest;
+  for (const {
+    card: paymentMethod,
+    together = [],
+    jump,
+    timers,
+    failure: fails,
+  } of steps) {
+    server.provider.failure = () => fails;
+    if (jump) server.clock.advance(jump);
+    if (timers) await server.runTimers();
+    if (paymentMethod) {
+      const { status, body } = await actors.borrower.send(
+        'POST',
+        '/api/bookings',
+        requestFields(server, item, {
+          startsIn: 30 * HOUR,
+          length: 7 * HOUR,
+          paymentMethod,
+        }),
+      );
+      expect([201, 402, 409, 503]).toContain(status);
+      latest = body.id ?? latest;
+    }
+    await Promise.all(
+      together.map(async (move) => {
+        const { status } = await attempt(move, item, latest);
+        if (move.actor === 'stranger') expect(status).toBe(404);
+        else if (move.outcome) expect([200, 404, 409]).toContain(status);
+        else expect([200, 402, 403, 409, 503]).toContain(status);
+      }),
+    );
+  }
+
+  // Time ends every booking but those that wait for an agent.
+  server.provider.recover();
+  await pass(12 * DAY);
+  for (const { id } of await actors.agent.getAll('/api/agent/disputes'))
+    await attempt({ outcome: 'handed_over' }, item, id);
+  await pass(8 * DAY);
+  expect(
+    await server.db.booking.findMany({
+      where: { OR: [{ holding: true }, { status: 'authorizing' }] },
+    }),
+  ).toEqual([]);
+  await expectBooksToBalance(server);
+}
+
+beforeAll(async () => {
+  server = await startServer();
+  actors = {
     lender: await newLender(server),
     borrower: await newMember(server),
     stranger: await newMember(server),
+    agent: await server.newAgent(),
   };
+});
 
-  const play = async (price, first, steps) => {
-    const item = await publish(actors.lender, { price, priceUnit: 'hour' });
-    let latest;
-    for (const { request, together = [], jump, timers, failure: fails } of [
-      { request: first },
-      ...steps,
-    ]) {
-      server.provider.failure = () => fails;
-      if (jump) server.clock.advance(jump);
-      if (timers) await server.runTimers();
-      if (request) {
-        const { status, body } = await actors.borrower.send(
-          'POST',
-          '/api/bookings',
-          requestFields(server, item, request),
-        );
-        expect([201, 402, 409, 503]).toContain(status);
-        latest = body.id ?? latest;
-      }
-      const attempt = async ({ actor, action }) => {
-        const { status } = await actors[actor].send(
-          'POST',
-          `/api/bookings/${latest}/${action}`,
-        );
-        expect(
-          actor === 'stranger' ? [404] : [200, 402, 403, 409, 503],
-        ).toContain(status);
-      };
-      if (latest) await Promise.all(together.map(attempt));
-    }
-
-    server.provider.recover();
-    server.clock.advance(10 * DAY);
-    await server.runTimers();
-    expect(
-      await server.db.booking.findMany({
-        where: { OR: [{ holding: true }, { status: 'authorizing' }] },
-      }),
-    ).toEqual([]);
-    await expectBooksToBalance(server);
-  };
-  const steps = fc.array(step, { minLength: 15, maxLength: 25 });
-  await fc.assert(
-    fc.asyncProperty(
+test.each(Object.keys(OPENINGS).map((name, seed) => [name, seed]))(
+  'after %s, random actions, clock jumps and provider failures lose no cent',
+  async (name, seed) => {
+    const run = fc.asyncProperty(
       fc.integer({ min: 1, max: 9999 }),
-      requesting,
-      steps,
-      play,
-    ),
-    { seed: 6, numRuns: 25, endOnFailure: true },
-  );
+      fc.array(step, { minLength: 3, maxLength: 9 }),
+      (price, steps) => play(price, [...OPENINGS[name], ...steps]),
+    );
+    await fc.assert(run, {
+      seed,
+      numRuns: 5,
+      unbiased: true,
+      endOnFailure: true,
+    });
+  },
+);
 
-  const taken = (await server.db.booking.findMany()).flatMap(({ timeline }) =>
-    timeline
-      .slice(1)
-      .map(
-        ({ status, by }, index) => `${timeline[index].status}>${status}:${by}`,
-      ),
+test('those runs took every transition, each as the rules allow and with the right refund', async () => {
+  const bookings = await server.db.booking.findMany({
+    include: { ledger: true },
+  });
+  const taken = bookings.flatMap(({ timeline }) =>
+    timeline.slice(1).map((each, index) => ({
+      ...each,
+      change: `${timeline[index].status}>${each.status}`,
+    })),
   );
-  expect(taken.filter((change) => !ALLOWED.includes(change))).toEqual([]);
-  expect(new Set(taken).size).toBeGreaterThanOrEqual(ALLOWED.length - 2);
+  const isAllowed = ({ event, change, by: who }) =>
+    ALLOWED[event][0].split(' ').includes(change) &&
+    ALLOWED[event][1].includes(who);
+  expect(taken.filter((each) => !isAllowed(each))).toEqual([]);
+
+  const refundOf = ({ ledger }) =>
+    ledger.find(({ kind }) => kind === 'refund')?.amount ?? 0;
+  expect(
+    bookings.filter(
+      (each) => refundOf(each) !== Math.ceil(each.total * shareRefunded(each)),
+    ),
+  ).toEqual([]);
+
+  const eventsOf = (rows) =>
+    [...new Set(rows.map(({ event }) => event))].sort();
+  expect(eventsOf(taken)).toEqual(
+    eventsOf(TRANSITIONS.filter(({ passing }) => !passing)),
+  );
+  // The two that no timeline keeps.
+  for (const contains of ['is pending', 'is not back yet'])
+    expect(
+      await server.db.notice.count({ where: { body: { contains } } }),
+    ).toBeGreaterThan(0);
 });

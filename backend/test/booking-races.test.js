@@ -9,6 +9,7 @@ import {
   rental,
   requestFields,
 } from '../../testing/factories.js';
+import { tryAct } from './support/booking-steps.js';
 import { expectBooksToBalance } from './support/expect-books.js';
 import {
   refused,
@@ -37,24 +38,7 @@ async function retryPayments() {
   await server.runTimers();
 }
 
-const tryAct = (member, booking, action) =>
-  member.send('POST', `/api/bookings/${booking.id}/${action}`);
 const read = (booking) => borrower.get(`/api/bookings/${booking.id}`);
-
-/** Holds the provider's next call of a kind: `reached` when it arrives, `release()` to let it go. */
-function holdProvider(heldKind) {
-  const gate = {};
-  const released = new Promise((resolve) => (gate.release = resolve));
-  gate.reached = new Promise((resolve) => {
-    server.provider.failure = (kind) => {
-      if (kind !== heldKind) return null;
-      server.provider.recover();
-      resolve();
-      return released;
-    };
-  });
-  return gate;
-}
 
 test('50 simultaneous requests for one period give one booking and one hold', async () => {
   const [item, borrowers] = await Promise.all([
@@ -102,7 +86,7 @@ test('a cancel that meets an approval under way is refused, not charged a late f
   const { booking } = await rental(pair, 'requested', {
     request: { startsIn: DAY / 2 },
   });
-  const capture = holdProvider('capture');
+  const capture = server.provider.hold('capture');
   const approval = tryAct(lender, booking, 'approve');
   await capture.reached;
   expect(await tryAct(borrower, booking, 'cancel')).toMatchObject(refused(409));
@@ -115,7 +99,7 @@ test('a cancel that meets an approval under way is refused, not charged a late f
 
 test('a request approved in time does not expire while the card is charged', async () => {
   const { booking } = await rental(pair, 'requested');
-  const capture = holdProvider('capture');
+  const capture = server.provider.hold('capture');
   const approval = tryAct(lender, booking, 'approve');
   await capture.reached;
   server.clock.advance(DAY);
@@ -147,7 +131,7 @@ test.each(['before', 'after'])(
 
 test('a request that stalls is released by the timer, and its late answer makes no booking', async () => {
   const item = await publish(lender);
-  const authorize = holdProvider('authorize');
+  const authorize = server.provider.hold('authorize');
   const stalled = borrower.send(
     'POST',
     '/api/bookings',

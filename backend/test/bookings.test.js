@@ -11,6 +11,7 @@ import {
   upload,
 } from '../../testing/factories.js';
 import { waitFor } from '../../testing/wait-for.js';
+import { tryAct } from './support/booking-steps.js';
 import { expectBooksToBalance } from './support/expect-books.js';
 import { refused, startServer } from './support/test-server.js';
 
@@ -27,8 +28,6 @@ afterEach(() => expectBooksToBalance(server));
 
 const tryRequest = (item, options, member = borrower) =>
   member.send('POST', '/api/bookings', requestFields(server, item, options));
-const tryAct = (member, booking, action, body) =>
-  member.send('POST', `/api/bookings/${booking.id}/${action}`, body);
 const read = (booking) => borrower.get(`/api/bookings/${booking.id}`);
 const stored = ({ id }) => server.db.booking.findUnique({ where: { id } });
 const moveTo = (instant, offset = 0) =>
@@ -212,11 +211,7 @@ describe('cancelling an approved booking', () => {
       { state: 'partly_refunded', refunded: 3450, paidOut: 2850 },
     ],
     ['lender', DAY + 1, { state: 'refunded', refunded: 6900, paidOut: 0 }],
-    [
-      'lender',
-      12 * HOUR,
-      { state: 'partly_refunded', refunded: 3450, paidOut: 0 },
-    ],
+    ['lender', 1, { state: 'refunded', refunded: 6900, paidOut: 0 }],
   ])('by the %s, %i ms before the start', async (party, before, payment) => {
     const { booking } = await rental(pair, 'approved');
     moveTo(booking.start, -before);
@@ -266,10 +261,7 @@ describe('the rental', () => {
   });
 
   test.each([
-    [
-      'lender',
-      { status: 'cancelled', payment: { refunded: 6900, paidOut: 0 } },
-    ],
+    ['lender', { status: 'approved', payment: { refunded: 0, paidOut: 0 } }],
     ['borrower', { status: 'return_pending', payment: { refunded: 0 } }],
   ])(
     'at its end, with only the %s’s word for the handover',

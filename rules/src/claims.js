@@ -1,5 +1,6 @@
+import { claimsCloseAt, NOT_BACK_AFTER } from './booking-facts.js';
 import { REFUSALS } from './refusals.js';
-import { DAY, HOUR, millis } from './time.js';
+import { HOUR, millis } from './time.js';
 import {
   BookingStatus,
   ClaimSeverity,
@@ -8,8 +9,6 @@ import {
   Party,
 } from './vocabulary.js';
 
-const CLAIM_WINDOW = 7 * DAY;
-const NOT_RETURNED_AFTER = 24 * HOUR;
 export const ESCALATE_BEFORE_DUE = HOUR;
 
 export const RESPONSE_HOURS = Object.freeze({
@@ -36,15 +35,13 @@ export const isOverdue = (claim, now) =>
   !claim.answeredAt && millis(now) > millis(claim.dueBy);
 
 export const notReturnedOpensAt = (booking) =>
-  new Date(millis(booking.end) + NOT_RETURNED_AFTER);
+  new Date(millis(booking.end) + NOT_BACK_AFTER);
 
 /** Why no claim of any type can be filed now, or null. */
 export function claimWindowRefusal(booking, now) {
   if (!CLAIMABLE.includes(booking.status))
     return REFUSALS.CLAIM_BEFORE_HANDOVER;
-  return millis(now) > millis(booking.end) + CLAIM_WINDOW
-    ? REFUSALS.CLAIM_TOO_LATE
-    : null;
+  return millis(now) > claimsCloseAt(booking) ? REFUSALS.CLAIM_TOO_LATE : null;
 }
 
 /** Why `party` cannot file this type now, or null. `ownClaims` are theirs on this booking. */

@@ -57,32 +57,34 @@ export function describeUnits(period, priceUnit) {
   return `${parts.filter(Boolean).join(' ')}, billed as ${billed}`;
 }
 
-const LATE_CANCEL_WITHIN = 24 * HOUR;
+/** Divides a captured total. `terms` is the percent refunded, and the percent of the lender's share still earned. */
+const splitBy =
+  (terms) =>
+  ({ total, subtotal }) => {
+    const refund = percentOf(total, terms.refund);
+    // On a total of a few cents, two halves rounded up would exceed it.
+    const payout = Math.min(
+      percentOf(lenderShare(subtotal), terms.earn),
+      total - refund,
+    );
+    return { refund, payout, keep: total - refund - payout };
+  };
 
-/** Percent of the total refunded, and of the lender's share still earned. */
-const CANCEL_TERMS = {
-  [Party.BORROWER]: {
-    early: { refund: 100, earn: 0 },
-    late: { refund: 50, earn: 50 },
-  },
-  [Party.LENDER]: {
-    early: { refund: 100, earn: 0 },
-    late: { refund: 50, earn: 0 },
-  },
-};
+export const fullRefund = splitBy({ refund: 100, earn: 0 });
+export const lateCancelSplit = splitBy({ refund: 50, earn: 50 });
+export const completedSplit = splitBy({ refund: 0, earn: 100 });
 
-/** Divides a captured total between borrower, lender and platform. */
-export function splitTotal({ total, subtotal }, terms) {
-  const refund = percentOf(total, terms.refund);
-  // On a total of a few cents, two halves rounded up would exceed it.
-  const payout = Math.min(
-    percentOf(lenderShare(subtotal), terms.earn),
-    total - refund,
-  );
-  return { refund, payout, keep: total - refund - payout };
-}
+export const LATE_CANCEL_HOURS = 24;
 
-export function cancelSplit(booking, party, now) {
-  const late = millis(booking.start) - millis(now) <= LATE_CANCEL_WITHIN;
-  return splitTotal(booking, CANCEL_TERMS[party][late ? 'late' : 'early']);
-}
+/** From this instant the borrower's cancel is a late one. The lender's never is. */
+export const lateCancelFrom = ({ start }) =>
+  millis(start) - LATE_CANCEL_HOURS * HOUR;
+
+export const cancelSplit = (booking, party, now) =>
+  party === Party.BORROWER && millis(now) >= lateCancelFrom(booking)
+    ? lateCancelSplit(booking)
+    : fullRefund(booking);
+
+/** The money that follows if `reporter`'s report of a no-show stands. */
+export const noShowSplit = (booking, reporter) =>
+  reporter === Party.LENDER ? lateCancelSplit(booking) : fullRefund(booking);

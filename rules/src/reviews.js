@@ -1,14 +1,19 @@
 import { REFUSALS } from './refusals.js';
 import { DAY, millis } from './time.js';
-import { BookingStatus } from './vocabulary.js';
+import { BookingStatus, Party } from './vocabulary.js';
 
 const REVIEW_WINDOW = 14 * DAY;
 
+/** A borrower who was found not to have returned the item has no review to give. */
+export const isBarredFromReview = (booking, party) =>
+  party === Party.BORROWER && Boolean(booking.notReturnedUpheld);
+
 /** Why a party cannot review now, or null. */
-export function reviewRefusal({ booking, reviewed, now }) {
+export function reviewRefusal({ booking, party, reviewed, now }) {
   if (booking.status !== BookingStatus.COMPLETED)
     return REFUSALS.REVIEW_TOO_EARLY;
   if (reviewed) return REFUSALS.ALREADY_REVIEWED;
+  if (isBarredFromReview(booking, party)) return REFUSALS.REVIEW_NOT_RETURNED;
   return millis(now) > millis(booking.completedAt) + REVIEW_WINDOW
     ? REFUSALS.REVIEW_TOO_LATE
     : null;

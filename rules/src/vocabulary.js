@@ -27,13 +27,20 @@ export const BookingStatus = enumOf(
   'expired',
   'cancelled',
 );
-export const BookingAction = enumOf(
-  'approve',
-  'deny',
-  'cancel',
-  'handover',
-  'return',
+/** Each is the end of its route. */
+export const BookingAction = Object.freeze({
+  ...enumOf('approve', 'deny', 'resend', 'cancel', 'handover', 'return'),
+  NO_SHOW: 'no-show',
+  AGREE: 'no-show/agree',
+  OBJECT: 'no-show/object',
+});
+export const DisputeOutcome = enumOf(
+  'refund_all',
+  'late_cancel',
+  'handed_over',
 );
+export const AgentQueue = enumOf('claims', 'disputes', 'payments');
+export const QueueState = enumOf('open', 'closed');
 export const MoneyMove = enumOf(
   'authorize',
   'capture',
@@ -63,4 +70,5 @@ export const SocketEvent = Object.freeze({
   NEW: 'message:new',
   READ: 'read',
   NOTICE: 'notice',
+  PAYMENT: 'payment',
 });

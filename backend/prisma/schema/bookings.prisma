@@ -28,6 +28,15 @@ model Booking {
   completedAt        DateTime? @map("completed_at") @db.Timestamptz(6)
   openClaims         Int       @default(0) @map("open_claims")
   claimClosedAt      DateTime? @map("claim_closed_at") @db.Timestamptz(6)
+  approvalPending    Boolean   @default(false) @map("approval_pending")
+  chargeFailedAt     DateTime? @map("charge_failed_at") @db.Timestamptz(6)
+  resentAt           DateTime? @map("resent_at") @db.Timestamptz(6)
+  noShowAt           DateTime? @map("no_show_at") @db.Timestamptz(6)
+  noShowBy           String?   @map("no_show_by")
+  disputedAt         DateTime? @map("disputed_at") @db.Timestamptz(6)
+  disputeClosedAt    DateTime? @map("dispute_closed_at") @db.Timestamptz(6)
+  notBackAt          DateTime? @map("not_back_at") @db.Timestamptz(6)
+  notReturnedUpheld  Boolean   @default(false) @map("not_returned_upheld")
   timeline           Json
   createdAt          DateTime  @map("created_at") @db.Timestamptz(6)
   updatedAt          DateTime  @map("updated_at") @db.Timestamptz(6)
@@ -45,16 +54,20 @@ model Booking {
 }
 
 model PendingMove {
-  id        String   @id @default(uuid()) @db.Uuid
-  bookingId String   @map("booking_id") @db.Uuid
-  kind      String
-  amount    Int
-  retryAt   DateTime @map("retry_at") @db.Timestamptz(6)
-  createdAt DateTime @map("created_at") @db.Timestamptz(6)
+  id              String    @id @default(uuid()) @db.Uuid
+  bookingId       String    @map("booking_id") @db.Uuid
+  kind            String
+  amount          Int
+  paymentMethod   String    @map("payment_method")
+  paymentIntentId String?   @map("payment_intent_id")
+  failures        Int       @default(0)
+  retryAt         DateTime  @map("retry_at") @db.Timestamptz(6)
+  stuckAt         DateTime? @map("stuck_at") @db.Timestamptz(6)
+  createdAt       DateTime  @map("created_at") @db.Timestamptz(6)
 
   booking Booking @relation(fields: [bookingId], references: [id])
 
-  @@unique([bookingId, kind])
+  @@unique([bookingId, kind, paymentIntentId])
   @@map("pending_moves")
 }
 
@@ -95,6 +108,7 @@ model Notice {
   body      String
   bookingId String?  @map("booking_id") @db.Uuid
   claimId   String?  @map("claim_id") @db.Uuid
+  queue     String?
   seen      Boolean  @default(false)
   createdAt DateTime @map("created_at") @db.Timestamptz(6)
 

@@ -1,18 +1,18 @@
 import { amountGivenBack, decide } from '@nearlend/rules/booking-flow';
 import { REFUSALS } from '@nearlend/rules/refusals';
+import { MoneyMove } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Refusal, refuseIf } from '../common/refusal.js';
-import { decidesBooking, MoneyMoves } from '../payments/money-moves.service.js';
+import { MoneyMoves } from '../payments/money-moves.service.js';
 import { Bookings } from './bookings.service.js';
 import { checkDatesFree } from './check-dates.js';
 import { Settlement } from './settlement.service.js';
 import { Transitions } from './transitions.service.js';
 
-const DONE = 'done';
-const AWAITS_PROVIDER = 'awaits provider';
-const BEHIND_APPROVAL = 'behind an approval';
+const cardDeclined = (message) =>
+  new Refusal(REFUSALS.CARD_DECLINED, message && { message });
 
-/** What a party does to a booking: approve, deny, cancel, or confirm handover or return. */
+/** What a party does to a booking. */
 @Injectable()
 @Dependencies(Bookings, Transitions, Settlement, MoneyMoves)
 export class BookingActions {
@@ -23,59 +23,75 @@ export class BookingActions {
     this.moves = moves;
   }
 
-  async act(member, id, action, expected = {}) {
-    const step = await this.bookings.whileHolding(member, id, (tx, held) =>
-      this.begin(tx, held, action, expected),
+  async act(member, id, action, input = {}) {
+    const needed = await this.bookings.whileHolding(member, id, (tx, held) =>
+      this.begin(tx, held, action, input),
     );
-    if (step === DONE) {
-      await this.settlement.payOwed(id);
-      return this.bookings.read(member, id);
-    }
-
-    const { declined } = await this.settlement.resolve(id);
-    const booking = await this.bookings.read(member, id);
-    const approved = booking.payment.captured > 0;
-    if (step === BEHIND_APPROVAL) {
-      // The action was meant for a request. On an approved booking it could cost money.
-      if (approved) throw new Refusal(REFUSALS.WRONG_STATUS);
-      return this.act(member, id, action, expected);
-    }
-    if (!approved)
-      throw new Refusal(
-        REFUSALS.CARD_DECLINED,
-        declined && { message: declined },
-      );
-    return booking;
+    if (needed?.kind === MoneyMove.CAPTURE)
+      return this.finishApproval(member, needed);
+    if (needed) return this.finishResending(member, needed);
+    await this.settlement.payOwed(id);
+    return this.bookings.read(member, id);
   }
 
-  async begin(tx, { booking, party, now }, action, { expectedRefund }) {
+  /** Takes the action, or else gives the move that it needs first. */
+  async begin(tx, { booking, party, now }, action, input) {
+    const { expectedRefund, paymentMethod, note } = input;
     const { transition, refusal } = decide(booking, action, party, now);
     refuseIf(refusal);
-    const inFlight = (
-      await tx.pendingMove.findMany({ where: { bookingId: booking.id } })
-    ).find(decidesBooking);
-    if (inFlight)
-      return inFlight.kind === transition.needs
-        ? AWAITS_PROVIDER
-        : BEHIND_APPROVAL;
-
+    if (transition.needs === MoneyMove.CAPTURE)
+      return this.beginApproval(tx, booking);
     if (transition.needs) {
-      await checkDatesFree(tx, booking);
-      await this.moves.intend(tx, booking, {
-        [transition.needs]: booking.total,
-      });
-      // The lender answered in time, so the request cannot expire while the card is charged.
-      await tx.booking.update({
-        where: { id: booking.id },
-        data: { deadlineAt: null },
-      });
-      return AWAITS_PROVIDER;
+      const onNewCard = { ...booking, paymentMethod, paymentIntentId: null };
+      return this.moves.intendTotal(tx, onNewCard, transition.needs);
     }
 
     const refund = amountGivenBack(transition, booking, party, now);
     if (expectedRefund !== undefined && expectedRefund !== refund)
       throw new Refusal(REFUSALS.REFUND_CHANGED, { refund });
-    await this.transitions.take(tx, booking, transition, { party, at: now });
-    return DONE;
+    await this.transitions.take(tx, booking, transition, {
+      party,
+      at: now,
+      note,
+    });
+    return null;
+  }
+
+  async beginApproval(tx, booking) {
+    const kind = MoneyMove.CAPTURE;
+    if (booking.approvalPending)
+      return tx.pendingMove.findFirst({
+        where: { bookingId: booking.id, kind },
+      });
+    await checkDatesFree(tx, booking);
+    await this.transitions.update(tx, booking, { approvalPending: true });
+    return this.moves.intendTotal(tx, booking, kind);
+  }
+
+  async finishApproval(lender, capture) {
+    const { declined } = await this.settlement
+      .attend(capture)
+      .catch((error) => {
+        if (error.code !== REFUSALS.PAYMENTS_UNAVAILABLE.code) throw error;
+        const { message } = REFUSALS.APPROVAL_PENDING;
+        throw new Refusal(
+          REFUSALS.PAYMENTS_UNAVAILABLE,
+          { message, approvalPending: true },
+          error.cause,
+        );
+      });
+    const booking = await this.bookings.read(lender, capture.bookingId);
+    if (booking.payment.captured === 0) throw cardDeclined(declined);
+    return booking;
+  }
+
+  async finishResending(borrower, authorize) {
+    const { declined, intentId } = await this.settlement.attend(authorize);
+    if (declined) throw cardDeclined(declined);
+    await this.settlement.payOwed(authorize.bookingId);
+    const booking = await this.bookings.read(borrower, authorize.bookingId);
+    if (booking.paymentIntentId !== intentId)
+      throw new Refusal(REFUSALS.WRONG_STATUS);
+    return booking;
   }
 }

@@ -1,4 +1,8 @@
-import { isUnderWay, partyOf } from '@nearlend/rules/booking-flow';
+import {
+  isUnderWay,
+  partyOf,
+  UPCOMING_STATUSES,
+} from '@nearlend/rules/booking-flow';
 import { MoneyMove, PaymentState } from '@nearlend/rules/vocabulary';
 import pick from 'lodash/pick.js';
 import { cardPath } from '../media/photo-paths.js';
@@ -7,8 +11,19 @@ import { presentUser } from '../users/user.presenter.js';
 export const BOOKING_PARTS = {
   borrower: true,
   lender: true,
-  item: { select: { lat: true, lng: true, meetupPref: true } },
+  item: {
+    select: {
+      lat: true,
+      lng: true,
+      meetupPref: true,
+      bookings: {
+        where: { holding: true, notBackAt: { not: null } },
+        select: { id: true },
+      },
+    },
+  },
   ledger: true,
+  pendingMoves: true,
   claims: { orderBy: { filedAt: 'asc' } },
   reviews: true,
 };
@@ -39,6 +54,15 @@ const SHOWN = [
   'completedAt',
   'openClaims',
   'claimClosedAt',
+  'approvalPending',
+  'chargeFailedAt',
+  'resentAt',
+  'noShowAt',
+  'noShowBy',
+  'disputedAt',
+  'disputeClosedAt',
+  'notBackAt',
+  'notReturnedUpheld',
   'timeline',
   'createdAt',
   'updatedAt',
@@ -53,24 +77,28 @@ function paymentState({ captured, refunded, released }) {
   return released > 0 ? PaymentState.RELEASED : PaymentState.AUTHORIZED;
 }
 
-/** Read from the ledger, so it shows only money that has really moved. */
-function presentPayment({ ledger, paymentIntentId }) {
-  const moved = (kind) =>
-    ledger.find(
-      (entry) =>
-        entry.kind === kind && entry.paymentIntentId === paymentIntentId,
+const OWED = [MoneyMove.RELEASE, MoneyMove.REFUND, MoneyMove.PAYOUT];
+
+/** Read from the ledger, so it shows only money that has really moved. What is on its way is under `pending`. */
+function presentPayment({ ledger, pendingMoves, paymentIntentId }) {
+  const amountIn = (moves) => (kind) =>
+    moves.find(
+      (move) => move.kind === kind && move.paymentIntentId === paymentIntentId,
     )?.amount ?? 0;
   const [captured, refunded, released, paidOut] = [
     MoneyMove.CAPTURE,
     MoneyMove.REFUND,
     MoneyMove.RELEASE,
     MoneyMove.PAYOUT,
-  ].map(moved);
+  ].map(amountIn(ledger));
   return {
     state: paymentState({ captured, refunded, released }),
     captured,
     refunded,
     paidOut,
+    pending: Object.fromEntries(
+      OWED.map((kind) => [kind, amountIn(pendingMoves)(kind)]),
+    ),
   };
 }
 
@@ -83,7 +111,13 @@ export function presentBooking(booking, viewerId) {
     borrower: presentUser(booking.borrower),
     lender: presentUser(booking.lender),
     payment: presentPayment(booking),
-    meetup: party && isUnderWay(booking) ? booking.item : null,
+    meetup:
+      party && isUnderWay(booking)
+        ? pick(booking.item, ['lat', 'lng', 'meetupPref'])
+        : null,
+    itemNotBackYet:
+      UPCOMING_STATUSES.includes(booking.status) &&
+      booking.item.bookings.length > 0,
     claims: booking.claims.map((claim) =>
       pick(claim, ['id', 'filerId', 'type', 'status']),
     ),

@@ -11,7 +11,13 @@ import {
 import { Post } from '../common/write-routes.js';
 import { BookingActions } from './booking-actions.service.js';
 import { Bookings } from './bookings.service.js';
-import { BookingsQuery, CancelDto, RequestDto } from './dto/booking.dto.js';
+import {
+  BookingsQuery,
+  CancelDto,
+  NoteDto,
+  RequestDto,
+  ResendDto,
+} from './dto/booking.dto.js';
 import { Requests } from './requests.service.js';
 
 @Controller('api/bookings')
@@ -69,6 +75,46 @@ export class BookingsController {
   @Bind(Member(), PathId())
   deny(member, { id }) {
     return this.actions.act(member, id, BookingAction.DENY);
+  }
+
+  @Post(':id/resend')
+  @HttpCode(200)
+  @ApiOperation({
+    summary: 'Send a request whose charge failed again, with another card',
+  })
+  @Bind(Member(), PathId(), CheckedBody(ResendDto))
+  resend(member, { id }, body) {
+    return this.actions.act(member, id, BookingAction.RESEND, body);
+  }
+
+  @Post(':id/no-show')
+  @HttpCode(200)
+  @ApiOperation({
+    summary: 'Report that the other party did not come to the handover',
+  })
+  @Bind(Member(), PathId(), CheckedBody(NoteDto))
+  reportNoShow(member, { id }, body) {
+    return this.actions.act(member, id, BookingAction.NO_SHOW, body);
+  }
+
+  @Post(':id/no-show/agree')
+  @HttpCode(200)
+  @ApiOperation({
+    summary: 'Agree with their report, which cancels and refunds',
+  })
+  @Bind(Member(), PathId())
+  agree(member, { id }) {
+    return this.actions.act(member, id, BookingAction.AGREE);
+  }
+
+  @Post(':id/no-show/object')
+  @HttpCode(200)
+  @ApiOperation({
+    summary: 'Object to their report, which leaves it to an agent',
+  })
+  @Bind(Member(), PathId(), CheckedBody(NoteDto))
+  object(member, { id }, body) {
+    return this.actions.act(member, id, BookingAction.OBJECT, body);
   }
 
   @Post(':id/handover')

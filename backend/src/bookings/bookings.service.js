@@ -7,8 +7,8 @@ import { keyset, pageOf } from '../common/paging.js';
 import { found } from '../common/refusal.js';
 import { Database, lockRow } from '../database/database.js';
 import { BOOKING_PARTS, presentBooking } from './booking.presenter.js';
+import { DeadlinesService } from './deadlines.service.js';
 import { AUTHORIZING } from './held-dates.js';
-import { Settlement } from './settlement.service.js';
 import { Transitions } from './transitions.service.js';
 
 function onSide({ id }, side) {
@@ -26,18 +26,18 @@ const visibleTo = (member, side) => ({
 
 /** Gives bookings to their parties, as they stand now. */
 @Injectable()
-@Dependencies(Database, Clock, Settlement, Transitions)
+@Dependencies(Database, Clock, DeadlinesService, Transitions)
 export class Bookings {
-  constructor(database, clock, settlement, transitions) {
+  constructor(database, clock, deadlines, transitions) {
     this.database = database;
     this.bookings = database.client.booking;
     this.clock = clock;
-    this.settlement = settlement;
+    this.deadlines = deadlines;
     this.transitions = transitions;
   }
 
   async read(member, id) {
-    const [booking] = await this.upToDate(() =>
+    const [booking] = await this.deadlines.upToDate(() =>
       this.bookings.findMany({
         where: { id, ...visibleTo(member) },
         include: BOOKING_PARTS,
@@ -49,7 +49,7 @@ export class Bookings {
   /** Bookings that have not ended come first, then the rest, each newest first. */
   async list(member, { side, cursor, limit = LIMITS.pageSize }) {
     const [cursorHolding = true, ...position] = cursor ?? [];
-    const rows = await this.upToDate(async () => {
+    const rows = await this.deadlines.upToDate(async () => {
       const gathered = [];
       for (const holding of cursorHolding ? [true, false] : [false]) {
         if (gathered.length > limit) break;
@@ -78,23 +78,19 @@ export class Bookings {
     );
   }
 
-  /** A deadline holds from its instant, so any that the timer has not reached is taken here. */
-  async upToDate(load) {
-    const rows = await load();
-    const behind = rows.filter(
-      ({ deadlineAt }) => deadlineAt && deadlineAt <= this.clock.now(),
-    );
-    for (const { id } of behind) await this.settlement.advance(id);
-    return behind.length > 0 ? this.upToDate(load) : rows;
-  }
-
-  /** Runs `work(tx, { booking, party, now })` with the member's booking locked and up to date. */
-  whileHolding(member, id, work) {
+  /**
+   * Runs `work(tx, { booking, party, now })` with the member's booking locked and up to date.
+   * `withItem` locks its item too: first, as an edit of the item does, so that the two cannot deadlock.
+   */
+  whileHolding(member, id, work, { withItem = false } = {}) {
     return this.database.transaction(async (tx) => {
+      const load = async () =>
+        found(
+          await tx.booking.findFirst({ where: { id, ...visibleTo(member) } }),
+        );
+      if (withItem) await lockRow(tx, 'items', (await load()).itemId);
       await lockRow(tx, 'bookings', id);
-      const stored = found(
-        await tx.booking.findFirst({ where: { id, ...visibleTo(member) } }),
-      );
+      const stored = await load();
       const now = this.clock.now();
       return work(tx, {
         booking: await this.transitions.takeDue(tx, stored, now),

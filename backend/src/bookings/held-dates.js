@@ -3,7 +3,7 @@ import { bookingAt, holdsDates } from '@nearlend/rules/booking-flow';
 /** A stored status that no member sees: the dates are held while the card is authorized. */
 export const AUTHORIZING = 'authorizing';
 
-// While the provider's answer is awaited, a booking has no deadline and time does not move it.
+// While it waits for the provider or an agent, a booking has no deadline and time does not move it.
 export const standingAt = (booking, now) =>
   booking.deadlineAt ? bookingAt(booking, now) : booking;
 

@@ -16,20 +16,38 @@ import { Database, lockRow } from '../database/database.js';
 import { notDeleted } from '../items/items.service.js';
 import { MoneyMoves } from '../payments/money-moves.service.js';
 import { Bookings } from './bookings.service.js';
-import { checkDatesFree } from './check-dates.js';
+import { checkDatesFree, checkItemIsBack } from './check-dates.js';
+import { DeadlinesService } from './deadlines.service.js';
 import { AUTHORIZING } from './held-dates.js';
 import { Settlement } from './settlement.service.js';
 
 /** Turns a borrower's request into a booking: hold the dates, then hold the money. */
 @Injectable()
-@Dependencies(Database, Clock, Settings, MoneyMoves, Settlement, Bookings)
+@Dependencies(
+  Database,
+  Clock,
+  Settings,
+  MoneyMoves,
+  Settlement,
+  DeadlinesService,
+  Bookings,
+)
 export class Requests {
-  constructor(database, clock, settings, moves, settlement, bookings) {
+  constructor(
+    database,
+    clock,
+    settings,
+    moves,
+    settlement,
+    deadlines,
+    bookings,
+  ) {
     this.database = database;
     this.clock = clock;
     this.settings = settings;
     this.moves = moves;
     this.settlement = settlement;
+    this.deadlines = deadlines;
     this.bookings = bookings;
   }
 
@@ -43,20 +61,17 @@ export class Requests {
     const earlier = await statusNow();
     if (isMade(earlier)) return this.bookings.read(member, id);
     if (earlier) {
-      await this.settlement.resolve(id);
-      await this.settlement.payOwed(id);
+      await this.settlement.retry({ bookingId: id });
       if (await statusNow()) throw new Refusal(REFUSALS.PAYMENTS_UNAVAILABLE);
     }
 
     rejectFields(rentalPeriodProblems(input, this.clock.now()));
-    await this.settlement.catchUp({ itemId: input.itemId, holding: true });
-    await this.database.transaction((tx) =>
+    await this.deadlines.catchUp({ itemId: input.itemId, holding: true });
+    const authorize = await this.database.transaction((tx) =>
       this.holdDates(tx, member, id, input),
     );
 
-    const { declined } = await this.settlement.resolve(id, {
-      completesRequest: true,
-    });
+    const { declined } = await this.settlement.attend(authorize);
     if (declined)
       throw new Refusal(REFUSALS.CARD_DECLINED, { message: declined });
     if (!isMade(await statusNow()))
@@ -73,13 +88,14 @@ export class Requests {
     if (item.ownerId === member.id) throw new Refusal(REFUSALS.OWN_ITEM);
     if (item.status !== ItemStatus.ACTIVE)
       throw new Refusal(REFUSALS.ITEM_PAUSED);
+    const now = this.clock.now();
+    await checkItemIsBack(tx, item.id, now);
     await checkDatesFree(tx, { id, ...asked });
 
     const charges = quote(item, asked);
     if (expectedTotal !== undefined && expectedTotal !== charges.total)
       throw new Refusal(REFUSALS.PRICE_CHANGED, { total: charges.total });
 
-    const now = this.clock.now();
     const waiting = {
       status: { in: [AUTHORIZING, BookingStatus.REQUESTED] },
       OR: [{ deadlineAt: null }, { deadlineAt: { gt: now } }],
@@ -109,8 +125,6 @@ export class Requests {
         updatedAt: now,
       },
     });
-    await this.moves.intend(tx, booking, {
-      [MoneyMove.AUTHORIZE]: booking.total,
-    });
+    return this.moves.intendTotal(tx, booking, MoneyMove.AUTHORIZE);
   }
 }

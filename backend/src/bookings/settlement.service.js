@@ -1,126 +1,82 @@
-import { TRANSITIONS } from '@nearlend/rules/booking-flow';
-import { BookingStatus, MoneyMove, Party } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Clock } from '../common/clock.js';
 import { LOG } from '../common/log.js';
-import { Database, lockRow } from '../database/database.js';
 import { decidesBooking, MoneyMoves } from '../payments/money-moves.service.js';
-import { AUTHORIZING } from './held-dates.js';
-import { Transitions } from './transitions.service.js';
+import { MoveRetriesService } from '../payments/move-retries.service.js';
+import { ProviderAnswersService } from './provider-answers.service.js';
 
-const REQUEST = { event: 'requested', to: BookingStatus.REQUESTED };
-const TIMER_BATCH = 200;
+const RETRIES_AT_ONCE = 8;
 
-/** Brings bookings up to date with the payment provider and with the clock. */
+/** Brings bookings up to date with the payment provider. */
 @Injectable()
-@Dependencies(Database, Clock, MoneyMoves, Transitions, LOG)
+@Dependencies(MoneyMoves, MoveRetriesService, ProviderAnswersService, LOG)
 export class Settlement {
-  constructor(database, clock, moves, transitions, log) {
-    this.database = database;
-    this.clock = clock;
+  constructor(moves, retries, answers, log) {
     this.moves = moves;
-    this.transitions = transitions;
+    this.retries = retries;
+    this.answers = answers;
     this.log = log;
   }
 
-  /**
-   * Carries out the move that the booking is waiting for, if any, and gives the
-   * provider's answer. Only the borrower's own call may complete a request:
-   * for anyone else it has failed, and its hold is released.
-   */
-  async resolve(bookingId, { completesRequest = false } = {}) {
-    const move = (await this.moves.pendingFor(bookingId)).find(decidesBooking);
-    if (!move) return {};
-    return this.moves.carryOut(move, async (tx, answer) => {
-      const booking = await tx.booking.findUnique({ where: { id: bookingId } });
-      if (move.kind === MoneyMove.CAPTURE)
-        return this.afterCapture(tx, booking, move, answer);
-      if (answer.declined)
-        return tx.booking.delete({ where: { id: bookingId } });
-
-      const data = {
-        paymentIntentId: answer.intentId,
-        holding: completesRequest,
-      };
-      const held = await tx.booking.update({ where: { id: bookingId }, data });
-      if (completesRequest)
-        return this.transitions.take(tx, held, REQUEST, {
-          party: Party.BORROWER,
-          at: held.createdAt,
-        });
-      return this.moves.intend(tx, held, { [MoneyMove.RELEASE]: held.total });
-    });
+  /** Carries out a move for the member who is waiting on it, and gives the provider's answer. */
+  async attend({ id }) {
+    const [move] = await this.moves.pending({ id });
+    return move ? this.carryOut(move, true) : {};
   }
 
-  afterCapture(tx, booking, move, { declined }) {
-    if (declined) return this.transitions.update(tx, booking, {});
-    const transition = TRANSITIONS.find(({ needs }) => needs === move.kind);
-    return this.transitions.take(tx, booking, transition, {
-      party: transition.by[0],
-      at: move.createdAt,
-    });
-  }
-
-  /** Sends releases, refunds and payouts. One that fails stays owed, and a timer tries again. */
+  /** The first try at a booking's releases, refunds and payouts. What fails stays owed, for the timer alone. */
   async payOwed(bookingId) {
-    const dropFailedRequest = (tx) =>
-      tx.booking.deleteMany({ where: { id: bookingId, status: AUTHORIZING } });
-    for (const move of await this.moves.pendingFor(bookingId)) {
-      if (!decidesBooking(move))
-        await this.moves
-          .carryOut(move, dropFailedRequest)
-          .catch((error) => this.report(bookingId, error));
+    const untried = await this.moves.pending({ bookingId, failures: 0 });
+    await Promise.all(
+      untried
+        .filter((move) => !decidesBooking(move))
+        .map((move) => this.carryOut(move).catch(this.reporter(bookingId))),
+    );
+  }
+
+  /** The same for a caller who may not wait for it, so it never rejects. */
+  startPaying(bookingId) {
+    return this.payOwed(bookingId).catch(this.reporter(bookingId));
+  }
+
+  /** Carries out what `where` finds, and any release that follows from it. Throws if the provider fails. */
+  async retry(where) {
+    for (const move of await this.moves.pending(where)) {
+      await this.carryOut(move);
+      if (decidesBooking(move)) await this.payOwed(move.bookingId);
     }
   }
 
-  /** Catches up the bookings that match `where` and are behind. Gives how many there were. */
-  async catchUp(where, { skipLocked = false } = {}) {
-    const now = this.clock.now();
-    const { booking, pendingMove } = this.database.client;
-    const stalled = await pendingMove.findMany({
-      where: { retryAt: { lte: now }, booking: where },
-      orderBy: { retryAt: 'asc' },
-      take: TIMER_BATCH,
-    });
-    const overdue = await booking.findMany({
-      where: { ...where, deadlineAt: { lte: now } },
-      select: { id: true },
-      orderBy: { deadlineAt: 'asc' },
-      take: TIMER_BATCH,
-    });
-
-    for (const id of new Set(stalled.map(({ bookingId }) => bookingId))) {
-      await this.resolve(id).catch((error) => this.report(id, error));
-      await this.advance(id, { skipLocked });
+  /** The timer. Moves go side by side, so that one which hangs does not hold up the rest. */
+  async retryDue(signal) {
+    const underWay = new Set();
+    let foundAny = false;
+    while (!signal.aborted) {
+      const move = await this.retries.takeNextDue();
+      if (!move) break;
+      foundAny = true;
+      const attempt = this.retry({ id: move.id })
+        .catch(this.reporter(move.bookingId))
+        .finally(() => underWay.delete(attempt));
+      if (underWay.add(attempt).size === RETRIES_AT_ONCE)
+        await Promise.race(underWay);
     }
-    for (const { id } of overdue) await this.advance(id, { skipLocked });
-    return overdue.length;
+    await Promise.all(underWay);
+    return foundAny;
   }
 
-  async advance(id, lockOptions) {
-    const held = await this.database.transaction(async (tx) => {
-      if (!(await lockRow(tx, 'bookings', id, lockOptions))) return false;
-      return this.transitions.takeDue(
-        tx,
-        await tx.booking.findUnique({ where: { id } }),
-        this.clock.now(),
+  carryOut(move, attended = false) {
+    return this.moves.carryOut(move, {
+      answered: (tx, answer) =>
+        this.answers.answered(tx, move, answer, attended),
+      missed: (tx) => this.answers.missed(tx, move, attended),
+    });
+  }
+
+  reporter(bookingId) {
+    return (error) =>
+      this.log.error(
+        { err: error.cause ?? error, bookingId },
+        'a payment move failed and will be tried again',
       );
-    });
-    if (held) await this.payOwed(id);
-  }
-
-  /** The timer. Servers that run it together skip each other's rows. */
-  async catchUpAll(signal) {
-    while (
-      (await this.catchUp({}, { skipLocked: true })) === TIMER_BATCH &&
-      !signal.aborted
-    );
-  }
-
-  report(bookingId, error) {
-    this.log.error(
-      { err: error.cause ?? error, bookingId },
-      'a payment move failed and will be tried again',
-    );
   }
 }

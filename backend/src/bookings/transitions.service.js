@@ -6,11 +6,20 @@ import {
 } from '@nearlend/rules/booking-flow';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
+import { forAgents } from '../notifications/for-agents.js';
 import { Notices } from '../notifications/notices.service.js';
 import { MoneyMoves } from '../payments/money-moves.service.js';
-import { bookingNotices } from './booking-notices.js';
+import { bookingNotices, disputeNotice } from './booking-notices.js';
+import { forNextBorrower } from './next-borrower.js';
 
 const WITH_PARTIES = { borrower: true, lender: true };
+
+/** Of a step that repeats, such as a pin moved again, only the latest is kept. */
+function withStep(timeline, step) {
+  const last = timeline.at(-1);
+  const repeats = last?.event === step.event && last.by === step.by;
+  return [...(repeats ? timeline.slice(0, -1) : timeline), step];
+}
 
 /** Writes changes to a booking. Each method needs the booking's row locked in `tx`. */
 @Injectable()
@@ -22,17 +31,30 @@ export class Transitions {
     this.notices = notices;
   }
 
-  /** The one place where a status changes, whether a person or a timer changed it. */
-  async take(tx, booking, transition, { party = null, at }) {
-    const { event, to } = transition;
+  /**
+   * The one place where a status changes, whoever or whatever changed it. `note`
+   * joins the timeline, `changes` are stored too, and the rest is for the notices.
+   */
+  async take(
+    tx,
+    booking,
+    transition,
+    { party = null, at, note, changes, ...news },
+  ) {
+    const { event, to, passing } = transition;
     const opensChat = !booking.chatId && isUnderWay({ status: to });
+    const step = {
+      event,
+      status: to,
+      by: party,
+      at: at.toISOString(),
+      ...(note && { note }),
+    };
     const changed = await this.update(tx, booking, {
-      ...changesFrom(transition, party, at),
+      ...changes,
+      ...changesFrom(transition, booking, party, at),
       ...(opensChat && { chatId: booking.id }),
-      timeline: [
-        ...booking.timeline,
-        { event, status: to, by: party, at: at.toISOString() },
-      ],
+      ...(!passing && { timeline: withStep(booking.timeline, step) }),
     });
     if (opensChat) {
       await tx.chatSeat.createMany({
@@ -43,12 +65,20 @@ export class Transitions {
         })),
       });
     }
+    // On the card that the booking had until now.
     await this.moves.intend(
       tx,
-      changed,
+      booking,
       transition.moves?.(booking, party, at) ?? {},
     );
-    await this.notices.raise(tx, bookingNotices(changed, event, party));
+    const opensDispute = !booking.disputedAt && changed.disputedAt;
+    await this.notices.raise(tx, [
+      ...bookingNotices(changed, event, party, news),
+      ...(await forNextBorrower(tx, changed, event, this.clock.now())),
+      ...(opensDispute
+        ? await forAgents(tx, changed, disputeNotice(changed))
+        : []),
+    ]);
     return changed;
   }
 

@@ -6,7 +6,7 @@ import {
   RESPONSE_HOURS,
 } from '@nearlend/rules/claims';
 import { REFUSALS } from '@nearlend/rules/refusals';
-import { ClaimStatus } from '@nearlend/rules/vocabulary';
+import { ClaimStatus, ClaimType, QueueState } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Transitions } from '../bookings/transitions.service.js';
 import { Clock } from '../common/clock.js';
@@ -15,9 +15,21 @@ import { found, Refusal } from '../common/refusal.js';
 import { Database, lockRow } from '../database/database.js';
 import { PhotoLinks } from '../media/photo-links.service.js';
 import { Notices } from '../notifications/notices.service.js';
-import { forAgents, forParties } from './claim-notices.js';
+import { forParties } from './claim-notices.js';
 import { CLAIM_PARTS, presentClaim } from './claim.presenter.js';
 import { Claims } from './claims.service.js';
+
+const QUEUES = {
+  [QueueState.OPEN]: {
+    where: { closedAt: null },
+    by: ['dueBy', 'id'],
+    direction: 'asc',
+  },
+  [QueueState.CLOSED]: {
+    where: { closedAt: { not: null } },
+    by: ['closedAt', 'id'],
+  },
+};
 
 /** The lender services team's work on claims. */
 @Injectable()
@@ -32,27 +44,27 @@ export class ClaimDesk {
     this.notices = notices;
   }
 
-  queue(query) {
-    const list = {
-      where: { closedAt: null },
-      include: CLAIM_PARTS,
-      by: ['dueBy', 'id'],
-      direction: 'asc',
-    };
-    return findPage(this.database.client.claim, list, query, (claim) =>
+  queue({ state = QueueState.OPEN, ...page }) {
+    const list = { ...QUEUES[state], include: CLAIM_PARTS };
+    return findPage(this.database.client.claim, list, page, (claim) =>
       presentClaim(claim, this.links),
     );
   }
 
   setSeverity(agent, id, { severity }) {
-    return this.work(agent, id, (tx, claim) => ({
-      data: {
-        severity,
-        dueBy: dueBy(claim.filedAt, severity),
-        status: ClaimStatus.IN_REVIEW,
-      },
-      news: `is in review, with an answer due within ${RESPONSE_HOURS[severity]} hours of filing`,
-    }));
+    return this.work(agent, id, (tx, claim, now) => {
+      const due = dueBy(claim.filedAt, severity);
+      return {
+        data: {
+          severity,
+          dueBy: due,
+          status: ClaimStatus.IN_REVIEW,
+          // With time to spare again, it is escalated anew before the new deadline.
+          ...(due - now > ESCALATE_BEFORE_DUE && { escalatedAt: null }),
+        },
+        news: `is in review, with an answer due within ${RESPONSE_HOURS[severity]} hours of filing`,
+      };
+    });
   }
 
   reply(agent, id, replyId, { body }) {
@@ -77,10 +89,13 @@ export class ClaimDesk {
   }
 
   close(agent, id, { status, resolution }) {
-    return this.work(agent, id, async (tx, { booking, answeredAt }, now) => {
+    return this.work(agent, id, async (tx, claim, now) => {
+      const { booking, type, answeredAt } = claim;
       await this.transitions.update(tx, booking, {
         openClaims: booking.openClaims - 1,
         claimClosedAt: now,
+        ...(type === ClaimType.NOT_RETURNED &&
+          status === ClaimStatus.RESOLVED && { notReturnedUpheld: true }),
       });
       return {
         data: {
@@ -115,36 +130,5 @@ export class ClaimDesk {
       );
     });
     return this.claims.read(agent, id);
-  }
-
-  /** The timer. The stamp is set in the statement that finds a claim, so each is escalated once. */
-  async escalateDue() {
-    const where = {
-      closedAt: null,
-      answeredAt: null,
-      escalatedAt: null,
-      dueBy: { lte: this.clock.after(ESCALATE_BEFORE_DUE) },
-    };
-    for (const { id } of await this.database.client.claim.findMany({
-      where,
-      select: { id: true },
-    })) {
-      await this.database.transaction(async (tx) => {
-        const [claim] = await tx.claim.updateManyAndReturn({
-          where: { ...where, id },
-          data: { escalatedAt: this.clock.now() },
-          include: { booking: true },
-        });
-        if (!claim) return;
-        await this.notices.raise(
-          tx,
-          await forAgents(
-            tx,
-            claim,
-            `Escalated: the claim about “${claim.booking.title}” has no answer yet.`,
-          ),
-        );
-      });
-    }
   }
 }

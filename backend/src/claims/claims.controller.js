@@ -1,6 +1,6 @@
 import { Bind, Controller, Dependencies, Get, HttpCode } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { PageQuery } from '../common/page.dto.js';
+import { QueueQuery } from '../bookings/dto/booking.dto.js';
 import {
   AgentsOnly,
   CheckedBody,
@@ -45,8 +45,10 @@ export class ClaimsController {
 
   @Get('agent/claims')
   @AgentsOnly()
-  @ApiOperation({ summary: 'Claims with no outcome yet, by dueBy' })
-  @Bind(CheckedQuery(PageQuery))
+  @ApiOperation({
+    summary: 'Claims: open ones by dueBy, or closed ones latest first',
+  })
+  @Bind(CheckedQuery(QueueQuery))
   queue(query) {
     return this.desk.queue(query);
   }

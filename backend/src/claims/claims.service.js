@@ -1,6 +1,6 @@
 import { partyOf } from '@nearlend/rules/booking-flow';
 import { claimRefusal, dueBy } from '@nearlend/rules/claims';
-import { ClaimStatus, Role } from '@nearlend/rules/vocabulary';
+import { ClaimStatus, ClaimType, Role } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import {
   BOOKING_PARTS,
@@ -10,25 +10,29 @@ import { Bookings } from '../bookings/bookings.service.js';
 import { Transitions } from '../bookings/transitions.service.js';
 import { found, refuseIf } from '../common/refusal.js';
 import { Database } from '../database/database.js';
+import { Listings } from '../items/listings.service.js';
 import { attachPhotos } from '../media/attach-photos.js';
 import { PhotoLinks } from '../media/photo-links.service.js';
+import { forAgents } from '../notifications/for-agents.js';
 import { Notices } from '../notifications/notices.service.js';
-import { forAgents, forParties } from './claim-notices.js';
+import { forParties } from './claim-notices.js';
 import { CLAIM_PARTS, presentClaim } from './claim.presenter.js';
 
 /** Filing and reading claims. `ClaimDesk` is the agents' side. */
 @Injectable()
-@Dependencies(Database, Bookings, Transitions, PhotoLinks, Notices)
+@Dependencies(Database, Bookings, Transitions, Listings, PhotoLinks, Notices)
 export class Claims {
-  constructor(database, bookings, transitions, links, notices) {
+  constructor(database, bookings, transitions, listings, links, notices) {
     this.database = database;
     this.bookings = bookings;
     this.transitions = transitions;
+    this.listings = listings;
     this.links = links;
     this.notices = notices;
   }
 
   async file(member, id, bookingId, { type, description, photoUrls = [] }) {
+    const pausesItem = type === ClaimType.NOT_RETURNED;
     await this.bookings.whileHolding(
       member,
       bookingId,
@@ -67,12 +71,14 @@ export class Claims {
         await this.transitions.update(tx, booking, {
           openClaims: booking.openClaims + 1,
         });
+        if (pausesItem) await this.listings.pause(tx, booking.itemId);
         const body = `A claim was filed about “${booking.title}”.`;
         await this.notices.raise(tx, [
           ...forParties(claim, body, member.id),
-          ...(await forAgents(tx, claim, body)),
+          ...(await forAgents(tx, booking, { claimId: id, body })),
         ]);
       },
+      { withItem: pausesItem },
     );
     return this.read(member, id);
   }

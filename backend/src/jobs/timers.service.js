@@ -1,79 +1,29 @@
-import { HOUR } from '@nearlend/rules/time';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { ModuleRef } from '@nestjs/core';
 import { Interval } from '@nestjs/schedule';
-import { OneTimeCodes } from '../accounts/one-time-codes.service.js';
-import { Sessions } from '../accounts/sessions.service.js';
-import { Settlement } from '../bookings/settlement.service.js';
-import { ClaimDesk } from '../claims/claim-desk.service.js';
+import pLimit from 'p-limit';
 import { Clock } from '../common/clock.js';
-import { IdempotencyInterceptor } from '../common/idempotency.interceptor.js';
 import { LOG } from '../common/log.js';
-import { RateLimits } from '../common/rate-limits.js';
-import { Database } from '../database/database.js';
-import { IncomingFiles } from '../media/incoming-files.js';
-import { PhotoSweep } from '../media/photo-sweep.service.js';
-import { PayoutSetup } from '../payments/payout-setup.service.js';
+import { jobsOf } from './schedule.js';
 
 const TICK_MS = 15_000;
 
-/** Every job reads what is due from the database, so a restart or a second server changes nothing. */
+/** Runs each job in a lane of its own, so that one which hangs or fails holds up no other. */
 @Injectable()
-@Dependencies(
-  Clock,
-  LOG,
-  Database,
-  Settlement,
-  ClaimDesk,
-  PhotoSweep,
-  IncomingFiles,
-  IdempotencyInterceptor,
-  Sessions,
-  OneTimeCodes,
-  PayoutSetup,
-  RateLimits,
-)
+@Dependencies(Clock, LOG, ModuleRef)
 export class Timers {
   #stopping = new AbortController();
-  #running = Promise.resolve();
-  #waiting = 0;
+  #runs = new Set();
 
-  constructor(
-    clock,
-    log,
-    database,
-    settlement,
-    desk,
-    sweep,
-    incoming,
-    ...expiring
-  ) {
+  constructor(clock, log, modules) {
     this.clock = clock;
     this.log = log;
-    this.jobs = [
-      {
-        name: 'bookings',
-        run: () => settlement.catchUpAll(this.#stopping.signal),
-      },
-      { name: 'escalation', run: () => desk.escalateDue() },
-      { name: 'unused photos', every: HOUR, run: () => sweep.run() },
-      {
-        name: 'abandoned uploads',
-        every: HOUR,
-        run: () => incoming.clearAbandoned(),
-      },
-      {
-        name: 'expired rows',
-        every: HOUR,
-        run: () => Promise.all(expiring.map((owner) => owner.forgetExpired())),
-      },
-      // Not at the start, where it would hold up the first requests.
-      {
-        name: 'vacuum',
-        every: HOUR,
-        dueAt: clock.after(HOUR / 12),
-        run: () => database.tidy(),
-      },
-    ];
+    const get = (service) => modules.get(service, { strict: false });
+    this.jobs = jobsOf(get, this.#stopping.signal).map((job) => ({
+      ...job,
+      dueAt: job.firstAfter && clock.after(job.firstAfter),
+      lane: pLimit(1),
+    }));
   }
 
   onApplicationBootstrap() {
@@ -82,24 +32,38 @@ export class Timers {
 
   @Interval(TICK_MS)
   tick() {
-    if (this.#waiting === 0) void this.runDue();
+    for (const job of this.jobs) this.#queue(job);
   }
 
-  /** Resolves once a full round, started after this call, has finished. */
-  runDue() {
-    this.#waiting += 1;
-    this.#running = this.#running.then(async () => {
-      for (const job of this.jobs) await this.#run(job);
-      this.#waiting -= 1;
-    });
-    return this.#running;
+  /** Resolves once a full round, started after this call, has finished, with all that it woke. */
+  async runDue() {
+    this.tick();
+    await this.#untilIdle();
+  }
+
+  async #untilIdle() {
+    while (this.#runs.size > 0) await Promise.all(this.#runs);
+  }
+
+  #queue(job) {
+    if (job.queued) return;
+    job.queued = true;
+    const run = job
+      .lane(() => {
+        job.queued = false;
+        return this.#run(job);
+      })
+      .finally(() => this.#runs.delete(run));
+    this.#runs.add(run);
   }
 
   async #run(job) {
     if (this.#stopping.signal.aborted || job.dueAt > this.clock.now()) return;
     try {
-      await job.run();
+      const didWork = await job.run();
       if (job.every) job.dueAt = this.clock.after(job.every);
+      if (job.wakes && didWork)
+        this.#queue(this.jobs.find(({ name }) => name === job.wakes));
     } catch (err) {
       this.log.error(
         { err, job: job.name },
@@ -110,6 +74,6 @@ export class Timers {
 
   async beforeApplicationShutdown() {
     this.#stopping.abort();
-    await this.#running;
+    await this.#untilIdle();
   }
 }

@@ -4,10 +4,12 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { Refusal } from '../common/refusal.js';
 import { Database, lockRow } from '../database/database.js';
-import { PAYMENT_PROVIDER, PaymentDeclined } from './payment-provider.js';
-
-// Whoever decided on a move has this long to carry it out before a timer does.
-const RETRY_AFTER_MS = 20_000;
+import { MoveRetriesService, ONE_TRY_MS } from './move-retries.service.js';
+import {
+  callProvider,
+  PAYMENT_PROVIDER,
+  PaymentDeclined,
+} from './payment-provider.js';
 
 /** The booking waits for the answer to these. Every other move follows a change that is already made. */
 export const decidesBooking = ({ kind }) =>
@@ -15,55 +17,71 @@ export const decidesBooking = ({ kind }) =>
 
 /** Moves money in three steps: record the intent, call the provider, commit its answer. */
 @Injectable()
-@Dependencies(Database, Clock, PAYMENT_PROVIDER)
+@Dependencies(Database, Clock, PAYMENT_PROVIDER, MoveRetriesService)
 export class MoneyMoves {
-  constructor(database, clock, provider) {
+  constructor(database, clock, provider, retries) {
     this.database = database;
     this.clock = clock;
     this.provider = provider;
+    this.retries = retries;
   }
 
-  /** `amounts` is cents by kind of move. */
-  async intend(tx, booking, amounts) {
+  /** `amounts` is cents by kind of move, on the booking's card. Gives the moves that await the provider. */
+  async intend(tx, { id, paymentMethod, paymentIntentId }, amounts) {
     const { [MoneyMove.KEEP]: kept, ...throughProvider } = amounts;
-    const row = { bookingId: booking.id, createdAt: this.clock.now() };
+    const row = { bookingId: id, paymentIntentId, createdAt: this.clock.now() };
     if (kept > 0) {
       await tx.ledgerEntry.createMany({
-        data: {
-          ...row,
-          kind: MoneyMove.KEEP,
-          amount: kept,
-          paymentIntentId: booking.paymentIntentId,
-        },
+        data: { ...row, kind: MoneyMove.KEEP, amount: kept },
       });
     }
+    const retryAt = this.clock.after(ONE_TRY_MS);
     const data = Object.entries(throughProvider)
       .filter(([, amount]) => amount > 0)
       .map(([kind, amount]) => ({
         ...row,
         kind,
         amount,
-        retryAt: this.clock.after(RETRY_AFTER_MS),
+        paymentMethod,
+        retryAt,
       }));
-    if (data.length > 0) await tx.pendingMove.createMany({ data });
+    return data.length > 0 ? tx.pendingMove.createManyAndReturn({ data }) : [];
   }
 
-  pendingFor(bookingId) {
+  async intendTotal(tx, booking, kind) {
+    const [move] = await this.intend(tx, booking, { [kind]: booking.total });
+    return move;
+  }
+
+  /** Moves as `carryOut` takes them. */
+  pending(where) {
     return this.database.client.pendingMove.findMany({
-      where: { bookingId },
+      where,
       include: { booking: { include: { lender: true } } },
     });
   }
 
   /**
-   * Gives `{ intentId }` or `{ declined }`. Several callers may carry out one
-   * move: the provider acts once, and only the first runs `commit(tx, answer)`.
+   * Gives `{ intentId }` or `{ declined }`, and throws if the provider gave
+   * neither. Several callers may carry out one move: the provider acts once,
+   * and only the first runs `answered(tx, answer)`. `missed(tx)` runs at a
+   * move's first failure. Both run with the booking locked.
    */
-  async carryOut(move, commit) {
+  async carryOut(move, { answered, missed }) {
     const { id, bookingId, kind, amount } = move;
-    const answer = await this.ask(move);
-    await this.database.transaction(async (tx) => {
-      await lockRow(tx, 'bookings', bookingId);
+    const withBookingLocked = (work) =>
+      this.database.transaction(async (tx) => {
+        await lockRow(tx, 'bookings', bookingId);
+        await work(tx);
+      });
+
+    const answer = await this.ask(move).catch(async (error) => {
+      await withBookingLocked(async (tx) => {
+        if ((await this.retries.postpone(tx, id)) === 1) await missed?.(tx);
+      });
+      throw new Refusal(REFUSALS.PAYMENTS_UNAVAILABLE, {}, error);
+    });
+    await withBookingLocked(async (tx) => {
       const { count } = await tx.pendingMove.deleteMany({ where: { id } });
       if (count === 0) return;
       if (!answer.declined) {
@@ -78,37 +96,28 @@ export class MoneyMoves {
           },
         });
       }
-      await commit(tx, answer);
+      await answered(tx, answer);
     });
     return answer;
   }
 
   async ask(move) {
-    const {
-      currency,
-      paymentMethod,
-      paymentIntentId: intentId,
-      lender,
-    } = move.booking;
-    const call = {
-      key: move.id,
-      amount: move.amount,
-      currency,
-      paymentMethod,
-      intentId,
-      payoutAccountId: lender.payoutAccountId,
-    };
+    const intentId = move.paymentIntentId;
     try {
-      return { intentId, ...(await this.provider[move.kind](call)) };
+      const answer = await callProvider(this.provider, move.kind, {
+        key: move.id,
+        amount: move.amount,
+        currency: move.booking.currency,
+        paymentMethod: move.paymentMethod,
+        intentId,
+        payoutAccountId: move.booking.lender.payoutAccountId,
+      });
+      return { intentId, ...answer };
     } catch (error) {
+      // Money that is owed stays owed, so even a refused refund is tried again.
       if (error instanceof PaymentDeclined && decidesBooking(move))
         return { declined: error.message };
-      // Money that is owed stays owed, so even a refused refund is tried again.
-      await this.database.client.pendingMove.updateMany({
-        where: { id: move.id },
-        data: { retryAt: this.clock.now() },
-      });
-      throw new Refusal(REFUSALS.PAYMENTS_UNAVAILABLE, {}, error);
+      throw error;
     }
   }
 }

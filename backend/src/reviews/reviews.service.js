@@ -44,7 +44,9 @@ export class Reviews {
           include,
         });
         if (earlier?.id === id) return presentReview(earlier);
-        refuseIf(reviewRefusal({ booking, reviewed: Boolean(earlier), now }));
+        refuseIf(
+          reviewRefusal({ booking, party, reviewed: Boolean(earlier), now }),
+        );
 
         const targetUserId = idOfParty(booking, otherParty(party));
         const itemId = party === Party.BORROWER ? booking.itemId : null;

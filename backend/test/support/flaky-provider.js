@@ -15,7 +15,7 @@ export class FlakyProvider {
       'payout',
     ]) {
       this[kind] = async (call) => {
-        const failure = await this.failure(kind);
+        const failure = await this.failure(kind, call);
         if (failure === 'before')
           throw new Error('The provider did not answer.');
         const answer = await local[kind](call);
@@ -28,5 +28,22 @@ export class FlakyProvider {
 
   recover() {
     this.failure = () => null;
+    this.timeoutMs = undefined;
+  }
+
+  /** Holds the next call of a kind: `reached` gives it when it arrives, and `release()` lets it go. */
+  hold(heldKind, { timeoutMs = 60_000 } = {}) {
+    const gate = {};
+    const released = new Promise((resolve) => (gate.release = resolve));
+    this.timeoutMs = timeoutMs;
+    gate.reached = new Promise((resolve) => {
+      this.failure = (kind, call) => {
+        if (kind !== heldKind) return null;
+        this.recover();
+        resolve(call);
+        return released;
+      };
+    });
+    return gate;
   }
 }

@@ -1,3 +1,9 @@
+import {
+  NOTE_FIELDS,
+  QUEUE_FIELDS,
+  RESEND_FIELDS,
+  RULING_FIELDS,
+} from '@nearlend/rules/booking-fields';
 import { instant, oneOf, optional, uuid } from '@nearlend/rules/checks';
 import { cents, REQUEST_FIELDS } from '@nearlend/rules/fields';
 import { BookingSide } from '@nearlend/rules/vocabulary';
@@ -7,6 +13,17 @@ import { pageFields } from '../../common/paging.js';
 export class RequestDto extends dtoOf(REQUEST_FIELDS) {}
 
 export class CancelDto extends dtoOf({ expectedRefund: optional(cents) }) {}
+
+export class ResendDto extends dtoOf(RESEND_FIELDS) {}
+
+export class NoteDto extends dtoOf(NOTE_FIELDS) {}
+
+export class RulingDto extends dtoOf(RULING_FIELDS) {}
+
+export class QueueQuery extends queryDtoOf({
+  ...QUEUE_FIELDS,
+  ...pageFields(instant, uuid),
+}) {}
 
 export class BookingsQuery extends queryDtoOf({
   side: optional(oneOf('a side', BookingSide)),

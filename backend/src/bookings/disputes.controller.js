@@ -1,0 +1,51 @@
+import { Bind, Controller, Dependencies, Get, HttpCode } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import {
+  AgentsOnly,
+  CheckedBody,
+  CheckedQuery,
+  Member,
+  PathId,
+} from '../common/route-decorators.js';
+import { Post } from '../common/write-routes.js';
+import { DisputesService } from './disputes.service.js';
+import { QueueQuery, RulingDto } from './dto/booking.dto.js';
+
+@Controller('api/agent/disputes')
+@Dependencies(DisputesService)
+export class DisputesController {
+  constructor(disputes) {
+    this.disputes = disputes;
+  }
+
+  @Get()
+  @AgentsOnly()
+  @ApiOperation({
+    summary:
+      'Bookings whose handover is disputed: open ones oldest first, or closed ones latest first',
+  })
+  @Bind(Member(), CheckedQuery(QueueQuery))
+  queue(agent, query) {
+    return this.disputes.queue(agent, query);
+  }
+
+  @Get(':id')
+  @AgentsOnly()
+  @ApiOperation({ summary: 'A booking that is or was disputed' })
+  @Bind(Member(), PathId())
+  read(agent, { id }) {
+    return this.disputes.read(agent, id);
+  }
+
+  @Post(':id/outcome')
+  @AgentsOnly()
+  @HttpCode(200)
+  @ApiOperation({
+    summary:
+      'Refund all, count it as a late cancel, or find that it was handed over',
+  })
+  @Bind(Member(), PathId(), CheckedBody(RulingDto))
+  settle(agent, { id }, body) {
+    return this.disputes.settle(agent, id, body);
+  }
+}

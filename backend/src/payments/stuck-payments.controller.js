@@ -1,0 +1,23 @@
+import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { PageQuery } from '../common/page.dto.js';
+import { AgentsOnly, CheckedQuery } from '../common/route-decorators.js';
+import { MoveRetriesService } from './move-retries.service.js';
+
+@Controller('api/agent/stuck-payments')
+@Dependencies(MoveRetriesService)
+export class StuckPaymentsController {
+  constructor(retries) {
+    this.retries = retries;
+  }
+
+  @Get()
+  @AgentsOnly()
+  @ApiOperation({
+    summary: 'Moves of money that have failed for half an hour, oldest first',
+  })
+  @Bind(CheckedQuery(PageQuery))
+  list(query) {
+    return this.retries.listStuck(query);
+  }
+}

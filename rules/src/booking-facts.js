@@ -1,0 +1,60 @@
+import { DAY, HOUR, millis } from './time.js';
+import { BookingStatus as Status, Party } from './vocabulary.js';
+
+export const NO_SHOW_ANSWER_HOURS = 48;
+export const NOT_BACK_AFTER = 24 * HOUR;
+const CLAIM_WINDOW = 7 * DAY;
+
+const UNDER_WAY = [Status.APPROVED, Status.ACTIVE, Status.RETURN_PENDING];
+
+/** Approved and not yet ended: the chat is open, and the borrower may see the exact pin. */
+export const isUnderWay = (booking) => UNDER_WAY.includes(booking.status);
+
+/** A booking holds its dates until it has ended in some way. */
+export const holdsDates = (booking) =>
+  booking.status === Status.REQUESTED || isUnderWay(booking);
+
+/** Those in which the item has yet to go out. */
+export const UPCOMING_STATUSES = [Status.REQUESTED, Status.APPROVED];
+
+export function partyOf(booking, userId) {
+  if (userId === booking.borrowerId) return Party.BORROWER;
+  return userId === booking.lenderId ? Party.LENDER : null;
+}
+
+export const otherParty = (party) =>
+  party === Party.LENDER ? Party.BORROWER : Party.LENDER;
+
+export const idOfParty = (booking, party) => booking[`${party}Id`];
+
+export const handoverField = (party) => `${party}HandoverAt`;
+export const hasConfirmedHandover = (booking, party) =>
+  Boolean(booking[handoverField(party)]);
+
+/** The parties disagree about the handover, and the money waits for an agent. */
+export const isDisputed = (booking) =>
+  Boolean(booking.disputedAt) && !booking.disputeClosedAt;
+
+/** One party has reported a no-show, and the other has yet to answer. */
+export const awaitsNoShowAnswer = (booking) =>
+  booking.status === Status.APPROVED &&
+  Boolean(booking.noShowAt) &&
+  !booking.disputedAt;
+
+export const noShowAnswerDue = (booking) =>
+  millis(booking.noShowAt) + NO_SHOW_ANSWER_HOURS * HOUR;
+
+/** A report or a dispute can keep the handover open past the end. What it held up follows its last word. */
+export const notBeforeHandover = (booking, instant) =>
+  Math.max(
+    ...[
+      instant,
+      booking.borrowerHandoverAt,
+      booking.lenderHandoverAt,
+      booking.disputeClosedAt,
+    ].map((each) => millis(each ?? 0)),
+  );
+
+/** The last instant at which a claim can be filed. */
+export const claimsCloseAt = (booking) =>
+  notBeforeHandover(booking, booking.end) + CLAIM_WINDOW;
