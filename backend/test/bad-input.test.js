@@ -51,6 +51,7 @@ beforeAll(async () => {
     body: 'Text',
     status: 'rejected',
     resolution: 'Text',
+    outcome: 'refund_all',
   };
 });
 

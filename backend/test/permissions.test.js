@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR } from '@nearlend/rules/time';
 import { ApiClient } from '../../testing/api-client.js';
 import {
+  act,
   itemFields,
   newLender,
   photoForm,
@@ -33,11 +35,27 @@ beforeAll(async () => {
 // Each makes the thing that a route's {id} names.
 const item = async () => (await publish(callers.lender)).id;
 const lender = () => callers.lender.id;
-async function booking(status) {
-  server.clock.advance(25 * 3_600_000);
-  return (await rental(callers, status)).booking.id;
+async function booking(status, { request, next } = {}) {
+  server.clock.advance(25 * HOUR);
+  const made = await rental(callers, status, { request });
+  await next?.(made.booking);
+  return made.booking.id;
 }
-const bookingThatIs = (status) => () => booking(status);
+const bookingThatIs = (status, options) => () => booking(status, options);
+
+const missStart = ({ start }) =>
+  server.clock.moveTo(Date.parse(start) + 2 * HOUR);
+async function reportNoShow(made) {
+  missStart(made);
+  await act(callers.lender, made, 'no-show');
+}
+const reported = bookingThatIs('approved', { next: reportNoShow });
+const disputed = bookingThatIs('approved', {
+  async next(made) {
+    await reportNoShow(made);
+    await act(callers.borrower, made, 'no-show/object');
+  },
+});
 const claim = async () =>
   (
     await callers.lender.post(
@@ -123,6 +141,27 @@ const ROUTES = {
     id: bookingThatIs('active'),
     expect: parties(409),
   },
+  'POST /api/bookings/{id}/resend': {
+    id: bookingThatIs('requested', {
+      request: { paymentMethod: 'card_capture_fails' },
+      next: ({ id }) =>
+        callers.lender.send('POST', `/api/bookings/${id}/approve`),
+    }),
+    body: () => ({ paymentMethod: 'card_ok' }),
+    expect: [401, 404, 200, 403, 404],
+  },
+  'POST /api/bookings/{id}/no-show': {
+    id: bookingThatIs('approved', { next: missStart }),
+    expect: parties(200),
+  },
+  'POST /api/bookings/{id}/no-show/agree': {
+    id: reported,
+    expect: [401, 404, 200, 409, 404],
+  },
+  'POST /api/bookings/{id}/no-show/object': {
+    id: reported,
+    expect: [401, 404, 200, 409, 404],
+  },
   'POST /api/bookings/{id}/return': {
     id: bookingThatIs('return_pending'),
     expect: lenderOnly,
@@ -164,6 +203,14 @@ const ROUTES = {
     body: () => ({ status: 'rejected', resolution: 'No' }),
     expect: agentOnly(200),
   },
+  'GET /api/agent/disputes': { expect: agentOnly(200) },
+  'GET /api/agent/disputes/{id}': { id: disputed, expect: agentOnly(200) },
+  'POST /api/agent/disputes/{id}/outcome': {
+    id: disputed,
+    body: () => ({ outcome: 'refund_all' }),
+    expect: agentOnly(200),
+  },
+  'GET /api/agent/stuck-payments': { expect: agentOnly(200) },
   // Last, since it signs everyone out.
   'DELETE /api/sessions/current': { expect: members(204) },
 };
