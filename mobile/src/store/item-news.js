@@ -6,6 +6,9 @@ import { holdsCards, holdsItems, itemsOf, reviseCopies } from './item-copies';
 
 const WRITES = ['changeItem', 'deleteItem'];
 
+const tellsOfItems = (endpointName) =>
+  holdsItems(endpointName) || WRITES.includes(endpointName);
+
 /** What the end of a call says about items. */
 function newsOf(action) {
   const { payload, meta } = action;
@@ -29,42 +32,39 @@ function newsOf(action) {
     : items;
 }
 
-function merged(older, newer) {
+function latestOf(answers) {
   const byId = new Map();
-  for (const item of [...older, ...newer])
-    byId.set(item.id, { ...byId.get(item.id), ...item });
+  for (const { news } of answers.sort((a, b) => a.turn - b.turn))
+    for (const item of news)
+      byId.set(item.id, { ...byId.get(item.id), ...item });
   return byId;
 }
 
 /** Middleware that shows what any answer says of an item wherever the item appears. */
 export function spreadItemNews({ dispatch }) {
-  // Each call under way, in the order of asking, with the news that has overtaken it.
+  // A slow answer must not undo a quick one, so each call under way keeps the answers that arrive meanwhile.
   const underWay = new Map();
+  let turns = 0;
 
   function settle(action) {
     const { requestId, arg } = action.meta;
-    const order = [...underWay.keys()];
-    const wrote = WRITES.includes(arg.endpointName);
-    // A slow answer must not bring back what a later call has corrected. A write outranks any read beside it.
-    const news = merged(
-      newsOf(action),
-      wrote ? [] : underWay.get(requestId).values(),
-    );
-    const overtaken = wrote ? order : order.slice(0, order.indexOf(requestId));
-    for (const id of overtaken)
-      underWay.set(id, merged(underWay.get(id).values(), news.values()));
+    const { askedTurn, meanwhile } = underWay.get(requestId);
     underWay.delete(requestId);
-    if (news.size > 0) dispatch(reviseCopies(news));
+    // A read is only as new as its asking, and a write is as new as its answer.
+    const turn = WRITES.includes(arg.endpointName) ? ++turns : askedTurn;
+    const known = latestOf([...meanwhile, { turn, news: newsOf(action) }]);
+    for (const other of underWay.values())
+      other.meanwhile.push({ turn, news: [...known.values()] });
+    dispatch(reviseCopies(known));
   }
 
   return (next) => (action) => {
     const result = next(action);
     const { requestId, arg } = action.meta ?? {};
     if (api.util.resetApiState.match(action)) underWay.clear();
-    else if (isPending(action)) {
-      if (holdsItems(arg?.endpointName) || WRITES.includes(arg?.endpointName))
-        underWay.set(requestId, new Map());
-    } else if (underWay.has(requestId)) settle(action);
+    else if (isPending(action) && tellsOfItems(arg?.endpointName))
+      underWay.set(requestId, { askedTurn: ++turns, meanwhile: [] });
+    else if (underWay.has(requestId)) settle(action);
     return result;
   };
 }
