@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { Platform, RefreshControl } from 'react-native';
+import { useNextPage } from '../../hooks/useNextPage';
 import { useOnline } from '../../hooks/useOnline';
+import { useResume } from '../../hooks/useResume';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { GUTTER, useColors } from '../../theme';
 import { Stack } from '../layout/Stack';
@@ -31,7 +33,7 @@ export const RefreshButton = ({ onPress }) =>
 
 export function NextPage({ query }) {
   const online = useOnline();
-  if (query.isFetchingNextPage) return <Spinner style={{ margin: 24 }} />;
+  if (query.isFetching) return <Spinner style={{ margin: 24 }} />;
   if (!query.isFetchNextPageError) return null;
   return (
     <Stack align="center" style={{ margin: 16 }}>
@@ -66,6 +68,8 @@ export function PagedList({
   const [refreshing, setRefreshing] = useState(false);
   const all = useEntries(query.currentData);
   const shown = entries ?? all;
+  const onEndReached = useNextPage(query);
+  useResume(() => query.isUninitialized || query.refetch());
 
   async function refresh() {
     setRefreshing(true);
@@ -92,11 +96,7 @@ export function PagedList({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={2}
-      onEndReached={() =>
-        query.hasNextPage &&
-        !query.isFetchNextPageError &&
-        query.fetchNextPage()
-      }
+      onEndReached={onEndReached}
       refreshControl={
         Platform.OS === 'web' ? undefined : (
           <RefreshControl

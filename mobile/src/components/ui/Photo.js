@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { mediaUri } from '../../api/http';
+import { useImageRetry } from '../../hooks/useImageRetry';
 import { useColors } from '../../theme';
 import { IconDisc } from './Icon';
 
@@ -15,8 +16,12 @@ export function Photo({
   const backgroundColor = useColors().surfaceVariant;
   // A signed URL changes while its photo does not.
   const cacheKey = uri?.split('?')[0];
+  const { attempt, onError, onLoad } = useImageRetry(uri);
   return (
     <Image
+      key={attempt}
+      onError={onError}
+      onLoad={onLoad}
       source={uri ? { uri, cacheKey } : null}
       recyclingKey={cacheKey}
       placeholder={placeholder && { thumbhash: placeholder }}

@@ -58,6 +58,7 @@ export function Reviews({ item }) {
         <Button
           label="Show more reviews"
           kind="soft"
+          busy={query.isFetching}
           onPress={query.fetchNextPage}
         />
       )}
