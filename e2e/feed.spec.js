@@ -1,5 +1,6 @@
 import { DESKTOP } from '../testing/browser.js';
 import { newMember, publish } from '../testing/factories.js';
+import { publishRow } from './support/feed.js';
 import { expect, test } from './support/fixtures.js';
 import {
   isFeedCall,
@@ -7,14 +8,6 @@ import {
   OFFLINE_READY,
   shellIsCached,
 } from './support/helpers.js';
-
-async function publishRow(lender, place, count) {
-  for (let index = 1; index <= count; index += 1)
-    await publish(lender, {
-      title: `Thing ${index}`,
-      ...north(place, index * 0.3),
-    });
-}
 
 test.describe('the list', () => {
   test('loading, failed, loaded and next-page-failed are different states', async ({

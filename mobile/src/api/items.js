@@ -50,6 +50,7 @@ export const itemCalls = api.injectEndpoints({
       (id) => ({ url: `/items/${id}/reviews`, params: { limit: 5 } }),
       { providesTags: itemTag, ...KEPT },
     ),
+    mapStart: build.query({ query: () => ({ url: '/map-start' }) }),
     lenderItems: build.query({
       query: (id) => ({ url: `/users/${id}/items`, params: { limit: 9 } }),
       providesTags,

@@ -1,28 +1,52 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { itemCalls } from '../api/items';
 import { selectArea } from '../store/browsing';
+import { cardsFor, selectClosestFeed } from '../store/saved-feed';
+import { useDebounced } from './useDebounced';
+import { useOnline } from './useOnline';
 
-function selectLatestFeed(state, category) {
-  const kept = itemCalls.util
-    .selectCachedArgsForQuery(state, 'feed')
-    .filter((query) => query.category === category)
-    .map((query) => itemCalls.endpoints.feed.select(query)(state))
-    .filter(({ data }) => data);
-  return kept.sort((a, b) => b.fulfilledTimeStamp - a.fulfilledTimeStamp)[0]
-    ?.data;
+const SLOW_ANSWER_MS = 1000;
+const NO_RENDER = { selectFromResult: () => ({}) };
+
+function useStandIn(wanted, needed) {
+  const online = useOnline();
+  const slow = useDebounced(wanted, SLOW_ANSWER_MS) === wanted;
+  const saved = useSelector(
+    (state) => needed && selectClosestFeed(state, wanted),
+  );
+  return useMemo(() => {
+    if (!saved) return null;
+    const { cards, savedKmAway } = cardsFor(wanted, saved);
+    // On a good line, another place's cards would only flash by.
+    if (cards.length === 0 || (savedKmAway && online && !slow)) return null;
+    return { currentData: { pages: [{ items: cards }] }, savedKmAway };
+  }, [online, saved, slow, wanted]);
 }
 
-/** The nearby feed. Offline, a device that has moved gets the last feed that it saw. */
+/** The nearby feed. Until it has an answer, it shows what fits from the feeds saved on the device. */
 export function useFeed(category) {
   const { origin, radius } = useSelector(selectArea);
-  const feed = itemCalls.useFeedInfiniteQuery(
-    origin ? { ...origin, radius, category } : skipToken,
+  const wanted = useMemo(
+    () => origin && { ...origin, radius, category },
+    [category, origin, radius],
   );
-  const lastSeen = useSelector((state) =>
-    state.connection.online || feed.currentData
-      ? undefined
-      : selectLatestFeed(state, category),
+  const feed = itemCalls.useFeedInfiniteQuery(wanted ?? skipToken);
+  // The app starts on "All", and the cache drops a list that nothing holds.
+  itemCalls.useFeedInfiniteQuery(
+    origin ? { ...origin, radius } : skipToken,
+    NO_RENDER,
   );
-  return lastSeen ? { ...feed, currentData: lastSeen } : feed;
+
+  const standIn = useStandIn(wanted, Boolean(wanted) && !feed.currentData);
+  if (!standIn) return feed;
+  // What follows the saved cards is the feed itself.
+  return {
+    ...feed,
+    ...standIn,
+    hasNextPage: true,
+    isFetchNextPageError: feed.isError,
+    fetchNextPage: feed.refetch,
+  };
 }

@@ -1,36 +1,48 @@
 import { useCallback, useEffect } from 'react';
-import { useDispatch, useStore } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { FIX_WAIT_MS, readPosition, within } from '../services/position';
-import { areaChosen, fixArrived, Where } from '../store/browsing';
+import { fixArrived, fixDelayed, fixFailed, Where } from '../store/browsing';
+import { selectUser } from '../store/session';
+import { useResume } from './useResume';
 
 // Long enough to answer the permission prompt.
-export const PATIENT_WAIT_MS = 15_000;
+const PATIENT_WAIT_MS = 15_000;
 export const NO_POSITION =
   'Your position is not available. Allow location for Nearlend, or choose a place on the map.';
 
-/** Asks the device where it is. Gives the point, or nothing after `wait`. A late fix still reaches the store. */
-export function useLocate() {
+/** Gives `{ point, metres }`, or nothing after `wait`. A late fix still reaches the store. */
+const locate = (wait, options) => async (dispatch, getState) => {
+  const reading = readPosition(options).then((fix) => {
+    if (selectUser(getState()))
+      dispatch(fix.point ? fixArrived(fix) : fixFailed(fix));
+    return fix;
+  });
+  const fix = await within(wait, reading);
+  if (!fix) dispatch(fixDelayed());
+  return fix?.point && fix;
+};
+
+const followDevice = (resumed) => (dispatch, getState) => {
+  const { where, fix } = getState().browsing;
+  // Closing a prompt resumes the app, so asking again after a refusal would never end.
+  const mayAsk = !resumed || Boolean(fix);
+  if (where === Where.DEVICE) dispatch(locate(FIX_WAIT_MS, { mayAsk }));
+};
+
+/** For when the member asks for their position, so the system may ask them for what it needs. */
+export function useLocate({ forPin } = {}) {
   const dispatch = useDispatch();
-  return useCallback(
-    async (wait = FIX_WAIT_MS) => {
-      const point = await within(
-        wait,
-        readPosition().then((fix) => dispatch(fixArrived(fix)).payload),
-      );
-      if (point === undefined) dispatch(areaChosen({ locating: false }));
-      return point;
-    },
-    [dispatch],
-  );
+  return () =>
+    dispatch(
+      locate(PATIENT_WAIT_MS, { mayAsk: true, mayAskToTurnOn: true, forPin }),
+    );
 }
 
-/** Asks for a fix now, if lists are measured from the device. Gives a function that asks again. */
+/** If lists are measured from the device, asks for a fix now and on each return to the app. Gives a function that asks again. */
 export function useFollowDevice() {
-  const locate = useLocate();
-  const store = useStore();
-  const follow = useCallback(() => {
-    if (store.getState().browsing.where === Where.DEVICE) locate();
-  }, [locate, store]);
+  const dispatch = useDispatch();
+  const follow = useCallback(() => dispatch(followDevice(false)), [dispatch]);
   useEffect(follow, [follow]);
+  useResume(() => dispatch(followDevice(true)));
   return follow;
 }

@@ -1,6 +1,7 @@
 import { distanceKm } from '@nearlend/rules/geography';
 import { LIMITS } from '@nearlend/rules/limits';
 import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { itemCalls } from '../api/items';
 import { sessionExpired, signedOut } from './events';
 import { selectUser } from './session';
 
@@ -8,17 +9,36 @@ export const Where = Object.freeze({
   DEVICE: 'device',
   HOME: 'home',
   SPOT: 'spot',
+  /** Never chosen: it stands in while the device cannot say where it is. */
+  LAST: 'last',
+});
+
+/** How the latest try for a position ended. */
+const Fix = Object.freeze({
+  EXACT: 'exact',
+  ROUGH: 'rough',
+  DELAYED: 'delayed',
+  FAILED: 'failed',
+  REFUSED: 'refused',
 });
 
 const RECENT_SEARCHES = 8;
 // A fix wanders by tens of metres, which is no reason to reload the list.
-const SAME_PLACE_KM = 0.1;
+const SAME_PLACE_M = 100;
+const EXACT_M = 100;
+
+/** Whether a position that may be off by `metres` will do for a pin. */
+export const isExact = (metres) => metres <= EXACT_M;
+
+const isSamePoint = (a, b) => a?.lat === b?.lat && a?.lng === b?.lng;
 
 const initialState = {
   where: Where.DEVICE,
   radius: LIMITS.radiusKm,
   spot: null,
   fix: null,
+  fixState: Fix.ROUGH,
+  lastFeedOrigin: null,
   locating: true,
   recentSearches: [],
 };
@@ -28,10 +48,21 @@ export const browsingSlice = createSlice({
   initialState,
   reducers: {
     areaChosen: (state, { payload }) => ({ ...state, ...payload }),
-    /** The payload is a point, or null if the device would not or could not give one. */
-    fixArrived(state, { payload: point }) {
-      if (!point || !state.fix || distanceKm(state.fix, point) > SAME_PLACE_KM)
-        state.fix = point;
+    fixArrived(state, { payload: { point, metres } }) {
+      const metresFromKept = () => 1000 * distanceKm(state.fix, point);
+      if (!state.fix || metresFromKept() > SAME_PLACE_M) state.fix = point;
+      state.fixState = isExact(metres + metresFromKept())
+        ? Fix.EXACT
+        : Fix.ROUGH;
+      state.locating = false;
+    },
+    fixDelayed(state) {
+      state.fixState = Fix.DELAYED;
+      state.locating = false;
+    },
+    fixFailed(state, { payload: { refused } }) {
+      state.fix = null;
+      state.fixState = refused ? Fix.REFUSED : Fix.FAILED;
       state.locating = false;
     },
     searchMade(state, { payload: text }) {
@@ -45,11 +76,30 @@ export const browsingSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(signedOut, sessionExpired), () => initialState),
+    builder
+      .addMatcher(
+        itemCalls.endpoints.feed.matchFulfilled,
+        (state, { meta }) => {
+          const { lat, lng } = meta.arg.originalArgs;
+          if (!isSamePoint(state.lastFeedOrigin, { lat, lng }))
+            state.lastFeedOrigin = { lat, lng };
+        },
+      )
+      .addMatcher(isAnyOf(signedOut, sessionExpired), () => initialState),
 });
 
-export const { areaChosen, fixArrived, searchMade, searchesCleared } =
-  browsingSlice.actions;
+export const {
+  areaChosen,
+  fixArrived,
+  fixDelayed,
+  fixFailed,
+  searchMade,
+  searchesCleared,
+} = browsingSlice.actions;
+
+export const selectFix = (state) => state.browsing.fix;
+export const selectFixIsExact = (state) =>
+  state.browsing.fixState === Fix.EXACT;
 
 export const selectHome = createSelector(
   [
@@ -59,20 +109,32 @@ export const selectHome = createSelector(
   (lat, lng) => (lat == null ? null : { lat, lng }),
 );
 
+function nextBest({ fix, fixState, lastFeedOrigin }, home, online) {
+  const known = [Where.HOME, Where.DEVICE];
+  if ([home, fix].some((point) => isSamePoint(point, lastFeedOrigin)))
+    return known;
+  // Offline, the place of the last feed is the one sure to have cards.
+  if (!online) return [Where.LAST, ...known];
+  return fixState === Fix.REFUSED ? known : [...known, Where.LAST];
+}
+
 /** The place that lists are measured from: the chosen one if it is known, else the next best. */
 export const selectArea = createSelector(
-  [(state) => state.browsing, selectHome],
-  (browsing, home) => {
+  [(state) => state.browsing, selectHome, (state) => state.connection.online],
+  (browsing, home, online) => {
     const points = {
       [Where.DEVICE]: browsing.fix,
       [Where.HOME]: home,
       [Where.SPOT]: browsing.spot,
+      [Where.LAST]: browsing.lastFeedOrigin,
     };
-    const where = [browsing.where, Where.HOME, Where.DEVICE].find(
+    const where = [browsing.where, ...nextBest(browsing, home, online)].find(
       (candidate) => points[candidate],
     );
+    const unconfirmed =
+      where === Where.DEVICE && browsing.fixState === Fix.DELAYED;
     return {
-      where,
+      where: unconfirmed ? Where.LAST : where,
       origin: points[where],
       radius: browsing.radius,
       locating: browsing.locating,

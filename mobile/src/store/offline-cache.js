@@ -2,7 +2,8 @@ import { createTransform } from 'redux-persist';
 
 // The newest answers kept for each endpoint. Android's storage holds about 2 MB a row.
 const ANSWERS_KEPT = {
-  feed: 6,
+  feed: 3,
+  feedOfCategory: 8,
   item: 30,
   reviews: 10,
   ownItems: 1,
@@ -13,6 +14,12 @@ const ANSWERS_KEPT = {
   notices: 1,
 };
 const PAGES_KEPT = 3;
+
+// Categories have room of their own, so that they never push out "All", where the app starts.
+const shelfOf = ({ endpointName, originalArgs }) =>
+  endpointName === 'feed' && originalArgs?.category
+    ? 'feedOfCategory'
+    : endpointName;
 
 const firstPages = (data) =>
   data.pages
@@ -28,7 +35,7 @@ export function boundedCache(queries) {
   const kept = Object.entries(queries)
     .filter(([, { data }]) => data)
     .sort(([, a], [, b]) => b.fulfilledTimeStamp - a.fulfilledTimeStamp)
-    .filter(([, { endpointName }]) => room[endpointName]-- > 0)
+    .filter(([, entry]) => room[shelfOf(entry)]-- > 0)
     // A reload that is under way or has failed still holds the last good answer.
     .map(([key, { error, direction, ...entry }]) => [
       key,

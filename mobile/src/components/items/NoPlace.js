@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { accountCalls } from '../../api/accounts';
-import { NO_POSITION, PATIENT_WAIT_MS, useLocate } from '../../hooks/useLocate';
+import { NO_POSITION, useLocate } from '../../hooks/useLocate';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { selectArea } from '../../store/browsing';
 import { toastShown } from '../../store/toast';
@@ -47,8 +47,7 @@ export function NoPlace() {
             label="Try my position again"
             kind="link"
             onPress={async () =>
-              (await locate(PATIENT_WAIT_MS)) ||
-              dispatch(toastShown(NO_POSITION))
+              (await locate()) || dispatch(toastShown(NO_POSITION))
             }
           />
         </EmptyState>

@@ -1,7 +1,7 @@
 import { LIMITS } from '@nearlend/rules/limits';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { NO_POSITION, PATIENT_WAIT_MS, useLocate } from '../../hooks/useLocate';
+import { NO_POSITION, useLocate } from '../../hooks/useLocate';
 import {
   areaChosen,
   selectArea,
@@ -12,7 +12,6 @@ import { Field } from '../form/Field';
 import { Stack } from '../layout/Stack';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
-
 import { RadioRow } from '../ui/InfoRow';
 import { Segments } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
@@ -24,6 +23,7 @@ const PLACES = {
   [Where.DEVICE]: { label: 'My location', icon: 'navigate' },
   [Where.HOME]: { label: 'Home area', icon: 'home' },
   [Where.SPOT]: { label: 'Chosen spot', icon: 'location' },
+  [Where.LAST]: { label: 'Last place', icon: 'time' },
 };
 
 const RADII = [2, 5, 10, LIMITS.radiusKm, LIMITS.radiusMaxKm].map((value) => ({
@@ -41,7 +41,7 @@ function AreaSheet({ onPickSpot, onClose }) {
 
   async function chooseDevice() {
     setLocating(true);
-    const here = await locate(PATIENT_WAIT_MS);
+    const here = await locate();
     setLocating(false);
     setProblem(here ? null : NO_POSITION);
     if (here) dispatch(areaChosen({ where: Where.DEVICE }));
@@ -106,6 +106,7 @@ export function AreaChip() {
           title="Where to look"
           note="Items are listed by their distance from this spot."
           start={origin}
+          rough
           onPick={(spot) => dispatch(areaChosen({ where: Where.SPOT, spot }))}
           onClose={close}
         />

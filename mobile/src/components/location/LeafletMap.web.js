@@ -8,6 +8,7 @@ import { useColors } from '../../theme';
 import { addOutlines, distanceRings, dot, label } from './outline-layers.web';
 
 const STREET_ZOOM = 14;
+const TOWN_ZOOM = 10;
 const SMALLEST_RING_PX = 30;
 
 function showReadableRings(map, group, rings) {
@@ -29,6 +30,8 @@ export default function LeafletMap({ focus, onMove, area, home, fix }) {
   const latest = useLatest({ onMove, colors });
 
   useEffect(() => {
+    // Zooming must leave the pin where it is.
+    const zoomAround = latest.current.onMove ? 'center' : true;
     const made = L.map(element.current, {
       center: [25, 0],
       zoom: 2,
@@ -39,6 +42,9 @@ export default function LeafletMap({ focus, onMove, area, home, fix }) {
         [90, 190],
       ],
       zoomAnimation: false,
+      scrollWheelZoom: zoomAround,
+      doubleClickZoom: zoomAround,
+      touchZoom: zoomAround,
     });
     const leaving = new AbortController();
     made.attributionControl.setPrefix(false);
@@ -48,9 +54,13 @@ export default function LeafletMap({ focus, onMove, area, home, fix }) {
     // Offline there are no outlines, and the marks and rings still work.
     else
       addOutlines(made, latest.current.colors, leaving.signal).catch(() => {});
-    made.on('click', ({ latlng }) => made.panTo(latlng));
+    made.on('click', ({ latlng }) => made.panTo(latlng, { animate: false }));
+    // Leaflet notices only when the whole window changes size.
+    const resizes = new ResizeObserver(() => made.invalidateSize());
+    resizes.observe(element.current);
     setMap(made);
     return () => {
+      resizes.disconnect();
       leaving.abort();
       made.stop().remove();
     };
@@ -58,11 +68,22 @@ export default function LeafletMap({ focus, onMove, area, home, fix }) {
 
   useEffect(() => {
     if (!map) return undefined;
-    if (focus) map.setView(focus, STREET_ZOOM, { animate: false });
+    if (focus)
+      map.setView(focus, focus.wide ? TOWN_ZOOM : STREET_ZOOM, {
+        animate: false,
+      });
     // Listening starts after the jump, whose centre is rounded to a pixel.
-    const report = () => latest.current.onMove?.({ ...map.getCenter().wrap() });
-    map.on('move', report);
-    return () => void map.off('move', report);
+    const report = (panned) =>
+      latest.current.onMove?.({ ...map.getCenter().wrap() }, { panned });
+    const listeners = {
+      move: () => report(false),
+      dragend: () => report(true),
+      click: () => report(true),
+      keydown: ({ originalEvent }) =>
+        originalEvent.key.startsWith('Arrow') && report(true),
+    };
+    map.on(listeners);
+    return () => void map.off(listeners);
   }, [focus, latest, map]);
 
   useEffect(() => {

@@ -1,18 +1,16 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { NO_POSITION, PATIENT_WAIT_MS, useLocate } from '../../hooks/useLocate';
-import { selectHome } from '../../store/browsing';
+import { usePinChoice } from '../../hooks/usePinChoice';
+import { selectFix, selectHome } from '../../store/browsing';
 import { centred, covering } from '../../theme';
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
 import { Row } from '../layout/Stack';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { Overlay } from '../ui/Overlay';
 import { Problem, Text } from '../ui/Text';
-import { MAP_AVAILABLE, PlaceMap } from './PlaceMap';
+import { PlaceMap } from './PlaceMap';
 
 const PIN_SIZE = 44;
 // Raised by its own height, so that the tip marks the centre.
@@ -23,36 +21,22 @@ const PIN_LAYER = {
   pointerEvents: 'none',
 };
 
-/** Full screen. The map moves under a fixed pin. */
-export function PinPicker({ title, note, start, onPick, onClose }) {
-  const locate = useLocate();
+/** Full screen. The map moves under a fixed pin. For a `rough` place, any position of the device will do. */
+export function PinPicker({ title, note, start, rough, onPick, onClose }) {
   const home = useSelector(selectHome);
-  const fix = useSelector((state) => state.browsing.fix);
-  const [focus, setFocus] = useState(start ?? home ?? fix);
-  const [point, setPoint] = useState(focus);
-  const [problem, setProblem] = useState(null);
-
-  function goTo({ lat, lng }) {
-    setFocus({ lat, lng });
-    setPoint({ lat, lng });
-    setProblem(null);
-  }
-
-  async function goToDevice() {
-    const here = await locate(PATIENT_WAIT_MS);
-    if (here) goTo(here);
-    else setProblem(NO_POSITION);
-  }
+  const fix = useSelector(selectFix);
+  const { focus, point, problem, goTo, goToDevice, onMove, undoMoves, refuse } =
+    usePinChoice({ start, rough });
 
   function confirm() {
-    if (!point)
-      return setProblem('Move the map to the place, or use your position.');
+    if (!point) return refuse();
     onPick(point);
     onClose();
   }
 
   const footer = (
     <>
+      <Problem centre>{problem}</Problem>
       <Row>
         <Button
           label="Use my position"
@@ -71,7 +55,6 @@ export function PinPicker({ title, note, start, onPick, onClose }) {
           />
         )}
       </Row>
-      <Problem centre>{problem}</Problem>
       <Text type="small" quiet centre>
         {note}
       </Text>
@@ -88,24 +71,25 @@ export function PinPicker({ title, note, start, onPick, onClose }) {
         header={<Header title={title} modal onBack={onClose} />}
         footer={footer}
       >
-        {MAP_AVAILABLE ? (
-          <>
-            <PlaceMap focus={focus} onMove={setPoint} home={home} fix={fix} />
-            <View style={PIN_LAYER}>
-              <Icon name="location" size={PIN_SIZE} tone="primary" />
-            </View>
-          </>
-        ) : (
-          <EmptyState
-            icon="map-outline"
-            title="No map in this build"
-            body={
-              point
-                ? `Chosen: ${point.lat.toFixed(4)}, ${point.lng.toFixed(4)}`
-                : 'Use your position instead.'
-            }
+        <PlaceMap
+          focus={focus}
+          home={home}
+          fix={fix}
+          onMove={onMove}
+          onBlank={undoMoves}
+          withoutMap={{
+            body: point
+              ? `Chosen: ${point.lat.toFixed(4)}, ${point.lng.toFixed(4)}`
+              : 'Use your position instead.',
+          }}
+        />
+        <View style={PIN_LAYER}>
+          <Icon
+            name="location"
+            size={PIN_SIZE}
+            tone={point ? 'primary' : 'onSurfaceVariant'}
           />
-        )}
+        </View>
       </Screen>
     </Overlay>
   );

@@ -1,20 +1,35 @@
 import { useMemo, useState } from 'react';
+import { Linking } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectHome } from '../../store/browsing';
+import { selectFix, selectHome } from '../../store/browsing';
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
+import { Button } from '../ui/Button';
 import { InfoRow } from '../ui/InfoRow';
 import { Overlay } from '../ui/Overlay';
-import { Text } from '../ui/Text';
-import { MAP_AVAILABLE, PlaceMap } from './PlaceMap';
+import { Problem, Text } from '../ui/Text';
+import { PlaceMap } from './PlaceMap';
 
 // Covers the whole grid square around a public point.
 const APPROXIMATE_M = 300;
 
+// Only Android can be without a map, and there any maps app opens a geo: link.
+function MapsAppButton({ lat, lng }) {
+  const [failed, setFailed] = useState(false);
+  const open = () =>
+    Linking.openURL(`geo:0,0?q=${lat},${lng}`).catch(() => setFailed(true));
+  return (
+    <>
+      <Button label="Open in a maps app" onPress={open} />
+      <Problem centre>{failed && 'This phone has no maps app.'}</Problem>
+    </>
+  );
+}
+
 /** A row that opens a map of an item's place: its exact spot, or the area that strangers see. */
 export function PlaceRow({ lat, lng, exact, title, detail }) {
   const home = useSelector(selectHome);
-  const fix = useSelector((state) => state.browsing.fix);
+  const fix = useSelector(selectFix);
   const [open, setOpen] = useState(false);
   const area = useMemo(
     () => ({ lat, lng, metres: exact ? 0 : APPROXIMATE_M }),
@@ -29,7 +44,7 @@ export function PlaceRow({ lat, lng, exact, title, detail }) {
         icon="location-outline"
         title={title}
         detail={detail ?? coordinates}
-        onPress={MAP_AVAILABLE ? () => setOpen(true) : undefined}
+        onPress={() => setOpen(true)}
       />
       {open && (
         <Overlay name={title} onClose={close}>
@@ -41,7 +56,18 @@ export function PlaceRow({ lat, lng, exact, title, detail }) {
               </Text>
             }
           >
-            <PlaceMap focus={area} area={area} home={home} fix={fix} />
+            <PlaceMap
+              focus={area}
+              area={area}
+              home={home}
+              fix={fix}
+              withoutMap={{
+                body: exact
+                  ? `The spot is at ${coordinates}.`
+                  : `The area is around ${coordinates}.`,
+                children: <MapsAppButton lat={lat} lng={lng} />,
+              }}
+            />
           </Screen>
         </Overlay>
       )}

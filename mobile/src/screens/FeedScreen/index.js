@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { CardList } from '../../components/items/CardList';
@@ -22,14 +21,18 @@ import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import { useFeed } from '../../hooks/useFeed';
 import { useFollowDevice } from '../../hooks/useLocate';
+import { useOnline } from '../../hooks/useOnline';
 import { selectArea } from '../../store/browsing';
-import { GUTTER } from '../../theme';
+import { useStyles } from './FeedScreen.styles';
+import { NotCached, SavedElsewhere } from './components/CacheNotes';
 
 export function FeedScreen({ navigation }) {
+  const styles = useStyles();
   const { pill } = useSearchPill();
   const { origin, radius } = useSelector(selectArea);
   const [category, setCategory] = useState();
   const feed = useFeed(category);
+  const online = useOnline();
   const list = useRef(null);
   useScrollToTop(list);
   const follow = useFollowDevice();
@@ -49,7 +52,7 @@ export function FeedScreen({ navigation }) {
       <Touch
         aria-label="Search"
         onPress={() => navigation.navigate('Search', { category })}
-        style={[pill, { marginHorizontal: GUTTER, marginBottom: 4 }]}
+        style={[pill, styles.search]}
       >
         <Icon name="search" tone="onSurfaceVariant" />
         <Text quiet numberOfLines={1}>
@@ -81,17 +84,20 @@ export function FeedScreen({ navigation }) {
 
   return (
     <Screen wide header={header}>
-      {origin ? (
+      {!origin ? (
+        <NoPlace />
+      ) : online || feed.currentData ? (
         <CardList
           ref={list}
           query={feed}
           about={[origin, category]}
+          header={<SavedElsewhere km={feed.savedKmAway} />}
           empty={empty}
           end={<EndOfNearby />}
           onRefresh={refresh}
         />
       ) : (
-        <NoPlace />
+        <NotCached category={category} onShowAll={() => setCategory()} />
       )}
     </Screen>
   );

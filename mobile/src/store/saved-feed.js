@@ -1,0 +1,46 @@
+import { distanceKm } from '@nearlend/rules/geography';
+
+// Within this, a card's distance is as good as the public point that it is measured to.
+const DISTANCES_HOLD_KM = 0.5;
+
+const serves = ({ category }, wanted) =>
+  !category || category === wanted.category;
+
+/**
+ * The saved feed that best stands in for the `wanted` one: of those from about
+ * the nearest place, one of the same category, and then the newest.
+ */
+export function selectClosestFeed(state, wanted) {
+  const rank = ({ originalArgs: saved }) =>
+    2 * Math.round(distanceKm(saved, wanted)) +
+    Number(saved.category !== wanted.category);
+  return Object.values(state.api.queries)
+    .filter(
+      ({ endpointName, data, originalArgs }) =>
+        endpointName === 'feed' && data && serves(originalArgs, wanted),
+    )
+    .sort(
+      (a, b) =>
+        rank(a) - rank(b) || b.fulfilledTimeStamp - a.fulfilledTimeStamp,
+    )[0];
+}
+
+/**
+ * The `cards` of a saved feed that surely belong in the `wanted` one. If they
+ * were saved too far away to keep their distances, `savedKmAway` says how far.
+ */
+export function cardsFor(wanted, { data, originalArgs }) {
+  const movedKm = distanceKm(originalArgs, wanted);
+  const cards = data.pages
+    .flatMap((page) => page.items)
+    .filter(
+      (card) =>
+        serves(wanted, card) && card.distanceKm + movedKm <= wanted.radius,
+    );
+  return movedKm <= DISTANCES_HOLD_KM
+    ? { cards }
+    : {
+        cards: cards.map((card) => ({ ...card, distanceKm: undefined })),
+        savedKmAway: movedKm,
+      };
+}
