@@ -1,4 +1,5 @@
-import { publish, upload } from '../testing/factories.js';
+import { DAY } from '@nearlend/rules/time';
+import { newMember, publish, rental, upload } from '../testing/factories.js';
 import { expect, test } from './support/fixtures.js';
 import {
   dayName,
@@ -47,6 +48,62 @@ test.describe('Item detail', () => {
     await app.sees('No reviews yet');
     await app.follow('Stove');
     await expect(app.role('heading', 'Stove')).toBeVisible();
+  });
+
+  test('hands the days chosen in Search on to the request form', async ({
+    open,
+    place,
+    lender,
+    borrower,
+  }) => {
+    await publish(lender, { title: 'Tent', ...place });
+    await publish(lender, { title: 'Stove', ...north(place, 30) });
+    const [from, to] = [nextMonth(14), nextMonth(17)];
+    const app = await open(borrower, `/search?from=${from}&to=${to}`);
+    await app.follow('Tent');
+    await app.follow('Stove');
+    await expect(app.role('heading', 'Stove')).toBeVisible();
+    await app.tap('Request');
+    await expect(app.field('Start')).toHaveValue(new RegExp(`^${from}`));
+    await expect(app.field('End')).toHaveValue(new RegExp(`^${to}`));
+  });
+
+  test('draws the days of the item’s time zone, wherever the device is', async ({
+    open,
+    lender,
+    borrower,
+  }) => {
+    const { id } = await publish(lender, {
+      timeZone: 'Atlantic/Reykjavik',
+      blockedPeriods: [wholeDay(nextMonth(10))],
+    });
+    const app = await open(borrower, `/items/${id}`, {
+      timezoneId: 'Asia/Tokyo',
+    });
+    await app.tap('Next month');
+    await expect(app.role('img', /unavailable$/)).toHaveAccessibleName(
+      `${dayName(nextMonth(10))}, unavailable`,
+    );
+  });
+
+  test('an item that is two days overdue is not back yet', async ({
+    open,
+    server,
+    lender,
+    borrower,
+  }) => {
+    const { item, booking } = await rental(
+      { lender, borrower },
+      'return_pending',
+    );
+    await server.clock.moveTo(new Date(Date.parse(booking.end) + 2 * DAY));
+    const neighbour = await newMember(server, {
+      displayName: 'Sample neighbour',
+    });
+    const app = await open(neighbour, `/items/${item.id}`);
+    await app.sees('Not back yet');
+    await app.seesNo('Every day is free');
+    await expect(app.button('Request')).toBeDisabled();
   });
 
   test('a shared link opens the item after sign-in', async ({

@@ -1,20 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-// Route params go into the web address, so the card travels beside them.
-let lastOpened = null;
-
-/** The card that led to an item, so that its screen can draw before the item has loaded. */
-export const cardThatOpened = (id) =>
-  lastOpened?.id === id ? lastOpened : null;
-
-export function useOpenItem() {
+/** `from` and `to` are the days chosen in Search, which travel on to the request form. */
+export function useOpenItem({ from, to } = {}) {
   const navigation = useNavigation();
   return useCallback(
-    (card) => {
-      lastOpened = card;
-      navigation.push('ItemDetail', { id: card.id });
-    },
-    [navigation],
+    ({ id }) => navigation.push('ItemDetail', { id, from, to }),
+    [from, navigation, to],
   );
 }

@@ -31,8 +31,8 @@ export function CardSkeletons() {
 }
 
 /** Item cards: one column on a phone, and a grid in a wide window. When `about` changes, it starts from the top. */
-export function CardList({ about, onOpen, ...list }) {
-  const openItem = useOpenItem();
+export function CardList({ about, dates, onOpen, ...list }) {
+  const openItem = useOpenItem(dates);
   const open = useCallback(
     (card) => {
       onOpen?.();

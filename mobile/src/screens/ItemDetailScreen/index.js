@@ -1,63 +1,47 @@
-import { distanceKm, publicPoint } from '@nearlend/rules/geography';
-import { REFUSALS } from '@nearlend/rules/refusals';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDispatch, useSelector } from 'react-redux';
-import { itemCalls } from '../../api/items';
+import { useDispatch } from 'react-redux';
 import { ItemPresentation } from '../../components/items/ItemPresentation';
 import { PriceWithFees } from '../../components/items/PriceWithFees';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
 import { Card, Row } from '../../components/layout/Stack';
+import { useTopRoom } from '../../components/layout/banner-height';
 import { useSideRoom } from '../../components/layout/content-width';
 import { Button, IconButton } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Loaded } from '../../components/ui/Loaded';
 import { Text } from '../../components/ui/Text';
-import { cardThatOpened } from '../../hooks/useOpenItem';
 import { linkToItem } from '../../navigation/links';
 import { shareLink } from '../../services/share';
-import { selectArea } from '../../store/browsing';
 import { toastShown } from '../../store/toast';
 import { useStyles } from './ItemDetailScreen.styles';
-import { Availability } from './components/Availability';
+import { Availability, NOT_BACK_YET } from './components/Availability';
 import { LenderItems } from './components/LenderItems';
 import { Reviews } from './components/Reviews';
-
-const GONE = [
-  REFUSALS.ITEM_DELETED,
-  REFUSALS.NOT_FOUND,
-  REFUSALS.INVALID_INPUT,
-].map(({ code }) => code);
+import { useShownItem } from './hooks/useShownItem';
 
 export function ItemDetailScreen({
   navigation,
   route: {
-    params: { id },
+    params: { id, from, to },
   },
 }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const sideRoom = useSideRoom();
-  const { top } = useSafeAreaInsets();
-  const { origin } = useSelector(selectArea);
-  const query = itemCalls.useItemQuery(id);
-  const item = query.currentData ?? cardThatOpened(id);
-  const gone = GONE.includes(query.error?.code);
+  const top = useTopRoom();
+  const { query, item, distanceKm, whyGone } = useShownItem(id);
+  const dates = { from, to };
 
-  if (gone || !item) {
-    const body =
-      query.error?.code === REFUSALS.ITEM_DELETED.code
-        ? query.error.message
-        : 'The link may be incomplete.';
+  if (whyGone || !item) {
     return (
       <Screen header={<Header title="Item" onBack={navigation.goBack} />}>
-        {gone ? (
+        {whyGone ? (
           <EmptyState
             icon="cube-outline"
             title="This item is not listed"
-            body={body}
+            body={whyGone}
           >
             <Button
               label="See what is nearby"
@@ -94,8 +78,9 @@ export function ItemDetailScreen({
           label="Request"
           grow
           writes
-          disabled={paused}
-          onPress={() => navigation.navigate('RequestForm', { id })}
+          disabled={paused || item.notBackYet}
+          note={item.notBackYet && NOT_BACK_YET}
+          onPress={() => navigation.navigate('RequestForm', { id, ...dates })}
         />
       )}
     </Row>
@@ -106,11 +91,7 @@ export function ItemDetailScreen({
       <Scroll padding={0}>
         <ItemPresentation
           item={item}
-          distanceKm={
-            origin && item.lat !== undefined
-              ? distanceKm(origin, publicPoint(item))
-              : item.distanceKm
-          }
+          distanceKm={distanceKm}
           notice={
             paused && (
               <Card style={styles.paused}>
@@ -126,7 +107,7 @@ export function ItemDetailScreen({
               <>
                 <Availability item={loaded} />
                 <Reviews item={loaded} />
-                <LenderItems item={loaded} />
+                <LenderItems item={loaded} dates={dates} />
               </>
             )}
           </Loaded>

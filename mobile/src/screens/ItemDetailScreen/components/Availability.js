@@ -1,19 +1,36 @@
 import { DayCalendar } from '../../../components/form/DayCalendar';
 import { Card } from '../../../components/layout/Stack';
+import { InfoRow } from '../../../components/ui/InfoRow';
 import { Heading, Text } from '../../../components/ui/Text';
 import { daysOfPeriods } from '../../../services/days';
 
-export function Availability({ item }) {
-  const taken = daysOfPeriods(item.unavailablePeriods);
+export const NOT_BACK_YET = 'Not back yet';
+
+function FreeDays({ item }) {
+  const taken = daysOfPeriods(item.unavailablePeriods, item.timeZone);
   return (
-    <Card gap={4}>
-      <Heading>Availability</Heading>
+    <>
       <Text type="small" quiet>
         {taken.length > 0
           ? 'Crossed-out days are taken, in whole or in part.'
           : 'Every day is free.'}
       </Text>
-      <DayCalendar taken={taken} />
-    </Card>
+      <DayCalendar taken={taken} timeZone={item.timeZone} />
+    </>
   );
 }
+
+export const Availability = ({ item }) => (
+  <Card gap={item.notBackYet ? 12 : 4}>
+    <Heading>Availability</Heading>
+    {item.notBackYet ? (
+      <InfoRow
+        icon="hourglass-outline"
+        title={NOT_BACK_YET}
+        detail="Its last rental has not been returned, so it takes no requests for now."
+      />
+    ) : (
+      <FreeDays item={item} />
+    )}
+  </Card>
+);

@@ -7,8 +7,8 @@ import { Heading, Text } from '../../../components/ui/Text';
 import { Touch } from '../../../components/ui/Touch';
 import { useOpenItem } from '../../../hooks/useOpenItem';
 
-export function LenderItems({ item }) {
-  const open = useOpenItem();
+export function LenderItems({ item, dates }) {
+  const open = useOpenItem(dates);
   const others =
     itemCalls
       .useLenderItemsQuery(item.ownerId)
