@@ -1,27 +1,29 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import {
-  SafeAreaInsetsContext,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOnline } from '../../hooks/useOnline';
 import { navigator } from '../../navigation/navigator';
+import { countTap } from '../../services/double-taps';
 import { RECONNECT_TO_CONTINUE } from '../../store/events';
 import { toastDismissed } from '../../store/toast';
 import { column, stylesHook, TAB_BAR } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useTopOverlay } from '../ui/open-overlays';
 import { Row } from './Stack';
 import { BannerHeight } from './banner-height';
 
 const TOAST_MS = 5000;
+const ONE_LINE_BANNER = 32;
 
 function Toast() {
   const styles = useStyles();
   const dispatch = useDispatch();
   const toast = useSelector((state) => state.toast);
+  useAnnouncement(toast?.text);
   if (!toast) return null;
   return (
     <Snackbar
@@ -33,12 +35,15 @@ function Toast() {
       action={
         toast.opens && {
           label: 'Open',
-          onPress: () => navigator.navigate(...toast.opens),
+          onPress: (event) =>
+            countTap('toast', event) && navigator.navigate(...toast.opens),
         }
       }
       onDismiss={() => dispatch(toastDismissed())}
     >
-      {toast.text}
+      <Text type="small" tone="inverseOnSurface">
+        {toast.text}
+      </Text>
     </Snackbar>
   );
 }
@@ -48,18 +53,18 @@ export function AppFrame({ children }) {
   const styles = useStyles();
   const online = useOnline();
   const insets = useSafeAreaInsets();
-  const [bannerHeight, setBannerHeight] = useState(0);
-  // The banner takes over the room for the status bar.
-  const remaining = useMemo(
-    () => (online ? insets : { ...insets, top: 0 }),
-    [insets, online],
+  const covered = useTopOverlay() !== undefined;
+  const [bannerHeight, setBannerHeight] = useState(
+    insets.top + ONE_LINE_BANNER,
   );
+  useAnnouncement(!online && `Offline. ${RECONNECT_TO_CONTINUE}`);
 
   return (
-    <View style={styles.frame}>
+    <View collapsable={false} aria-hidden={covered} style={styles.frame}>
       {!online && (
         <Row
           role="status"
+          aria-live="polite"
           wrap
           style={[styles.banner, { paddingTop: insets.top + 6 }]}
           onLayout={({ nativeEvent }) =>
@@ -75,11 +80,9 @@ export function AppFrame({ children }) {
           </Text>
         </Row>
       )}
-      <SafeAreaInsetsContext.Provider value={remaining}>
-        <BannerHeight.Provider value={online ? 0 : bannerHeight}>
-          {children}
-        </BannerHeight.Provider>
-      </SafeAreaInsetsContext.Provider>
+      <BannerHeight.Provider value={online ? 0 : bannerHeight}>
+        {children}
+      </BannerHeight.Provider>
       <Toast />
     </View>
   );

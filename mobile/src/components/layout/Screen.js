@@ -2,13 +2,14 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, GUTTER, stylesHook, WIDTH } from '../../theme';
-import { BannerHeight } from './banner-height';
+import { BannerHeight, useTopRoom } from './banner-height';
 import { ContentWidth } from './content-width';
 
 /** A page clear of the system bars and the keyboard. `footer` sticks to the bottom. */
 export function Screen({ header, footer, wide, bleed, children }) {
   const styles = useStyles();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const top = useTopRoom();
   const bannerHeight = useContext(BannerHeight);
   const maxWidth = wide ? WIDTH.wide : WIDTH.readable;
   const width = column(maxWidth);

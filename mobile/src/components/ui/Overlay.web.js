@@ -1,8 +1,14 @@
 import { Modal } from 'react-native';
+import { useTapShield } from '../../hooks/useTapShield';
+import { BannerHeight } from '../layout/banner-height';
 
 // On the web, Modal brings the focus trap and the Escape key.
-export const Overlay = ({ name, onClose, children }) => (
-  <Modal transparent aria-label={name} onRequestClose={onClose}>
-    {children}
-  </Modal>
-);
+export function Overlay({ name, onClose, children }) {
+  useTapShield();
+  return (
+    <Modal transparent aria-label={name} onRequestClose={onClose}>
+      {/* It covers the offline banner too. */}
+      <BannerHeight.Provider value={0}>{children}</BannerHeight.Provider>
+    </Modal>
+  );
+}

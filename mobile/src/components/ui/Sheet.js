@@ -5,6 +5,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { countTap } from '../../services/double-taps';
 import {
   column,
   covering,
@@ -33,7 +34,9 @@ export function Sheet({ title, onClose, children }) {
         <View
           style={styles.backdrop}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) =>
+            countTap('backdrop', event) && onClose()
+          }
         />
         <View
           style={[

@@ -1,5 +1,29 @@
+import { Children, useState } from 'react';
+import { Platform } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../theme';
+
+// Browsers would otherwise widen a text to its longest word, whatever that pushes out.
+const FITS = { minWidth: 0, maxWidth: '100%' };
+const LIVE_ROLES = ['alert', 'status'];
+
+const wordsOf = (children) =>
+  Children.toArray(children)
+    .map((child) => (child.props ? wordsOf(child.props.children) : child))
+    .join('');
+
+/** A phone's Text ignores `aria-live`, and its roles announce nothing. */
+function LiveText(props) {
+  const words = wordsOf(props.children);
+  // A message is news from the start, and any other text once it changes.
+  const [silent, setSilent] = useState(
+    LIVE_ROLES.includes(props.role) ? null : words,
+  );
+  if (silent !== null && silent !== words) setSilent(null);
+  useAnnouncement(silent === null && words);
+  return <PaperText accessibilityLiveRegion="polite" {...props} />;
+}
 
 /** `type` is a step of the type scale, and `tone` a colour role. */
 export function Text({
@@ -12,11 +36,14 @@ export function Text({
   ...props
 }) {
   const color = useColors()[quiet ? 'onSurfaceVariant' : tone];
+  const live = props['aria-live'] || LIVE_ROLES.includes(props.role);
+  const Words = live && Platform.OS !== 'web' ? LiveText : PaperText;
   return (
-    <PaperText
+    <Words
       variant={type}
       style={[
         { color, flexShrink: 1 },
+        Platform.OS === 'web' && FITS,
         centre && { textAlign: 'center' },
         grow && { flex: 1 },
         style,
