@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { filesOfList } from '../services/photos/browser-files';
 import { useLatest } from './useLatest';
 
 export function usePhotoDrops(onFiles) {
@@ -12,7 +13,7 @@ export function usePhotoDrops(onFiles) {
         setDragging(false);
         if (files.length === 0) return;
         event.preventDefault();
-        latest.current([...files].map((blob) => ({ blob })));
+        latest.current(filesOfList(files));
       };
       const stop = new AbortController();
       const listen = (name, listener) =>

@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { pickPhotos } from '../services/photos/pick-photos';
 import {
   addPhotos,
@@ -8,8 +9,42 @@ import {
   photosProblem,
   sendPhoto,
 } from '../services/photos/uploads';
-import { photoByKey } from '../store/photos';
+import { photoByKey, pickTaken } from '../store/photos';
+import { selectUser } from '../store/session';
 import { useLatest } from './useLatest';
+
+const leftOutNotice = ({ others, extra, max }) =>
+  [
+    others === 1 && '1 file is not a photo, and was left out.',
+    others > 1 && `${others} files are not photos, and were left out.`,
+    extra > 0 &&
+      `You can have ${max} photos, so ${extra} ${extra === 1 ? 'was' : 'were'} left out.`,
+  ]
+    .filter(Boolean)
+    .join(' ') || null;
+
+/** Names this form for the picker, and passes on what was picked for it while the app was ended. */
+function useDestination(purpose, onRecovered) {
+  const dispatch = useDispatch();
+  const route = useContext(NavigationRouteContext);
+  const destination = {
+    ownerId: useSelector((state) => selectUser(state)?.id),
+    purpose,
+    screen: route?.name ?? null,
+    id: route?.params?.id ?? null,
+  };
+  const files = useSelector(
+    ({ photos: { recovered } }) =>
+      shallowEqual(recovered?.destination, destination) && recovered.files,
+  );
+  const latest = useLatest(onRecovered);
+  useEffect(() => {
+    if (!files) return;
+    dispatch(pickTaken());
+    latest.current(files);
+  }, [dispatch, files, latest]);
+  return destination;
+}
 
 /** An ordered list of photos that upload in the background. With `max` 1, a new photo replaces the old. */
 export function usePhotoList({ keys, onChange, purpose, max }) {
@@ -31,17 +66,21 @@ export function usePhotoList({ keys, onChange, purpose, max }) {
   function add(files) {
     if (files.length === 0) return;
     const room = max - keptOnAdding().length;
-    const leftOut = files.length - room;
+    const photos = files.filter(({ isPhoto }) => isPhoto);
     setNotice(
-      leftOut > 0
-        ? `You can have ${max} photos, so ${leftOut} ${leftOut === 1 ? 'was' : 'were'} left out.`
-        : null,
+      leftOutNotice({
+        others: files.length - photos.length,
+        extra: photos.length - room,
+        max,
+      }),
     );
+    if (photos.length === 0) return;
     setKeys([
       ...keptOnAdding(),
-      ...dispatch(addPhotos(files.slice(0, room), purpose)),
+      ...dispatch(addPhotos(photos.slice(0, room), purpose)),
     ]);
   }
+  const destination = useDestination(purpose, add);
 
   return {
     photos: keys.map((key) => photoByKey(stored, key)),
@@ -49,10 +88,11 @@ export function usePhotoList({ keys, onChange, purpose, max }) {
     notice,
     add,
     async pick(source) {
-      const { files, problem } = await pickPhotos(
-        source,
-        max - keptOnAdding().length,
-      );
+      const room = max - keptOnAdding().length;
+      const { files, problem } = await pickPhotos(source, {
+        room,
+        destination,
+      });
       if (problem) setNotice(problem);
       else add(files);
     },
@@ -64,11 +104,26 @@ export function usePhotoList({ keys, onChange, purpose, max }) {
       const others = keys.filter((other) => other !== key);
       setKeys([...others.slice(0, index), key, ...others.slice(index)]);
     },
+    /** Empties the list, and gives its keys to a caller that will discard them. */
+    handOver() {
+      const given = latest.current.keys;
+      latest.current.keys = [];
+      setKeys([]);
+      setNotice(null);
+      return given;
+    },
     retry: (key) => dispatch(sendPhoto(key)),
     /** Waits for the uploads, and rejects if one has failed. */
     async urls() {
       const photos = await dispatch(awaitPhotos(() => latest.current.keys));
-      if (photosProblem(photos)) throw { message: photosProblem(photos) };
+      const holds = (state) =>
+        Boolean(
+          photosProblem(
+            latest.current.keys.map((key) => photoByKey(state.photos, key)),
+          ),
+        );
+      if (photosProblem(photos))
+        throw { message: photosProblem(photos), holds };
       return photos.map(({ url }) => url);
     },
   };

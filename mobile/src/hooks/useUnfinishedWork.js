@@ -1,6 +1,10 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-import { discardStrayPhotos, resumePhotos } from '../services/photos/uploads';
+import { recoverInterruptedPick } from '../services/photos/pick-photos';
+import {
+  discardStrayPhotos,
+  resumePhotos,
+} from '../services/photos/resume-photos';
 import { useOnline } from './useOnline';
 
 /** Goes on with what the end of the app, of a sign-in or of a connection cut short. */
@@ -10,6 +14,7 @@ export function useUnfinishedWork() {
 
   useEffect(() => {
     dispatch(discardStrayPhotos());
+    dispatch(recoverInterruptedPick());
   }, [dispatch]);
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import { mergePeriods } from '@nearlend/rules/periods';
 import { DAY, millis, MINUTE } from '@nearlend/rules/time';
+import { serverNow } from '../api/server-time';
 
 /*
  * A day is "yyyy-MM-dd" in `zone`: an item's `timeZone`, or the device's own if that
@@ -22,7 +23,7 @@ const utcDay = (time) => new Date(time).toISOString().slice(0, 10);
 export const daysAfter = (day, count) => utcDay(millis(day) + count * DAY);
 export const dayOf = (instant, zone) =>
   utcDay(millis(instant) + offsetAt(instant, zone));
-export const today = (zone) => dayOf(new Date(), zone);
+export const today = (zone) => dayOf(serverNow(), zone);
 export const aYearAhead = (zone) => daysAfter(today(zone), 365);
 
 /** A day's first instant. Where clocks change at midnight, a day has no midnight, or two. */

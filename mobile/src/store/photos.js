@@ -10,15 +10,16 @@ export const PhotoState = Object.freeze({
 
 /**
  * Photos picked on this device, by key. `kept` outlives the app, and `live`
- * holds the preview and progress, which do not.
+ * holds the preview and progress, which do not. `recovered` is a pick that waits
+ * for the form that asked for it.
  */
 export const photosSlice = createSlice({
   name: 'photos',
-  initialState: { kept: {}, live: {} },
+  initialState: { kept: {}, live: {}, recovered: null },
   reducers: {
-    photoAdded(state, { payload: { key, ownerId, purpose, previewUri } }) {
+    photoAdded(state, { payload: { key, ownerId, purpose } }) {
       state.kept[key] = { ownerId, purpose, state: PhotoState.WORKING };
-      state.live[key] = { previewUri, progress: 0 };
+      state.live[key] = { progress: 0 };
     },
     // A result for a photo that was removed meanwhile changes nothing.
     photoChanged(state, { payload: { key, ...changes } }) {
@@ -31,13 +32,25 @@ export const photosSlice = createSlice({
       delete state.kept[key];
       delete state.live[key];
     },
+    pickRecovered(state, { payload: pick }) {
+      state.recovered = pick;
+    },
+    pickTaken(state) {
+      state.recovered = null;
+    },
   },
   extraReducers: (builder) =>
     builder.addCase(signedOut, () => photosSlice.getInitialState()),
 });
 
-export const { photoAdded, photoChanged, photoProgressed, photoRemoved } =
-  photosSlice.actions;
+export const {
+  photoAdded,
+  photoChanged,
+  photoProgressed,
+  photoRemoved,
+  pickRecovered,
+  pickTaken,
+} = photosSlice.actions;
 
 /** A photo that an item already has is keyed by its URL, and needs no entry. */
 export function photoByKey(photos, key) {

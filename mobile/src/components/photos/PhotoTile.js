@@ -16,9 +16,9 @@ const STATE_IN_WORDS = {
   [PhotoState.UNUSABLE]: 'cannot be used',
 };
 
-const Caption = ({ icon, label, tone }) => (
+const Caption = ({ icon, size = 22, label, tone }) => (
   <>
-    <Icon name={icon} size={22} tone={tone} />
+    <Icon name={icon} size={size} tone={tone} />
     <Text
       type="caption"
       tone={tone}
@@ -64,16 +64,18 @@ export function PhotoTile({
         onPress={failed ? onRetry : onOpen}
         style={[styles.face, broken && styles.broken]}
       >
-        {broken ? (
-          <Caption
-            icon={failed ? 'refresh' : 'alert-circle-outline'}
-            label={failed ? 'Retry' : 'Unusable'}
-            tone="error"
-          />
-        ) : (
-          Boolean(previewUri ?? url) && (
-            <Photo uri={previewUri} path={url} style={covering} />
-          )
+        {Boolean(previewUri ?? url) && (
+          <Photo uri={previewUri} path={url} style={covering} />
+        )}
+        {broken && (
+          <View style={styles.badge}>
+            <Caption
+              icon={failed ? 'refresh' : 'alert-circle-outline'}
+              size={14}
+              label={failed ? 'Retry' : 'Unusable'}
+              tone="error"
+            />
+          </View>
         )}
         {isCover && state === PhotoState.UPLOADED && (
           <Tag label="Cover" tone="onFill" style={styles.foot} />
@@ -118,9 +120,18 @@ const useStyles = stylesHook((colors) => ({
     backgroundColor: colors.surfaceVariant,
   },
   broken: {
-    backgroundColor: colors.errorContainer,
-    borderWidth: 1,
+    justifyContent: 'flex-end',
+    borderWidth: 2,
     borderColor: colors.error,
+  },
+  badge: {
+    ...centred,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 2,
+    paddingVertical: 3,
+    backgroundColor: colors.errorContainer,
   },
   add: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.primary },
   lit: { backgroundColor: colors.primaryContainer },

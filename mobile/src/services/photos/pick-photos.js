@@ -1,4 +1,7 @@
-import * as ImagePicker from 'expo-image-picker';
+import { navigator } from '../../navigation/navigator';
+import { pickRecovered } from '../../store/photos';
+import { selectUser } from '../../store/session';
+import { openPicker, takeInterruptedPick } from './open-picker';
 
 export const PhotoSource = Object.freeze({
   GALLERY: 'gallery',
@@ -13,33 +16,14 @@ const REFUSED = {
 };
 const FAILED = 'That could not be opened as a photo. Try another.';
 
-const OPTIONS = { mediaTypes: ['images'], quality: 1 };
-
-// A browser's file has no `uri` to preview: drawing it at full size takes as long as compressing it, and stalls typing.
-const filesOf = (result) =>
-  (result?.assets ?? []).map(({ uri, file }) =>
-    file ? { blob: file } : { uri },
-  );
-
-async function launch(source, room) {
-  // The system's gallery picker needs no permission up front. Old systems refuse at launch.
-  if (source === PhotoSource.GALLERY) {
-    return ImagePicker.launchImageLibraryAsync({
-      ...OPTIONS,
-      allowsMultipleSelection: room > 1,
-      selectionLimit: room,
-      orderedSelection: true,
-    });
-  }
-  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-  if (!granted) throw new Error('No camera permission');
-  return ImagePicker.launchCameraAsync(OPTIONS);
-}
-
-/** Gives `{ files }`, which is empty if the member backed out, or `{ problem }`. */
-export async function pickPhotos(source, room) {
+/**
+ * Gives `{ files }`, which is empty if the member backed out, or `{ problem }`.
+ * `destination` is `{ ownerId, purpose, screen, id }`: whose they are, and for which form.
+ */
+export async function pickPhotos(source, { room, destination }) {
+  const camera = source === PhotoSource.CAMERA;
   try {
-    return { files: filesOf(await launch(source, room)) };
+    return { files: await openPicker({ camera, room, destination }) };
   } catch (error) {
     return {
       problem: /permission/i.test(`${error.code} ${error.message}`)
@@ -49,6 +33,18 @@ export async function pickPhotos(source, room) {
   }
 }
 
-/** Android may end the app while the camera is open. The photo then waits here. */
-export const photosLeftWaiting = async () =>
-  filesOf(await ImagePicker.getPendingResultAsync());
+/** If the system ended the app behind the picker, opens the form that asked, which then takes the photos. */
+export const recoverInterruptedPick = () => async (dispatch, getState) => {
+  const pick = await takeInterruptedPick().catch(() => null);
+  const isTheirs = () =>
+    pick.destination.ownerId === selectUser(getState())?.id;
+  if (!pick || !isTheirs()) return;
+  dispatch(pickRecovered(pick));
+
+  const { screen, id } = pick.destination;
+  // Profile setup is no screen of the navigator, and shows by itself.
+  if (!screen) return;
+  if (!navigator.isReady())
+    await new Promise((resolve) => navigator.addListener('ready', resolve));
+  if (isTheirs()) navigator.navigate(screen, id ? { id } : undefined);
+};

@@ -2,6 +2,7 @@ import { REFUSALS } from '@nearlend/rules/refusals';
 import pLimit from 'p-limit';
 import { NO_ANSWER } from '../../api/http';
 import { uploadPhoto } from '../../api/media';
+import { persistor } from '../../store';
 import {
   photoAdded,
   photoByKey,
@@ -12,12 +13,10 @@ import {
 } from '../../store/photos';
 import { selectUser } from '../../store/session';
 import { newId } from '../ids';
-import { compressPhoto } from './compress-photo';
-import { keepFile, openFile, removeFile } from './photo-files';
+import { preparePhoto, removeKept } from './prepare-photo';
 
 /* Takes each picked photo through keep, compress and upload, whichever screen is open. */
 
-const compressInTurn = pLimit(2);
 const uploadInTurn = pLimit(3);
 
 const UNREADABLE =
@@ -30,35 +29,14 @@ const HOPELESS = [
 ].map(({ code }) => code);
 
 const running = new Map();
-const originalOf = (key) => `${key}-original`;
 
-// If the device's storage is full, the upload can still go ahead from memory.
-const attempt = (promise) =>
-  promise.then(
-    () => true,
-    () => false,
-  );
+export const isUnderWay = (key) => running.has(key);
 
-/** Gives the compressed `file`, or a `failure`. The upload need not wait for `keeping`, the copy onto the device. */
-async function prepare(key, picked, signal) {
-  const open = (name) => openFile(name).catch(() => null);
-  const done = !picked && (await open(key));
-  if (done) return { file: done };
-
-  const originalKept = picked && attempt(keepFile(originalOf(key), picked));
-  const original = picked ?? (await open(originalOf(key)));
-  const { file, failure } = await compressInTurn(
-    () => !signal.aborted && compressPhoto(original),
-  ).then(
-    (file) => ({ file }),
-    (failure) => ({ failure }),
-  );
-  async function keepInPlaceOfOriginal() {
-    await originalKept;
-    if (file && (await attempt(keepFile(key, file))))
-      await attempt(removeFile(originalOf(key)));
-  }
-  return { file, failure, keeping: keepInPlaceOfOriginal() };
+// If decoding ends the app, the next launch must find this count in storage.
+function countRead(key, { dispatch, getState }) {
+  const { unfinishedReads = 0 } = photoByKey(getState().photos, key);
+  dispatch(photoChanged({ key, unfinishedReads: unfinishedReads + 1 }));
+  return persistor.flush();
 }
 
 async function upload(key, file, store) {
@@ -99,7 +77,11 @@ async function process(key, picked, store) {
   store.dispatch(
     photoChanged({ key, state: PhotoState.WORKING, problem: null }),
   );
-  const { file, failure, keeping } = await prepare(key, picked, store.signal);
+  const { file, failure, keeping } = await preparePhoto(key, picked, {
+    signal: store.signal,
+    beforeReading: () => countRead(key, store),
+  });
+  store.dispatch(photoChanged({ key, unfinishedReads: 0 }));
   const outcome = file
     ? await upload(key, file, store)
     : outcomeOfFailed(failure);
@@ -131,7 +113,6 @@ export const addPhotos = (files, purpose) => (dispatch, getState) =>
         key,
         purpose,
         ownerId: selectUser(getState()).id,
-        previewUri: file.uri,
       }),
     );
     dispatch(sendPhoto(key, file));
@@ -145,47 +126,15 @@ export const discardPhotos = (keys) => (dispatch) =>
       work?.abort.abort();
       dispatch(photoRemoved(key));
       await work?.finished;
-      await Promise.all(
-        [key, originalOf(key)].map((name) => attempt(removeFile(name))),
-      );
+      await removeKept(key);
     }),
   );
 
 /** Waits for the uploads under way among `getKeys()`, which may change meanwhile. Gives the photos. */
 export const awaitPhotos = (getKeys) => async (dispatch, getState) => {
-  const underWay = () => getKeys().filter((key) => running.has(key));
+  const underWay = () => getKeys().filter(isUnderWay);
   while (underWay().length > 0) await running.get(underWay()[0]).finished;
   return getKeys().map((key) => photoByKey(getState().photos, key));
-};
-
-/** Picks up where a reload, a sign-in or a lost connection left off. */
-export const resumePhotos = () => async (dispatch, getState) => {
-  const { photos } = getState();
-  for (const [key, { ownerId, state }] of Object.entries(photos.kept)) {
-    if (ownerId !== selectUser(getState())?.id) continue;
-    if (state === PhotoState.WORKING || state === PhotoState.FAILED)
-      dispatch(sendPhoto(key));
-    else if (!photos.live[key])
-      dispatch(
-        photoProgressed({
-          key,
-          previewUri: (await openFile(key).catch(() => null))?.uri,
-        }),
-      );
-  }
-};
-
-/** Only drafts outlive their screen, so at launch any other photo is left over. */
-export const discardStrayPhotos = () => (dispatch, getState) => {
-  const { drafts, photos } = getState();
-  const inDrafts = Object.values(drafts.byName).flatMap(
-    ({ photoKeys }) => photoKeys,
-  );
-  return dispatch(
-    discardPhotos(
-      Object.keys(photos.kept).filter((key) => !inDrafts.includes(key)),
-    ),
-  );
 };
 
 /** Why these photos cannot be used yet, or undefined. */

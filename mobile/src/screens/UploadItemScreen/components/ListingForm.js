@@ -1,8 +1,8 @@
-import { characterCount } from '@nearlend/rules/checks';
 import { LIMITS } from '@nearlend/rules/limits';
+import { visibleLength } from '@nearlend/rules/visible-text';
 import { PhotoPurpose } from '@nearlend/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { TextField } from '../../../components/form/TextField';
 import { Header } from '../../../components/layout/Header';
@@ -13,12 +13,10 @@ import { PhotosField } from '../../../components/photos/PhotosField';
 import { Button } from '../../../components/ui/Button';
 import { useConfirm } from '../../../components/ui/Confirm';
 import { Problem, Text } from '../../../components/ui/Text';
-import { useLatest } from '../../../hooks/useLatest';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useListingDraft } from '../../../hooks/useListingDraft';
 import { usePhotoList } from '../../../hooks/usePhotoList';
 import { usePublish } from '../../../hooks/usePublish';
-import { photosLeftWaiting } from '../../../services/photos/pick-photos';
 import { toastShown } from '../../../store/toast';
 import { BlockedDaysField } from './BlockedDaysField';
 import { CategoryTiles } from './CategoryTiles';
@@ -36,7 +34,7 @@ const DISCARD = {
 };
 
 function countNear(text, max) {
-  const count = characterCount(text.trim());
+  const count = visibleLength(text);
   return count > 0.8 * max && `${count} of ${max}`;
 }
 
@@ -56,12 +54,6 @@ export function ListingForm({ item }) {
     purpose: PhotoPurpose.ITEM,
     max: LIMITS.itemPhotos,
   });
-  const latestPhotos = useLatest(photos);
-  useEffect(
-    () =>
-      void photosLeftWaiting().then((files) => latestPhotos.current.add(files)),
-    [latestPhotos],
-  );
 
   // A new listing waits as a draft. An edit left half done would be a surprise later, so it is settled now.
   const leave = useLeaveGuard(
