@@ -1,10 +1,13 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { Catch, Dependencies, HttpException } from '@nestjs/common';
-import { isConnectionFailure } from '../database/failures.js';
+import { isConnectionFailure, isDiskFull } from '../database/failures.js';
 import { LOG } from './log.js';
 import { Refusal } from './refusal.js';
 
 function classify(error) {
+  const fault = error instanceof Refusal ? error.cause : error;
+  if (fault && isDiskFull(fault))
+    return new Refusal(REFUSALS.DISK_FULL, {}, fault);
   if (error instanceof Refusal) return error;
   // What Express and Nest refuse before a route runs.
   if (error instanceof HttpException || error.expose) {
@@ -26,7 +29,9 @@ function classify(error) {
 /** Turns anything thrown into a refusal that is safe to show, and logs our own faults. */
 export function asRefusal(error, log) {
   const refusal = classify(error);
-  if (refusal.status >= 500)
+  // A shortage of space is logged once, where it is found. A line for each refusal would add to it.
+  const foreseen = refusal.code === REFUSALS.DISK_FULL.code && !refusal.cause;
+  if (refusal.status >= 500 && !foreseen)
     log.error({ err: refusal.cause ?? refusal }, refusal.code);
   return refusal;
 }

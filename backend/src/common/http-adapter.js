@@ -1,5 +1,6 @@
 import { createServer, IncomingMessage, ServerResponse } from 'node:http';
 import { ExpressAdapter } from '@nestjs/platform-express';
+import { onBehalfOf } from './caller.js';
 
 // Longer than a proxy's usual 60 s, so that it never reuses a connection just as we close it.
 const KEEP_ALIVE_MS = 75_000;
@@ -29,7 +30,8 @@ export class HttpAdapter extends ExpressAdapter {
         ServerResponse: Response,
         keepAliveTimeout: KEEP_ALIVE_MS,
       },
-      express,
+      // The guards fill the caller in.
+      (request, response) => onBehalfOf({}, express, request, response),
     );
   }
 }

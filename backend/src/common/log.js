@@ -10,7 +10,18 @@ const describeError = ({ name, message, code, stack }) => ({
   stack,
 });
 
-export const createLog = (settings, destination) =>
+const MOST_UNWRITTEN_BYTES = 2 ** 20;
+
+/** Standard output may be a file on a full disk. Its lines then wait, up to a limit, and the server goes on. */
+const standardOutput = () =>
+  pino
+    .destination({ maxLength: MOST_UNWRITTEN_BYTES })
+    .on('error', () => {})
+    .on('drop', function tryAgain() {
+      this.write('');
+    });
+
+export const createLog = (settings, destination = standardOutput()) =>
   pino(
     {
       level: settings.logLevel,

@@ -18,3 +18,8 @@ export async function makeSyncedFolder(path) {
   for (let made = path; made !== dirname(firstMade); made = dirname(made))
     await syncPath(dirname(made));
 }
+
+/** A `catch` for work on the files of a running server, which may remove one at any moment. */
+export function unlessGone(error) {
+  if (error.code !== 'ENOENT') throw error;
+}

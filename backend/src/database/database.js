@@ -1,26 +1,44 @@
 import { randomUUID } from 'node:crypto';
 import { PrismaClient } from '#prisma';
+import { HOUR } from '@nearlend/rules/time';
 import { PrismaPg } from '@prisma/adapter-pg';
 import { Pool } from './pool.js';
+import { embeddedTerms, leftAsFound, postgresTerms } from './session-terms.js';
+import { WAIT_MS } from './turns.js';
+import { tidyTables, trimLog } from './upkeep.js';
 
-const WAIT_MS = 20_000;
+const EMBEDDED_POOL = {
+  // The engine is one session, so more connections would only queue there.
+  max: 1,
+  lead: 0.1,
+  termsFor: leftAsFound,
+  connectionTimeoutMillis: WAIT_MS,
+};
+
+const POSTGRES_POOL = {
+  max: 12,
+  lead: 1,
+  termsFor: postgresTerms,
+  connectionTimeoutMillis: 10_000,
+  remote: true,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 export class Database {
   #commitListeners = new WeakMap();
   #statementNames = new WeakMap();
-  #stopEngine;
+  #closers = [];
+  #writesPaused = false;
 
-  /** `connection` holds pg's options. `stopEngine` runs once the pool has closed. */
-  constructor(connection, { embedded, stopEngine }) {
+  /** `connection` holds pg's options. `engine` is the embedded one, if this process runs it. */
+  constructor(connection, { embedded, engine }) {
     this.embedded = embedded;
-    this.#stopEngine = stopEngine;
+    this.engine = engine;
     this.pool = new Pool({
       ...connection,
-      // The embedded engine is one session, so more connections would only queue there.
-      max: embedded ? 1 : 12,
+      ...(embedded ? EMBEDDED_POOL : POSTGRES_POOL),
       idleTimeoutMillis: 0,
-      connectionTimeoutMillis: WAIT_MS,
-      options: '-c TimeZone=UTC -c jit=off',
     });
 
     this.client = new PrismaClient({
@@ -37,7 +55,8 @@ export class Database {
         this.#commitListeners.set(tx, listeners);
         return work(tx);
       },
-      { maxWait: WAIT_MS, timeout },
+      // The pool decides how long to wait for a connection.
+      { maxWait: HOUR, timeout },
     );
     for (const listener of listeners) listener();
     return result;
@@ -68,15 +87,37 @@ export class Database {
     }
   }
 
-  /** The embedded engine has no background workers to do this. */
-  async tidy() {
-    if (this.embedded) await this.pool.query('VACUUM ANALYZE');
+  /** For a full disk. Callers that were already admitted may still write. */
+  pauseWrites(paused) {
+    this.#writesPaused = paused;
+    if (this.embedded) this.pool.termsFor = embeddedTerms(paused);
   }
 
+  /** Upkeep of the embedded database. Gives the tables that needed some. */
+  async tidy(signal) {
+    if (!this.embedded) return [];
+    await trimLog(this.pool);
+    return this.#writesPaused ? [] : tidyTables(this.pool, signal);
+  }
+
+  /** Settles as `work` does, unless the embedded engine dies first. Then it throws the reason. */
+  async whileAlive(work) {
+    return this.engine ? this.engine.whileAlive(work) : work;
+  }
+
+  afterClose(closer) {
+    this.#closers.push(closer);
+  }
+
+  /** If the embedded engine has died, this throws the reason, which says more than any failed query. */
   async close() {
     await this.client.$disconnect();
     await this.pool.end();
-    await this.#stopEngine?.();
+    try {
+      await this.engine?.stop();
+    } finally {
+      for (const closer of this.#closers) await closer();
+    }
   }
 }
 

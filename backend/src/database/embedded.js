@@ -1,32 +1,19 @@
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
-import { mkdtemp, readFile, realpath, rm, writeFile } from 'node:fs/promises';
+import { existsSync, writeFileSync } from 'node:fs';
+import { readFile, realpath, rm } from 'node:fs/promises';
 import { connect } from 'node:net';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { Worker } from 'node:worker_threads';
 import lockfile from 'proper-lockfile';
+import { freeBytes, MB } from '../common/free-space.js';
 import { OperatorError } from '../common/operator-error.js';
 import { makeSyncedFolder } from '../common/synced-files.js';
-import { Database } from './database.js';
+import { ReserveFile } from './reserve-file.js';
+import { guestSocketIn, joinEngine, startEngine } from './start-engine.js';
 
-const SOCKET_NAME = '.s.PGSQL.5432';
 const LOCK_STALE_MS = 3000;
 
 // A socket's path has a short length limit, so the data folder only points at it.
 const pointerIn = (dataDir) => join(dataDir, 'database-socket');
-
-const connectTo = (socketDir, stopEngine) =>
-  new Database(
-    {
-      host: socketDir,
-      port: 5432,
-      user: 'postgres',
-      database: 'postgres',
-      ssl: false,
-    },
-    { embedded: true, stopEngine },
-  );
 
 async function liveSocketDir(dataDir) {
   if (!existsSync(pointerIn(dataDir))) return null;
@@ -35,7 +22,7 @@ async function liveSocketDir(dataDir) {
   ).split('\n');
   // A copy of a live folder points at the original's server.
   if (servedDir !== (await realpath(dataDir))) return null;
-  const probe = connect(join(socketDir, SOCKET_NAME));
+  const probe = connect(guestSocketIn(socketDir));
   try {
     await once(probe, 'connect');
     return socketDir;
@@ -69,43 +56,24 @@ async function lockFolder(dataDir) {
   }
 }
 
-async function startEngine(folder) {
-  const socketDir = await mkdtemp(join(tmpdir(), 'nearlend-'));
-  const workerData = { folder, socketPath: join(socketDir, SOCKET_NAME) };
-  const engine = new Worker(new URL('./embedded-engine.js', import.meta.url), {
-    workerData,
-  });
-  await once(engine, 'message');
-  const stop = async () => {
-    engine.postMessage('stop');
-    await once(engine, 'message');
-    await engine.terminate();
-    await rm(socketDir, { recursive: true, force: true });
-  };
-  return { socketDir, stop };
-}
-
-export async function openInMemory() {
-  const { socketDir, stop } = await startEngine(null);
-  return connectTo(socketDir, stop);
-}
-
 /** Two engines on one folder lose writes, so a second process joins the first or is refused. */
 export async function openEmbedded(dataDir, { mayJoin }) {
   await makeSyncedFolder(dataDir);
   const running = await liveSocketDir(dataDir);
-  if (running && mayJoin) return connectTo(running);
+  if (running && mayJoin) return joinEngine(running);
   if (running) throw inUse(dataDir);
 
+  // On a full disk, the lock and the pointer draw on the engine's reserve too.
+  const reserve = new ReserveFile(dataDir);
+  if (freeBytes(dataDir) < MB) reserve.giveUpSome();
   const unlock = await lockFolder(dataDir);
-  const { socketDir, stop } = await startEngine(join(dataDir, 'database'));
-  await writeFile(
-    pointerIn(dataDir),
-    `${socketDir}\n${await realpath(dataDir)}`,
-  );
-  return connectTo(socketDir, async () => {
-    await rm(pointerIn(dataDir), { force: true });
-    await stop();
-    await unlock();
+  const database = await startEngine({
+    folder: join(dataDir, 'database'),
+    durable: true,
   });
+  const pointer = `${database.engine.socketDir}\n${await realpath(dataDir)}`;
+  reserve.spendOn(() => writeFileSync(pointerIn(dataDir), pointer));
+  database.afterClose(() => rm(pointerIn(dataDir), { force: true }));
+  database.afterClose(unlock);
+  return database;
 }

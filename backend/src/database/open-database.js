@@ -1,12 +1,14 @@
+import { unhurried } from '../common/caller.js';
 import { OperatorError } from '../common/operator-error.js';
 import { randomToken, Signer } from '../common/secrets.js';
 import { Database } from './database.js';
-import { openEmbedded, openInMemory } from './embedded.js';
+import { openEmbedded } from './embedded.js';
 import { migrate } from './migrations.js';
+import { startEngine } from './start-engine.js';
 
 /** Connects without touching the schema. With `mayJoin`, a running server's embedded database is shared. */
 export async function connectDatabase(settings, { mayJoin = false } = {}) {
-  if (settings.demo) return openInMemory();
+  if (settings.demo) return startEngine();
   if (!settings.databaseUrl) return openEmbedded(settings.dataDir, { mayJoin });
 
   const database = new Database(
@@ -34,7 +36,7 @@ export function refuseOtherCurrency(stored, settings) {
 
 /** Migrates, and gives the signer whose secret every server on this database shares. */
 export async function prepareDatabase(database, settings) {
-  await database.withConnection(migrate);
+  await unhurried(() => database.withConnection(migrate));
   const { installation } = database.client;
   await installation.createMany({
     data: [

@@ -1,23 +1,56 @@
 import pg from 'pg';
+import { currentCaller } from '../common/caller.js';
+import { WatchedConnection } from './connection.js';
+import { Turns } from './turns.js';
 
 /**
- * A pool that outlives database restarts. Prisma and the socket adapter never
- * give back a connection that died in their hands, so it takes those back itself.
+ * A pool that members share fairly, and that outlives database restarts. Prisma
+ * and the socket adapter never give back a connection that died in their hands,
+ * so it takes those back itself.
  */
 export class Pool extends pg.Pool {
-  #lent = new Set();
+  // Each connection that is out, with the function that ends its borrower's turn.
+  #lent = new Map();
+  #turns;
 
-  constructor(options) {
-    super(options);
-    this.on('acquire', (connection) => this.#lent.add(connection));
-    this.on('release', (error, connection) => this.#lent.delete(connection));
-    // A drop fails the query that was on the connection. Unheard, it would end the process too.
+  /** `termsFor(caller)` gives what a connection must agree to before it is lent. */
+  constructor({ lead, termsFor, ...options }) {
+    super({ ...options, Client: WatchedConnection });
+    this.termsFor = termsFor;
+    this.#turns = new Turns({ slots: options.max, lead });
+    this.on('release', (error, connection) => {
+      this.#lent.get(connection)?.();
+      this.#lent.delete(connection);
+    });
+    // An idle connection's drop needs no action. Unheard, it would end the process.
     this.on('error', () => {});
     this.on('connect', (connection) =>
-      connection
-        .on('error', () => {})
-        .on('end', () => this.#takeBack(connection)),
+      connection.on('end', () => this.#takeBack(connection)),
     );
+  }
+
+  connect(callback) {
+    const lending = this.#lend(currentCaller());
+    if (!callback) return lending;
+    lending.then(
+      (connection) => callback(undefined, connection, connection.release),
+      callback,
+    );
+  }
+
+  async #lend(caller) {
+    const endTurn = await this.#turns.take(caller);
+    let connection;
+    try {
+      connection = await super.connect();
+      this.#lent.set(connection, endTurn);
+      await connection.agreeTo(this.termsFor(caller));
+      return connection;
+    } catch (error) {
+      if (connection) this.#takeBack(connection);
+      else endTurn();
+      throw error;
+    }
   }
 
   #takeBack(connection) {
@@ -29,7 +62,7 @@ export class Pool extends pg.Pool {
   /** Call once the work is done: it does not wait for connections that are still out. */
   end() {
     const ended = super.end();
-    for (const connection of this.#lent) this.#takeBack(connection);
+    for (const connection of this.#lent.keys()) this.#takeBack(connection);
     return ended;
   }
 }
