@@ -13,6 +13,7 @@ import { appliedMigrations } from '../database/migrations.js';
 import { namesOf } from '../media/photo-paths.js';
 import { SWEEP_PAUSE } from '../media/photo-sweep.service.js';
 import { dataTables, FORMAT, MANIFEST } from './archive.js';
+import { withLiveCopy } from './live-copy.js';
 
 const ROWS_PER_ENTRY = 2000;
 
@@ -58,27 +59,29 @@ const addSnapshot = (database, add, now) =>
     ),
   );
 
+// A backup matters most on a disk so full that the server has paused its writes.
+const writeAnyway = (database, sql) =>
+  database.pool.query(`SET TRANSACTION READ WRITE; ${sql}`);
+
 async function whileSweepPaused(database, now, work) {
-  const where = { name: SWEEP_PAUSE };
-  const value = new Date(now.getTime() + DAY).toISOString();
-  await database.transaction((tx) =>
-    tx.installation.upsert({
-      where,
-      create: { ...where, value },
-      update: { value },
-    }),
+  const until = new Date(now.getTime() + DAY).toISOString();
+  const row = `('${SWEEP_PAUSE}', '${until}')`;
+  await writeAnyway(
+    database,
+    `INSERT INTO installation (name, value) VALUES ${row} ON CONFLICT (name) DO UPDATE SET value = excluded.value`,
   );
   try {
     return await work();
   } finally {
-    await database.transaction((tx) =>
-      tx.installation.deleteMany({ where: { ...where, value } }),
+    await writeAnyway(
+      database,
+      `DELETE FROM installation WHERE (name, value) = ${row}`,
     );
   }
 }
 
 /** Gives the number of photos, and the names of any files that the store had lost. */
-export async function writeBackup(database, store, file, now) {
+export async function writeBackup(database, store, { file, dataDir, now }) {
   if (existsSync(file))
     throw new OperatorError(`${file} already exists. Choose another name.`);
   if (!existsSync(dirname(file)))
@@ -89,8 +92,17 @@ export async function writeBackup(database, store, file, now) {
   const pack = tar.pack();
   const addEntry = promisify(pack.entry.bind(pack));
   const add = (name, bytes) => addEntry({ name }, bytes);
+  const addTables = (source) => addSnapshot(source, add, now);
+  // Reading a running server's embedded database would keep its members waiting.
+  const inUse = database.embedded && !database.engine;
   const fill = async () => {
-    const photos = await addSnapshot(database, add, now);
+    const photos = await (inUse
+      ? withLiveCopy(
+          database,
+          { dataDir, spareFolder: dirname(file) },
+          addTables,
+        )
+      : addTables(database));
     const missing = [];
     for (const name of photos.flatMap(namesOf)) {
       const bytes = await store.get(name);

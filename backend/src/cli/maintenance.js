@@ -5,22 +5,34 @@ import { Role } from '@nearlend/rules/vocabulary';
 import { createUserWithPassword } from '../accounts/create-user.js';
 import { restoreBackup, verifyBackup } from '../backup/restore-backup.js';
 import { writeBackup } from '../backup/write-backup.js';
+import { unhurried } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
 import { OperatorError } from '../common/operator-error.js';
+import { keepDataPrivate } from '../common/private-data.js';
 import { Refusal } from '../common/refusal.js';
 import { Settings } from '../common/settings.js';
+import { isConnectionFailure } from '../database/failures.js';
 import { connectDatabase, prepareDatabase } from '../database/open-database.js';
 import { openPhotoStore } from '../media/photo-store.js';
 
 const settings = new Settings(process.env);
 const clock = new Clock();
 
+function explained(error) {
+  if (error instanceof Refusal) return new OperatorError(error.message);
+  if (!isConnectionFailure(error)) return error;
+  return new OperatorError(
+    `The command was cut off before it finished (${error.message.trim()}). Run it again.`,
+  );
+}
+
 async function withData(work) {
+  await keepDataPrivate(settings.dataDir);
   const database = await connectDatabase(settings, { mayJoin: true });
   try {
     return await work(database, await openPhotoStore(settings));
   } catch (error) {
-    throw error instanceof Refusal ? new OperatorError(error.message) : error;
+    throw explained(error);
   } finally {
     await database.close();
   }
@@ -57,14 +69,23 @@ export async function seedItems(count) {
     done % 100_000 === 0 && console.log(`${done} of ${count}…`);
   await withData(async (database, store) => {
     await prepareDatabase(database, settings);
-    await seed(database, store, { count, now: clock.now(), onProgress });
+    await unhurried(() =>
+      seed(database, store, { count, now: clock.now(), onProgress }),
+    );
   });
   console.log(`Added ${count} sample items.`);
 }
 
 export async function backUp(file) {
+  // Through `exit`, which removes the working copy.
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => process.exit(1));
   const { photos, missing } = await withData((database, store) =>
-    writeBackup(database, store, resolve(file), clock.now()),
+    writeBackup(database, store, {
+      file: resolve(file),
+      dataDir: settings.dataDir,
+      now: clock.now(),
+    }),
   );
   if (missing.length > 0) {
     throw new OperatorError(
@@ -77,7 +98,7 @@ export async function backUp(file) {
 export async function restore(file) {
   const manifest = await verifyBackup(file, settings);
   await withData((database, store) =>
-    restoreBackup(database, store, file, manifest),
+    unhurried(() => restoreBackup(database, store, file, manifest)),
   );
   console.log(
     `Restored the backup of ${manifest.createdAt}. Restart any server that is running on this database.`,

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { keepDataPrivate } from '../common/private-data.js';
 import { Settings } from '../common/settings.js';
 import { connectDatabase } from '../database/open-database.js';
 
@@ -11,9 +12,10 @@ function addressOf({ publicUrl, host }, port) {
   return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
 }
 
-/** Serves until told to stop. `prepare(app)` runs before the port opens. */
+/** Serves until told to stop, or until the embedded engine dies. `prepare(app)` runs before the port opens. */
 async function serve(settings, { clock, prepare } = {}) {
   console.log('Opening the database…');
+  await keepDataPrivate(settings.dataDir);
   // The database opens in its own thread while the framework loads in this one.
   const [database, { createServer }] = await Promise.all([
     connectDatabase(settings),
@@ -32,7 +34,7 @@ async function serve(settings, { clock, prepare } = {}) {
         ),
       );
       console.log(`Nearlend is ready at ${addressOf(settings, port)}`);
-      await Promise.race(signals);
+      await database.whileAlive(Promise.race(signals));
     } finally {
       await server.close();
     }
