@@ -5,6 +5,8 @@ import { AccountsModule } from './accounts/accounts.module.js';
 import { BookingsModule } from './bookings/bookings.module.js';
 import { ChatModule } from './chat/chat.module.js';
 import { ClaimsModule } from './claims/claims.module.js';
+import { CapacityGuard } from './common/capacity.guard.js';
+import { DiskSpace } from './common/disk-space.js';
 import { VALIDATION_PIPE } from './common/dto.js';
 import { ErrorFilter } from './common/error-filter.js';
 import { IdempotencyInterceptor } from './common/idempotency.interceptor.js';
@@ -44,8 +46,9 @@ class FoundationModule {}
   ],
   controllers: [StatusController],
   providers: [
+    // Guards run in order, and the first finds out who is calling.
     { provide: APP_GUARD, useClass: AccessGuard },
-
+    { provide: APP_GUARD, useClass: CapacityGuard },
     { provide: APP_PIPE, useValue: VALIDATION_PIPE },
     { provide: APP_FILTER, useClass: ErrorFilter },
   ],
@@ -56,6 +59,7 @@ export class AppModule {
     const providers = [
       ...parts.map(([provide, useValue]) => ({ provide, useValue })),
       RateLimits,
+      DiskSpace,
       IdempotencyInterceptor,
     ];
     return {
