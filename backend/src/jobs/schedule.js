@@ -1,4 +1,4 @@
-import { HOUR } from '@nearlend/rules/time';
+import { HOUR, MINUTE } from '@nearlend/rules/time';
 import { OneTimeCodes } from '../accounts/one-time-codes.service.js';
 import { Sessions } from '../accounts/sessions.service.js';
 import { DeadlinesService } from '../bookings/deadlines.service.js';
@@ -55,9 +55,9 @@ export const jobsOf = (get, signal) => [
   },
   // Not at the start, where it would hold up the first requests.
   {
-    name: 'vacuum',
-    every: HOUR,
-    firstAfter: HOUR / 12,
-    run: () => get(Database).tidy(),
+    name: 'upkeep',
+    every: MINUTE,
+    firstAfter: MINUTE,
+    run: () => get(Database).tidy(signal),
   },
 ];
