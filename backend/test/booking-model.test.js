@@ -124,22 +124,37 @@ const REQUESTED = [{ card: 'card_ok' }];
 const APPROVED = [...REQUESTED, by('lender', 'approve')];
 const UNCOLLECTED = [...APPROVED, { jump: 32 * HOUR }];
 const LENDER_CONFIRMED = [...APPROVED, { jump: DAY }, by('lender', 'handover')];
+const RESEND = {
+  actor: 'borrower',
+  action: 'resend',
+  body: { paymentMethod: 'card_ok' },
+};
+// Each has its steps, then some next steps that are always tried as well.
 const OPENINGS = {
-  'a request': REQUESTED,
-  'a failed charge': [{ card: 'card_capture_fails' }, by('lender', 'approve')],
-  'an approval': APPROVED,
-  'the lender’s confirmation': LENDER_CONFIRMED,
-  'a handover': [
-    ...LENDER_CONFIRMED,
-    by('borrower', 'handover'),
-    { jump: DAY },
+  'a request': [REQUESTED, by('lender', 'deny'), by('borrower', 'cancel')],
+  'a failed charge': [
+    [{ card: 'card_capture_fails' }, by('lender', 'approve')],
+    { together: [RESEND] },
   ],
-  'the lender’s report': [...UNCOLLECTED, by('lender', 'no-show')],
-  'the borrower’s report': [...UNCOLLECTED, by('borrower', 'no-show')],
+  'an approval': [
+    APPROVED,
+    by('lender', 'cancel'),
+    { together: [{ pin: { lat: 1, lng: 1 } }] },
+  ],
+  'the lender’s confirmation': [LENDER_CONFIRMED, by('borrower', 'cancel')],
+  'a handover': [
+    [...LENDER_CONFIRMED, by('borrower', 'handover'), { jump: DAY }],
+    by('lender', 'return'),
+  ],
+  'the lender’s report': [
+    [...UNCOLLECTED, by('lender', 'no-show')],
+    by('borrower', 'no-show/agree'),
+  ],
+  'the borrower’s report': [[...UNCOLLECTED, by('borrower', 'no-show')]],
   'a dispute': [
-    ...UNCOLLECTED,
-    by('lender', 'no-show'),
-    by('borrower', 'no-show/object'),
+    [...UNCOLLECTED, by('lender', 'no-show'), by('borrower', 'no-show/object')],
+    { together: [{ outcome: 'refund_all' }] },
+    { together: [{ outcome: 'late_cancel' }] },
   ],
 };
 
@@ -160,6 +175,8 @@ async function pass(time) {
 }
 
 async function play(price, steps) {
+  // Years pass over the runs, and a sign-in that is never used would end.
+  await actors.stranger.get('/api/me');
   const item = await publish(actors.lender, { price, priceUnit: 'hour' });
   let latest;
   for (const {
@@ -222,14 +239,20 @@ beforeAll(async () => {
 test.each(Object.keys(OPENINGS).map((name, seed) => [name, seed]))(
   'after %s, random actions, clock jumps and provider failures lose no cent',
   async (name, seed) => {
+    const [opening, ...next] = OPENINGS[name];
+    const examples = [[], ...next.map((each) => [each])].map((steps) => [
+      1999,
+      steps,
+    ]);
     const run = fc.asyncProperty(
       fc.integer({ min: 1, max: 9999 }),
       fc.array(step, { minLength: 3, maxLength: 9 }),
-      (price, steps) => play(price, [...OPENINGS[name], ...steps]),
+      (price, steps) => play(price, [...opening, ...steps]),
     );
     await fc.assert(run, {
       seed,
-      numRuns: 5,
+      examples,
+      numRuns: examples.length + 3,
       unbiased: true,
       endOnFailure: true,
     });

@@ -17,6 +17,7 @@ export const Role = enumOf('member', 'agent');
 export const PhotoPurpose = enumOf('item', 'profile', 'chat', 'claim');
 export const Party = enumOf('borrower', 'lender');
 export const BookingSide = enumOf('borrowing', 'lending');
+export const BookingOrder = enumOf('newest', 'status');
 export const BookingStatus = enumOf(
   'requested',
   'approved',

@@ -39,7 +39,7 @@ export class BookingsController {
   @Get()
   @ApiOperation({
     summary:
-      'Your bookings: those that have not ended first, then newest first',
+      'Your bookings, newest first within groups: not ended and ended, or with order=status one for each status',
   })
   @Bind(Member(), CheckedQuery(BookingsQuery))
   list(member, query) {

@@ -1,10 +1,15 @@
-import { partyOf } from '@nearlend/rules/booking-flow';
+import { holdsDates, partyOf } from '@nearlend/rules/booking-flow';
 import { LIMITS } from '@nearlend/rules/limits';
-import { BookingSide } from '@nearlend/rules/vocabulary';
+import {
+  BookingOrder,
+  BookingSide,
+  BookingStatus,
+} from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
+import sortBy from 'lodash/sortBy.js';
 import { Clock } from '../common/clock.js';
 import { keyset, pageOf } from '../common/paging.js';
-import { found } from '../common/refusal.js';
+import { found, invalidFields } from '../common/refusal.js';
 import { Database, lockRow } from '../database/database.js';
 import { BOOKING_PARTS, presentBooking } from './booking.presenter.js';
 import { DeadlinesService } from './deadlines.service.js';
@@ -23,6 +28,21 @@ const visibleTo = (member, side) => ({
   ...onSide(member, side),
   status: { not: AUTHORIZING },
 });
+
+/** A list is its groups one after another, each newest first. `by` is the column that tells them apart. */
+const ORDERS = {
+  [BookingOrder.NEWEST]: {
+    by: 'holding',
+    groups: [{ holding: true }, { holding: false }],
+  },
+  [BookingOrder.STATUS]: {
+    by: 'status',
+    groups: Object.values(BookingStatus).map((status) => ({
+      status,
+      holding: holdsDates({ status }),
+    })),
+  },
+};
 
 /** Gives bookings to their parties, as they stand now. */
 @Injectable()
@@ -46,34 +66,47 @@ export class Bookings {
     return presentBooking(found(booking), member.id);
   }
 
-  /** Bookings that have not ended come first, then the rest, each newest first. */
-  async list(member, { side, cursor, limit = LIMITS.pageSize }) {
-    const [cursorHolding = true, ...position] = cursor ?? [];
+  async list(member, query) {
+    const {
+      side,
+      cursor,
+      order = BookingOrder.NEWEST,
+      limit = LIMITS.pageSize,
+    } = query;
+    const { by, groups } = ORDERS[order];
+    const first = cursor
+      ? groups.findIndex((group) => group[by] === cursor[0])
+      : 0;
+    if (first < 0)
+      throw invalidFields({ cursor: 'This cursor is for another order.' });
+
     const rows = await this.deadlines.upToDate(async () => {
-      const gathered = [];
-      for (const holding of cursorHolding ? [true, false] : [false]) {
-        if (gathered.length > limit) break;
+      const ids = [];
+      for (const group of groups.slice(first)) {
+        if (ids.length > limit) break;
         const { orderBy, after } = keyset(
           ['createdAt', 'id'],
           'desc',
-          cursor && holding === cursorHolding && position,
+          group === groups[first] && cursor?.slice(1),
         );
-        const where = { AND: [visibleTo(member, side), { holding }, after] };
-        gathered.push(
-          ...(await this.bookings.findMany({
-            where,
-            orderBy,
-            include: BOOKING_PARTS,
-            take: limit + 1 - gathered.length,
-          })),
-        );
+        const inGroup = await this.bookings.findMany({
+          where: { AND: [visibleTo(member, side), group, after] },
+          orderBy,
+          select: { id: true },
+          take: limit + 1 - ids.length,
+        });
+        ids.push(...inGroup.map(({ id }) => id));
       }
-      return gathered;
+      const listed = await this.bookings.findMany({
+        where: { id: { in: ids } },
+        include: BOOKING_PARTS,
+      });
+      return sortBy(listed, ({ id }) => ids.indexOf(id));
     });
     return pageOf(
       rows,
       limit,
-      (row) => [row.holding, row.createdAt, row.id],
+      (row) => [row[by], row.createdAt, row.id],
       (row) => presentBooking(row, member.id),
     );
   }

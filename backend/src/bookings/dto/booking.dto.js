@@ -6,7 +6,11 @@ import {
 } from '@nearlend/rules/booking-fields';
 import { instant, oneOf, optional, uuid } from '@nearlend/rules/checks';
 import { cents, REQUEST_FIELDS } from '@nearlend/rules/fields';
-import { BookingSide } from '@nearlend/rules/vocabulary';
+import {
+  BookingOrder,
+  BookingSide,
+  BookingStatus,
+} from '@nearlend/rules/vocabulary';
 import { dtoOf, queryDtoOf } from '../../common/dto.js';
 import { pageFields } from '../../common/paging.js';
 
@@ -27,5 +31,10 @@ export class QueueQuery extends queryDtoOf({
 
 export class BookingsQuery extends queryDtoOf({
   side: optional(oneOf('a side', BookingSide)),
-  ...pageFields(oneOf('a group', [true, false]), instant, uuid),
+  order: optional(oneOf('an order', BookingOrder)),
+  ...pageFields(
+    oneOf('a group', [true, false, ...Object.values(BookingStatus)]),
+    instant,
+    uuid,
+  ),
 }) {}
