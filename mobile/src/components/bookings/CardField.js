@@ -1,6 +1,6 @@
-import { FormText } from '../../../components/form/TextField';
-import { Chip, ChipWrap } from '../../../components/ui/Chip';
-import { TEST_CARDS } from '../../../services/payments';
+import { TEST_CARDS } from '../../services/payments';
+import { FormText } from '../form/TextField';
+import { Chip, ChipWrap } from '../ui/Chip';
 
 export function CardField({ form }) {
   const typed = form.watch('paymentMethod');

@@ -5,6 +5,7 @@ import { REFUSALS } from '@nearlend/rules/refusals';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { itemCalls } from '../../api/items';
+import { CardField } from '../../components/bookings/CardField';
 import { Charges } from '../../components/bookings/Charges';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormText } from '../../components/form/TextField';
@@ -19,7 +20,6 @@ import { useMoney } from '../../hooks/useMoney';
 import { useNow } from '../../hooks/useNow';
 import { authorize, cardToken } from '../../services/payments';
 import { firstFreePeriod } from '../../services/rental-period';
-import { CardField } from './components/CardField';
 import { PeriodFields } from './components/PeriodFields';
 
 const CHECKS = { message: REQUEST_FIELDS.message, paymentMethod: cardToken };
