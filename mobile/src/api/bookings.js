@@ -1,31 +1,38 @@
+import { BookingOrder, BookingSide } from '@nearlend/rules/vocabulary';
 import { api, KEPT, pagedList, post } from '.';
 
-export const bookingTags = (id) => [
-  'Bookings',
-  'Chats',
-  { type: 'Booking', id },
-];
-
+const bookingTag = (id) => ({ type: 'Booking', id });
 const itemTag = (id) => ({ type: 'Item', id });
+
+export const bookingTags = (id) => ['Bookings', 'Chats', bookingTag(id)];
+
+/** What a booking changes about its item: the free dates, and whether it is back or paused. */
+export const bookedItemTags = ({ itemId }) => [
+  itemTag(itemId),
+  { type: 'Cards', id: 'booked' },
+];
 
 export const bookingCalls = api.injectEndpoints({
   endpoints: (build) => ({
     bookings: pagedList(
       build,
-      (side) => ({ url: '/bookings', params: { side } }),
+      (side) => ({
+        url: '/bookings',
+        params: { side, order: BookingOrder.STATUS },
+      }),
       { providesTags: ['Bookings'], ...KEPT },
     ),
     booking: build.query({
       query: (id) => ({ url: `/bookings/${encodeURIComponent(id)}` }),
-      providesTags: (booking, error, id) => [{ type: 'Booking', id }],
+      providesTags: (booking, error, id) => [bookingTag(id)],
       ...KEPT,
     }),
     // A refusal also reloads the item, since its price or its free dates may be why.
     requestItem: build.mutation({
       query: ({ key, ...fields }) => post('/bookings', fields, key),
-      invalidatesTags: (booking, error, { itemId }) => [
+      invalidatesTags: (booking, error, asked) => [
         'Bookings',
-        itemTag(itemId),
+        ...bookedItemTags(asked),
       ],
     }),
     actOnBooking: build.mutation({
@@ -47,3 +54,13 @@ export const bookingCalls = api.injectEndpoints({
     }),
   }),
 });
+
+/** The copy of a booking in either side's list. */
+export const selectListedBooking = (state, id) =>
+  Object.values(BookingSide)
+    .flatMap(
+      (side) =>
+        bookingCalls.endpoints.bookings.select(side)(state).data?.pages ?? [],
+    )
+    .flatMap((page) => page.items)
+    .find((booking) => booking.id === id);
