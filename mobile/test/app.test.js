@@ -1,82 +1,44 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 import App from '../App';
 import { navigator } from '../src/navigation/navigator';
 import { store } from '../src/store';
+import { signedOut } from '../src/store/events';
 import { serve, SESSION, USER } from './support/fake-server';
+import {
+  fire,
+  press,
+  pressText,
+  sees,
+  settle,
+  startApp,
+} from './support/signed-in-app';
 
 jest.useFakeTimers();
 
-const LISTED = {
-  id: 'item',
-  title: 'Sample kayak',
-  category: 'water',
-  price: 900,
-  priceUnit: 'hour',
-  cardUrl: '/media/a-card.webp',
-  ratingCount: 0,
-};
-const ITEM = {
-  ...LISTED,
-  ownerId: 'other',
-  owner: USER,
-  lat: 51.5,
-  lng: -0.1,
-  photos: [{ url: '/media/a.jpg' }],
-  unavailablePeriods: [],
-};
-
-// Effects run when an act ends, and each round of them can start another call.
-async function settle() {
-  for (let round = 0; round < 5; round += 1)
-    await act(() => jest.advanceTimersByTimeAsync(150));
-}
-
-async function fire(element, ...event) {
-  await act(async () => void fireEvent(element, ...event));
-  await settle();
-}
-
-const press = (label) => fire(screen.getByLabelText(label), 'press');
 const type = (label, text) =>
   fire(screen.getByLabelText(label), 'changeText', text);
-const sees = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 
-let calls;
-const callTo = (route) => calls.find((call) => call.route === route);
-
-beforeEach(async () => {
-  calls = serve({
+test('signing in keeps the tokens in secure storage, and loads the feed from the dev computer', async () => {
+  const calls = serve({
     'GET /installation': { currency: 'USD' },
     'POST /sessions': SESSION,
     'GET /me': USER,
-    'GET /items': { items: [{ ...LISTED, distanceKm: 1.2 }], nextCursor: null },
-    'GET /items/item': ITEM,
   });
-  const signedIn = Boolean(store.getState().session.user);
+  store.dispatch(signedOut());
   render(<App />);
   await settle();
-  if (!signedIn) {
-    await type('Email', 'lender@example.com');
-    await type('Password', 'a sample password');
-    await press('Sign in');
-  }
-  sees('Sample kayak');
-});
+  await type('Email', 'lender@example.com');
+  await type('Password', 'a sample password');
+  await press('Sign in');
 
-async function openUpload() {
-  await press('My items');
-  await press('Upload item');
-}
-
-test('signing in keeps the tokens in secure storage, and loads the feed from the dev computer', async () => {
   expect(JSON.parse(await SecureStore.getItemAsync('tokens'))).toEqual({
     sessionToken: 'first',
     refreshToken: 'refresh',
   });
   expect(JSON.stringify(store.getState())).not.toContain('"first"');
-  expect(callTo('GET /items')).toMatchObject({
+  expect(calls.find(({ route }) => route === 'GET /items')).toMatchObject({
     baseURL: 'http://computer.test:4000/api',
     headers: { Authorization: 'Bearer first' },
   });
@@ -84,7 +46,9 @@ test('signing in keeps the tokens in secure storage, and loads the feed from the
 });
 
 test('the pin picker has a map, except in an Android build with no key', async () => {
-  await openUpload();
+  await startApp();
+  await press('My items');
+  await press('Upload item');
   await press('Location: Home area');
   if (Platform.OS === 'android') {
     sees('No map in this build');
@@ -95,6 +59,8 @@ test('the pin picker has a map, except in an Android build with no key', async (
     await fire(screen.getByTestId('map'), 'regionChangeComplete', {
       latitude: 51.5,
       longitude: -0.12,
+      latitudeDelta: 0.015,
+      longitudeDelta: 0.015,
     });
   }
   await press('Confirm');
@@ -102,7 +68,8 @@ test('the pin picker has a map, except in an Android build with no key', async (
 });
 
 test('Item detail, the request form and the other tabs draw', async () => {
-  await fire(screen.getByText('Sample kayak'), 'press');
+  await startApp();
+  await pressText('Sample kayak');
   sees('Insured for both of you');
   await press('Request');
   await press('One hour more');
