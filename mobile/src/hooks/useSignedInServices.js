@@ -6,6 +6,7 @@ import { accountCalls } from '../api/accounts';
 import { bookingCalls, bookingTags } from '../api/bookings';
 import { notify } from '../services/notifications';
 import { openSocket } from '../services/socket';
+import { useBookingNews } from './useBookingNews';
 import { useSocketEvent } from './useSocketEvent';
 import { useUnfinishedWork } from './useUnfinishedWork';
 
@@ -21,6 +22,7 @@ export function useSignedInServices() {
   bookingCalls.useBookingsInfiniteQuery(BookingSide.LENDING, NO_RENDER);
 
   useUnfinishedWork();
+  useBookingNews();
   useEffect(() => openSocket(dispatch), [dispatch]);
 
   // Whatever happened while the socket was down was not heard.
