@@ -7,6 +7,9 @@ import { LIMITS } from '@nearlend/rules/limits';
 import { newMember, photoForm, upload } from '../../testing/factories.js';
 import { plainPhoto } from '../../testing/photo-checks.js';
 import { waitFor } from '../../testing/wait-for.js';
+import { DiskSpace } from '../src/common/disk-space.js';
+import { FREE_FOR_UPLOADS } from '../src/common/free-space.js';
+import { RateLimits } from '../src/common/rate-limits.js';
 import {
   refused,
   startServer,
@@ -71,11 +74,13 @@ test('another member’s upload does not wait behind a burst', async () => {
   expect(overtook).toBeLessThan(12);
 });
 
-test('a batch of 40 photos, sent four times over, meets no limit', async () => {
-  for (let round = 0; round < 4; round += 1)
-    expect(statusesOf(await times(40, () => tryUpload()))).toEqual(
-      Array(40).fill(201),
-    );
+test('a batch of 40 photos, after three others, meets no limit', async () => {
+  await times(120, () =>
+    server.app.get(RateLimits).spend('uploadsByMember', member.id),
+  );
+  expect(statusesOf(await times(40, () => tryUpload()))).toEqual(
+    Array(40).fill(201),
+  );
 });
 
 test('uploads in flight are limited for each member, and all within the limit are stored', async () => {
@@ -116,6 +121,15 @@ test('a disk that fills while an upload arrives is a 503, and uploads then recov
   );
   const answer = await tryUpload();
   for (const spy of spies) spy.mockRestore();
-  expect(answer).toMatchObject(refused(503));
+  expect(answer).toMatchObject(refused(503, 'disk_full'));
   expect((await tryUpload()).status).toBe(201);
+});
+
+test('uploads stop at the disk’s reserve', async () => {
+  const measure = jest.spyOn(server.app.get(DiskSpace), 'measure');
+  measure.mockReturnValue(FREE_FOR_UPLOADS - 1);
+  expect(await tryUpload()).toMatchObject(refused(503, 'disk_full'));
+  measure.mockReturnValue(FREE_FOR_UPLOADS);
+  expect((await tryUpload()).status).toBe(201);
+  measure.mockRestore();
 });

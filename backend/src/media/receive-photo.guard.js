@@ -3,6 +3,7 @@ import { LIMITS } from '@nearlend/rules/limits';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { Dependencies, Injectable } from '@nestjs/common';
 import multer from 'multer';
+import { DiskSpace } from '../common/disk-space.js';
 import { RateLimits } from '../common/rate-limits.js';
 import { invalidFields, Refusal } from '../common/refusal.js';
 import { IncomingFiles } from './incoming-files.js';
@@ -18,12 +19,13 @@ const noFile = () =>
 
 /** A guard, so that it runs after sign-in is checked and before an Idempotency-Key is compared. */
 @Injectable()
-@Dependencies(IncomingFiles, RateLimits)
+@Dependencies(IncomingFiles, RateLimits, DiskSpace)
 export class ReceivePhotoGuard {
   #gate = new UploadGate();
 
-  constructor(storage, rateLimits) {
+  constructor(storage, rateLimits, disk) {
     this.rateLimits = rateLimits;
+    this.disk = disk;
     const limits = {
       fileSize: LIMITS.photoBytes,
       files: 1,
@@ -36,15 +38,16 @@ export class ReceivePhotoGuard {
 
   async canActivate(context) {
     const request = context.switchToHttp().getRequest();
-    if (
-      request.headers['content-length'] >
-      LIMITS.photoBytes + FORM_OVERHEAD_BYTES
-    )
+    const bytes = Number(
+      request.headers['content-length'] ?? LIMITS.photoBytes,
+    );
+    if (bytes > LIMITS.photoBytes + FORM_OVERHEAD_BYTES)
       throw new Refusal(REFUSALS.PHOTO_TOO_LARGE);
     await this.rateLimits.spend('uploadsByMember', request.member.id);
     await this.#gate.enter(request);
     // Multer would wait for good on a request that was abandoned at the gate.
     if (request.readableAborted) throw noFile();
+    this.disk.makeRoomForUpload(bytes, request.res);
 
     try {
       await this.receive(request, request.res);

@@ -2,6 +2,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { bearerToken, Sessions } from '../accounts/sessions.service.js';
 import { ChatEvents } from '../chat/chat.events.js';
+import { onBehalfOf } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
 import { asRefusal } from '../common/error-filter.js';
 import { MAX_BODY_BYTES } from '../common/json-body.js';
@@ -80,7 +81,9 @@ export function serveSockets(app) {
             await handle(await sessions.authenticate(socket.token), args[0]),
           );
         admit(socket.member).then(() => {
-          previous = previous.then(run).catch(refuse);
+          previous = previous
+            .then(() => onBehalfOf({ memberId: socket.member.id }, run))
+            .catch(refuse);
         }, refuse);
       });
     }
