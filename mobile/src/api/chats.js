@@ -1,22 +1,33 @@
 import { LIMITS } from '@nearlend/rules/limits';
-import { api, KEPT, pagedList, post } from '.';
+import { api, baseQuery, KEPT, pagedList, post } from '.';
 
-const messagesUrl = (chatId) => `/chats/${encodeURIComponent(chatId)}/messages`;
+const chatUrl = (chatId) => `/chats/${encodeURIComponent(chatId)}`;
+const messagesUrl = (chatId) => `${chatUrl(chatId)}/messages`;
 
-async function readSince({ chatId, since }, _api, _options, send) {
-  const messages = [];
-  let cursor;
-  do {
-    const { data, error } = await send({
-      url: messagesUrl(chatId),
-      params: { since, cursor, limit: LIMITS.pageSizeMax },
-    });
-    if (error) return { error };
-    messages.push(...data.items);
-    cursor = data.nextCursor;
-  } while (cursor);
-  return { data: messages };
+async function readPage(url, params, store) {
+  const { data, error } = await baseQuery(
+    { url, params: { ...params, limit: LIMITS.pageSizeMax } },
+    store,
+  );
+  if (error) throw error;
+  return data;
 }
+
+async function readAll(url, params, store) {
+  const { items, nextCursor: cursor } = await readPage(url, params, store);
+  if (!cursor) return items;
+  return [...items, ...(await readAll(url, { ...params, cursor }, store))];
+}
+
+// Messages also come by socket, so they are gathered in store/threads.js and not cached here.
+export const readMessagesSince = (chatId, since, store) =>
+  readAll(messagesUrl(chatId), { since }, store);
+
+export const readMessagesBefore = async (chatId, before, store) =>
+  (await readPage(messagesUrl(chatId), { before }, store)).items;
+
+export const readOpenChats = (store) =>
+  readAll('/chats', { only: 'open' }, store);
 
 export const chatCalls = api.injectEndpoints({
   endpoints: (build) => ({
@@ -24,12 +35,25 @@ export const chatCalls = api.injectEndpoints({
       providesTags: ['Chats'],
       ...KEPT,
     }),
+    chat: build.query({
+      query: (chatId) => ({ url: chatUrl(chatId) }),
+      providesTags: ['Chats'],
+      ...KEPT,
+    }),
     messages: pagedList(build, (chatId) => ({ url: messagesUrl(chatId) }), {
       keepUnusedDataFor: 0,
     }),
-    messagesSince: build.query({ queryFn: readSince, keepUnusedDataFor: 0 }),
+    messagesSince: build.query({
+      queryFn: ({ chatId, since }, store) =>
+        readMessagesSince(chatId, since, store).then(
+          (data) => ({ data }),
+          (error) => ({ error }),
+        ),
+      keepUnusedDataFor: 0,
+    }),
     notices: pagedList(build, () => ({ url: '/notices' }), {
       providesTags: ['Notices'],
+      ...KEPT,
     }),
     markNoticesSeen: build.mutation({
       query: (which) => post('/notices/seen', which),

@@ -1,7 +1,9 @@
+import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
 import { isSignedOut, TIMED_OUT, TIMEOUT_MS, tokenAfter } from '../api/http';
 import { SERVER_URL } from '../api/server-address';
 import { connectionDoubted, sessionExpired } from '../store/events';
+import { onNetworkChange } from './network-events';
 import { readTokens } from './token-storage';
 
 const RETRY_MS = 5000;
@@ -19,6 +21,23 @@ export const socket = io(SERVER_URL, {
     give({ token: tokenInUse });
   },
 });
+
+/** Socket.IO takes up to 45 seconds to notice that a link is dead. */
+const reconnect = () => socket.disconnect().connect();
+
+/** A link dies unannounced with its network, and may while the app is in the background. */
+function reconnectWhenInDoubt() {
+  let wasAway = false;
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'active' && wasAway) reconnect();
+    if (state !== 'inactive') wasAway = state === 'background';
+  });
+  const stopWatching = onNetworkChange(reconnect);
+  return () => {
+    appState.remove();
+    stopWatching();
+  };
+}
 
 /** Keeps the socket open until the returned function is called. */
 export function openSocket(dispatch) {
@@ -45,24 +64,30 @@ export function openSocket(dispatch) {
   }
 
   socket.on('connect_error', recover).on('disconnect', onDisconnect).connect();
+  const stopReconnecting = reconnectWhenInDoubt();
   return () => {
     wanted = false;
+    stopReconnecting();
     clearTimeout(retry);
     socket
       .off('connect_error', recover)
       .off('disconnect', onDisconnect)
       .disconnect();
+    // Socket.IO would send these as whoever signs in next.
+    socket.sendBuffer = [];
   };
 }
 
 /** Gives the server's acknowledgement, or rejects with `{ code, message }`. */
 export async function ask(event, payload) {
+  const link = socket.id;
   const answer = await socket
     .timeout(TIMEOUT_MS)
     .emitWithAck(event, payload)
     .catch(() => TIMED_OUT);
-  // The token ran out on an open socket. Dropping the link starts a reconnect with a fresh one.
-  if (isSignedOut(answer)) socket.io.engine.close();
+  // A token that ran out, and a link that has gone silent, both need a new link.
+  const wentSilent = answer === TIMED_OUT && link && link === socket.id;
+  if (wentSilent || isSignedOut(answer)) reconnect();
   if (answer.code) throw isSignedOut(answer) ? TIMED_OUT : answer;
   return answer;
 }

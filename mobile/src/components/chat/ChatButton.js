@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { chatCalls } from '../../api/chats';
+import { stylesHook } from '../../theme';
+import { Button } from '../ui/Button';
+import { ChatTags } from './ChatTags';
+
+export function ChatButton({ booking: { chatId } }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const chat = chatCalls.useChatQuery(chatId, { skip: !chatId }).currentData;
+  return (
+    <View>
+      <Button
+        label="Chat"
+        icon="chatbubbles-outline"
+        kind="soft"
+        disabled={!chatId}
+        note={!chatId && 'The chat opens on approval.'}
+        onPress={() => navigation.navigate('Chat', { id: chatId })}
+      />
+      <ChatTags
+        chatId={chatId}
+        unreadCount={chat?.unreadCount}
+        style={styles.tags}
+      />
+    </View>
+  );
+}
+
+const useStyles = stylesHook(() => ({
+  tags: { position: 'absolute', top: -6, right: 10, pointerEvents: 'none' },
+}));
