@@ -7,6 +7,7 @@ import { bookingCalls, bookingTags } from '../api/bookings';
 import { notify } from '../services/notifications';
 import { openSocket } from '../services/socket';
 import { useBookingNews } from './useBookingNews';
+import { useChatServices } from './useChatServices';
 import { useSocketEvent } from './useSocketEvent';
 import { useUnfinishedWork } from './useUnfinishedWork';
 
@@ -23,6 +24,7 @@ export function useSignedInServices() {
 
   useUnfinishedWork();
   useBookingNews();
+  useChatServices();
   useEffect(() => openSocket(dispatch), [dispatch]);
 
   // Whatever happened while the socket was down was not heard.
