@@ -36,7 +36,7 @@ export const allOptional = (checks) =>
 // PostgreSQL cannot store NUL, and half a surrogate pair has no UTF-8 form.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-export const characterCount = (value) => [...value].length;
+const characterCount = (value) => [...value].length;
 
 const textCheck = (label, { min = 0, max }, read) =>
   defineCheck({ type: 'string', minLength: min, maxLength: max }, (input) => {
