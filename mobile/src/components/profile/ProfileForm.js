@@ -1,14 +1,6 @@
-import { PROFILE_FIELDS } from '@nearlend/rules/fields';
-import { PhotoPurpose } from '@nearlend/rules/vocabulary';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
-import { accountCalls } from '../../api/accounts';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { useScreenPhotos } from '../../hooks/usePhotoList';
 import { PhotoSource } from '../../services/photos/pick-photos';
-import { selectHome } from '../../store/browsing';
 import { PhotoState } from '../../store/photos';
-import { selectUser } from '../../store/session';
 import { ButtonField } from '../form/ButtonField';
 import { FormScreen } from '../form/FormScreen';
 import { FormText } from '../form/TextField';
@@ -19,41 +11,7 @@ import { Avatar } from '../ui/Photo';
 import { Problem } from '../ui/Text';
 import { PayoutCard } from './PayoutCard';
 
-export function useProfileForm() {
-  const user = useSelector(selectUser);
-  const savedHome = useSelector(selectHome);
-  const [saveProfile] = accountCalls.useSaveProfileMutation();
-  const form = useCheckedForm(
-    { displayName: PROFILE_FIELDS.displayName },
-    { displayName: user.displayName },
-  );
-  const list = useScreenPhotos({
-    purpose: PhotoPurpose.PROFILE,
-    max: 1,
-    initialKeys: user.photoUrl ? [user.photoUrl] : [],
-  });
-  const [home, setHome] = useState(savedHome);
-
-  const save = (onSaved) =>
-    form.submit(async (fields) => {
-      const [photoUrl = null] = await list.urls();
-      await saveProfile({
-        ...fields,
-        photoUrl,
-        homeLat: home?.lat,
-        homeLng: home?.lng,
-      }).unwrap();
-      onSaved?.();
-    });
-  const hasChanges =
-    form.isDirty ||
-    home !== savedHome ||
-    (list.photos[0]?.key ?? null) !== user.photoUrl;
-  return { form, list, home, setHome, save, hasChanges };
-}
-
-function PhotoChooser({ list }) {
-  const [photo] = list.photos;
+function PhotoChooser({ list, photo, onRemove }) {
   const usable = photo?.state !== PhotoState.UNUSABLE;
   return (
     <Stack align="center" gap={12}>
@@ -90,7 +48,7 @@ function PhotoChooser({ list }) {
             label="Remove"
             name="Remove the photo"
             kind="link"
-            onPress={() => list.remove(photo.key)}
+            onPress={onRemove}
           />
         )}
       </Row>
@@ -101,7 +59,7 @@ function PhotoChooser({ list }) {
 
 /** Profile setup and Edit profile. `profile` comes from `useProfileForm`. */
 export function ProfileForm({
-  profile: { form, list, home, setHome },
+  profile: { form, list, photo, removePhoto, home, setHome },
   header,
   saveLabel,
   onSave,
@@ -114,7 +72,7 @@ export function ProfileForm({
       form={form}
       submit={{ label: saveLabel, onPress: onSave }}
     >
-      <PhotoChooser list={list} />
+      <PhotoChooser list={list} photo={photo} onRemove={removePhoto} />
       <FormText
         form={form}
         name="displayName"

@@ -1,8 +1,6 @@
 import { Header } from '../../components/layout/Header';
-import {
-  ProfileForm,
-  useProfileForm,
-} from '../../components/profile/ProfileForm';
+import { ProfileForm } from '../../components/profile/ProfileForm';
+import { useProfileForm } from '../../components/profile/useProfileForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 
 export function EditProfileScreen({ navigation }) {

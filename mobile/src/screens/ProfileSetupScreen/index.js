@@ -1,9 +1,7 @@
 import { Header } from '../../components/layout/Header';
-import {
-  ProfileForm,
-  useProfileForm,
-} from '../../components/profile/ProfileForm';
+import { ProfileForm } from '../../components/profile/ProfileForm';
 import { SignOutButton } from '../../components/profile/SignOutButton';
+import { useProfileForm } from '../../components/profile/useProfileForm';
 
 export function ProfileSetupScreen() {
   const profile = useProfileForm();
