@@ -92,11 +92,17 @@ test('a sign-in that ends elsewhere leads to Welcome, and keeps the draft for th
     });
     await app.sees('Your sign-in has ended');
   };
+  const openForm = async () => {
+    await app.sees(/^Nearby$/);
+    await app.page.goto('/upload');
+  };
   await endSignIns(lender);
   await app.signIn(borrower.email);
+  await openForm();
   await expect(app.field('Title')).toHaveValue('');
   await endSignIns(borrower);
   await app.signIn(lender.email);
+  await openForm();
   await expect(app.field('Title')).toHaveValue('Half a listing');
   await app.uploaded(1);
 });

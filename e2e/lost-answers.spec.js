@@ -132,6 +132,23 @@ test('a review whose answer is lost is posted, and the other party’s rating sh
   await profile.sees(/^4\.0$/);
 });
 
+test('a claim whose answer is lost leads to its status', async ({
+  open,
+  lender,
+  borrower,
+}) => {
+  const { booking } = await rental({ lender, borrower }, 'active');
+  const app = await open(lender, `/bookings/${booking.id}/claim`);
+  await app.choose('Damaged');
+  await app.fill({ Description: 'The chuck is bent.' });
+  app.line.loseAnswer(/^POST .*claims/, { times: 2 });
+  await app.tap('Send claim');
+  await expect(app.page).toHaveURL(/\/claims\//);
+  expect((await lender.get(`/api/bookings/${booking.id}`)).claims).toHaveLength(
+    1,
+  );
+});
+
 test.describe('leaving during a slow save', () => {
   async function leaveWhileSaving(app, hold) {
     await app.tap(/^Edit profile/);

@@ -1,10 +1,12 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
+import { baseQuery, post } from '../src/api';
 import { accountCalls } from '../src/api/accounts';
 import { itemCalls } from '../src/api/items';
 import { listingCalls } from '../src/api/listings';
 import { createStore } from '../src/store';
 import { connectionChanged } from '../src/store/connection';
-import { serve, SESSION } from './support/fake-server';
+import { sessionExpired } from '../src/store/events';
+import { serve, SESSION, USER } from './support/fake-server';
 
 jest.useFakeTimers({ advanceTimers: true });
 
@@ -61,4 +63,27 @@ test('offline, no write is sent', async () => {
     listingCalls.endpoints.deleteItem.initiate('a'),
   );
   expect([error.message, calls]).toEqual(['Reconnect to continue', []]);
+});
+
+test('an upload that outlasts its sign-in is not sent again as the next member', async () => {
+  const store = createStore();
+  const signIn = () =>
+    store.dispatch(accountCalls.endpoints.signIn.initiate({}));
+  const sessions = [
+    SESSION,
+    { ...SESSION, sessionToken: 'second', user: { ...USER, id: 'next' } },
+  ];
+  const calls = serve({
+    'POST /sessions': () => sessions.shift(),
+    async 'POST /media'() {
+      if (sessions.length === 0) return { url: '/media/new.jpg' };
+      store.dispatch(sessionExpired());
+      await signIn();
+      return REFUSALS.NOT_SIGNED_IN;
+    },
+  });
+  await signIn();
+  await baseQuery(post('/media'), store);
+  expect(calls.filter(({ route }) => route === 'POST /media')).toHaveLength(1);
+  expect(store.getState().session.user.id).toBe('next');
 });

@@ -1,10 +1,15 @@
 import { writeTokens } from '../services/token-storage';
 import { api, patch, post } from '.';
 
+const postTo =
+  (url) =>
+  ({ key, ...fields }) =>
+    post(url, fields, key);
+
 // The tokens go to secure storage, and only the user reaches the store.
 const signInAt = (build, url) =>
   build.mutation({
-    query: (fields) => post(url, fields),
+    query: postTo(url),
     async transformResponse(answer) {
       await writeTokens(answer);
       return answer.user;
@@ -18,18 +23,10 @@ export const accountCalls = api.injectEndpoints({
     signIn: signInAt(build, '/sessions'),
     signInByPhone: signInAt(build, '/sessions/phone'),
     resetPassword: signInAt(build, '/sessions/reset'),
-    sendPhoneCode: build.mutation({
-      query: (fields) => post('/phone-codes', fields),
-    }),
-    sendResetCode: build.mutation({
-      query: (fields) => post('/reset-codes', fields),
-    }),
+    sendPhoneCode: build.mutation({ query: postTo('/phone-codes') }),
+    sendResetCode: build.mutation({ query: postTo('/reset-codes') }),
     endSession: build.mutation({
-      query: () => ({
-        method: 'DELETE',
-        url: '/sessions/current',
-        timeout: 4000,
-      }),
+      query: (unsignedToken) => post('/sessions/end', { unsignedToken }),
     }),
     me: build.query({ query: () => ({ url: '/me' }), providesTags: ['Me'] }),
     saveProfile: build.mutation({

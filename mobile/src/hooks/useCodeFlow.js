@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { toastShown } from '../store/toast';
 import { useCheckedForm } from './useCheckedForm';
 
 /** A form in two steps: ask for a one-time code, then enter it. */
@@ -9,23 +11,31 @@ export function useCodeFlow({
   sendCode,
   enterCode,
 }) {
+  const dispatch = useDispatch();
   const [sent, setSent] = useState(null);
   const form = useCheckedForm(sent ? enterChecks : askChecks, defaults);
 
-  async function ask(fields) {
-    await sendCode(fields).unwrap();
+  async function ask(fields, key) {
+    await sendCode({ ...fields, key }).unwrap();
     setSent(fields);
     // Starts the second step without the errors of a form that was already submitted.
     form.reset({ ...form.getValues(), code: '' });
   }
+  const enter = (fields, key) => enterCode({ ...fields, key }).unwrap();
 
   return {
     form,
     sent,
-    submit: form.submit(sent ? (fields) => enterCode(fields).unwrap() : ask),
+    submit: form.submit(sent ? enter : ask),
+    resend: () =>
+      ask(sent).then(
+        () =>
+          dispatch(toastShown('A new code is on its way. Use the newest one.')),
+        ({ message }) => dispatch(toastShown(message)),
+      ),
     startOver() {
-      form.clearFailure();
       setSent(null);
+      form.reset(form.getValues());
     },
   };
 }

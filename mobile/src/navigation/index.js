@@ -1,4 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { accountCalls } from '../api/accounts';
@@ -13,6 +14,8 @@ import { SignedOutStack } from './SignedOutStack';
 import { TapShield } from './TapShield';
 import { linking } from './links';
 import { navigator } from './navigator';
+import { endLaunch } from './pending-link';
+import { useSignOutDuties } from './useSignOutDuties';
 
 const documentTitle = {
   formatter: (options) =>
@@ -59,9 +62,13 @@ function Screens() {
   return <SignedIn key={user.id} user={user} />;
 }
 
-export const Navigation = () => (
-  <>
-    <Screens />
-    <TapShield />
-  </>
-);
+export function Navigation() {
+  useSignOutDuties();
+  useEffect(() => endLaunch, []);
+  return (
+    <>
+      <Screens />
+      <TapShield />
+    </>
+  );
+}

@@ -1,15 +1,41 @@
-import { accountCalls } from '../api/accounts';
+import { addListener, isAnyOf } from '@reduxjs/toolkit';
 import { forgetLink } from '../navigation/pending-link';
-import { signedOut } from '../store/events';
+import { sessionExpired, signedOut } from '../store/events';
+import { selectUser, signOutNoted } from '../store/session';
 import { forgetCachedPhotos } from './offline-shell';
 import { discardPhotos } from './photos/uploads';
-import { clearTokens } from './token-storage';
+import { clearTokens, onTokensCleared, readTokens } from './token-storage';
 
-/** Works offline too: the device forgets the sign-in, even if the server cannot be told. */
-export const signOut = () => async (dispatch, getState) => {
-  await dispatch(accountCalls.endpoints.endSession.initiate());
-  await dispatch(discardPhotos(Object.keys(getState().photos.kept)));
-  await Promise.all([clearTokens(), forgetCachedPhotos()]);
+const SIGNATURE = /[^.]+$/;
+
+/** What is kept to tell the server with cannot sign in. */
+function leave(dispatch, tokens) {
   dispatch(signedOut());
-  forgetLink();
+  if (tokens)
+    dispatch(signOutNoted(tokens.sessionToken.replace(SIGNATURE, '')));
+}
+
+/** Does not wait for the server, so it works offline. */
+export const signOut = () => async (dispatch, getState) => {
+  await dispatch(discardPhotos(Object.keys(getState().photos.kept)));
+  leave(dispatch, await readTokens());
+  await clearTokens();
 };
+
+/** However a sign-in ends, this clears what the store does not hold. Gives a function that stops it. */
+export function clearUpAfterSignIns(dispatch) {
+  const stops = [
+    onTokensCleared((tokens) => leave(dispatch, tokens)),
+    dispatch(
+      addListener({
+        matcher: isAnyOf(signedOut, sessionExpired),
+        async effect(action, { getOriginalState }) {
+          if (!selectUser(getOriginalState())) return;
+          forgetLink();
+          await forgetCachedPhotos();
+        },
+      }),
+    ),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

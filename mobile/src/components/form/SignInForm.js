@@ -1,8 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { NO_ANSWER } from '../../api/http';
+import { useLatest } from '../../hooks/useLatest';
+import { useOnline } from '../../hooks/useOnline';
 import { column } from '../../theme';
 import { Screen } from '../layout/Screen';
 import { Scroll } from '../layout/Scroll';
+import { Stack } from '../layout/Stack';
 import { Button, IconButton } from '../ui/Button';
 import { Problem } from '../ui/Text';
 import { FormText } from './TextField';
@@ -68,14 +71,38 @@ export const CodeField = (props) => (
   />
 );
 
-export const SubmitRow = ({ form, label, onPress }) => (
-  <>
-    <Problem centre>{form.failure?.message}</Problem>
-    <Button
-      label={form.failure?.code === NO_ANSWER ? 'Try again' : label}
-      writes
-      busy={form.isSubmitting}
-      onPress={onPress}
-    />
-  </>
-);
+/** A try that the connection cut short is finished on reconnect, unless the form has changed since. */
+export function SubmitRow({ form, label, onPress }) {
+  const online = useOnline();
+  const unanswered = form.failure?.code === NO_ANSWER;
+  const finish = useLatest(unanswered ? onPress : null);
+  useEffect(() => {
+    if (online) finish.current?.();
+  }, [finish, online]);
+
+  return (
+    <>
+      <Problem centre>{form.failure?.message}</Problem>
+      <Button
+        label={unanswered ? 'Try again' : label}
+        writes
+        busy={form.isSubmitting}
+        onPress={onPress}
+      />
+    </>
+  );
+}
+
+/** What to do when a code has not come. `flow` is from `useCodeFlow`. */
+export const CodeHelp = ({ flow, changeLabel }) =>
+  flow.sent && (
+    <Stack gap={0}>
+      <Button
+        label="Get another code"
+        kind="link"
+        writes
+        onPress={flow.resend}
+      />
+      <Button label={changeLabel} kind="link" onPress={flow.startOver} />
+    </Stack>
+  );

@@ -6,7 +6,6 @@ import {
   useId,
   useState,
 } from 'react';
-import { raiseShield } from '../../services/double-taps';
 import { Row } from '../layout/Stack';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -34,10 +33,7 @@ export function useConfirm(premise) {
 
 export function ConfirmProvider({ children }) {
   const [asked, setAsked] = useState(null);
-  useEffect(() => {
-    raiseShield();
-    return () => asked?.resolve(false);
-  }, [asked]);
+  useEffect(() => () => asked?.resolve(false), [asked]);
   const answer = (yes) => () => {
     asked.resolve(yes);
     setAsked(null);

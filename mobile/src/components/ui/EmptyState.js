@@ -1,3 +1,4 @@
+import { REFUSALS } from '@nearlend/rules/refusals';
 import { column } from '../../theme';
 import { Stack } from '../layout/Stack';
 import { Button } from './Button';
@@ -22,12 +23,24 @@ export const EmptyState = ({ icon, title, body, children }) => (
   </Stack>
 );
 
-export const FailedState = ({ query }) => (
-  <EmptyState
-    icon="cloud-offline-outline"
-    title="This could not be loaded"
-    body={query.error.message}
-  >
-    <Button label="Try again" onPress={query.refetch} />
-  </EmptyState>
-);
+// By status, the answers that another try would only repeat.
+const FINAL = {
+  400: { icon: 'alert-circle-outline', title: 'This cannot be shown' },
+  403: { icon: 'lock-closed-outline', title: 'This is not open to you' },
+  404: { icon: 'help-circle-outline', title: 'This is not here' },
+};
+
+export function FailedState({ query }) {
+  const { code, message } = query.error;
+  const final = FINAL[REFUSALS[code?.toUpperCase()]?.status];
+  if (final) return <EmptyState {...final} body={message} />;
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="This could not be loaded"
+      body={message}
+    >
+      <Button label="Try again" onPress={query.refetch} />
+    </EmptyState>
+  );
+}

@@ -5,23 +5,24 @@ import {
 import { accountCalls } from '../../api/accounts';
 import {
   CodeField,
+  CodeHelp,
   EmailField,
   PasswordField,
   SignInPage,
   SubmitRow,
 } from '../../components/form/SignInForm';
 import { Header } from '../../components/layout/Header';
-import { Button } from '../../components/ui/Button';
 import { useCodeFlow } from '../../hooks/useCodeFlow';
 
 export function PasswordResetScreen({ navigation, route }) {
-  const { form, sent, submit, startOver } = useCodeFlow({
+  const flow = useCodeFlow({
     askChecks: RESET_REQUEST_FIELDS,
     enterChecks: RESET_FIELDS,
     defaults: { email: route.params.email, code: '', password: '' },
     sendCode: accountCalls.useSendResetCodeMutation()[0],
     enterCode: accountCalls.useResetPasswordMutation()[0],
   });
+  const { form, sent, submit } = flow;
 
   return (
     <SignInPage
@@ -51,9 +52,7 @@ export function PasswordResetScreen({ navigation, route }) {
         label={sent ? 'Set password and sign in' : 'Send code'}
         onPress={submit}
       />
-      {sent && (
-        <Button label="Get another code" kind="link" onPress={startOver} />
-      )}
+      <CodeHelp flow={flow} changeLabel="Use another address" />
     </SignInPage>
   );
 }

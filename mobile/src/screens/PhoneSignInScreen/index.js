@@ -1,26 +1,34 @@
 import {
-  PHONE_FIELDS,
+  formatPhone,
   PHONE_SIGN_IN_FIELDS,
+  phoneIn,
 } from '@nearlend/rules/account-fields';
+import { useLocales } from 'expo-localization';
 import { accountCalls } from '../../api/accounts';
 import {
   CodeField,
+  CodeHelp,
   SignInPage,
   SubmitRow,
 } from '../../components/form/SignInForm';
 import { FormText } from '../../components/form/TextField';
 import { Header } from '../../components/layout/Header';
-import { Button } from '../../components/ui/Button';
 import { useCodeFlow } from '../../hooks/useCodeFlow';
 
 export function PhoneSignInScreen({ navigation }) {
-  const { form, sent, submit, startOver } = useCodeFlow({
-    askChecks: PHONE_FIELDS,
-    enterChecks: PHONE_SIGN_IN_FIELDS,
+  const phone = phoneIn(useLocales()[0].regionCode);
+  const flow = useCodeFlow({
+    askChecks: { phone },
+    enterChecks: { ...PHONE_SIGN_IN_FIELDS, phone },
     defaults: { phone: '', code: '' },
     sendCode: accountCalls.useSendPhoneCodeMutation()[0],
     enterCode: accountCalls.useSignInByPhoneMutation()[0],
   });
+  const { form, sent, submit } = flow;
+  const { value: number } = phone(form.watch('phone'));
+  const destination = number
+    ? `The code goes to ${formatPhone(number)}.`
+    : 'For another country, start with its code.';
 
   return (
     <SignInPage
@@ -30,7 +38,7 @@ export function PhoneSignInScreen({ navigation }) {
         form={form}
         name="phone"
         label="Phone number"
-        hint="With its country code. A new number gets a new account."
+        hint={!sent && `${destination} A new number gets a new account.`}
         inputMode="tel"
         autoComplete="tel"
         autoFocus
@@ -40,7 +48,7 @@ export function PhoneSignInScreen({ navigation }) {
       {sent && (
         <CodeField
           form={form}
-          hint={`We sent it to ${sent.phone}. It works for 10 minutes.`}
+          hint={`We sent it to ${formatPhone(sent.phone)}. It works for 10 minutes.`}
           onSubmitEditing={submit}
         />
       )}
@@ -49,9 +57,7 @@ export function PhoneSignInScreen({ navigation }) {
         label={sent ? 'Sign in' : 'Send code'}
         onPress={submit}
       />
-      {sent && (
-        <Button label="Get another code" kind="link" onPress={startOver} />
-      )}
+      <CodeHelp flow={flow} changeLabel="Use another number" />
     </SignInPage>
   );
 }

@@ -29,8 +29,8 @@ export function WelcomeScreen({ navigation }) {
     email: '',
     password: '',
   });
-  const submit = form.submit((fields) =>
-    (isNew ? createAccount : signIn)(fields).unwrap(),
+  const submit = form.submit((fields, key) =>
+    (isNew ? createAccount : signIn)({ ...fields, key }).unwrap(),
   );
 
   function switchMode() {
