@@ -45,6 +45,9 @@ await cp(at('backend/generated'), at('dist/server/prisma'), {
       path.slice(ROOT.length),
     ),
 });
+await cp(at('backend/vocabulary'), at('dist/server/vocabulary'), {
+  recursive: true,
+});
 await cp(at('backend/prisma/migrations'), at('dist/migrations'), {
   recursive: true,
 });

@@ -41,6 +41,7 @@ export const buildServer = () =>
         'rules/src',
         'backend/src',
         'backend/prisma',
+        'backend/vocabulary',
         'backend/.swcrc',
         'scripts/build-server.js',
       ],

@@ -9,4 +9,5 @@ export const VERSION = JSON.parse(
   readFileSync(inPackage('package.json'), 'utf8'),
 ).version;
 export const MIGRATIONS_DIR = inPackage('dist/migrations');
+export const VOCABULARY_DIR = inPackage('dist/server/vocabulary');
 export const WEB_DIR = inPackage('dist/web');

@@ -1088,3 +1088,85 @@ home:
   portable sauna:
     kind: beauty equipment
     names: sauna tent, sauna
+  # Fittings, which are also what many tools are named after
+  fitting:
+  cooker:
+    kind: appliance
+    names: stove, range, range cooker
+  oven:
+    kind: appliance
+  cooktop:
+    kind: appliance
+    names: hob, stovetop
+  cooker hood:
+    kind: appliance
+    names: range hood, extractor hood, vent hood
+  extractor fan:
+    kind: fan
+    names: exhaust fan, ventilation fan, vent fan
+  water heater:
+    kind: appliance
+    names: hot water heater, hot water tank, hot water system
+  waste disposal unit:
+    kind: appliance
+    names: garbage disposal, garbage disposer, waste disposer
+  cupboard:
+    kind: furniture
+    names: cabinet
+  wardrobe:
+    kind: furniture
+    names: closet, armoire
+  chest of drawers:
+    kind: furniture
+    names: dresser, tallboy
+  bedside table:
+    kind: furniture
+    names: nightstand
+  worktop:
+    kind: fitting
+    names: countertop, benchtop
+  tap:
+    kind: fitting
+    names: faucet, spigot
+  sink:
+    kind: fitting
+    names: basin, washbasin
+  bath:
+    kind: fitting
+    names: bathtub, tub
+  toilet:
+    kind: fitting
+    names: loo, wc
+  light fitting:
+    kind: fitting
+    names: light fixture, lighting fixture, luminaire
+  light bulb:
+    kind: fitting
+    names: bulb, light globe
+  plug socket:
+    kind: fitting
+    names: outlet, power outlet, receptacle, power point, wall socket
+  switch plate:
+    kind: fitting
+    names: wall plate, faceplate, outlet cover, switch cover
+  window blind:
+    kind: fitting
+    names: blind, window shade
+  curtain:
+    kind: fitting
+    names: drape
+  handrail:
+    kind: fitting
+    names: banister, stair rail
+  grab rail:
+    kind: fitting
+    names: grab bar
+  smoke alarm:
+    kind: fitting
+    names: smoke detector
+  rubbish bin:
+    kind: household item
+    names: dustbin, trash can, garbage can, waste bin, wastebasket
+  bin bag:
+    kind: household item
+    names: trash bag, garbage bag, bin liner, rubbish bag

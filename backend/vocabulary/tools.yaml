@@ -2092,3 +2092,47 @@ tools:
     names: diamond disc
   multi tool blade:
     kind: saw blade
+  # Materials, which are also what many tools are named after
+  building material:
+  timber:
+    kind: building material
+    names: lumber
+  plasterboard:
+    kind: building material
+    names: drywall, sheetrock, gyprock, gypsum board, wallboard
+  skirting board:
+    kind: building material
+    names: skirting, baseboard, base moulding
+  coving:
+    kind: building material
+    names: cornice, crown moulding
+  paving slab:
+    kind: building material
+    names: paver, paving stone, flagstone
+  sealant:
+    kind: building material
+    names: caulk, caulking, mastic, sealer
+  glue:
+    kind: building material
+    names: adhesive
+  filler:
+    kind: building material
+    names: spackle, spackling, polyfilla
+  acrylic sheet:
+    kind: building material
+    names: perspex, plexiglass
+  cladding:
+    kind: building material
+    names: siding, weatherboard
+  downpipe:
+    kind: building material
+    names: downspout, drainpipe
+  draught excluder:
+    kind: building material
+    names: weatherstrip, weatherstripping
+  cable tie:
+    kind: building material
+    names: zip tie
+  white spirit:
+    kind: building material
+    names: mineral spirits, paint thinner, turps

@@ -1,33 +1,51 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { CheckedQuery, Member } from '../common/route-decorators.js';
-import { FeedQuery, PriceGuideQuery } from './dto/feed.dto.js';
-import { Feed } from './feed.service.js';
+import {
+  FeedQuery,
+  PriceGuideQuery,
+  SuggestionsQuery,
+} from './dto/feed.dto.js';
+import { FeedService } from './feed.service.js';
+import { PriceGuideService } from './price-guide.service.js';
+import { SuggestionsService } from './suggestions.service.js';
 
 @Controller('api')
-@Dependencies(Feed)
+@Dependencies(FeedService, SuggestionsService, PriceGuideService)
 export class FeedController {
-  constructor(feed) {
+  constructor(feed, suggestions, prices) {
     this.feed = feed;
+    this.suggestions = suggestions;
+    this.prices = prices;
   }
 
   @Get('items')
   @ApiOperation({
     summary:
-      'Cards near a point, nearest first. correctedQuery names the words used if q was misspelt',
+      'Cards near a point: full matches nearest first, or with sort=best all matches best first. correctedQuery names the words used if q was misspelt',
   })
   @Bind(Member(), CheckedQuery(FeedQuery))
   page(member, query) {
     return this.feed.page(member, query);
   }
 
+  @Get('search-suggestions')
+  @ApiOperation({
+    summary:
+      'Ways to finish a search, from items listed nearby: { suggestions }',
+  })
+  @Bind(CheckedQuery(SuggestionsQuery))
+  async suggest(query) {
+    return { suggestions: await this.suggestions.complete(query) };
+  }
+
   @Get('price-guide')
   @ApiOperation({
     summary:
-      'The middle range of nearby prices: { low, high }, null with fewer than five items',
+      'The middle range of others’ prices nearby, for the kind of thing in title: { low, high }, null with fewer than five items',
   })
-  @Bind(CheckedQuery(PriceGuideQuery))
-  priceGuide(query) {
-    return this.feed.priceGuide(query);
+  @Bind(Member(), CheckedQuery(PriceGuideQuery))
+  priceGuide(member, query) {
+    return this.prices.range(member, query);
   }
 }

@@ -1,42 +1,110 @@
-import { gatherMatches, isFiltered, walkOutward } from './nearest-sql.js';
-import { isCorrectable } from './words.js';
+/* Picks the cheaper statement for a search. `run(text, values)` is a prepared query. */
+import { kmToChord, toSpace } from '@nearlend/rules/geography';
+import { LIMITS } from '@nearlend/rules/limits';
+import { GRADES } from '../search/ranking.js';
+import { readSearch } from '../search/read-search.js';
+import { regionsWithin } from '../search/regions.js';
+import { gatherIfFew, gatherMatches, walkOutward } from './nearest-sql.js';
 
-const FIRST_LOOK = 400;
-// A first look that fills this much of a page says that walking on is cheaper than gathering.
-const PROMISING = 0.2;
+const FEW_OF_A_KIND = 1500;
+const FIRST_LOOK = 1500;
+// An entry costs about this much more to reach by walking than by gathering.
+const WALKING_COST = 3;
+// Gathering this many more entries costs less than a second statement would.
+const STATEMENT_COST = 100;
 
-/** `run(text, values)` is a prepared query. Gives up to `search.count` rows, nearest first. */
+const rowsOf = async (run, { text, values }) => (await run(text, values)).rows;
+
+export const areaOf = ({ lat, lng, radius = LIMITS.radiusKm }) => ({
+  origin: toSpace({ lat, lng }),
+  reach: kmToChord(radius),
+});
+
+/** Up to `search.count` rows for a search with no words, nearest first. */
 export async function findNearest(run, search) {
-  const rowsOf = async ({ text, values }) => (await run(text, values)).rows;
-  let rows = await rowsOf(walkOutward(search, FIRST_LOOK));
-  if (!isFiltered(search)) return rows;
+  const { category, maxPrice, priceUnit, start, origin, reach } = search;
+  const hasKind = category || maxPrice || priceUnit;
+  if (!hasKind && !start) return rowsOf(run, walkOutward(search));
 
-  const filled = rows.length / search.count;
-  if (filled >= PROMISING && filled < 1)
-    rows = await rowsOf(
-      walkOutward(search, Math.ceil((2 * FIRST_LOOK) / filled)),
-    );
-  return rows.length === search.count ? rows : rowsOf(gatherMatches(search));
+  const around = { ...search, regions: regionsWithin(origin, reach) };
+  if (hasKind) {
+    const few = await rowsOf(run, gatherIfFew(around, FEW_OF_A_KIND));
+    if (few[0]?.id !== null) return few;
+  }
+  const rows = await rowsOf(run, walkOutward(search, FIRST_LOOK));
+  return rows.length === search.count
+    ? rows
+    : rowsOf(run, gatherMatches(around));
 }
 
-// A word that somebody listed is taken for a slip only if its neighbour is this much more common.
-const MORE_COMMON = 20;
+/** Goes down the grades until it has a page. The word counts say which are worth a walk. */
+async function findByGrade(run, search, read) {
+  const { ranking, regions, itemsAround, shareOf } = read;
+  const { graded, count } = search;
+  const lowest = graded ? GRADES.lowest : GRADES.lowestFull;
+  const matchesFrom = (grade) => {
+    const candidates = ranking.candidatesFrom(grade);
+    return candidates ? shareOf(candidates) * itemsAround : 0;
+  };
+  const walkFor = (matches) => (count * itemsAround) / matches;
+  const areMany = (matches) =>
+    matches > STATEMENT_COST + WALKING_COST * walkFor(matches);
 
-/** The search with its misspelt words replaced by known ones, or null if none looks misspelt. */
-export async function correctSpelling(run, terms) {
-  const typed = terms.map(({ text }) => text);
-  const { rows } = await run(
-    `SELECT typed, meant FROM unnest((SELECT $1::text[])) AS typed, LATERAL (
-       SELECT word AS meant FROM known_words
-       WHERE near_spellings(word) && near_spellings(typed) AND word NOT LIKE typed || '%'
-         AND uses > ${MORE_COMMON} * (
-           SELECT coalesce(sum(uses), 0) FROM known_words
-           WHERE near_spellings(word) @> ARRAY[typed] AND word LIKE typed || '%')
-       ORDER BY left(word, 1) = left(typed, 1) DESC, uses DESC, word LIMIT 1) best`,
-    [typed.filter(isCorrectable)],
+  const rows = [];
+  let { after } = search;
+  let top = graded ? (after?.grade ?? GRADES.top) : lowest;
+  const take = (write, floor, ...rest) => {
+    const candidates = ranking.candidatesFrom(floor);
+    const words = { ranking, graded, candidates, floor, top };
+    const part = {
+      ...search,
+      regions,
+      words,
+      after,
+      count: count - rows.length,
+    };
+    return candidates ? rowsOf(run, write(part, ...rest)) : [];
+  };
+
+  while (top >= lowest && rows.length < count) {
+    let [floor, matches] = [top, matchesFrom(top)];
+    if (areMany(matches)) {
+      const walked = await take(
+        walkOutward,
+        top,
+        Math.ceil(3 * walkFor(matches)),
+      );
+      if (rows.length + walked.length === count) return [...rows, ...walked];
+      floor = top >= GRADES.lowestFull ? GRADES.lowestFull : lowest;
+    } else {
+      for (; floor > lowest; floor -= 1) {
+        const more = matchesFrom(floor - 1);
+        const isWanted = matches < 2 * count && !areMany(more);
+        if (more > matches + STATEMENT_COST && !isWanted) break;
+        matches = more;
+      }
+    }
+    rows.push(...(await take(gatherMatches, floor)));
+    [top, after] = [floor - 1, undefined];
+  }
+  return rows;
+}
+
+/** `read(where)` gives the ranking and the counts, as `readSearch` does. */
+export async function findByWords(run, search, read) {
+  const { origin, reach, category, text } = search;
+  const regions = regionsWithin(origin, reach);
+  const { reading, ...words } = await read({ regions, category, text });
+  const rows =
+    words.itemsAround > 0 ? await findByGrade(run, search, words) : [];
+  return { rows, reading };
+}
+
+/**
+ * Up to `search.count` rows that match `search.text`, and the `reading` of it for later pages.
+ * If `search.graded` they come best first, and otherwise they are the full matches.
+ */
+export const findMatches = (run, vocabulary, search, earlierReading) =>
+  findByWords(run, search, (where) =>
+    readSearch(run, vocabulary, where, earlierReading),
   );
-  if (rows.length === 0) return null;
-  return typed
-    .map((word) => rows.find((row) => row.typed === word)?.meant ?? word)
-    .join(' ');
-}

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { travel } from '@nearlend/rules/geography';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import sample from 'lodash/sample.js';
-import { addEntries } from '../feed/feed-index.js';
+import { entryOf, insertEntries } from '../search/index-entries.js';
 
 export const SAMPLE_CENTRE = { lat: 51.5074, lng: -0.1278 };
 
@@ -59,8 +59,8 @@ export const sampleItem = (
   ...point,
 });
 
-/** Inserts items in bulk, and adds their words to the count in `uses`. */
-export async function insertItems(tx, items, uses) {
+/** Inserts items in bulk, and adds their words to `counts`, for the caller to save. */
+export async function insertItems(tx, items, vocabulary, counts) {
   await tx.$executeRaw`
     WITH added AS (
       INSERT INTO items (id, owner_id, title, category, description, price, price_unit, meetup_pref,
@@ -71,6 +71,7 @@ export async function insertItems(tx, items, uses) {
       RETURNING id, cover_photo_id
     )
     INSERT INTO item_photos (item_id, position, photo_id) SELECT id, 0, cover_photo_id FROM added`;
-  for (const word of await addEntries(tx, items))
-    uses.set(word, (uses.get(word) ?? 0) + 1);
+  const entries = items.map((item) => entryOf(item, vocabulary));
+  await insertEntries(tx, entries);
+  counts.add(entries, 1);
 }

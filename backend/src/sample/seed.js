@@ -8,7 +8,8 @@ import random from 'lodash/random.js';
 import sample from 'lodash/sample.js';
 import sortedIndex from 'lodash/sortedIndex.js';
 import { OperatorError } from '../common/operator-error.js';
-import { learnWords } from '../feed/feed-index.js';
+import { WordCounts } from '../search/known-words.js';
+import { loadVocabulary } from '../search/vocabulary.js';
 import { drawThings } from './pictures.js';
 import {
   insertItems,
@@ -69,7 +70,7 @@ function brandedTitle({ title }) {
 async function withoutSearchIndexes(tx, work) {
   const indexes = await tx.$queryRaw`
     SELECT indexname::text AS name, indexdef AS definition FROM pg_indexes
-    WHERE tablename IN ('feed_entries', 'feed_spots') AND indexname NOT LIKE '%pkey'`;
+    WHERE tablename IN ('feed_entries', 'feed_spots', 'known_words') AND indexname NOT LIKE '%pkey'`;
   for (const { name } of indexes)
     await tx.$executeRawUnsafe(`DROP INDEX ${name}`);
   await work();
@@ -97,7 +98,7 @@ export async function seed(database, store, { count, now, onProgress }) {
     const things = await drawThings(store, () => lenderIds[0], now);
     await tx.photo.createMany({ data: things.map(({ photo }) => photo) });
 
-    const uses = new Map();
+    const [vocabulary, counts] = [loadVocabulary(), new WordCounts()];
     await withoutSearchIndexes(tx, async () => {
       for (let done = 0; done < count; done += BATCH) {
         const items = Array.from(
@@ -112,11 +113,11 @@ export async function seed(database, store, { count, now, onProgress }) {
             });
           },
         );
-        await insertItems(tx, items, uses);
+        await insertItems(tx, items, vocabulary, counts);
         onProgress(done + items.length);
       }
+      await counts.save(tx);
     });
-    await learnWords(tx, uses);
   };
   await database.transaction(fill, { timeout: DAY });
   await database.pool.query('VACUUM ANALYZE');

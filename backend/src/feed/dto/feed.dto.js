@@ -1,8 +1,13 @@
 import {
   allOptional,
   instant,
+  integer,
+  listOf,
   nullable,
   number,
+  oneOf,
+  optional,
+  record,
   refine,
   text,
   uuid,
@@ -16,17 +21,39 @@ import {
   searchText,
 } from '@nearlend/rules/fields';
 import { LIMITS } from '@nearlend/rules/limits';
+import { searchOrder } from '@nearlend/rules/search';
 import { queryDtoOf } from '../../common/dto.js';
 import { pageFields } from '../../common/paging.js';
+import { MOST_DOUBTFUL, MOST_GUESSES } from '../../search/corrections.js';
+import { titleSoFar } from '../../search/dto/search.dto.js';
+import { GRADES, MAX_WEIGHT } from '../../search/ranking.js';
 
 const BAD_RADIUS = `Give a radius above 0 and at most ${LIMITS.radiusMaxKm} km.`;
 const radius = refine(number(0, LIMITS.radiusMaxKm, BAD_RADIUS), (value) =>
   value > 0 ? { value } : { error: BAD_RADIUS },
 );
 
-const lastDistance = number(0, LIMITS.radiusMaxKm * 1000, 'Out of range.');
-const correctedSearch = nullable(
-  text('a search', { max: 20 * LIMITS.searchText }),
+const OUT_OF_RANGE = 'Out of range.';
+const lastDistance = number(0, LIMITS.radiusMaxKm * 1000, OUT_OF_RANGE);
+const grade = integer(GRADES.lowest, GRADES.top, OUT_OF_RANGE);
+// Folding can make several words of one character.
+const LONGEST_READING = 20 * LIMITS.searchText;
+const reading = nullable(
+  record({
+    corrected: nullable(text('a search', { max: LONGEST_READING })),
+    lookalikes: listOf(
+      record({
+        word: searchText,
+        other: searchText,
+        isSlip: oneOf('a kind', [true, false]),
+      }),
+      { max: MOST_DOUBTFUL * MOST_GUESSES, error: OUT_OF_RANGE },
+    ),
+    weights: listOf(integer(0, MAX_WEIGHT, OUT_OF_RANGE), {
+      max: LONGEST_READING,
+      error: OUT_OF_RANGE,
+    }),
+  }),
 );
 
 export class FeedQuery extends queryDtoOf({
@@ -36,12 +63,20 @@ export class FeedQuery extends queryDtoOf({
     radius,
     category,
     q: searchText,
+    sort: searchOrder,
     maxPrice: price,
     priceUnit,
     start: instant,
     end: instant,
   }),
-  ...pageFields(latitude, longitude, lastDistance, uuid, correctedSearch),
+  ...pageFields(latitude, longitude, lastDistance, uuid, grade, reading),
+}) {}
+
+export class SuggestionsQuery extends queryDtoOf({
+  lat: latitude,
+  lng: longitude,
+  q: searchText,
+  ...allOptional({ radius, category }),
 }) {}
 
 export class PriceGuideQuery extends queryDtoOf({
@@ -49,4 +84,5 @@ export class PriceGuideQuery extends queryDtoOf({
   lng: longitude,
   category,
   priceUnit,
+  title: optional(titleSoFar),
 }) {}

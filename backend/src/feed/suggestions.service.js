@@ -1,0 +1,32 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Database } from '../database/database.js';
+import { completionsOf } from '../search/completions.js';
+import { GRADES } from '../search/ranking.js';
+import { Vocabulary } from '../search/vocabulary.js';
+import { areaOf, findMatches } from './find-nearest.js';
+
+const TITLES_READ = 50;
+
+@Injectable()
+@Dependencies(Database, Vocabulary)
+export class SuggestionsService {
+  constructor(database, vocabulary) {
+    this.run = (text, values) => database.prepared(text, values);
+    this.vocabulary = vocabulary;
+  }
+
+  /** Ways to finish a search. They come from its own matches, so each finds something. */
+  async complete({ q, category, ...area }) {
+    const { rows, reading } = await findMatches(this.run, this.vocabulary, {
+      ...areaOf(area),
+      count: TITLES_READ,
+      text: q,
+      graded: true,
+      category,
+    });
+    const titles = rows
+      .filter(({ grade }) => grade >= GRADES.lowestFull)
+      .map(({ title }) => title);
+    return completionsOf(reading.corrected ?? q, titles, this.vocabulary);
+  }
+}

@@ -1,0 +1,51 @@
+import { correctionsFor, doubtfulIn } from './corrections.js';
+import { crowdingIn, crowdingStems } from './crowding.js';
+import { BRIEF_TITLES, briefWord } from './keys.js';
+import { lookUpWords } from './known-words.js';
+import { rankingOf } from './ranking.js';
+import { termsOf } from './search-terms.js';
+import { matchesOf } from './term-matches.js';
+
+/**
+ * Reads a search against the words that items have. `run(text, values)` is a prepared query.
+ *
+ * `reading` is what it made of the words. Given back, it grades each item as
+ * before, whatever has been listed since.
+ */
+export async function readSearch(run, vocabulary, search, reading) {
+  const { corrected = null, lookalikes = [], weights } = reading ?? {};
+  const read = termsOf(corrected ?? search.text, vocabulary, lookalikes);
+  const { terms, pairs } = read;
+  const doubtful = reading ? [] : doubtfulIn(terms, vocabulary);
+  const rows = await lookUpWords(run, {
+    stems: [
+      ...crowdingStems(search),
+      ...BRIEF_TITLES.map(briefWord),
+      ...terms.flatMap(({ stems, perhaps, guesses, hints }) => [
+        ...stems,
+        ...perhaps,
+        ...guesses,
+        ...hints,
+      ]),
+      ...pairs.map(({ stem }) => stem),
+    ],
+    starts: terms.map(({ start }) => start).filter(Boolean),
+    slips: doubtful.map(({ source }) => source.word),
+  });
+
+  const corrections = correctionsFor(read, doubtful, rows, vocabulary);
+  if (corrections) return readSearch(run, vocabulary, search, corrections);
+
+  const crowding = crowdingIn(rows, search);
+  const { itemCount } = crowding;
+  const ranking = rankingOf(
+    matchesOf(read, rows, itemCount),
+    itemCount,
+    weights,
+  );
+  return {
+    ...crowding,
+    ranking,
+    reading: { corrected, lookalikes, weights: ranking.weights },
+  };
+}

@@ -1,0 +1,23 @@
+import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { CheckedQuery } from '../common/route-decorators.js';
+import { CategorySuggestionService } from './category-suggestion.service.js';
+import { TitleQuery } from './dto/search.dto.js';
+
+@Controller('api')
+@Dependencies(CategorySuggestionService)
+export class SearchController {
+  constructor(categories) {
+    this.categories = categories;
+  }
+
+  @Get('category-suggestion')
+  @ApiOperation({
+    summary:
+      'The category that a title points to: { category }, which may be null',
+  })
+  @Bind(CheckedQuery(TitleQuery))
+  async suggestCategory({ title }) {
+    return { category: await this.categories.suggest(title) };
+  }
+}

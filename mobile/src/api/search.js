@@ -1,0 +1,53 @@
+import { LIMITS } from '@nearlend/rules/limits';
+import { SearchOrder } from '@nearlend/rules/search';
+import { api, pagedList } from '.';
+
+const nearby = (params) => ({ url: '/items', params });
+
+const LOOSENINGS = {
+  maxPrice: { maxPrice: undefined },
+  dates: { start: undefined, end: undefined },
+  priceUnit: { priceUnit: undefined },
+  category: { category: undefined },
+  radius: { radius: LIMITS.radiusMaxKm },
+  sort: { sort: SearchOrder.BEST },
+  q: { q: undefined },
+};
+
+/** Which single changes would turn an empty search into one with results. */
+async function findLoosenings(search, _api, _options, send) {
+  const tryOne = async ([name, change]) => {
+    const changes = Object.entries(change).some(
+      ([field, value]) => search[field] !== value,
+    );
+    const found =
+      changes &&
+      (await send(nearby({ ...search, ...change, limit: 1 }))).data?.items
+        .length > 0;
+    return found ? [name] : [];
+  };
+  return {
+    data: (await Promise.all(Object.entries(LOOSENINGS).map(tryOne))).flat(),
+  };
+}
+
+export const searchCalls = api.injectEndpoints({
+  endpoints: (build) => ({
+    search: pagedList(build, nearby, {
+      providesTags: (pages, error, { start }) => [
+        start ? { type: 'Cards', id: 'booked' } : 'Cards',
+      ],
+    }),
+    loosenings: build.query({ queryFn: findLoosenings }),
+    searchSuggestions: build.query({
+      query: (params) => ({ url: '/search-suggestions', params }),
+      providesTags: ['Cards'],
+    }),
+    categorySuggestion: build.query({
+      query: (title) => ({ url: '/category-suggestion', params: { title } }),
+    }),
+    priceGuide: build.query({
+      query: (params) => ({ url: '/price-guide', params }),
+    }),
+  }),
+});
