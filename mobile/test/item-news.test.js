@@ -107,6 +107,22 @@ test('a call about other items does not revive a slow answer that it saw arrive'
   expect(prices()).toEqual([900, 900, 900, 900]);
 });
 
+test('a card’s distance and match stay in its own list', async () => {
+  const store = createStore();
+  const lists = [
+    [HERE, { id: 'tent', distanceKm: 0, match: 'partial' }],
+    [travel(HERE, 5, 0), { id: 'tent', distanceKm: 5, match: 'best' }],
+  ];
+  for (const [origin, card] of lists)
+    await (
+      await ask(store, feed.initiate(origin), 'GET /items', page(card))
+    )();
+  for (const [origin, card] of lists)
+    expect(feed.select(origin)(store.getState()).data.pages).toEqual([
+      page(card),
+    ]);
+});
+
 test('a next page does not bring back the earlier pages as they were', async () => {
   const { store, prices } = await storeWithCopies();
   const detail = await read(store, READS[3], 900);

@@ -9,6 +9,24 @@ const WRITES = ['changeItem', 'deleteItem'];
 const tellsOfItems = (endpointName) =>
   holdsItems(endpointName) || WRITES.includes(endpointName);
 
+// A card's other fields, such as its distance, hold only in its own list.
+const CARD_FACTS = [
+  'id',
+  'title',
+  'category',
+  'price',
+  'priceUnit',
+  'cardUrl',
+  'placeholder',
+  'ratingAvg',
+  'ratingCount',
+];
+
+const factsOf = (card) => ({
+  ...Object.fromEntries(CARD_FACTS.map((field) => [field, card[field]])),
+  status: ItemStatus.ACTIVE,
+});
+
 /** What the end of a call says about items. */
 function newsOf(action) {
   const { payload, meta } = action;
@@ -24,12 +42,7 @@ function newsOf(action) {
 
   // A next page comes with the earlier ones, as they were when it was asked for.
   const items = itemsOf(direction ? payload.pages.at(-1) : payload);
-  return holdsCards(endpointName)
-    ? items.map(({ distanceKm, lat, lng, ...card }) => ({
-        ...card,
-        status: ItemStatus.ACTIVE,
-      }))
-    : items;
+  return holdsCards(endpointName) ? items.map(factsOf) : items;
 }
 
 function latestOf(answers) {

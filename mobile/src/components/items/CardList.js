@@ -9,6 +9,12 @@ import { CardSkeleton, ItemCard } from './ItemCard';
 const NARROWEST_CARD = 330;
 const CELL = { margin: HALF_GAP, marginVertical: 8, flexGrow: 1 };
 
+const typeOf = (row) => (row.heading ? 'heading' : 'card');
+
+function spanHeadings(layout, row, index, columns) {
+  layout.span = row.heading ? columns : 1;
+}
+
 function useColumns() {
   const { width, fontScale } = useWindowDimensions();
   return Math.max(
@@ -30,7 +36,10 @@ export function CardSkeletons() {
   );
 }
 
-/** Item cards: one column on a phone, and a grid in a wide window. When `about` changes, it starts from the top. */
+/**
+ * Item cards: one column on a phone, and a grid in a wide window. When `about` changes,
+ * it starts from the top. An entry `{ id, heading }` draws that element across the grid.
+ */
 export function CardList({ about, dates, onOpen, ...list }) {
   const openItem = useOpenItem(dates);
   const open = useCallback(
@@ -41,7 +50,8 @@ export function CardList({ about, dates, onOpen, ...list }) {
     [onOpen, openItem],
   );
   const renderItem = useCallback(
-    ({ item }) => <ItemCard card={item} onOpen={open} style={CELL} />,
+    ({ item }) =>
+      item.heading ?? <ItemCard card={item} onOpen={open} style={CELL} />,
     [open],
   );
   return (
@@ -50,6 +60,8 @@ export function CardList({ about, dates, onOpen, ...list }) {
       numColumns={useColumns()}
       drawDistance={600}
       renderItem={renderItem}
+      getItemType={typeOf}
+      overrideItemLayout={spanHeadings}
       loading={<CardSkeletons />}
       {...list}
     />
