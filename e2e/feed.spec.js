@@ -8,6 +8,7 @@ import {
   OFFLINE_READY,
   shellIsCached,
 } from './support/helpers.js';
+import { doubleTap } from './support/taps.js';
 
 test.describe('the list', () => {
   test('loading, failed, loaded and next-page-failed are different states', async ({
@@ -158,6 +159,23 @@ test.describe('where', () => {
     await app.sees('Home area · 25 km');
     expect((await member.get('/api/me')).homeLat).toEqual(expect.any(Number));
   });
+});
+
+test('a double tap opens one item, and leaves a sheet open', async ({
+  open,
+  place,
+  lender,
+  borrower,
+}) => {
+  await publish(lender, place);
+  const app = await open(borrower);
+  await doubleTap(app.cards.first(), 200);
+  await app.sees('Insured for both of you');
+  await app.tap('Back');
+  await doubleTap(app.button('Home area · 25 km'), 200);
+  await app.choose('5 km');
+  await app.tap('Done');
+  await app.sees('Home area · 5 km');
 });
 
 test('a cold start offline shows the cached feed and items seen, even after moving, then refreshes itself', async ({

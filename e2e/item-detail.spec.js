@@ -1,5 +1,12 @@
-import { DAY } from '@nearlend/rules/time';
-import { newMember, publish, rental, upload } from '../testing/factories.js';
+import { DAY, HOUR } from '@nearlend/rules/time';
+import {
+  act,
+  newMember,
+  publish,
+  rental,
+  request,
+  upload,
+} from '../testing/factories.js';
 import { expect, test } from './support/fixtures.js';
 import {
   dayName,
@@ -104,6 +111,37 @@ test.describe('Item detail', () => {
     await app.sees('Not back yet');
     await app.seesNo('Every day is free');
     await expect(app.button('Request')).toBeDisabled();
+  });
+
+  test('"Show more reviews" is not lost on a reload that is under way', async ({
+    open,
+    lender,
+    borrower,
+  }) => {
+    const { server } = lender;
+    const item = await publish(lender);
+    for (let number = 1; number <= 6; number += 1) {
+      const booking = await request(borrower, item, {
+        startsIn: 2 * HOUR,
+        length: HOUR,
+      });
+      await act(lender, booking, 'approve');
+      for (const party of [lender, borrower])
+        await act(party, booking, 'handover');
+      await server.clock.moveTo(booking.end);
+      await act(lender, booking, 'return');
+      await borrower.post(`/api/bookings/${booking.id}/reviews`, {
+        stars: 5,
+        comment: `Sample review ${number}`,
+      });
+    }
+    const app = await open(borrower, `/items/${item.id}`);
+    await app.stored('Sample review 6');
+    const release = app.line.hold(`GET /api/items/${item.id}/reviews`);
+    await app.page.reload();
+    await app.tap('Show more reviews');
+    release();
+    await app.sees('Sample review 1');
   });
 
   test('a shared link opens the item after sign-in', async ({

@@ -2,6 +2,7 @@ import { distanceKm } from '@nearlend/rules/geography';
 import { LONDON, newLender, newMember, publish } from '../testing/factories.js';
 import { moveDevice } from './support/feed.js';
 import { expect, test } from './support/fixtures.js';
+import { doubleTap } from './support/taps.js';
 
 const PROFILE = { displayName: 'Sample member' };
 
@@ -65,6 +66,30 @@ test('with no word of where the items are, the world map takes a drag but not a 
   await drag(app, [200, 400], [100, 300]);
   await app.tap('Confirm');
   await app.sees('Home area · 25 km');
+});
+
+test('a home area is kept through a dropped save, a double tap and a lost answer', async ({
+  open,
+  server,
+}) => {
+  const member = await newMember(server, PROFILE);
+  const app = await open(member);
+  app.line.hold('GET /api/map-start');
+  await app.tap('Set home area');
+  await mapOf(app).click({ position: { x: 250, y: 200 } });
+  void app.line.drop('PATCH /api/me', { thenCut: true });
+  await app.tap('Confirm');
+  await app.sees(/^Offline$/);
+  app.line.restore();
+  await app.sees('did not go through');
+
+  await app.tap('Set home area');
+  const lost = app.line.loseAnswer('PATCH /api/me', { thenCut: true });
+  await doubleTap(app.button('Confirm'), 200);
+  await lost;
+  app.line.restore();
+  await app.sees('Home area · 25 km');
+  expect((await homeOf(member)).lng).toBeGreaterThan(15);
 });
 
 test('the point under the pin is saved, after an error has resized the map', async ({

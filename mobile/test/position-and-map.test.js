@@ -110,7 +110,7 @@ describe('a map that never says that it has loaded', () => {
     sees(ANDROID ? 'Home area' : 'Pinned, 2.1 km from home');
   });
 
-  test('hands an item’s place to a maps app, and comes back if it loads late', async () => {
+  test('hands an item’s place to a maps app, and comes back if it loads late or is asked for', async () => {
     Linking.openURL.mockResolvedValue(true);
     await startApp();
     await pressText('Sample kayak');
@@ -122,6 +122,12 @@ describe('a map that never says that it has loaded', () => {
       expect(Linking.openURL).toHaveBeenCalledWith('geo:0,0?q=51.5,-0.1');
       await fire(map(), 'mapLoaded');
       await wait(10_000);
+      expect(givenUp()).toBe(false);
+
+      await press('Close');
+      await pressText('Approximate area');
+      await wait(10_000);
+      await press('Show the map anyway');
       expect(givenUp()).toBe(false);
     }
   });

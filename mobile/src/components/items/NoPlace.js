@@ -21,8 +21,11 @@ export function NoPlace() {
   const { locating } = useSelector(selectArea);
   const [saveProfile, saving] = accountCalls.useSaveProfileMutation();
   const [picking, setPicking] = useState(false);
+  // After a failed save the map opens there again.
+  const [picked, setPicked] = useState(null);
 
   async function saveHome({ lat, lng }) {
+    setPicked({ lat, lng });
     const { error } = await saveProfile({ homeLat: lat, homeLng: lng });
     if (error) dispatch(toastShown(error.message));
   }
@@ -53,7 +56,11 @@ export function NoPlace() {
         </EmptyState>
       )}
       {picking && (
-        <HomePicker onPick={saveHome} onClose={() => setPicking(false)} />
+        <HomePicker
+          start={picked}
+          onPick={saveHome}
+          onClose={() => setPicking(false)}
+        />
       )}
     </Scroll>
   );

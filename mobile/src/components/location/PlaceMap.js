@@ -6,6 +6,7 @@ import { useTheme } from 'react-native-paper';
 import { useLatest } from '../../hooks/useLatest';
 import { covering, stylesHook } from '../../theme';
 import { Scroll } from '../layout/Scroll';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
 const STREET_DEGREES = 0.015;
@@ -141,7 +142,13 @@ function NativeMap({ focus, onMove, onBlank, area, home, fix, withoutMap }) {
           <Marker coordinate={coordinateOf(area)} pinColor={colors.fill} />
         )}
       </MapView>
-      {blank && <NoMap title="The map did not load" {...withoutMap} />}
+      {blank && (
+        <NoMap title="The map did not load" body={withoutMap.body}>
+          {withoutMap.children}
+          {/* Offline, it may have some tiles and still never finish. */}
+          <Button label="Show the map anyway" kind="link" onPress={onLoaded} />
+        </NoMap>
+      )}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { useEntries } from '../../../components/ui/PagedList';
 import { Avatar } from '../../../components/ui/Photo';
 import { Heading, Problem, Text } from '../../../components/ui/Text';
+import { useNextPage } from '../../../hooks/useNextPage';
 import { formatDay } from '../../../services/format';
 
 const Review = ({ review: { author, stars, comment, createdAt } }) => (
@@ -38,6 +39,7 @@ export function Reviews({ item }) {
   const none = item.ratingCount === 0;
   const query = itemCalls.useReviewsInfiniteQuery(item.id, { skip: none });
   const reviews = useEntries(query.currentData);
+  const wantNextPage = useNextPage(query);
   return (
     <Card gap={none ? 4 : 16}>
       <Heading>
@@ -58,8 +60,10 @@ export function Reviews({ item }) {
         <Button
           label="Show more reviews"
           kind="soft"
-          busy={query.isFetching}
-          onPress={query.fetchNextPage}
+          busy={query.isFetchingNextPage}
+          onPress={
+            query.isFetchNextPageError ? query.fetchNextPage : wantNextPage
+          }
         />
       )}
     </Card>
