@@ -106,6 +106,14 @@ const ROUTES = {
     query: '?lat=0&lng=0&category=tools&priceUnit=day',
     expect: members(200),
   },
+  'GET /api/category-suggestion': {
+    query: '?title=drill',
+    expect: members(200),
+  },
+  'GET /api/search-suggestions': {
+    query: '?lat=0&lng=0&q=dr',
+    expect: members(200),
+  },
   'GET /api/map-start': { expect: members(200) },
   'POST /api/items': {
     body: () => itemFields(callers.lender),
