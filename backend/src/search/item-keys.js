@@ -98,7 +98,7 @@ export function keysOf({ title, description, category }, vocabulary) {
 
   const mentioned = wordsOf(description);
   addWords(add, mentioned, () => MENTION, vocabulary);
-  for (const name of vocabulary.namesIn(mentioned))
+  for (const name of vocabulary.index.namesIn(mentioned))
     for (const thing of meaningIn(name, category))
       add(thingWord(thing), MENTION);
 

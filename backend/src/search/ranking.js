@@ -134,7 +134,7 @@ export function rankingOf(
   const weights = matches.map(
     (term, at) => given[at] ?? weightOf(term, itemCount),
   );
-  const terms = matches.map((term, at) => ({ ...term, weight: weights[at] }));
+  const terms = matches.map((term, at) => ({ weight: weights[at], ...term }));
   const forPairs = pairs.map(({ condition, of }) => ({
     condition,
     points: FOR_PAIR * sum(of.map((at) => weights[at])),

@@ -71,7 +71,7 @@ const mainNameOf = ({ names }) =>
  * - `lastWord` is the word that says what it is, as "box" does in "Car roof box".
  */
 function subjectOf(words, vocabulary) {
-  const names = vocabulary.namesIn(words).map(inContext);
+  const names = vocabulary.index.namesIn(words).map(inContext);
   const phrases = phrasesOf(words, names);
   const lent = phrases.filter(({ isPurpose }) => !isPurpose);
   const offered = lent.map(mainNameOf).filter(Boolean);
@@ -102,13 +102,11 @@ function subjectOf(words, vocabulary) {
 
 /** A lender's title: its `words`, with `meant` on any that looks like a slip, and its subject. */
 export function readTitle(title, vocabulary) {
-  const words = wordsOf(title)
-    .slice(0, MOST_WORDS)
-    .map((each, at, all) => ({
-      ...each,
-      telling: isTelling(each, all[at - 1]),
-      meant: vocabulary.spelling.meaningOf(each.word),
-    }));
+  const words = wordsOf(title).slice(0, MOST_WORDS);
+  for (const [at, each] of words.entries()) {
+    each.telling = isTelling(each, words[at - 1]);
+    each.meant = vocabulary.spelling.meaningOf(each.word);
+  }
   return { words, ...subjectOf(words, vocabulary) };
 }
 

@@ -1,4 +1,5 @@
 /* What each word of a search is doing there. */
+import uniqBy from 'lodash/uniqBy.js';
 import { ANY_THING, FILLER } from './common-words.js';
 import { pairWord } from './keys.js';
 import { isNumber, isUnitAfter, MARK } from './measures.js';
@@ -42,14 +43,17 @@ function countIn(kept, measures) {
   return isMany || first.word === '1' ? first : null;
 }
 
-/** `kept` are the words less their filler, unless all are filler. `measures` maps a word to its pair. */
-export function rolesIn({ words, names }) {
+/** `kept` are the words less repeats and filler, unless all are filler. `measures` maps a word to its pair. */
+export function rolesIn(words, names) {
   const measures = new Map(
     words.map((each, at) => [each, measureAt(words, at)]),
   );
   const meaningful = words.filter(
     (each, at) => measures.get(each) || !isFillerAt(words, at, names),
   );
-  const kept = meaningful.length > 0 ? meaningful : words;
+  const kept = uniqBy(
+    meaningful.length > 0 ? meaningful : words,
+    (each) => measures.get(each) ?? each.word,
+  );
   return { kept, measures, count: countIn(kept, measures) };
 }

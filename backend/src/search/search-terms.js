@@ -1,4 +1,3 @@
-import uniqBy from 'lodash/uniqBy.js';
 import { PACKAGING, wordsLike } from './common-words.js';
 import { neighboursIn } from './item-keys.js';
 import { filingOf, pairWord, thingWord, unqualifiedWord } from './keys.js';
@@ -10,7 +9,7 @@ import { doersOf, doingOf, stemOf } from './word-forms.js';
 // How much each kind of term counts, beside a word that is as rare.
 const WORTH = { thing: 1.2, word: 1, number: 0.6, measure: 0.5, aside: 0.3 };
 
-/**
+/*
  * A term is a word to find. These list what `known_words` files its matches under, surest first:
  *
  * - `stems` count as the word, and `subjects` make an item the thing asked for.
@@ -19,15 +18,11 @@ const WORTH = { thing: 1.2, word: 1, number: 0.6, measure: 0.5, aside: 0.3 };
  *
  * A full match has every term that is `needed`. A partial one shares one that is `telling`.
  */
-const PLAIN_TERM = {
-  subjects: [],
-  perhaps: [],
-  guesses: [],
-  hints: [],
-  needed: true,
-};
 
 const thingsOf = (runs) => runs.flatMap(({ things }) => things);
+// A model is not its whole kind: "mavic" asks for no other drone.
+const namesAround = (each, names) =>
+  names.filter((name) => name.words.includes(each) && !name.isModel);
 const isWithin = (names, words) =>
   names.some((name) => words.every((each) => name.words.includes(each)));
 
@@ -37,8 +32,11 @@ const joinedForms = ([first, { word }]) =>
     filingOf(pairWord(first.word, form)),
   );
 
-function wordTerm(each, search, { spelling, vocabulary, lookalikes }) {
-  const { words, names, main, kept, named, jobs, neighbours } = search;
+function wordTerm(each, search, vocabulary, lookalikes) {
+  const { words, names, main, kept, neighbours } = search;
+  const { spelling } = vocabulary;
+  const named = namesAround(each, names);
+  const jobs = search.jobs.filter((job) => job.words.includes(each));
   const { typed, word, meant } = each;
   const forms = [word, meant ?? word, ...wordsLike(word)].map(stemOf);
   const [leading, ending] = [0, 1].map((side) =>
@@ -66,6 +64,7 @@ function wordTerm(each, search, { spelling, vocabulary, lookalikes }) {
     ? each === main.words.at(-1)
     : !main || named.length === 0;
   return {
+    source: each,
     stems: [...forms, ...leading, ...ending, ...things],
     spellings: [
       stemOf(word),
@@ -95,63 +94,54 @@ function wordTerm(each, search, { spelling, vocabulary, lookalikes }) {
   };
 }
 
-function figureTerm(each, { words, measures, count, named }) {
-  const { typed, word } = each;
-  const things = thingsOf(named).map(thingWord);
-  // Only the last word may be unfinished: a "6 ft" ladder is not 60 ft long.
-  const isLast = each === words.at(-1);
+function figureTerm(each, { words, names, measures, count }) {
   const measure = measures.get(each);
-  if (measure) {
-    const stems = [filingOf(measure), ...things];
-    return {
-      stems,
-      start: isLast && measure,
-      isWord: true,
-      worth: WORTH.measure,
-    };
-  }
+  const things = thingsOf(namesAround(each, names)).map(thingWord);
   return {
-    stems: [stemOf(word), ...things],
-    start: isLast && typed,
+    source: each,
+    stems: [filingOf(measure ?? each.word), ...things],
+    subjects: [],
+    // Only the last word may be unfinished: a "6 ft" ladder is not 60 ft long.
+    start: each === words.at(-1) && (measure ?? each.typed),
+    perhaps: [],
+    guesses: [],
+    hints: [],
     needed: each !== count,
-    worth: each === count ? WORTH.aside : WORTH.number,
+    isWord: Boolean(measure),
+    worth: measure
+      ? WORTH.measure
+      : each === count
+        ? WORTH.aside
+        : WORTH.number,
   };
 }
 
 /** Reads a search as its `words`, the `terms` to find, and the `pairs` of terms that stand side by side. */
 export function termsOf(text, vocabulary, lookalikes) {
-  const read = readTitle(text, vocabulary);
-  const roles = rolesIn(read);
-  const { words, names } = read;
-  const kept = uniqBy(
-    roles.kept,
-    (each) => roles.measures.get(each) ?? each.word,
-  );
+  const { words, names, main } = readTitle(text, vocabulary);
+  const { kept, measures, count } = rolesIn(words, names);
   const neighbours = neighboursIn(words).filter((pair) =>
     pair.every((each) => kept.includes(each)),
   );
-  const allJobs = vocabulary
+  const jobs = vocabulary.index
     .jobsIn(words)
     .filter((job) => !isWithin(names, job.words));
 
-  const terms = kept.map((each) => {
-    const holds = (run) => run.words.includes(each);
-    const search = {
-      ...read,
-      ...roles,
-      neighbours,
-      named: names.filter((name) => holds(name) && !name.isModel),
-      jobs: allJobs.filter(holds),
-    };
-    const termOf =
-      isNumber(each.word) || roles.measures.get(each) ? figureTerm : wordTerm;
-    const { spelling } = vocabulary;
-    return {
-      ...PLAIN_TERM,
-      source: each,
-      ...termOf(each, search, { spelling, vocabulary, lookalikes }),
-    };
-  });
+  const search = {
+    words,
+    names,
+    main,
+    jobs,
+    kept,
+    measures,
+    count,
+    neighbours,
+  };
+  const terms = kept.map((each) =>
+    isNumber(each.word) || measures.get(each)
+      ? figureTerm(each, search)
+      : wordTerm(each, search, vocabulary, lookalikes),
+  );
   const pairs = neighbours.map((pair) => ({
     stem: joinedForms(pair)[0],
     of: pair.map((each) => kept.indexOf(each)),

@@ -59,7 +59,10 @@ export function matchesOf({ terms, pairs }, rows, itemCount) {
     const guessed = hasWordFrom(MENTION, filedUnder(term.guesses));
     const isUnfinished = term.subjects.length > 0 && !term.isWhole;
     return {
-      ...term,
+      needed: term.needed,
+      telling: term.telling,
+      isWord: term.isWord,
+      worth: term.worth,
       anywhere,
       hinted: anyOf([
         anywhere,

@@ -9,11 +9,12 @@ pluralize.addSingularRule(/^(wom|m)ens$/, '$1an');
 
 /** For work on a single word: the same few come up again and again. */
 export function remembering(work) {
-  const answers = new LRUCache({
-    max: 30_000,
-    memoMethod: (word) => work(word),
-  });
-  return (word) => answers.memo(word);
+  const answers = new LRUCache({ max: 20_000 });
+  return (word) => {
+    let answer = answers.get(word);
+    if (answer === undefined) answers.set(word, (answer = work(word)));
+    return answer;
+  };
 }
 
 const americanized = (word) =>
