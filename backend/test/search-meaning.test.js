@@ -67,6 +67,7 @@ test.each([
   ['drone', 'Mavic'],
   ['camera', 'Canon 5D Mark III'],
   ['power tools', 'Jigsaw'],
+  ['a tent for a festival', 'Dome tent'],
   ['drill kit', 'Cordless drill'],
   ['watering can', 'Watering can'],
   ['can', 'Canoe'],
@@ -84,6 +85,8 @@ test.each([
   ['mountain bike', 'Road bike'],
   ['mavic', 'Phantom 4 drone'],
   ['trailer', 'Trail bike'],
+  ['e-bike', 'Easy bike'],
+  ['lens for canon', 'Nikon lens'],
   ['6 foot table', '60 ft table'],
   ['6 foot table', '4ft table for 6'],
   ['electric unicycle', 'Electric drill'],
@@ -101,6 +104,7 @@ test.each([
   ['large electric unicycle', 'Large electric drill'],
   ['6 ft trampoline', '6 ft ladder'],
   ['need a harp for the weekend', 'A tent for the weekend'],
+  ['camera for a wedding', 'Wedding dress'],
   ['xqzvt blorfy', 'Cordless drill'],
   ['???', 'Cordless drill'],
 ])('%s does not find %s at all', async (q, title) => {
@@ -135,6 +139,11 @@ test('the thing itself comes before its accessories, and those before a mention'
 test('a whole word comes before the start of a longer one', async () => {
   const shelf = await stock(lender, ['Carpet cleaner', 'Car roof box']);
   expect(await shelf.best('car')).toEqual(['Car roof box', 'Carpet cleaner']);
+});
+
+test('another name is as good as the one typed', async () => {
+  const shelf = await stock(lender, ['Pressure washer', 'Jet wash']);
+  expect(await shelf.best('jet wash')).toEqual(['Pressure washer', 'Jet wash']);
 });
 
 test('repeating words gains nothing', async () => {

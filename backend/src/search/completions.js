@@ -1,6 +1,7 @@
 import countBy from 'lodash/countBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { readTitle } from './read-title.js';
+import { termsOf } from './search-terms.js';
 import { plainForm } from './word-forms.js';
 import { wordsOf } from './words.js';
 
@@ -13,6 +14,9 @@ const sameFor = (text) =>
     .map(({ word }) => plainForm(word))
     .join('');
 
+const begunIn = (words, typed) =>
+  words.filter((each) => typed.some((start) => each.typed.startsWith(start)));
+
 /** The stretch of a title that has both the typed words and the thing, in the lender's spelling. */
 function phrasesIn(title, typed, vocabulary) {
   const chunks = title.split(/\s+/);
@@ -21,9 +25,7 @@ function phrasesIn(title, typed, vocabulary) {
   );
   const { words, main, lastWord } = readTitle(title, vocabulary);
   const thing = [...(main?.words ?? []), lastWord ?? words.at(-1)];
-  const begun = words.filter((each) =>
-    typed.some((start) => each.typed.startsWith(start)),
-  );
+  const begun = begunIn(words, typed);
   const stretchOver = (some) => {
     const places = some.map((each) => chunkAt[words.indexOf(each)]);
     return chunks.slice(Math.min(...places), Math.max(...places) + 1);
@@ -48,11 +50,16 @@ function phrasesIn(title, typed, vocabulary) {
 
 /** What a member who has typed `text` may be after, given the `titles` that it finds. The commonest come first. */
 export function completionsOf(text, titles, vocabulary) {
-  const typed = wordsOf(text).map((each) => each.typed);
-  const phrases = titles
+  const typed = termsOf(text, vocabulary, []).terms.map(
+    ({ source }) => source.typed,
+  );
+  const beginning = titles.filter(
+    (title) => begunIn(wordsOf(title), typed).length > 0,
+  );
+  const phrases = (beginning.length > 0 ? beginning : titles)
     .flatMap((title) => [...new Set(phrasesIn(title, typed, vocabulary))])
     .map((phrase) => ({ phrase, same: sameFor(phrase) }))
-    .filter(({ same }) => same && same !== sameFor(text));
+    .filter(({ same }) => same);
   const counts = countBy(phrases, 'same');
   return uniqBy(phrases, 'same')
     .sort((a, b) => counts[b.same] - counts[a.same])

@@ -27,7 +27,7 @@ export async function readSearch(run, vocabulary, search, reading) {
         ...guesses,
         ...hints,
       ]),
-      ...pairs.map(({ stem }) => stem),
+      ...pairs.flatMap(({ stems }) => stems),
     ],
     starts: terms.map(({ start }) => start).filter(Boolean),
     slips: doubtful.map(({ source }) => source.word),

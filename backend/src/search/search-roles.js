@@ -1,6 +1,6 @@
 /* What each word of a search is doing there. */
 import uniqBy from 'lodash/uniqBy.js';
-import { ANY_THING, FILLER } from './common-words.js';
+import { ANY_THING, FILLER, PACKAGING } from './common-words.js';
 import { pairWord } from './keys.js';
 import { isNumber, isUnitAfter, MARK } from './measures.js';
 
@@ -43,17 +43,50 @@ function countIn(kept, measures) {
   return isMany || first.word === '1' ? first : null;
 }
 
-/** `kept` are the words less repeats and filler, unless all are filler. `measures` maps a word to its pair. */
-export function rolesIn(words, names) {
+/** The occasion in "a tent for a festival". In "a lens for Canon" or "a rack for bikes" it is part of the thing. */
+function occasionIn({ words, names, main }, kept, spelling) {
+  if (!main || !kept.includes(main.words[0])) return [];
+  const after = words.slice(words.indexOf(main.words.at(-1)));
+  const start = after.findIndex(({ word }) => ['for', 'to'].includes(word));
+  return (start < 0 ? [] : after.slice(start)).filter(
+    (each) =>
+      spelling.isEnglish(each.word) &&
+      !names.some((name) => name.words.includes(each)),
+  );
+}
+
+/**
+ * - `kept` are the words less repeats and filler, unless all are filler.
+ * - `measures` maps a word to its pair, if it has one.
+ * - `asides` improve a match, but no item has to have them.
+ */
+export function rolesIn(read, spelling) {
+  const { words, names } = read;
   const measures = new Map(
     words.map((each, at) => [each, measureAt(words, at)]),
   );
   const meaningful = words.filter(
     (each, at) => measures.get(each) || !isFillerAt(words, at, names),
   );
-  const kept = uniqBy(
-    meaningful.length > 0 ? meaningful : words,
-    (each) => measures.get(each) ?? each.word,
+  // A number may rightly come twice, as in "3 x 3".
+  const kept = uniqBy(meaningful.length > 0 ? meaningful : words, (each) =>
+    isNumber(each.word) ? each : (measures.get(each) ?? each.word),
   );
-  return { kept, measures, count: countIn(kept, measures) };
+  const packaging = kept
+    .slice(1)
+    .filter(
+      (each) =>
+        PACKAGING.has(each.word) &&
+        !names.some((name) => name.words.includes(each)),
+    );
+  const asides = [
+    countIn(kept, measures),
+    ...packaging,
+    ...occasionIn(read, kept, spelling),
+  ];
+  return {
+    kept,
+    measures,
+    asides: asides.filter((each) => !measures.get(each)),
+  };
 }

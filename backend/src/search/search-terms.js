@@ -1,4 +1,4 @@
-import { PACKAGING, wordsLike } from './common-words.js';
+import { wordsLike } from './common-words.js';
 import { neighboursIn } from './item-keys.js';
 import { filingOf, pairWord, thingWord, unqualifiedWord } from './keys.js';
 import { isNumber } from './measures.js';
@@ -33,7 +33,7 @@ const joinedForms = ([first, { word }]) =>
   );
 
 function wordTerm(each, search, vocabulary, lookalikes) {
-  const { words, names, main, kept, neighbours } = search;
+  const { words, names, main, asides, neighbours } = search;
   const { spelling } = vocabulary;
   const named = namesAround(each, names);
   const jobs = search.jobs.filter((job) => job.words.includes(each));
@@ -56,13 +56,14 @@ function wordTerm(each, search, vocabulary, lookalikes) {
   const isMain = main?.words.includes(each);
   const isWhole =
     spelling.isRight(typed) || vocabulary.thingsNamed(word).length > 0;
-  const isPurpose = ['for', 'to'].includes(
-    words[words.indexOf(each) - 1]?.word,
+  const [before, after] = [-1, 1].map(
+    (step) => words[words.indexOf(each) + step],
   );
-  const isAside = PACKAGING.has(word) && named.length === 0 && each !== kept[0];
+  const isPurpose = ['for', 'to'].includes(before?.word);
+  const isAside = asides.includes(each);
   const mayBeSubject = isMain
     ? each === main.words.at(-1)
-    : !main || named.length === 0;
+    : !main || (named.length === 0 && !isAside);
   return {
     source: each,
     stems: [...forms, ...leading, ...ending, ...things],
@@ -74,9 +75,10 @@ function wordTerm(each, search, vocabulary, lookalikes) {
     ],
     subjects: [
       ...(mayBeSubject ? [...forms, ...ending] : []),
-      ...thingsOf([...(isMain ? named : []), ...jobs]).map(thingWord),
+      ...thingsOf(isMain ? [main, ...jobs] : jobs).map(thingWord),
     ],
-    start: typed,
+    // The "e" of "e-bike" is finished.
+    start: after?.gap !== '-' && typed,
     perhaps: [
       ...vocabulary.thingsNamed(word).map(thingWord),
       ...(isPurpose ? doersOf(word).map(stemOf) : []),
@@ -87,39 +89,37 @@ function wordTerm(each, search, vocabulary, lookalikes) {
     guesses: [...alike(true), ...misheard.map(thingWord)],
     hints: [...alike(false), ...spelling.partsOf(word).map(stemOf)],
     needed: !isAside,
-    telling: each.telling,
+    telling: each.telling && !isAside,
     isWord: word.length > 1,
     isWhole,
     worth: isAside ? WORTH.aside : isMain ? WORTH.thing : WORTH.word,
   };
 }
 
-function figureTerm(each, { words, names, measures, count }) {
+function figureTerm(each, { words, names, main, measures, asides }) {
+  const isAside = asides.includes(each);
   const measure = measures.get(each);
   const things = thingsOf(namesAround(each, names)).map(thingWord);
   return {
     source: each,
     stems: [filingOf(measure ?? each.word), ...things],
-    subjects: [],
+    subjects: main?.words.includes(each) ? main.things.map(thingWord) : [],
     // Only the last word may be unfinished: a "6 ft" ladder is not 60 ft long.
     start: each === words.at(-1) && (measure ?? each.typed),
     perhaps: [],
     guesses: [],
     hints: [],
-    needed: each !== count,
+    needed: !isAside,
     isWord: Boolean(measure),
-    worth: measure
-      ? WORTH.measure
-      : each === count
-        ? WORTH.aside
-        : WORTH.number,
+    worth: measure ? WORTH.measure : isAside ? WORTH.aside : WORTH.number,
   };
 }
 
 /** Reads a search as its `words`, the `terms` to find, and the `pairs` of terms that stand side by side. */
 export function termsOf(text, vocabulary, lookalikes) {
-  const { words, names, main } = readTitle(text, vocabulary);
-  const { kept, measures, count } = rolesIn(words, names);
+  const read = readTitle(text, vocabulary);
+  const { words, names, main } = read;
+  const { kept, measures, asides } = rolesIn(read, vocabulary.spelling);
   const neighbours = neighboursIn(words).filter((pair) =>
     pair.every((each) => kept.includes(each)),
   );
@@ -132,9 +132,8 @@ export function termsOf(text, vocabulary, lookalikes) {
     names,
     main,
     jobs,
-    kept,
     measures,
-    count,
+    asides,
     neighbours,
   };
   const terms = kept.map((each) =>
@@ -143,7 +142,13 @@ export function termsOf(text, vocabulary, lookalikes) {
       : wordTerm(each, search, vocabulary, lookalikes),
   );
   const pairs = neighbours.map((pair) => ({
-    stem: joinedForms(pair)[0],
+    // Another name for the same thing is as good as the two words.
+    stems: [
+      joinedForms(pair)[0],
+      ...thingsOf(namesAround(pair[0], namesAround(pair[1], names))).map(
+        thingWord,
+      ),
+    ],
     of: pair.map((each) => kept.indexOf(each)),
   }));
   return { words, terms, pairs };

@@ -88,9 +88,9 @@ export function matchesOf({ terms, pairs }, rows, itemCount) {
     brief: BRIEF_TITLES.map((most) =>
       hasWordFrom(MENTION, filedUnder([briefWord(most)])),
     ),
-    pairs: pairs.map(({ stem, of }) => ({
+    pairs: pairs.map(({ stems, of }) => ({
       of,
-      condition: hasWordFrom(MENTION, filedUnder([stem])),
+      condition: hasWordFrom(MENTION, filedUnder(stems)),
     })),
   };
 }
