@@ -104,3 +104,36 @@ test('an empty result offers only the changes that would find something', async 
   await app.tap('Remove the max price');
   await app.seesCards(['HD projector']);
 });
+
+test('an old "Nothing matches" goes while a new answer is awaited', async ({
+  open,
+  borrower,
+}) => {
+  const app = await open(borrower, '/search?q=harp');
+  await app.sees('Nothing matches');
+  const release = app.line.hold(/^GET \/api\/items/);
+  await type(app, 'projector');
+  await expect(app.role('progressbar', 'Loading items')).toBeVisible();
+  await app.seesNo('Nothing matches');
+  release();
+  await app.seesCards(['HD projector']);
+});
+
+test('a category chosen on the feed is in view', async ({ open, borrower }) => {
+  const app = await open(borrower);
+  await app.choose('Other');
+  await app.tap('Search');
+  await expect(app.role('searchbox', 'Search')).toBeFocused();
+  await expect(app.role('radio', 'Other')).toBeInViewport({ ratio: 1 });
+});
+
+test('days chosen here reach the request form', async ({ open, borrower }) => {
+  const app = await open(
+    borrower,
+    `/search?q=projector&from=${nextMonth(14)}&to=${nextMonth(17)}`,
+  );
+  await app.follow('HD projector');
+  await app.tap('Request');
+  await expect(app.field('Start')).toHaveValue(new RegExp(`^${nextMonth(14)}`));
+  await expect(app.field('End')).toHaveValue(new RegExp(`^${nextMonth(17)}`));
+});

@@ -1,5 +1,6 @@
 import { checkFields } from '@nearlend/rules/checks';
 import { category, price, priceUnit, searchText } from '@nearlend/rules/fields';
+import { SearchOrder, searchOrder } from '@nearlend/rules/search';
 import { isValid } from 'date-fns/isValid';
 import { periodOfDays, startOfDay } from './days';
 
@@ -9,13 +10,14 @@ const isDay = (text) =>
 /** A search's filters from its route params, which in a browser come from the address. What cannot be read is left out. */
 export function filtersOf(params = {}) {
   const { values } = checkFields(
-    { q: searchText, category, priceUnit, maxPrice: price },
+    { q: searchText, sort: searchOrder, category, priceUnit, maxPrice: price },
     { ...params, maxPrice: Number(params.maxPrice) },
   );
   const { from, to } = params;
   return {
     ...values,
     q: values.q || undefined,
+    sort: values.q ? (values.sort ?? SearchOrder.BEST) : undefined,
     ...(isDay(from) && isDay(to) && from <= to && { from, to }),
   };
 }

@@ -5,15 +5,15 @@ import { Text } from './Text';
 import { Touch } from './Touch';
 
 /** Drawn 36 high inside a full-size target. A chip that is a choice takes `role`. */
-export function Chip({ label, name, icon, selected = false, role, onPress }) {
+export function Chip({ label, name, icon, selected = false, role, ...touch }) {
   const styles = useStyles();
   return (
     <Touch
       role={role}
       aria-label={name}
       aria-checked={role && selected}
-      onPress={onPress}
       style={styles.target}
+      {...touch}
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && (
@@ -32,10 +32,11 @@ export function Chip({ label, name, icon, selected = false, role, onPress }) {
   );
 }
 
-export function ChipRow({ children, ...props }) {
+export function ChipRow({ ref, children, ...props }) {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

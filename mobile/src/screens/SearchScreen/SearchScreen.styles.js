@@ -9,4 +9,5 @@ export const useStyles = stylesHook((colors) => ({
   },
   pill: { flex: 1, borderColor: colors.primary },
   note: { margin: 6 },
+  partialHeading: { marginHorizontal: 6, marginTop: 16, marginBottom: 4 },
 }));

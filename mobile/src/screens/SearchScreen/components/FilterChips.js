@@ -17,6 +17,7 @@ import {
   startOfDay,
 } from '../../../services/days';
 import { choicesOf, formatDay } from '../../../services/format';
+import { SortChip } from './SortChip';
 
 const UNITS = [{ value: undefined, label: 'Any' }, ...choicesOf(PriceUnit)];
 
@@ -95,7 +96,7 @@ function Dates({ filters, apply }) {
 const SHEETS = { 'Max price': MaxPrice, Unit, 'Free on': Dates };
 
 export function FilterChips({ filters, onChange }) {
-  const { maxPrice, priceUnit, from, to } = filters;
+  const { sort, maxPrice, priceUnit, from, to } = filters;
   const money = useMoney();
   const [open, setOpen] = useState(null);
   const Content = SHEETS[open];
@@ -115,6 +116,7 @@ export function FilterChips({ filters, onChange }) {
 
   return (
     <ChipRow>
+      {sort && <SortChip sort={sort} onChange={onChange} />}
       {chip(
         'Max price',
         'pricetag-outline',

@@ -1,11 +1,11 @@
-import { itemCalls } from '../../../api/items';
+import { searchCalls } from '../../../api/search';
 import { WidenButton } from '../../../components/items/WidenRadius';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 
 /** Offers only the changes that the server says would find something. */
 export function NoResults({ search, onChange, onClearWords }) {
-  const { currentData: loosenings } = itemCalls.useLooseningsQuery(search);
+  const { currentData: loosenings } = searchCalls.useLooseningsQuery(search);
   const offers = {
     maxPrice: ['Remove the max price', () => onChange({ maxPrice: undefined })],
     dates: [
@@ -17,6 +17,7 @@ export function NoResults({ search, onChange, onClearWords }) {
       'Search all categories',
       () => onChange({ category: undefined }),
     ],
+    sort: ['Show partial matches', () => onChange({ sort: undefined })],
     q: ['Clear the words', onClearWords],
   };
   const body =

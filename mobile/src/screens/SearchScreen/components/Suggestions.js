@@ -1,0 +1,32 @@
+import { searchCalls } from '../../../api/search';
+import { Chip, ChipRow } from '../../../components/ui/Chip';
+
+/** The last suggestions stay up while the next are on their way, so that the rows below do not jump. */
+export function Suggestions({
+  search: { lat, lng, radius, category, q },
+  onPick,
+}) {
+  const query = searchCalls.useSearchSuggestionsQuery({
+    lat,
+    lng,
+    radius,
+    category,
+    q,
+  });
+  const { suggestions = [] } =
+    (query.isFetching ? query.data : query.currentData) ?? {};
+  return (
+    suggestions.length > 0 && (
+      <ChipRow role="group" aria-label="Suggestions">
+        {suggestions.map((text) => (
+          <Chip
+            key={text}
+            icon="search"
+            label={text}
+            onPress={() => onPick(text)}
+          />
+        ))}
+      </ChipRow>
+    )
+  );
+}
