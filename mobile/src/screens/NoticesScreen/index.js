@@ -1,30 +1,38 @@
-import { useEffect, useState } from 'react';
 import { chatCalls } from '../../api/chats';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Card, Row } from '../../components/layout/Stack';
+import { IconButton } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { HALF_GAP, PagedList } from '../../components/ui/PagedList';
+import { HALF_GAP, PagedList, useEntries } from '../../components/ui/PagedList';
 import { Tag } from '../../components/ui/Tag';
-import { Text } from '../../components/ui/Text';
+import { Problem, Text } from '../../components/ui/Text';
+import { useFailure } from '../../hooks/useFailure';
 import { formatMoment } from '../../services/format';
 import { screenOfNotice } from '../../services/notifications';
+import { useSeenOnSight } from './hooks/useSeenOnSight';
 
 export function NoticesScreen({ navigation }) {
   const query = chatCalls.useNoticesInfiniteQuery();
   const [markSeen] = chatCalls.useMarkNoticesSeenMutation();
-  const page = query.currentData?.pages[0];
-  // They count as seen at once, but stay marked for this visit.
-  const [fresh, setFresh] = useState([]);
+  const notices = useEntries(query.currentData);
+  const { newIds, listProps } = useSeenOnSight(notices);
+  const unseen = query.currentData?.pages[0].unseen;
+  const [failure, setFailure] = useFailure(unseen);
 
-  useEffect(() => {
-    if (!page?.unseen) return;
-    setFresh((earlier) => [
-      ...earlier,
-      ...page.items.filter(({ seen }) => !seen).map(({ id }) => id),
-    ]);
-    markSeen({ until: page.items[0].createdAt });
-  }, [markSeen, page]);
+  const header = (
+    <Header title="Updates" onBack={navigation.goBack}>
+      <IconButton
+        name="Mark all as seen"
+        icon="checkmark-done"
+        writes
+        disabled={!unseen}
+        onPress={() =>
+          markSeen({ until: notices[0].createdAt }).unwrap().catch(setFailure)
+        }
+      />
+    </Header>
+  );
 
   function renderItem({ item }) {
     const screen = screenOfNotice(item);
@@ -42,15 +50,17 @@ export function NoticesScreen({ navigation }) {
           <Text type="caption" quiet>
             {formatMoment(item.createdAt)}
           </Text>
-          {fresh.includes(item.id) && <Tag label="New" tone="primary" />}
+          {newIds.has(item.id) && <Tag label="New" tone="primary" />}
         </Row>
       </Card>
     );
   }
 
   return (
-    <Screen header={<Header title="Updates" onBack={navigation.goBack} />}>
+    <Screen header={header}>
+      <Problem centre>{failure?.message}</Problem>
       <PagedList
+        {...listProps}
         query={query}
         renderItem={renderItem}
         empty={
