@@ -44,7 +44,7 @@ export class ReceivePhotoGuard {
     if (bytes > LIMITS.photoBytes + FORM_OVERHEAD_BYTES)
       throw new Refusal(REFUSALS.PHOTO_TOO_LARGE);
     await this.rateLimits.spend('uploadsByMember', request.member.id);
-    await this.#gate.enter(request);
+    await this.#gate.enter(request, bytes);
     // Multer would wait for good on a request that was abandoned at the gate.
     if (request.readableAborted) throw noFile();
     this.disk.makeRoomForUpload(bytes, request.res);

@@ -5,7 +5,9 @@ import { REFUSALS } from '@nearlend/rules/refusals';
 import pLimit from 'p-limit';
 import { Refusal } from '../common/refusal.js';
 
-const PLACES_EACH = 3;
+const SMALL_AT_ONCE = 3;
+// The app's photos are well under this.
+const LARGE_BYTES = 2 * 2 ** 20;
 const SLOW_AFTER_MS = 1000;
 const RETRY_AFTER_SECONDS = 5;
 
@@ -13,12 +15,13 @@ const RETRY_AFTER_SECONDS = 5;
 export class UploadGate {
   #members = new Map();
 
-  /** Resolves when the body may be read. */
-  async enter(request) {
+  /** Resolves when the body, of `bytes`, may be read. */
+  async enter(request, bytes) {
     const { id } = request.member;
     const member = this.#members.get(id) ?? {
       inFlight: 0,
-      inTurn: pLimit(PLACES_EACH),
+      small: pLimit(SMALL_AT_ONCE),
+      large: pLimit(1),
     };
     if (member.inFlight >= LIMITS.uploadsAtOnce)
       throw new Refusal(REFUSALS.TOO_MANY_UPLOADS, {
@@ -33,8 +36,9 @@ export class UploadGate {
     };
     const ended = finished(request.res).then(leave, leave);
 
+    const inTurn = bytes > LARGE_BYTES ? member.large : member.small;
     await new Promise((letIn) =>
-      member.inTurn(async () => {
+      inTurn(async () => {
         letIn();
         await Promise.race([ended, sleep(SLOW_AFTER_MS)]);
         // A slow or dead line is no load, and must not keep out the same member's next try.

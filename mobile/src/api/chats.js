@@ -40,17 +40,6 @@ export const chatCalls = api.injectEndpoints({
       providesTags: ['Chats'],
       ...KEPT,
     }),
-    messages: pagedList(build, (chatId) => ({ url: messagesUrl(chatId) }), {
-      keepUnusedDataFor: 0,
-    }),
-    messagesSince: build.query({
-      queryFn: ({ chatId, since }, store) =>
-        readMessagesSince(chatId, since, store).then(
-          (data) => ({ data }),
-          (error) => ({ error }),
-        ),
-      keepUnusedDataFor: 0,
-    }),
     notices: pagedList(build, () => ({ url: '/notices' }), {
       providesTags: ['Notices'],
       ...KEPT,

@@ -1,7 +1,12 @@
 import { column, GUTTER, raised, stylesHook, WIDTH } from '../../theme';
 
 export const useStyles = stylesHook((colors) => ({
-  thread: { ...column(WIDTH.readable), padding: GUTTER, gap: 8 },
+  thread: {
+    ...column(WIDTH.readable),
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+  },
+  row: { paddingVertical: 4 },
   bubble: {
     ...raised(colors, 18),
     maxWidth: '82%',
@@ -15,6 +20,11 @@ export const useStyles = stylesHook((colors) => ({
     backgroundColor: colors.fill,
     borderColor: colors.fill,
   },
+  failed: { backgroundColor: colors.errorContainer, borderColor: colors.error },
+  remedies: { justifyContent: 'flex-end', marginVertical: 4 },
+  earlier: { margin: GUTTER },
+  missing: { justifyContent: 'center', paddingLeft: GUTTER },
+  marker: { position: 'absolute', bottom: 12, alignSelf: 'center' },
   box: {
     flex: 1,
     minHeight: 44,
@@ -22,5 +32,6 @@ export const useStyles = stylesHook((colors) => ({
     backgroundColor: colors.background,
   },
   input: { maxHeight: 120, paddingVertical: 11 },
+  send: { marginLeft: 6 },
   attachment: { width: 72 },
 }));

@@ -3,60 +3,59 @@ import {
   isUnderWay,
   otherParty,
 } from '@nearlend/rules/booking-flow';
-import { FlatList, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useDispatch } from 'react-redux';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { PhotoStrip } from '../../components/photos/PhotoStrip';
+import { Scroll } from '../../components/layout/Scroll';
 import { nameOf } from '../../components/profile/MemberRow';
 import { IconButton } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { Loaded } from '../../components/ui/Loaded';
-import { NextPage } from '../../components/ui/PagedList';
-import { Text } from '../../components/ui/Text';
+import { EmptyState, FailedState } from '../../components/ui/EmptyState';
+import { Waiting } from '../../components/ui/Loaded';
 import { useBooking } from '../../hooks/useBooking';
-import { useChat } from '../../hooks/useChat';
 import { useNow } from '../../hooks/useNow';
-import { formatShortMoment } from '../../services/format';
-import { selectUser } from '../../store/session';
-import { useStyles } from './ChatScreen.styles';
+import { useOnline } from '../../hooks/useOnline';
+import { chatWatched } from '../../store/threads';
 import { Composer } from './components/Composer';
+import { Missing } from './components/Missing';
+import { Thread } from './components/Thread';
+import { useThread } from './hooks/useThread';
 
-function Bubble({ message: { authorId, body, mediaUrl, sentAt } }) {
-  const styles = useStyles();
-  const own = authorId === useSelector(selectUser)?.id;
-  const tone = own ? 'onFill' : 'onSurface';
+function NoRows({ thread: { isLoaded, latest } }) {
+  if (isLoaded)
+    return (
+      <EmptyState
+        icon="chatbubbles-outline"
+        title="No messages yet"
+        body="Agree where and when to meet."
+      />
+    );
+  if (!latest.failure) return <Waiting />;
   return (
-    <View testID="message" style={[styles.bubble, own && styles.own]}>
-      {mediaUrl && (
-        <PhotoStrip urls={[mediaUrl]} title="Chat photo" size={200} />
-      )}
-      {Boolean(body) && (
-        <Text tone={tone} selectable>
-          {body}
-        </Text>
-      )}
-      <Text type="caption" tone={tone} quiet={!own}>
-        {formatShortMoment(sentAt)}
-      </Text>
-    </View>
+    <FailedState query={{ error: latest.failure, refetch: latest.retry }} />
   );
 }
 
-export function ChatScreen({
-  navigation,
-  route: {
-    params: { id },
-  },
-}) {
-  const styles = useStyles();
+export function ChatScreen({ navigation, route }) {
+  const { id } = route.params;
+  const dispatch = useDispatch();
   const now = useNow();
+  const online = useOnline();
   const booking = useBooking(id).currentData;
-  const { history, messages, send } = useChat(id);
+  const thread = useThread(id);
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(chatWatched(id));
+      return () => dispatch(chatWatched(null));
+    }, [dispatch, id]),
+  );
 
   const header = (
     <Header
       title={booking ? nameOf(booking[otherParty(booking.party)]) : 'Chat'}
+      subtitle={booking?.title}
       onBack={navigation.goBack}
     >
       <IconButton
@@ -68,38 +67,22 @@ export function ChatScreen({
       />
     </Header>
   );
+  const composer = booking?.chatId && (
+    <Composer chatId={id} readOnly={!isUnderWay(bookingAt(booking, now))} />
+  );
   return (
-    <Screen
-      header={header}
-      footer={
-        booking?.chatId && (
-          <Composer
-            readOnly={!isUnderWay(bookingAt(booking, now))}
-            send={send}
-          />
-        )
-      }
-    >
-      {messages.length > 0 ? (
-        <FlatList
-          inverted
-          tabIndex={0}
-          data={messages}
-          renderItem={({ item }) => <Bubble message={item} />}
-          contentContainerStyle={styles.thread}
-          onEndReached={() => history.hasNextPage && history.fetchNextPage()}
-          ListFooterComponent={<NextPage query={history} />}
-        />
+    <Screen header={header} footer={composer}>
+      {online && thread.isLoaded && thread.latest.failure && (
+        <Missing onRetry={thread.latest.retry}>
+          Some messages may be missing.
+        </Missing>
+      )}
+      {thread.rows.length > 0 ? (
+        <Thread chatId={id} thread={thread} />
       ) : (
-        <Loaded query={history}>
-          {() => (
-            <EmptyState
-              icon="chatbubbles-outline"
-              title="No messages yet"
-              body="Agree where and when to meet."
-            />
-          )}
-        </Loaded>
+        <Scroll>
+          <NoRows thread={thread} />
+        </Scroll>
       )}
     </Screen>
   );

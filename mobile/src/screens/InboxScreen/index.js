@@ -1,4 +1,5 @@
 import { chatCalls } from '../../api/chats';
+import { ChatTags } from '../../components/chat/ChatTags';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Card, Row, Stack } from '../../components/layout/Stack';
@@ -12,12 +13,11 @@ import {
   reloadList,
 } from '../../components/ui/PagedList';
 import { Thumbnail } from '../../components/ui/Photo';
-import { Tag } from '../../components/ui/Tag';
 import { Text } from '../../components/ui/Text';
 import { formatDay } from '../../services/format';
 
 function Thread({
-  chat: { cardUrl, title, otherParty, lastMessage, unreadCount, activeAt },
+  chat: { id, cardUrl, title, otherParty, lastMessage, unreadCount, activeAt },
   onPress,
 }) {
   return (
@@ -49,9 +49,7 @@ function Thread({
             >
               {lastMessage ? lastMessage.body || 'Photo' : 'No messages yet'}
             </Text>
-            {unreadCount > 0 && (
-              <Tag label={`${unreadCount} new`} tone="onFill" />
-            )}
+            <ChatTags chatId={id} unreadCount={unreadCount} />
           </Row>
         </Stack>
       </Row>

@@ -3,45 +3,44 @@ import { REFUSALS } from '@nearlend/rules/refusals';
 import { PhotoPurpose } from '@nearlend/rules/vocabulary';
 import { useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { useFieldBox } from '../../../components/form/field-box';
 import { Row } from '../../../components/layout/Stack';
 import { PhotoTile } from '../../../components/photos/PhotoTile';
 import { IconButton } from '../../../components/ui/Button';
 import { Problem, Text } from '../../../components/ui/Text';
-import { useAction } from '../../../hooks/useAction';
+import { useFailure } from '../../../hooks/useFailure';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useOnline } from '../../../hooks/useOnline';
 import { useScreenPhotos } from '../../../hooks/usePhotoList';
+import { sendMessage } from '../../../services/chat/outbox';
 import { PhotoSource } from '../../../services/photos/pick-photos';
+import { PhotoState } from '../../../store/photos';
 import { useColors } from '../../../theme';
 import { useStyles } from '../ChatScreen.styles';
 
-/** The text stays in the box until the server has stored it. */
-export function Composer({ readOnly, send }) {
+/** Send moves what is in the box to the outbox, so the next message can start at once. */
+export function Composer({ chatId, readOnly }) {
+  const dispatch = useDispatch();
+  const online = useOnline();
   const styles = useStyles();
   const field = useFieldBox();
   const colors = useColors();
   const [text, setText] = useState('');
-  const [problem, setProblem] = useState(null);
+  const [failure, setFailure] = useFailure(text);
   const list = useScreenPhotos({ purpose: PhotoPurpose.CHAT, max: 1 });
   const [photo] = list.photos;
   const isEmpty = !text.trim() && !photo;
   useLeaveGuard(!isEmpty);
 
-  async function submit() {
+  function send() {
     const { value: body, error } = MESSAGE_FIELDS.body(text);
-    setProblem(error);
-    if (error || isEmpty) return;
-    try {
-      const [mediaUrl] = await list.urls();
-      await send({ body, mediaUrl });
-      // Whatever was typed while this was on its way is the start of the next message.
-      setText((now) => (now.startsWith(text) ? now.slice(text.length) : now));
-      if (photo) list.remove(photo.key);
-    } catch (failure) {
-      setProblem(`Not sent. ${failure.message}`);
-    }
+    if (error) return setFailure({ message: error });
+    if ((!body && !photo) || photo?.state === PhotoState.UNUSABLE) return;
+    const [photoKey] = list.handOver();
+    setText('');
+    dispatch(sendMessage({ chatId, body, photoKey }));
   }
-  const sending = useAction({ onPress: submit, writes: true });
 
   // In a browser Enter sends, and Shift+Enter starts a new line.
   function onKeyPress(event) {
@@ -49,7 +48,7 @@ export function Composer({ readOnly, send }) {
     if (Platform.OS !== 'web' || key !== 'Enter' || shiftKey || isComposing)
       return;
     event.preventDefault();
-    if (!sending.isDisabled) sending.press();
+    if (online) send();
   }
 
   if (readOnly && isEmpty)
@@ -60,7 +59,7 @@ export function Composer({ readOnly, send }) {
     );
   return (
     <>
-      <Problem>{problem ?? list.notice ?? photo?.problem}</Problem>
+      <Problem>{failure?.message ?? list.notice ?? photo?.problem}</Problem>
       {photo && (
         <View style={styles.attachment}>
           <PhotoTile
@@ -104,9 +103,8 @@ export function Composer({ readOnly, send }) {
           icon="arrow-up"
           kind="main"
           writes
-          busy={sending.isBusy}
-          style={{ marginLeft: 6 }}
-          onPress={() => void sending.press()}
+          style={styles.send}
+          onPress={send}
         />
       </Row>
     </>
