@@ -9,7 +9,8 @@ const FOR_SUBJECT = 4;
 const FOR_BREVITY = 1;
 
 const STEPS = { partial: 16, full: 6 };
-// Bounds the work that a long search costs for each item.
+// These bound the items that a long search has to grade, and the work for each.
+const MOST_DECIDING = 4;
 const MOST_TESTS = 24;
 // As if each word had been seen this often more, so that the rarest do not outweigh all others.
 const UNSEEN = { items: 100, uses: 20 };
@@ -85,8 +86,11 @@ function fullBand(terms, forPairs) {
 /** A telling word is shared, or any word if the search has none. What counts is how much more. */
 function partialBand(terms, forPairs, brief) {
   const telling = terms.filter((term) => term.telling);
-  const deciding =
-    telling.length > 0 ? telling : terms.filter((term) => term.isWord);
+  const deciding = (
+    telling.length > 0 ? telling : terms.filter((term) => term.isWord)
+  )
+    .sort((a, b) => b.weight - a.weight)
+    .filter(({ isMain }, rank) => isMain || rank < MOST_DECIDING);
   const condition = anyOf(deciding.map(({ shared }) => shared));
   const forTerms = scoring(terms, { ...FOR_TERM, asSubject: FOR_SUBJECT });
   // One shared word says more about a title of three words than about one of ten.

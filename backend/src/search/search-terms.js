@@ -92,6 +92,8 @@ function wordTerm(each, search, vocabulary, lookalikes) {
     telling: each.telling && !isAside,
     isWord: word.length > 1,
     isWhole,
+    isUnfinished: !isWhole && (!after || typed.length > 3),
+    isMain,
     worth: isAside ? WORTH.aside : isMain ? WORTH.thing : WORTH.word,
   };
 }

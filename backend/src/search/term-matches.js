@@ -55,31 +55,30 @@ export function matchesOf({ terms, pairs }, rows, itemCount) {
             hasKeyStarting(keyAt(place, start), guess / PLACES.length),
         ),
       ]);
-    const [anywhere, whole] = [from(MENTION), hasWordFrom(MENTION, same)];
-    const guessed = hasWordFrom(MENTION, filedUnder(term.guesses));
-    const isUnfinished = term.subjects.length > 0 && !term.isWhole;
+    const having = (...lists) => hasWordFrom(MENTION, filedUnder(lists.flat()));
+    const { stems, perhaps, guesses, hints, isUnfinished } = term;
+    const anywhere = from(MENTION);
+    // The start of a word says little, unless it is long or is still being typed.
+    const begins = isUnfinished || start.length > 3;
     return {
       needed: term.needed,
       telling: term.telling,
+      isMain: term.isMain,
       isWord: term.isWord,
       worth: term.worth,
       anywhere,
-      hinted: anyOf([
-        anywhere,
-        guessed,
-        hasWordFrom(MENTION, filedUnder(term.hints)),
-      ]),
-      whole,
-      inTitle: from(TITLE),
-      shared: anyOf([
-        term.telling && !term.isWhole && start.length > 2
-          ? anywhere
-          : hasWordFrom(MENTION, filedUnder([...term.stems, ...term.perhaps])),
-        guessed,
-      ]),
-      asSubject: isUnfinished
-        ? from(SUBJECT)
-        : hasWordFrom(SUBJECT, filedUnder(term.subjects)),
+      hinted: begins
+        ? anyOf([anywhere, having(guesses, hints)])
+        : having(stems, perhaps, guesses, hints),
+      whole: having(stems),
+      inTitle: begins ? from(TITLE) : hasWordFrom(TITLE, same),
+      shared: isUnfinished
+        ? anyOf([anywhere, having(guesses)])
+        : having(stems, perhaps, guesses),
+      asSubject:
+        isUnfinished && term.subjects.length > 0
+          ? from(SUBJECT)
+          : hasWordFrom(SUBJECT, filedUnder(term.subjects)),
     };
   }
 
