@@ -186,6 +186,10 @@ const ROUTES = {
   },
   'GET /api/claims/{id}': { id: claim, expect: [401, 404, 200, 200, 200] },
   'GET /api/chats': { expect: members(200) },
+  'GET /api/chats/{id}': {
+    id: bookingThatIs('approved'),
+    expect: parties(200),
+  },
   'GET /api/chats/{id}/messages': {
     id: bookingThatIs('approved'),
     expect: parties(200),
