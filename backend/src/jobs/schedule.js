@@ -39,7 +39,11 @@ export const jobsOf = (get, signal) => [
     wakes: 'deadlines',
   },
   { name: 'escalation', run: () => get(EscalationsService).escalateDue() },
-  { name: 'unused photos', every: HOUR, run: () => get(PhotoSweep).run() },
+  {
+    name: 'unused photos',
+    every: HOUR,
+    run: () => get(PhotoSweep).run(signal),
+  },
   {
     name: 'abandoned uploads',
     every: HOUR,
