@@ -181,5 +181,6 @@ test('the console marks escalated and overdue claims, and is closed to members',
   await app.follow('Forgotten tent');
   await app.fill({ Outcome: 'It was like that before.' });
   await app.tap('Reject');
+  await app.tap('Yes, reject');
   await app.sees('Outcome: rejected');
 });

@@ -12,6 +12,17 @@ export const bookedItemTags = ({ itemId }) => [
   { type: 'Cards', id: 'booked' },
 ];
 
+/** The answer is the booking as it now stands, so its old buttons go without waiting for a reload. */
+async function showAnswer({ id }, { dispatch, queryFulfilled }) {
+  const { data } = await queryFulfilled.catch(() => ({}));
+  if (!data) return;
+  dispatch(
+    api.util.updateQueryData('booking', id, (shown) =>
+      shown.updatedAt > data.updatedAt ? shown : data,
+    ),
+  );
+}
+
 export const bookingCalls = api.injectEndpoints({
   endpoints: (build) => ({
     bookings: pagedList(
@@ -36,9 +47,13 @@ export const bookingCalls = api.injectEndpoints({
       ],
     }),
     actOnBooking: build.mutation({
-      query: ({ id, action, ...fields }) =>
-        post(`/bookings/${id}/${action}`, fields),
-      invalidatesTags: (booking, error, { id }) => bookingTags(id),
+      query: ({ booking, action, key, ...fields }) =>
+        post(`/bookings/${booking.id}/${action}`, fields, key),
+      onQueryStarted: ({ booking }, call) => showAnswer(booking, call),
+      invalidatesTags: (answer, error, { booking }) => [
+        ...bookingTags(booking.id),
+        ...bookedItemTags(booking),
+      ],
     }),
     postReview: build.mutation({
       query: ({ bookingId, key, ...fields }) =>

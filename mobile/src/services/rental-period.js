@@ -1,13 +1,23 @@
-import { overlaps } from '@nearlend/rules/periods';
+import { LIMITS } from '@nearlend/rules/limits';
+import { overlaps, rentalPeriodProblems } from '@nearlend/rules/periods';
 import { UNIT_LENGTH } from '@nearlend/rules/pricing';
-import { DAY, HOUR } from '@nearlend/rules/time';
+import { DAY, HOUR, millis } from '@nearlend/rules/time';
 import { PriceUnit } from '@nearlend/rules/vocabulary';
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
+import { max } from 'date-fns/max';
+import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 import { startOfHour } from 'date-fns/startOfHour';
+import { dayOf } from './days';
+
+/*
+ * A choice is `{ start, end, endIsLatest, awaitsLastDay }`. It has an `end` only
+ * once the member has chosen one, and that then stays put when the start moves.
+ */
 
 const USUAL_START_HOUR = 10;
+const USUAL_END_HOUR = 18;
 
 /** Whole units of elapsed time, so that a clock change cannot add a unit to the bill. */
 export const periodFrom = (start, units, priceUnit) => ({
@@ -18,19 +28,71 @@ export const periodFrom = (start, units, priceUnit) => ({
 export const isTaken = (item, period) =>
   item.unavailablePeriods.some((taken) => overlaps(taken, period));
 
-/** One unit, at the first usual time when the item is free. */
-export function firstFreePeriod(item, now) {
-  const hourly = item.priceUnit === PriceUnit.HOUR;
-  const first = hourly
-    ? addHours(startOfHour(now + HOUR / 4), 2)
+const isHourly = (item) => item.priceUnit === PriceUnit.HOUR;
+const soonestStart = (now) => addHours(startOfHour(now + HOUR / 4), 2);
+const notTooSoon = (start, now) =>
+  start - now < LIMITS.rentalNotice + HOUR / 4 ? soonestStart(now) : start;
+const daysBetween = (first, last) => (millis(last) - millis(first)) / DAY;
+const wholeDaysAfter = (start, count) =>
+  periodFrom(start, count, PriceUnit.DAY).end;
+
+/** One unit while there is no end, or the start has been moved past it. */
+export const periodOf = ({ start, end, endIsLatest }, item) =>
+  endIsLatest || end > start
+    ? { start, end }
+    : periodFrom(start, 1, item.priceUnit);
+
+/** The first usual time from which the item is free for one unit. */
+function firstFreeStart(item, now) {
+  const first = isHourly(item)
+    ? soonestStart(now)
     : setHours(addDays(startOfHour(now), 1), USUAL_START_HOUR);
-  for (
-    let start = first;
-    start - now < 365 * DAY;
-    start = (hourly ? addHours : addDays)(start, 1)
-  ) {
-    if (!isTaken(item, periodFrom(start, 1, item.priceUnit)))
-      return periodFrom(start, 1, item.priceUnit);
-  }
-  return periodFrom(first, 1, item.priceUnit);
+  const step = isHourly(item) ? addHours : addDays;
+  for (let start = first; start - now < 365 * DAY; start = step(start, 1))
+    if (!isTaken(item, periodOf({ start }, item))) return start;
+  return first;
+}
+
+/** Stays within the days, since only they are known to be free. */
+function choiceOfDays(item, { from, to = from }, now) {
+  const start = notTooSoon(setHours(parseISO(from), USUAL_START_HOUR), now);
+  const count = daysBetween(dayOf(start), to);
+  if (count !== 0) return { start, end: wholeDaysAfter(start, count) };
+  if (isHourly(item)) return { start };
+  return {
+    start,
+    end: max([setHours(start, USUAL_END_HOUR), addHours(start, 1)]),
+  };
+}
+
+const isDay = (text) => /^\d{4}-\d\d-\d\d$/.test(text) && parseISO(text) > 0;
+
+/** `days` come from a link, so they may be missing, past or no days at all. */
+export function firstChoice(item, days, now) {
+  const searched = isDay(days.from) && choiceOfDays(item, days, now);
+  const period = searched && { ...periodOf(searched, item), ...searched };
+  const usable =
+    period &&
+    period.end > period.start &&
+    !rentalPeriodProblems(period, now)?.start;
+  return usable ? searched : { start: firstFreeStart(item, now) };
+}
+
+/** One tap picks the first day, and a tap on a later day then picks the last. */
+export function withDayTapped(choice, day, item, now) {
+  const itemDay = (instant) => dayOf(instant, item.timeZone);
+  const shift = daysBetween(itemDay(choice.start), day);
+  if (choice.awaitsLastDay && shift > 0)
+    return { start: choice.start, end: wholeDaysAfter(choice.start, shift) };
+
+  const start = notTooSoon(addDays(choice.start, shift), now);
+  const moved = { start, awaitsLastDay: true };
+  if (!(choice.end > choice.start)) return moved;
+  // Hours within one day move to the new day together.
+  if (itemDay(choice.end - 1) === itemDay(choice.start))
+    return {
+      ...moved,
+      end: new Date(millis(start) + (choice.end - choice.start)),
+    };
+  return choice.end > start ? { ...moved, end: choice.end } : moved;
 }

@@ -1,4 +1,5 @@
 import { otherParty } from '@nearlend/rules/booking-flow';
+import { lenderShare } from '@nearlend/rules/pricing';
 import { Party } from '@nearlend/rules/vocabulary';
 import { useMoney } from '../../hooks/useMoney';
 import { formatPeriod } from '../../services/format';
@@ -13,6 +14,10 @@ function partiesOf(booking) {
     return `${nameOf(booking.lender)} to ${nameOf(booking.borrower)}`;
   return `${booking.party === Party.LENDER ? 'To' : 'From'} ${nameOf(booking[otherParty(booking.party)])}`;
 }
+
+/** A lender sees their own share: after a late cancel, the part of it that they were paid. */
+const amountFor = ({ party, total, subtotal, payment }) =>
+  party === Party.LENDER ? payment.paidOut || lenderShare(subtotal) : total;
 
 export const BookingSummary = ({ booking, ...card }) => (
   <Card {...card}>
@@ -33,7 +38,7 @@ export const BookingSummary = ({ booking, ...card }) => (
         {formatPeriod(booking)}
       </Text>
       <Text type="strong" tone="primary">
-        {useMoney().exact(booking.total)}
+        {useMoney().exact(amountFor(booking))}
       </Text>
     </Row>
   </Card>

@@ -1,19 +1,33 @@
+import { awaitsNoShowAnswer, isDisputed } from '@nearlend/rules/booking-flow';
 import { BookingStatus, Party } from '@nearlend/rules/vocabulary';
 import { capitalized } from '../../services/format';
 import { Tag } from '../ui/Tag';
 
-function toneOf({ status, party }) {
-  if (status === BookingStatus.REQUESTED)
-    return party === Party.LENDER ? 'warning' : 'primary';
-  const tones = {
-    [BookingStatus.APPROVED]: 'success',
-    [BookingStatus.ACTIVE]: 'success',
-    [BookingStatus.RETURN_PENDING]: 'warning',
-    [BookingStatus.DENIED]: 'error',
-  };
-  return tones[status];
+const TONES = {
+  [BookingStatus.APPROVED]: 'success',
+  [BookingStatus.ACTIVE]: 'success',
+  [BookingStatus.RETURN_PENDING]: 'warning',
+  [BookingStatus.DENIED]: 'error',
+};
+
+function tagOf(booking) {
+  const { status, party } = booking;
+  const waiting = (label, needsYou) => ({
+    label,
+    tone: needsYou ? 'warning' : 'primary',
+  });
+  if (status === BookingStatus.REQUESTED) {
+    if (booking.approvalPending) return waiting('Approval pending');
+    return booking.chargeFailedAt
+      ? waiting('Charge failed', party === Party.BORROWER)
+      : waiting('Requested', party === Party.LENDER);
+  }
+  if (isDisputed(booking)) return waiting('Disputed', !party);
+  if (awaitsNoShowAnswer(booking))
+    return waiting('No-show reported', party !== booking.noShowBy);
+  if (status === BookingStatus.RETURN_PENDING && booking.notBackAt)
+    return waiting('Not back yet', true);
+  return { label: capitalized(status), tone: TONES[status] };
 }
 
-export const BookingTag = ({ booking }) => (
-  <Tag label={capitalized(booking.status)} tone={toneOf(booking)} />
-);
+export const BookingTag = ({ booking }) => <Tag {...tagOf(booking)} />;

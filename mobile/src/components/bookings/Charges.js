@@ -17,15 +17,18 @@ export function AmountLine({ label, cents, strong, tone }) {
   );
 }
 
+export const SubtotalLine = ({ of }) => (
+  <AmountLine
+    label={`Subtotal: ${describeUnits(of, of.priceUnit)} at ${useMoney().short(of.price)}`}
+    cents={of.subtotal}
+  />
+);
+
 /** `of` holds a period, a price and the charges for them. */
 export function Charges({ of, children }) {
-  const { short } = useMoney();
   return (
     <Card gap={8}>
-      <AmountLine
-        label={`Subtotal: ${describeUnits(of, of.priceUnit)} at ${short(of.price)}`}
-        cents={of.subtotal}
-      />
+      <SubtotalLine of={of} />
       <AmountLine
         label={`Service fee (${FEE_PERCENT.service}%)`}
         cents={of.serviceFee}

@@ -1,8 +1,9 @@
-import { column, stylesHook, WIDTH } from '../../theme';
+import { column, GUTTER, stylesHook, WIDTH } from '../../theme';
 
 export const useStyles = stylesHook((colors) => ({
   panes: column(WIDTH.wide),
-  queue: { width: 380, paddingTop: 10 },
+  queue: { width: 380 },
+  choices: { marginHorizontal: GUTTER, marginTop: GUTTER },
   entry: { margin: 6 },
   openEntry: { borderColor: colors.primary },
 }));

@@ -1,52 +1,49 @@
+import { AgentQueue, QueueState } from '@nearlend/rules/vocabulary';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { claimCalls } from '../../api/claims';
-import { CLAIM_TYPE_NAMES, ClaimTags } from '../../components/claims/ClaimTags';
+import { useDispatch } from 'react-redux';
+import { api } from '../../api';
+import { DESK_TAGS } from '../../api/claims';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { Card, Row, Stack } from '../../components/layout/Stack';
+import { Row, Stack } from '../../components/layout/Stack';
 import { ContentWidth } from '../../components/layout/content-width';
 import { EmptyState } from '../../components/ui/EmptyState';
-import {
-  PagedList,
-  RefreshButton,
-  reloadList,
-} from '../../components/ui/PagedList';
-import { Text } from '../../components/ui/Text';
-import { formatMoment } from '../../services/format';
+import { RefreshButton } from '../../components/ui/PagedList';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useStyles } from './AdminConsoleScreen.styles';
-import { ClaimDesk } from './components/ClaimDesk';
+import { Queue } from './components/Queue';
+import { Drafts } from './hooks/useDraftForm';
+import { QUEUES } from './queues';
 
 const SIDE_BY_SIDE_FROM = 860;
 
-export function AdminConsoleScreen({ navigation, route }) {
+export function AdminConsoleScreen({ navigation, route: { params = {} } }) {
   const styles = useStyles();
+  const dispatch = useDispatch();
   const wide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
-  const query = claimCalls.useClaimQueueInfiniteQuery();
-  const openId = route.params?.claim;
-  const open = (claim) => navigation.setParams({ claim });
+  const [state, setState] = useState(QueueState.OPEN);
+  const [texts, setTexts] = useState({});
+  useLeaveGuard(Object.values(texts).some(Boolean));
 
-  const renderItem = ({ item }) => (
-    <Card
-      gap={6}
-      role="link"
-      onPress={() => open(item.id)}
-      style={[styles.entry, item.id === openId && styles.openEntry]}
-    >
-      <Text type="strong" numberOfLines={1}>
-        {item.title}
-      </Text>
-      <Text type="small" quiet>
-        {CLAIM_TYPE_NAMES[item.type]} · due {formatMoment(item.dueBy)}
-      </Text>
-      <ClaimTags claim={item} />
-    </Card>
-  );
+  const name = Object.keys(QUEUES).includes(params.queue)
+    ? params.queue
+    : AgentQueue.CLAIMS;
+  const { Desk, param, icon, prompt, about } = QUEUES[name];
+  const openId = Desk && params[param];
+  const open = (id) => navigation.setParams({ [param]: id });
+
+  function refresh() {
+    dispatch(api.util.invalidateTags(DESK_TAGS));
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  }
+
   const header = (
     <Header
       title="Admin console"
       onBack={openId && !wide ? () => open(undefined) : navigation.goBack}
     >
-      <RefreshButton onPress={() => reloadList(query)} />
+      <RefreshButton onPress={refresh} />
     </Header>
   );
 
@@ -56,29 +53,24 @@ export function AdminConsoleScreen({ navigation, route }) {
         <Row grow gap={0} align="stretch" style={styles.panes}>
           {(wide || !openId) && (
             <Stack grow={!wide} style={wide && styles.queue}>
-              <PagedList
-                query={query}
-                renderItem={renderItem}
-                empty={
-                  <EmptyState
-                    icon="checkmark-done-outline"
-                    title="No open claims"
-                    body="New ones appear here, soonest due first."
-                  />
-                }
+              <Queue
+                name={name}
+                state={state}
+                openId={openId}
+                onQueue={(queue) => navigation.setParams({ queue })}
+                onState={setState}
+                onOpen={open}
               />
             </Stack>
           )}
           {(wide || openId) && (
             <Stack grow>
               {openId ? (
-                <ClaimDesk key={openId} id={openId} />
+                <Drafts.Provider value={[texts, setTexts]}>
+                  <Desk key={openId} id={openId} />
+                </Drafts.Provider>
               ) : (
-                <EmptyState
-                  icon="shield-outline"
-                  title="Choose a claim"
-                  body="The queue is in order of due time."
-                />
+                <EmptyState icon={icon} title={prompt} body={about} />
               )}
             </Stack>
           )}

@@ -83,7 +83,7 @@ function ClaimForm({ booking, header, navigation }) {
     const { id } = await fileClaim({
       ...fields,
       key,
-      bookingId: booking.id,
+      booking,
       photoUrls: await photos.urls(),
     }).unwrap();
     leave(() => navigation.replace('ClaimStatus', { id }));

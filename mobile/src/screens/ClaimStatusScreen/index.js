@@ -28,7 +28,7 @@ export const ClaimStatusScreen = ({ navigation, route }) => (
             <Button
               label="Open in the admin console"
               onPress={() =>
-                navigation.replace('AdminConsole', { claim: claim.id })
+                navigation.popTo('AdminConsole', { claim: claim.id })
               }
             />
           )}

@@ -4,6 +4,7 @@ import { quote } from '@nearlend/rules/pricing';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { NO_ANSWER } from '../../api/http';
 import { itemCalls } from '../../api/items';
 import { CardField } from '../../components/bookings/CardField';
 import { Charges } from '../../components/bookings/Charges';
@@ -19,21 +20,29 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMoney } from '../../hooks/useMoney';
 import { useNow } from '../../hooks/useNow';
 import { authorize, cardToken } from '../../services/payments';
-import { firstFreePeriod } from '../../services/rental-period';
+import { CancelTerms } from './components/CancelTerms';
+import { OwnBookings } from './components/OwnBookings';
 import { PeriodFields } from './components/PeriodFields';
+import { usePeriodChoice } from './hooks/usePeriodChoice';
 
 const CHECKS = { message: REQUEST_FIELDS.message, paymentMethod: cardToken };
 
-function RequestForm({ item, header, navigation }) {
+function RequestForm({ item, days, header, navigation }) {
   const dispatch = useDispatch();
   const money = useMoney();
   const now = useNow();
   const scroll = useRef(null);
-  const [period, setPeriod] = useState(() => firstFreePeriod(item, now));
   const form = useCheckedForm(CHECKS, { message: '', paymentMethod: '' });
+  const choice = usePeriodChoice(item, days, form.clearFailure);
+  const { period } = choice;
   const leave = useLeaveGuard(Boolean(form.watch('message')));
   const problems = rentalPeriodProblems(period, now);
   const charges = !problems && quote(item, period);
+  const openBooking = ({ id }) => navigation.replace('BookingDetail', { id });
+
+  // Until its answer comes, dates that turn out to be taken may be this very request's.
+  const [itemAtSending, setItemAtSending] = useState(item);
+  const awaitsAnswer = form.isSubmitting || form.failure?.code === NO_ANSWER;
 
   const submit = form.submit(async (fields, key) => {
     if (problems) return scroll.current.revealFirst(Object.keys(problems));
@@ -45,19 +54,15 @@ function RequestForm({ item, header, navigation }) {
       end: period.end.toISOString(),
       expectedTotal: charges.total,
     };
-    const { id } = await dispatch(authorize(request)).catch((failure) => {
+    if (!awaitsAnswer) setItemAtSending(item);
+    const booking = await dispatch(authorize(request)).catch((failure) => {
       if (failure.code !== REFUSALS.PRICE_CHANGED.code) throw failure;
       throw {
         message: `The price has changed, and the total is now ${money.exact(failure.total)}. Nothing was charged.`,
       };
     });
-    leave(() => navigation.replace('BookingDetail', { id }));
+    leave(() => openBooking(booking));
   });
-
-  function changePeriod(changed) {
-    form.clearFailure();
-    setPeriod(changed);
-  }
 
   return (
     <FormScreen
@@ -78,11 +83,12 @@ function RequestForm({ item, header, navigation }) {
           <Price of={item} type="strong" />
         </Stack>
       </Row>
+      <OwnBookings item={item} onOpen={openBooking} />
       <PeriodFields
-        item={item}
-        period={period}
+        item={awaitsAnswer ? itemAtSending : item}
+        choice={choice}
         problems={problems}
-        onChange={changePeriod}
+        now={now}
       />
       {charges && (
         <Charges of={{ ...item, ...period, ...charges }}>
@@ -92,6 +98,7 @@ function RequestForm({ item, header, navigation }) {
           </Text>
         </Charges>
       )}
+      {charges && <CancelTerms of={{ ...period, ...charges }} now={now} />}
       <FormText
         form={form}
         name="message"
@@ -112,7 +119,12 @@ export const RequestFormScreen = ({ navigation, route }) => (
     query={itemCalls.useItemQuery(route.params.id)}
   >
     {(item, header) => (
-      <RequestForm item={item} header={header} navigation={navigation} />
+      <RequestForm
+        item={item}
+        days={route.params}
+        header={header}
+        navigation={navigation}
+      />
     )}
   </LoadedScreen>
 );

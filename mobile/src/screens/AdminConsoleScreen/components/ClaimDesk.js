@@ -1,5 +1,6 @@
 import { isUndecided, RESPONSE_HOURS } from '@nearlend/rules/claims';
 import { OUTCOME_FIELDS, REPLY_FIELDS } from '@nearlend/rules/fields';
+import { REFUSALS } from '@nearlend/rules/refusals';
 import { ClaimSeverity, ClaimStatus } from '@nearlend/rules/vocabulary';
 import { claimCalls } from '../../../api/claims';
 import { BookingSummary } from '../../../components/bookings/BookingSummary';
@@ -11,53 +12,90 @@ import { FormText } from '../../../components/form/TextField';
 import { Scroll } from '../../../components/layout/Scroll';
 import { Card, Row } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
+import { useConfirm } from '../../../components/ui/Confirm';
 import { Loaded } from '../../../components/ui/Loaded';
 import { Segments } from '../../../components/ui/Segments';
 import { Problem } from '../../../components/ui/Text';
-import { useCheckedForm } from '../../../hooks/useCheckedForm';
+import { useFailure } from '../../../hooks/useFailure';
 import { useOnline } from '../../../hooks/useOnline';
-import { choicesOf } from '../../../services/format';
+import { capitalized, choicesOf } from '../../../services/format';
+import { useDraftForm } from '../hooks/useDraftForm';
+import { Leftovers } from './Leftovers';
 
 const SEVERITIES = choicesOf(ClaimSeverity).map(({ value, label }) => ({
   value,
   label: `${label} · ${RESPONSE_HOURS[value]} h`,
 }));
 
-function AgentTools({ claim: { id, severity } }) {
+const OUTCOMES = [
+  { status: ClaimStatus.REJECTED, verb: 'reject', danger: true },
+  { status: ClaimStatus.RESOLVED, verb: 'resolve' },
+];
+
+function SeverityChoice({ claim: { id, severity } }) {
   const online = useOnline();
-  const [setSeverity, setting] = claimCalls.useSetSeverityMutation();
-  const [replyToClaim] = claimCalls.useReplyToClaimMutation();
-  const [closeClaim] = claimCalls.useCloseClaimMutation();
-  const reply = useCheckedForm(REPLY_FIELDS, { body: '' });
-  const outcome = useCheckedForm(
-    { resolution: OUTCOME_FIELDS.resolution },
-    { resolution: '' },
+  const [setSeverity, { isLoading }] = claimCalls.useSetSeverityMutation();
+  const [failure, setFailure] = useFailure(severity);
+  function choose(chosen) {
+    setFailure(null);
+    setSeverity({ id, severity: chosen }).unwrap().catch(setFailure);
+  }
+  return (
+    <Field label="Set severity" error={failure?.message}>
+      <Segments
+        name="Severity"
+        choices={SEVERITIES}
+        value={severity}
+        disabled={!online || isLoading}
+        onChange={choose}
+      />
+    </Field>
   );
+}
+
+function AgentTools({ claim }) {
+  const { id } = claim;
+  const confirm = useConfirm(isUndecided(claim));
+  const [replyToClaim] = claimCalls.useReplyToClaimMutation();
+  const [closeClaim, closing] = claimCalls.useCloseClaimMutation();
+  const reply = useDraftForm(id, REPLY_FIELDS, 'body');
+  const outcome = useDraftForm(
+    id,
+    { resolution: OUTCOME_FIELDS.resolution },
+    'resolution',
+  );
+  if (!isUndecided(claim))
+    return (
+      <Leftovers forms={[reply, outcome]} why={REFUSALS.CLAIM_CLOSED.message} />
+    );
 
   const sendReply = reply.submit(async ({ body }, key) => {
     await replyToClaim({ id, key, body }).unwrap();
-    reply.reset();
+    reply.clear();
   });
-  const close = (status) =>
-    outcome.submit((fields) => closeClaim({ id, status, ...fields }).unwrap());
+  const close = ({ status, verb, danger }) =>
+    outcome.submit(async (fields, key) => {
+      const question = {
+        title: `${capitalized(verb)} this claim?`,
+        body: 'Both parties are told, and it cannot be changed.',
+        yes: `Yes, ${verb}`,
+        danger,
+      };
+      if (!(await confirm(question))) return;
+      await closeClaim({ id, key, status, ...fields }).unwrap();
+      outcome.clear();
+    });
 
   return (
     <Card gap={16}>
-      <Field label="Set severity" error={setting.error?.message}>
-        <Segments
-          name="Severity"
-          choices={SEVERITIES}
-          value={severity}
-          disabled={!online || setting.isLoading}
-          onChange={(chosen) => setSeverity({ id, severity: chosen })}
-        />
-      </Field>
+      <SeverityChoice claim={claim} />
       <FormText
         form={reply}
         name="body"
         label="Reply"
         multiline
         hint="Both parties see it."
+        readOnly={reply.isSubmitting}
       />
       <Problem>{reply.failure?.message}</Problem>
       <Button label="Send reply" kind="soft" writes onPress={sendReply} />
@@ -70,20 +108,18 @@ function AgentTools({ claim: { id, severity } }) {
       />
       <Problem>{outcome.failure?.message}</Problem>
       <Row gap={12} align="flex-start">
-        <Button
-          label="Reject"
-          kind="danger"
-          large
-          grow
-          writes
-          onPress={close(ClaimStatus.REJECTED)}
-        />
-        <Button
-          label="Resolve"
-          grow
-          writes
-          onPress={close(ClaimStatus.RESOLVED)}
-        />
+        {OUTCOMES.map((each) => (
+          <Button
+            key={each.status}
+            label={capitalized(each.verb)}
+            kind={each.danger ? 'danger' : 'main'}
+            large
+            grow
+            writes
+            disabled={closing.isSuccess}
+            onPress={close(each)}
+          />
+        ))}
       </Row>
     </Card>
   );
@@ -94,7 +130,7 @@ export const ClaimDesk = ({ id }) => (
     {(claim) => (
       <Scroll gap={12}>
         <ClaimDetails claim={claim} />
-        {isUndecided(claim) && <AgentTools claim={claim} />}
+        <AgentTools claim={claim} />
         <BookingSummary booking={claim.booking} />
         <PaymentCard booking={claim.booking} />
         <Timeline booking={claim.booking} />

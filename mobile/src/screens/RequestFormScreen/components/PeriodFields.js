@@ -2,60 +2,47 @@ import { LIMITS } from '@nearlend/rules/limits';
 import { overlaps } from '@nearlend/rules/periods';
 import { describeUnits, UNIT_LENGTH, unitsIn } from '@nearlend/rules/pricing';
 import { REFUSALS } from '@nearlend/rules/refusals';
-import { set } from 'date-fns/set';
 import { DayCalendar } from '../../../components/form/DayCalendar';
 import { Field } from '../../../components/form/Field';
 import { MomentInput } from '../../../components/form/MomentInput';
 import { Card, Row } from '../../../components/layout/Stack';
 import { IconButton } from '../../../components/ui/Button';
 import { Problem, Text } from '../../../components/ui/Text';
-import {
-  dayOf,
-  daysOfPeriods,
-  periodOfDays,
-  startOfDay,
-} from '../../../services/days';
+import { dayOf, daysOfPeriods, periodOfDays } from '../../../services/days';
 import { formatPeriod } from '../../../services/format';
 import { isTaken, periodFrom } from '../../../services/rental-period';
 
-export function PeriodFields({ item, period, problems, onChange }) {
+export function PeriodFields({ item, choice, problems, now }) {
+  const { period, setStart, setEnd, tapDay } = choice;
   const { start, end } = period;
-  const { priceUnit, unavailablePeriods } = item;
+  const { priceUnit, unavailablePeriods, timeZone } = item;
   const units = Math.max(0, unitsIn(period, priceUnit));
   const mostUnits = Math.floor(LIMITS.rentalMax / UNIT_LENGTH[priceUnit]);
 
-  const moveStart = (moment) =>
-    onChange({
-      start: moment,
-      end: new Date(moment.getTime() + (end - start)),
-    });
-  const moveToDay = (day) =>
-    moveStart(
-      set(startOfDay(day), {
-        hours: start.getHours(),
-        minutes: start.getMinutes(),
-      }),
-    );
   const setUnits = (count) => () =>
-    onChange(periodFrom(start, Math.min(count, mostUnits), priceUnit));
+    setEnd(periodFrom(start, Math.min(count, mostUnits), priceUnit).end);
 
   const chosen = problems?.end
-    ? [dayOf(start)]
-    : daysOfPeriods([period]).slice(0, 32);
+    ? [dayOf(start, timeZone)]
+    : daysOfPeriods([period], timeZone).slice(0, 32);
   const takenThen = unavailablePeriods.filter((taken) =>
-    chosen.some((day) => overlaps(taken, periodOfDays(day))),
+    chosen.some((day) => overlaps(taken, periodOfDays(day, day, timeZone))),
   );
 
   return (
     <>
       <Card gap={4} style={{ paddingVertical: 8 }}>
         <DayCalendar
-          showing={dayOf(start)}
+          showing={dayOf(start, timeZone)}
+          timeZone={timeZone}
           chosen={chosen}
-          taken={daysOfPeriods(unavailablePeriods)}
+          taken={daysOfPeriods(unavailablePeriods, timeZone)}
           canChooseTaken
-          onDay={moveToDay}
+          onDay={tapDay}
         />
+        <Text type="caption" quiet centre>
+          Tap the first day, then the last.
+        </Text>
         {takenThen.map((taken) => (
           <Text key={taken.start} type="caption" tone="error">
             Taken: {formatPeriod(taken)}
@@ -66,9 +53,9 @@ export function PeriodFields({ item, period, problems, onChange }) {
         <MomentInput
           label="Start"
           value={start}
-          earliest={new Date()}
+          earliest={new Date(now)}
           wrong={problems?.start}
-          onChange={moveStart}
+          onChange={setStart}
         />
       </Field>
       <Field name="end" label="End" error={problems?.end}>
@@ -77,7 +64,7 @@ export function PeriodFields({ item, period, problems, onChange }) {
           value={end}
           earliest={start}
           wrong={problems?.end}
-          onChange={(moment) => onChange({ start, end: moment })}
+          onChange={setEnd}
         />
         <Row>
           <IconButton

@@ -1,0 +1,5 @@
+import { stylesHook } from '../../theme';
+
+export const useStyles = stylesHook(() => ({
+  advice: { marginHorizontal: 8 },
+}));
