@@ -8,6 +8,7 @@ import { reviewRefusal } from '@nearlend/rules/reviews';
 import { millis } from '@nearlend/rules/time';
 import { BookingAction, BookingStatus } from '@nearlend/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
+import { ChatButton } from '../../../components/chat/ChatButton';
 import { Stack } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
 import { Problem } from '../../../components/ui/Text';
@@ -76,14 +77,7 @@ export function Actions({ booking, now }) {
         <Button label="Leave a review" writes onPress={open('ReviewForm')} />
       )}
       {(booking.chatId || booking.status === BookingStatus.REQUESTED) && (
-        <Button
-          label="Chat"
-          icon="chatbubbles-outline"
-          kind="soft"
-          disabled={!booking.chatId}
-          note={!booking.chatId && 'The chat opens on approval.'}
-          onPress={open('Chat')}
-        />
+        <ChatButton booking={booking} />
       )}
       {!claimWindowRefusal(booking, now) && (
         <Button
