@@ -51,6 +51,8 @@ for (const appearance of ['dark', 'light']) {
       '/bookings?side=lending': 'To Sample borrower',
       [`/bookings/${booking.id}`]: 'Timeline',
       '/inbox': 'No messages yet',
+      [`/bookings/${booking.id}/chat`]: 'No messages yet',
+      '/notices': 'Sample borrower requested',
       '/profile': 'Member since',
     };
     for (const [path, lastToAppear] of Object.entries(screens)) {

@@ -100,6 +100,7 @@ test('a lender, a borrower and an agent go through a whole rental', async ({
   for (const app of [borrowing, lending]) {
     await app.tap('Back');
     await app.tap('Confirm handover');
+    await app.tap(/^Yes, (I|they) have it/);
     await app.sees('Handover confirmed by you');
   }
   await borrowing.sees(/^Active$/);
@@ -129,6 +130,7 @@ test('a lender, a borrower and an agent go through a whole rental', async ({
   await lending.sees('We are on it.');
   await desk.fill({ Outcome: 'The paddle will be replaced.' });
   await desk.tap('Resolve');
+  await desk.tap('Yes, resolve');
   await lending.sees('The paddle will be replaced.');
   await expect(borrowing.button(/Claim: Missing pieces/)).toContainText(
     'Resolved',
