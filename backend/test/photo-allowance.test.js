@@ -33,15 +33,15 @@ const tryUpload = (member = lender) =>
   member.send('POST', '/api/media', photoForm());
 
 /** Records earlier uploads of `total` bytes without writing them, and gives their URLs. */
-async function alreadyStored(total) {
-  const data = Array.from({ length: Math.ceil(total / GB) }, (_, index) => ({
+async function alreadyStored(total, each = GB) {
+  const data = Array.from({ length: Math.ceil(total / each) }, (_, index) => ({
     id: randomUUID(),
     ownerId: lender.id,
     restricted: false,
     width: 1,
     height: 1,
     placeholder: '',
-    bytes: Math.min(GB, total - index * GB),
+    bytes: Math.min(each, total - index * each),
     createdAt: server.clock.now(),
   }));
   await server.db.photo.createMany({ data });
@@ -104,12 +104,15 @@ describe('photos stored before sizes were recorded', () => {
   });
 });
 
-test('the sweep of unused photos makes room', async () => {
-  await alreadyStored(LIMITS.unusedPhotoBytes);
+test('the sweep of unused photos makes room, however many there are', async () => {
+  await alreadyStored(LIMITS.unusedPhotoBytes, GB / 1024);
   server.clock.advance(29 * DAY);
   await server.runTimers();
   expect((await tryUpload()).status).toBe(409);
   server.clock.advance(2 * DAY);
   await server.runTimers();
   expect((await tryUpload()).status).toBe(201);
+  expect(await server.db.photo.count({ where: { ownerId: lender.id } })).toBe(
+    1,
+  );
 });

@@ -1,5 +1,6 @@
 import { DAY } from '@nearlend/rules/time';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { NIL as BEFORE_ANY_ID } from 'uuid';
 import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
 import { namesOf } from './photo-paths.js';
@@ -21,28 +22,39 @@ export class PhotoSweep {
     this.clock = clock;
   }
 
-  async run() {
-    let swept;
-    do {
-      swept = await this.deleteUnusedRows();
+  /** Walks the table in small steps, since the embedded database answers nobody during one. */
+  async run(signal) {
+    let ids = await this.idsAfter(BEFORE_ANY_ID);
+    while (ids.length > 0 && !signal?.aborted) {
+      const swept = await this.deleteUnusedAmong(ids);
       for (const name of swept.flatMap(namesOf)) await this.store.remove(name);
-    } while (swept.length === BATCH);
+      ids = await this.idsAfter(ids.at(-1));
+    }
+  }
+
+  async idsAfter(id) {
+    const { rows } = await this.database.prepared(
+      `SELECT id FROM photos WHERE id > $1 ORDER BY id LIMIT ${BATCH}`,
+      [id],
+    );
+    return rows.map((row) => row.id);
   }
 
   // Every use of a photo is a foreign key, so a use that IS_UNUSED misses fails the delete.
-  async deleteUnusedRows() {
+  async deleteUnusedAmong(ids) {
     const { rows } = await this.database.prepared(
       `DELETE FROM photos WHERE id IN (
          SELECT id FROM photos photo
-         WHERE created_at < $1
+         WHERE id = ANY ($4) AND created_at < $1
            AND NOT EXISTS (SELECT FROM installation WHERE name = $2 AND value > $3)
            AND ${IS_UNUSED}
-         LIMIT ${BATCH} FOR UPDATE SKIP LOCKED)
+         FOR UPDATE SKIP LOCKED)
        RETURNING id, restricted`,
       [
         this.clock.after(-KEEP_UNUSED_FOR),
         SWEEP_PAUSE,
         this.clock.now().toISOString(),
+        ids,
       ],
     );
     return rows;
