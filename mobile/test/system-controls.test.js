@@ -149,12 +149,6 @@ describe('a screen reader', () => {
     await pressText('Sample kayak');
     expect(announce).not.toHaveBeenCalled();
     await press('Next month');
-    console.log(
-      announce.mock.calls,
-      screen
-        .getAllByText(/20\d\d/, { includeHiddenElements: true })
-        .map((t) => t.props.children),
-    );
     expect(says(/^April 2031/)).toBe(true);
   });
 });
