@@ -1,10 +1,9 @@
-import { rmSync } from 'node:fs';
 import { copyFile, mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MINUTE } from '@nearlend/rules/time';
 import { FREE_FOR_UPLOADS, freeBytes, MB } from '../common/free-space.js';
 import { OperatorError } from '../common/operator-error.js';
-import { unlessGone } from '../common/synced-files.js';
+import { removedAfter, unlessGone } from '../common/synced-files.js';
 import { startEngine } from '../database/start-engine.js';
 import { KEEP_LOG_UNTIL } from '../database/upkeep.js';
 
@@ -97,21 +96,18 @@ const cutOff = () =>
 /** Runs `work` on a private copy of a running server's embedded database, kept in the data folder or else in `spareFolder`. */
 export async function withLiveCopy(database, { dataDir, spareFolder }, work) {
   const folder = await findRoom(database, [dataDir, spareFolder]);
-  const remove = () => rmSync(folder, { recursive: true, force: true });
-  process.once('exit', remove);
-  let copy;
-  try {
+  return removedAfter(folder, async () => {
     const mark = await copyFiles(database, join(dataDir, 'database'), folder);
-    copy = await startEngine({ folder });
-    const { whole } = await lastRow(
-      copy,
-      `SELECT redo_lsn >= '${mark}' AS whole FROM pg_control_checkpoint()`,
-    );
-    if (!whole) throw cutOff();
-    return await work(copy);
-  } finally {
-    await copy?.close();
-    remove();
-    process.off('exit', remove);
-  }
+    const copy = await startEngine({ folder });
+    try {
+      const { whole } = await lastRow(
+        copy,
+        `SELECT redo_lsn >= '${mark}' AS whole FROM pg_control_checkpoint()`,
+      );
+      if (!whole) throw cutOff();
+      return await work(copy);
+    } finally {
+      await copy.close();
+    }
+  });
 }

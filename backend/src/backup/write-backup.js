@@ -1,5 +1,5 @@
 import { createWriteStream, existsSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { rename } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
@@ -7,7 +7,7 @@ import { createGzip } from 'node:zlib';
 import { DAY } from '@nearlend/rules/time';
 import tar from 'tar-stream';
 import { OperatorError } from '../common/operator-error.js';
-import { syncPath } from '../common/synced-files.js';
+import { removedAfter, syncPath } from '../common/synced-files.js';
 import { inPlainTransaction } from '../database/database.js';
 import { appliedMigrations } from '../database/migrations.js';
 import { namesOf } from '../media/photo-paths.js';
@@ -114,7 +114,7 @@ export async function writeBackup(database, store, { file, dataDir, now }) {
   };
 
   const unfinished = `${file}.unfinished`;
-  try {
+  return removedAfter(unfinished, async () => {
     const written = pipeline(
       pack,
       createGzip({ level: 1 }),
@@ -123,12 +123,9 @@ export async function writeBackup(database, store, { file, dataDir, now }) {
     const [summary] = await Promise.all([
       whileSweepPaused(database, now, fill),
       written,
-    ]);
+    ]).finally(() => pack.destroy());
     await rename(unfinished, file);
     await syncPath(dirname(file));
     return summary;
-  } finally {
-    pack.destroy();
-    await rm(unfinished, { force: true });
-  }
+  });
 }

@@ -77,7 +77,7 @@ export async function seedItems(count) {
 }
 
 export async function backUp(file) {
-  // Through `exit`, which removes the working copy.
+  // Through `exit`, which removes what is unfinished.
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.on(signal, () => process.exit(1));
   const { photos, missing } = await withData((database, store) =>

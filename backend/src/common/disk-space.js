@@ -68,7 +68,7 @@ export class DiskSpace {
   }
 
   admitWrite() {
-    this.look();
+    if (this.database.embedded) this.look();
     refuseIf(this.#state === FULL && REFUSALS.DISK_FULL);
   }
 

@@ -1,23 +1,27 @@
 import { Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { Database } from '../database/database.js';
+import { DiskSpace } from './disk-space.js';
 import { Open } from './route-decorators.js';
 import { Settings } from './settings.js';
 
 @Controller('api')
-@Dependencies(Database, Settings)
+@Dependencies(Database, Settings, DiskSpace)
 export class StatusController {
-  constructor(database, settings) {
+  constructor(database, settings, disk) {
     this.database = database;
     this.settings = settings;
+    this.disk = disk;
   }
 
   @Get('health')
   @Open()
   @ApiOperation({
-    summary: 'Answers 200 while the server can reach its database',
+    summary:
+      'Answers 200 while the server has disk space and can reach its database',
   })
   async health() {
+    this.disk.checkHealth();
     await this.database.prepared('SELECT 1');
     return { status: 'ok' };
   }

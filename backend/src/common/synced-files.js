@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { mkdir, open } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
@@ -22,4 +23,17 @@ export async function makeSyncedFolder(path) {
 /** A `catch` for work on the files of a running server, which may remove one at any moment. */
 export function unlessGone(error) {
   if (error.code !== 'ENOENT') throw error;
+}
+
+/** Removes `path` when `work` ends, or when the process exits first. */
+export async function removedAfter(path, work) {
+  const remove = () =>
+    rmSync(path, { recursive: true, force: true, maxRetries: 3 });
+  process.once('exit', remove);
+  try {
+    return await work();
+  } finally {
+    process.off('exit', remove);
+    remove();
+  }
 }

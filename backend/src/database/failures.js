@@ -15,7 +15,9 @@ const ADAPTER_KINDS = [
   'TooManyConnections',
 ];
 
-const codesOf = (error) => [error.code, error.cause?.code, error.meta?.code];
+// Prisma wraps the driver's error in one way for a model's call, and in another for raw SQL.
+const driverCause = (error) => (error.meta?.driverAdapterError ?? error).cause;
+const codesOf = (error) => [error.code, driverCause(error)?.code];
 
 /** True if our disk or the database's had no room. */
 export const isDiskFull = (error) =>
@@ -26,7 +28,7 @@ export const isConnectionFailure = (error) =>
   codesOf(error).some(
     (code) => NETWORK_CODE.test(code) || DATABASE_CODE.test(code),
   ) ||
-  ADAPTER_KINDS.includes(error.cause?.kind) ||
+  ADAPTER_KINDS.includes(driverCause(error)?.kind) ||
   DRIVER_MESSAGE.test(error.message);
 
 export const isUniqueViolation = (error) => error.code === 'P2002';

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { currentCaller } from '../common/caller.js';
+import { currentCaller, onBehalfOf } from '../common/caller.js';
 import { WatchedConnection } from './connection.js';
 import { Turns } from './turns.js';
 
@@ -42,7 +42,8 @@ export class Pool extends pg.Pool {
     const endTurn = await this.#turns.take(caller);
     let connection;
     try {
-      connection = await super.connect();
+      // A new connection's events must not belong, ever after, to whoever first needed it.
+      connection = await onBehalfOf(undefined, () => super.connect());
       this.#lent.set(connection, endTurn);
       await connection.agreeTo(this.termsFor(caller));
       return connection;

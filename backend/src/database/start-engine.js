@@ -24,9 +24,7 @@ export const joinEngine = (socketDir) => connectTo(socketDir, GUEST_PORT);
 const deathOf = (worker) =>
   new Promise((resolve) => {
     worker.on('message', ({ lastWords }) => lastWords && resolve(lastWords));
-    worker.on('error', (error) =>
-      resolve(error.message ?? 'it cannot write its files'),
-    );
+    worker.on('error', ({ message }) => resolve(message));
   });
 
 /** Gives the Database of a new engine on `folder`, or in memory. Only a `durable` one syncs its writes. */
