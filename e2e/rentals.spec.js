@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR } from '@nearlend/rules/time';
-import { act, publish, rental } from '../testing/factories.js';
+import { publish, rental } from '../testing/factories.js';
 import { expect, test } from './support/fixtures.js';
 import { dayAhead } from './support/helpers.js';
 

@@ -22,6 +22,8 @@ async function upgrade() {
   const env = { DATA_DIR: temporaryFolder() };
   await mustRun(['restore', BACKUP], env);
   const server = await startServer(env);
+  // Nothing is due yet.
+  server.clock.moveTo(later(BACKED_UP_AT, -5 * DAY));
   const [lender, borrower, agent] = await Promise.all(
     ['lender', 'borrower', 'agent'].map((name) =>
       signIn(server, `${name}@example.com`),
