@@ -1,5 +1,6 @@
 import { publish, request } from '../testing/factories.js';
 import { expect, test } from './support/fixtures.js';
+import { doubleTap } from './support/taps.js';
 
 test.describe('My items', () => {
   test('edit, pause, resume and delete each show in the feed at once', async ({
@@ -45,5 +46,48 @@ test.describe('My items', () => {
     await app.tap('Delete Oldest');
     await app.tap('Delete');
     await app.sees('This item has bookings under way');
+  });
+
+  test('a refusal is never drawn behind the tab bar, and offers Pause', async ({
+    open,
+    lender,
+    borrower,
+  }) => {
+    await request(borrower, await publish(lender, { title: 'Booked' }));
+    const app = await open(lender, '/my-items', {
+      viewport: { width: 390, height: 310 },
+    });
+    await app.tap('Delete Booked');
+    await app.tap('Delete');
+    const isOnTop = (element) => {
+      const { x, y, width, height } = element.getBoundingClientRect();
+      return element.contains(
+        document.elementFromPoint(x + width / 2, y + height / 2),
+      );
+    };
+    await expect
+      .poll(() => app.text('has bookings under way').evaluate(isOnTop))
+      .toBe(true);
+    await app.tap('Pause it');
+    await expect(app.button('Resume Booked')).toBeVisible();
+  });
+
+  test('Pause and Delete show what happened, whatever the line does', async ({
+    open,
+    lender,
+  }) => {
+    await publish(lender, { title: 'Kayak' });
+    const app = await open(lender, '/my-items');
+    app.line.drop(/^PATCH/, { times: 2 });
+    await app.tap('Pause Kayak');
+    await app.sees('did not go through');
+    await app.sees(/^active$/);
+
+    app.line.loseAnswer(/^(PATCH|DELETE)/, { times: Infinity });
+    await doubleTap(app.button('Pause Kayak'));
+    await app.sees(/^paused$/);
+    await app.tap('Delete Kayak');
+    await app.tap('Delete');
+    await app.sees('Lend your first item');
   });
 });

@@ -1,4 +1,5 @@
-import { ownItems } from './helpers.js';
+import { expect } from '@playwright/test';
+import { dayName, ownItems } from './helpers.js';
 
 export async function fillBasics(app, title = 'Cordless drill') {
   await app.addPhotos(['clear.png']);
@@ -7,6 +8,30 @@ export async function fillBasics(app, title = 'Cordless drill') {
 
 export async function publishForm(app, lender) {
   await app.tap('Publish');
-  await app.sees('Published');
+  await app.sees(/^Published\./);
   return (await ownItems(lender))[0];
+}
+
+export async function saveEdit(app) {
+  await app.tap('Save');
+  await expect(app.field('Title')).toHaveCount(0);
+}
+
+/** Moves the listing's pin some way south. */
+export async function movePin(app) {
+  await app.tap(/^Location/);
+  await app.sees(/^\d+ k?m$/);
+  await app.page.mouse.move(100, 400);
+  await app.page.mouse.down();
+  await app.page.mouse.move(100, 300, { steps: 5 });
+  await app.page.mouse.up();
+  await app.tap('Confirm');
+}
+
+/** A day of next month in the open calendar, which may be showing that month already. */
+export async function calendarDay(app, day) {
+  const cell = app.role('checkbox', dayName(day));
+  await expect(app.button('Next month')).toBeVisible();
+  if (!(await cell.isVisible())) await app.tap('Next month');
+  return cell;
 }

@@ -1,4 +1,5 @@
 import { api, KEPT, pagedList, patch, post } from '.';
+import { itemCalls } from './items';
 
 const afterChange = {
   invalidatesTags: (item) =>
@@ -9,7 +10,7 @@ const afterChange = {
 export const listingCalls = api.injectEndpoints({
   endpoints: (build) => ({
     ownItems: pagedList(build, () => ({ url: '/me/items' }), {
-      providesTags: ['Cards'],
+      providesTags: ['Cards', { type: 'Cards', id: 'booked' }],
       ...KEPT,
     }),
     publishItem: build.mutation({
@@ -17,7 +18,10 @@ export const listingCalls = api.injectEndpoints({
       ...afterChange,
     }),
     changeItem: build.mutation({
-      query: ({ id, ...fields }) => patch(`/items/${id}`, fields),
+      query: ({ id, key, ...fields }) => ({
+        ...patch(`/items/${id}`, fields),
+        headers: key && { 'Idempotency-Key': key },
+      }),
       ...afterChange,
     }),
     deleteItem: build.mutation({
@@ -26,3 +30,20 @@ export const listingCalls = api.injectEndpoints({
     }),
   }),
 });
+
+/** The item as the server has it now, or a rejection. Every cached copy learns the same. */
+export const readFreshItem = (id) => async (dispatch) => {
+  // A call that is already under way would stand in for this one, with an older answer.
+  await dispatch(api.util.getRunningQueryThunk('item', id));
+  const options = { subscribe: false, forceRefetch: true };
+  return dispatch(itemCalls.endpoints.item.initiate(id, options)).unwrap();
+};
+
+/** Shows a new item in My items without waiting for the list to reload. */
+export const listFirst = (item) =>
+  listingCalls.util.updateQueryData('ownItems', undefined, ({ pages }) => {
+    const isListed = pages.some(({ items }) =>
+      items.some(({ id }) => id === item.id),
+    );
+    if (!isListed) pages[0].items.unshift(item);
+  });

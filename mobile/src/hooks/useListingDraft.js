@@ -1,53 +1,31 @@
-import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { blankDraft, draftOfItem, readDraft } from '../services/listing/draft';
-import { discardDraft, publishDraft } from '../services/listing/publish';
-import { selectHome } from '../store/browsing';
-import { draftChanged, draftName } from '../store/drafts';
-import { selectUser } from '../store/session';
-import { useLatest } from './useLatest';
-import { useMoney } from './useMoney';
+import { selectLastPin } from '../services/listing/default-pin';
+import { selectListing } from '../services/listing/select-listing';
+import { applyChanges, discardDraft } from '../services/listing/settle';
+import { selectProgress, selectStoredDraft } from '../store/drafts';
+import { useSuggestedCategory } from './useSuggestedCategory';
 
 /** The draft of a new listing or, given `item`, of an edit to it. */
-export function useListingDraft(item) {
+export function useListingDraft(name, item) {
   const dispatch = useDispatch();
-  const money = useMoney();
-  const userId = useSelector(selectUser).id;
-  const name = draftName(userId, item?.id);
-
-  const saved = useSelector((state) => state.drafts.byName[name]);
-  const isSaved = Boolean(saved);
-  // Made afresh after a discard, so that a request id is never used for two listings.
-  const start = useMemo(
-    () => (isSaved ? null : item ? draftOfItem(item) : blankDraft()),
-    [item, isSaved],
+  const stored = useSelector((state) => selectStoredDraft(state, name));
+  const suggestion = useSuggestedCategory(
+    item || stored?.category ? '' : stored?.title,
   );
-  const draft = saved ?? start;
-
-  const lastPin = useSelector((state) => state.drafts.lastPins[userId]);
-  const home = useSelector(selectHome);
-  const defaultPin = lastPin ?? home;
-
-  const { fields, problems } = readDraft(draft, {
-    defaultPin,
-    parsePrice: money.parse,
-  });
-  const latest = useLatest({ draft, fields, problems });
+  const listing = useSelector((state) =>
+    selectListing(state, name, item, suggestion.category),
+  );
+  const lastPin = useSelector(selectLastPin);
+  const progress = useSelector((state) => selectProgress(state, name));
 
   return {
-    draft,
-    fields,
-    problems,
-    isSaved,
-    pin: draft.pin ?? defaultPin,
-    pinIsRemembered: !draft.pin && Boolean(lastPin),
-    change: (changes) =>
-      dispatch(draftChanged({ name, start: draft, changes })),
-    latestDraft: () => latest.current.draft,
+    ...listing,
+    name,
+    progress,
+    isPublishing: Boolean(progress.runId),
+    awaitsCategory: suggestion.isAwaited,
+    pinIsRemembered: !listing.draft.pin && Boolean(lastPin),
+    change: (changes) => dispatch(applyChanges(name, item, changes)),
     discard: () => dispatch(discardDraft(name)),
-    publish: () =>
-      dispatch(
-        publishDraft({ name, itemId: item?.id, current: () => latest.current }),
-      ),
   };
 }

@@ -1,7 +1,14 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { useConfirm } from '../components/ui/Confirm';
+import { publishDraft, stopPublishing } from '../services/listing/publish';
+import { draftFinished, draftRemoved, runEnded } from '../store/drafts';
+import { selectUser } from '../store/session';
+import { useLatest } from './useLatest';
 import { usePayoutSetup } from './usePayoutSetup';
+import { useStoreEvent } from './useStoreEvent';
 
 const PAYOUTS_FIRST = {
   title: 'Set up payouts first',
@@ -9,39 +16,66 @@ const PAYOUTS_FIRST = {
   yes: 'Set up payouts',
 };
 
+const lacksPayouts = (failure) =>
+  failure?.code === REFUSALS.PAYOUTS_REQUIRED.code;
+
 /**
- * Publishes a listing from `useListingDraft`. Problems show from the first try
- * on, and `onProblems` is told the fields so that it can scroll to them.
+ * Publishes a listing from `useListingDraft`, or follows a run that is under way. Problems
+ * show from the first try on, and `onProblems` is told the fields so that it can scroll to them.
  */
 export function usePublish(listing, { onProblems, onDone }) {
+  const {
+    name,
+    item,
+    progress: { failure },
+  } = listing;
+  const dispatch = useDispatch();
   const confirm = useConfirm();
   const setUpPayouts = usePayoutSetup();
+  const hasPayouts = useSelector((state) => selectUser(state)?.payoutsEnabled);
   const [tried, setTried] = useState(false);
-  const [refused, setRefused] = useState(null);
-  // What the server said of a draft stops applying once the draft changes.
-  const failure = refused?.draft === listing.draft ? refused.failure : null;
 
-  async function publish() {
+  // A run waits for the suggestion, so a category that is on its way is not missing.
+  const { category, ...others } = listing.problems;
+  const problems = listing.awaitsCategory ? others : listing.problems;
+  const errors = tried || failure ? { ...failure?.fields, ...problems } : {};
+
+  const showErrors = useLatest(() => onProblems(Object.keys(errors)));
+  useEffect(() => {
+    if (!failure) return;
     setTried(true);
-    setRefused(null);
-    if (Object.keys(listing.problems).length > 0)
-      return onProblems(Object.keys(listing.problems));
-    try {
-      await listing.publish();
-      setTried(false);
-      onDone();
-    } catch (error) {
-      if (error.code === REFUSALS.PAYOUTS_REQUIRED.code)
-        return (await confirm(PAYOUTS_FIRST)) && setUpPayouts();
-      setRefused({ draft: listing.latestDraft(), failure: error });
-      onProblems(Object.keys(error.fields ?? {}));
+    showErrors.current();
+  }, [failure, showErrors]);
+
+  useStoreEvent(draftFinished, (ended) => ended === name && onDone());
+  useStoreEvent(draftRemoved, (ended) => ended === name && setTried(false));
+  useStoreEvent(runEnded, async (run) => {
+    if (
+      run.name === name &&
+      lacksPayouts(run.failure) &&
+      (await confirm(PAYOUTS_FIRST))
+    )
+      await setUpPayouts();
+  });
+
+  function publish() {
+    setTried(true);
+    if (item && listing.changed.length === 0) {
+      listing.discard();
+      return onDone();
     }
+    if (Object.keys(problems).length > 0)
+      return onProblems(Object.keys(problems));
+    Keyboard.dismiss();
+    dispatch(publishDraft(name, item));
   }
 
+  const gotPayouts = lacksPayouts(failure) && hasPayouts;
   return {
     publish,
-    errors: tried ? { ...failure?.fields, ...listing.problems } : {},
-    problem: failure && !failure.fields && failure.message,
-    reset: () => setTried(false),
+    stop: () => void dispatch(stopPublishing(name)),
+    errors,
+    gotPayouts,
+    problem: !gotPayouts && !failure?.fields && failure?.message,
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
+import { resumeDrafts } from '../services/listing/publish';
 import { recoverInterruptedPick } from '../services/photos/pick-photos';
 import {
   discardStrayPhotos,
@@ -19,5 +20,6 @@ export function useUnfinishedWork() {
 
   useEffect(() => {
     dispatch(resumePhotos());
+    if (online) dispatch(resumeDrafts());
   }, [dispatch, online]);
 }

@@ -1,28 +1,35 @@
-import { useSelector } from 'react-redux';
+import { useRef } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
 import { listingCalls } from '../../api/listings';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { Card } from '../../components/layout/Stack';
 import { Button, IconButton } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { InfoRow } from '../../components/ui/InfoRow';
 import {
-  HALF_GAP,
   PagedList,
   RefreshButton,
   reloadList,
 } from '../../components/ui/PagedList';
-import { draftName } from '../../store/drafts';
-import { selectUser } from '../../store/session';
+import { useStoreEvent } from '../../hooks/useStoreEvent';
+import {
+  partsOfName,
+  runStarted,
+  selectOwnDraftNames,
+} from '../../store/drafts';
+import { DraftRow } from './components/DraftRow';
 import { OwnItem } from './components/OwnItem';
 
 const renderItem = ({ item }) => <OwnItem key={item.id} item={item} />;
 
 export function MyItemsScreen({ navigation }) {
   const query = listingCalls.useOwnItemsInfiniteQuery();
-  const draftTitle = useSelector(
-    (state) => state.drafts.byName[draftName(selectUser(state)?.id)]?.title,
-  );
+  const drafts = useSelector(selectOwnDraftNames, shallowEqual);
+  const list = useRef(null);
+  // A new listing shows at the top, first as a draft and then as an item.
+  useStoreEvent(runStarted, ({ name }) => {
+    if (!partsOfName(name).itemId)
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+  });
   const upload = () => navigation.navigate('UploadItem');
 
   const header = (
@@ -34,20 +41,12 @@ export function MyItemsScreen({ navigation }) {
   return (
     <Screen header={header}>
       <PagedList
+        ref={list}
         query={query}
         renderItem={renderItem}
-        header={
-          draftTitle !== undefined && (
-            <Card style={{ margin: HALF_GAP }}>
-              <InfoRow
-                icon="create-outline"
-                title="Continue your draft"
-                detail={draftTitle.trim() || 'No title yet'}
-                onPress={upload}
-              />
-            </Card>
-          )
-        }
+        header={drafts.map((name) => (
+          <DraftRow key={name} name={name} />
+        ))}
         empty={
           <EmptyState
             icon="cube-outline"

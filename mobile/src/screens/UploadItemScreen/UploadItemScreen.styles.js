@@ -1,6 +1,8 @@
 import { centred, raised, RADIUS, stylesHook } from '../../theme';
 
 export const useStyles = stylesHook((colors) => ({
+  state: { marginRight: 10 },
+  locked: { opacity: 0.5, pointerEvents: 'none' },
   tiles: { margin: -4 },
   cell: { padding: 4 },
   tile: {

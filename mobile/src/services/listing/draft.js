@@ -1,17 +1,21 @@
 import { checkFields } from '@nearlend/rules/checks';
 import { ITEM_FIELDS } from '@nearlend/rules/fields';
-import { priceAsTyped } from '@nearlend/rules/money';
+import { parsePrice, priceAsTyped } from '@nearlend/rules/money';
 import { PriceUnit } from '@nearlend/rules/vocabulary';
-import { daysOfPeriods, periodsOfDays, today } from '../days';
+import { shallowEqual } from 'react-redux';
+import { today } from '../days';
+import { LOCALE } from '../format';
 import { newId } from '../ids';
-import { suggestCategory } from './suggest-category';
+import { blockedDaysOf, clashProblem, fieldsForDays } from './blocked-days';
+import { mergeLists } from './merge-lists';
 
-/**
- * `category` and `pin` stay null until the lender chooses. `blockedDays` stays
- * null until they change it, so that an edit from another time zone moves no day.
+/*
+ * What is stored of a draft is only what the member has changed. Laid over the item
+ * as it is now, or over a blank listing, it gives the whole draft that the form shows.
  */
-export const blankDraft = () => ({
-  requestId: newId(),
+
+/** `category` and `pin` stay null until the lender chooses. */
+const BLANK = Object.freeze({
   photoKeys: [],
   title: '',
   category: null,
@@ -20,62 +24,127 @@ export const blankDraft = () => ({
   pin: null,
   description: '',
   meetupPref: '',
-  blockedDays: null,
+  blockedDays: [],
 });
 
-export const draftOfItem = ({
-  photoUrls,
-  title,
-  category,
-  price,
-  priceUnit,
-  lat,
-  lng,
-  description,
-  meetupPref,
-}) => ({
-  ...blankDraft(),
-  photoKeys: photoUrls,
-  priceText: priceAsTyped(price),
-  pin: { lat, lng },
-  title,
-  category,
-  priceUnit,
-  description,
-  meetupPref,
-});
+// Another device may change other entries of a list, so an edit notes the `basis` that it changed.
+const LISTS = ['photoKeys', 'blockedDays'];
 
-const categoryOf = (draft) => draft.category ?? suggestCategory(draft.title);
+export const changesLists = (stored) => LISTS.some((list) => stored[list]);
 
-export const blockedDaysOf = (draft, item) =>
-  draft.blockedDays?.filter((day) => day >= today()) ??
-  daysOfPeriods(item?.blockedPeriods ?? []);
+/** `kept` is the device's photos by key. One that the item has by now keeps its key. */
+function startOf(item, { photoKeys = [] }, kept) {
+  if (!item) return BLANK;
+  const keyOf = (url) => photoKeys.find((key) => kept[key]?.url === url) ?? url;
+  return {
+    photoKeys: item.photoUrls.map(keyOf),
+    title: item.title,
+    category: item.category,
+    priceText: priceAsTyped(item.price),
+    priceUnit: item.priceUnit,
+    pin: { lat: item.lat, lng: item.lng },
+    description: item.description,
+    meetupPref: item.meetupPref,
+    blockedDays: blockedDaysOf(item),
+  };
+}
 
-/** The item's fields, apart from its photos, and a message for each field that is wrong. */
-export function readDraft(draft, { defaultPin, parsePrice }) {
+/** The whole `draft`, and the names of its parts that are `changed` from the item's. */
+export function openDraft({ stored = {}, item, kept }) {
+  const start = startOf(item, stored, kept);
+  const merged = (list) =>
+    stored[list]
+      ? mergeLists({
+          fresh: start[list],
+          mine: stored[list],
+          basis: stored.basis?.[list],
+        })
+      : start[list];
+  const earliest = today(item?.timeZone);
+  const draft = {
+    ...start,
+    ...stored,
+    photoKeys: merged('photoKeys'),
+    blockedDays: merged('blockedDays')
+      .filter((day) => day >= earliest)
+      .sort(),
+  };
+  const changed = Object.keys(start).filter(
+    (part) => !shallowEqual(draft[part], start[part]),
+  );
+  return { draft, changed };
+}
+
+/** What to store after `changes`, or null if nothing is left that differs. */
+export function changeDraft({ stored = {}, item, kept }, changes) {
+  const start = startOf(item, stored, kept);
+  const {
+    requestId = newId(),
+    basis: earlier,
+    ...held
+  } = { ...stored, ...changes };
+  const basis = { ...earlier };
+  for (const part of Object.keys(changes)) {
+    if (shallowEqual(held[part], start[part])) delete held[part];
+    else if (item && LISTS.includes(part)) basis[part] = start[part];
+  }
+  if (Object.keys(held).length === 0) return null;
+  return item ? { ...held, basis } : { ...held, requestId };
+}
+
+const present = (entries) =>
+  Object.fromEntries(Object.entries(entries).filter(([, value]) => value));
+
+/** The item's fields, apart from its lists, and a message for each field that is wrong. */
+export function readDraft(
+  draft,
+  { item, defaultPin, currency, suggestedCategory },
+) {
   const { photoUrls, ...checks } = ITEM_FIELDS;
-  const price = parsePrice(draft.priceText);
+  const price = parsePrice(draft.priceText, { currency, locale: LOCALE });
   const pin = draft.pin ?? defaultPin;
   const { values, errors } = checkFields(checks, {
     ...draft,
     ...pin,
-    category: categoryOf(draft),
+    category: draft.category ?? suggestedCategory,
     price: price.value,
   });
   return {
-    fields: {
-      ...values,
-      ...(draft.blockedDays && {
-        blockedPeriods: periodsOfDays(draft.blockedDays),
-      }),
-    },
+    fields: values,
     problems: {
       ...errors,
-      ...(draft.photoKeys.length === 0 && {
-        photoUrls: 'Add at least one photo.',
+      ...present({
+        photoUrls:
+          draft.photoKeys.length === 0
+            ? 'Add at least one photo.'
+            : photoUrls(draft.photoKeys).error,
+        price: price.error,
+        lat: !pin && 'Choose where the item is.',
+        blockedPeriods: clashProblem(draft.blockedDays, item),
       }),
-      ...(price.error && { price: price.error }),
-      ...(!pin && { lat: 'Choose where the item is.' }),
     },
   };
+}
+
+const PART_OF_FIELD = {
+  photoUrls: 'photoKeys',
+  price: 'priceText',
+  lat: 'pin',
+  lng: 'pin',
+  blockedPeriods: 'blockedDays',
+  timeZone: 'blockedDays',
+};
+
+/** What to send: all of a new listing, and of an edit only the parts that the member changed. */
+export function requestOf({ stored, draft, fields, photos, item }) {
+  const all = {
+    ...fields,
+    photoUrls: photos.map(({ url }) => url),
+    ...fieldsForDays(draft.blockedDays, item),
+  };
+  return Object.fromEntries(
+    Object.entries(all).filter(
+      ([field]) => !item || stored[PART_OF_FIELD[field] ?? field] != null,
+    ),
+  );
 }

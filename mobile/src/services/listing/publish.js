@@ -1,79 +1,80 @@
-import { REFUSALS } from '@nearlend/rules/refusals';
-import { listingCalls } from '../../api/listings';
-import { draftRemoved, pinUsed } from '../../store/drafts';
+import { isSignedOut, NO_ANSWER } from '../../api/http';
 import {
-  awaitPhotos,
-  discardPhotos,
-  photosProblem,
-  sendPhoto,
-} from '../photos/uploads';
+  runEnded,
+  runStarted,
+  selectIsOwnDraft,
+  selectOwnDraftNames,
+  selectProgress,
+} from '../../store/drafts';
+import { newId } from '../ids';
+import { failRun, isInDoubt, NOT_ARRIVED, STOPPED_LATE } from './failures';
+import { sendDraft } from './send-draft';
+import { settleDraft } from './settle';
 
-const { publishItem, changeItem } = listingCalls.endpoints;
+/* A run takes one draft to the server, whichever screen is open. It reads the draft from the store. */
 
-export const discardDraft = (name) => (dispatch, getState) => {
-  const photoKeys = getState().drafts.byName[name]?.photoKeys ?? [];
-  dispatch(draftRemoved(name));
-  return dispatch(discardPhotos(photoKeys));
-};
+const STOPPED = { code: 'stopped' };
 
-async function send(dispatch, { itemId, key, fields }) {
-  if (itemId)
-    return dispatch(changeItem.initiate({ id: itemId, ...fields })).unwrap();
-  try {
-    return await dispatch(publishItem.initiate({ key, fields })).unwrap();
-  } catch (failure) {
-    // An earlier try got through but its answer was lost, and the form has changed since.
-    // If that item was then deleted, its id serves as the key of a new one.
-    if (failure.code !== REFUSALS.KEY_REUSED.code) throw failure;
-    return send(dispatch, { itemId: failure.firstId, fields }).catch(
-      (refusal) => {
-        if (refusal.code !== REFUSALS.ITEM_DELETED.code) throw refusal;
-        return send(dispatch, { key: failure.firstId, fields });
-      },
-    );
-  }
-}
+// The ids of the runs under way. A stored id that is not here was cut short by a restart.
+const running = new Set();
 
-/**
- * Waits for the photos, then publishes the draft or saves the edit. `current()`
- * gives the latest `{ draft, fields }`, since typing goes on during the wait.
- */
-export const publishDraft =
-  ({ name, itemId, current }) =>
-  async (dispatch) => {
-    async function attempt(mayResend) {
-      const photos = await dispatch(
-        awaitPhotos(() => current().draft.photoKeys),
-      );
-      const { draft, fields, problems } = current();
-      const photoProblem = photosProblem(photos);
-      if (photoProblem || Object.keys(problems).length > 0)
-        throw {
-          fields: {
-            ...problems,
-            ...(photoProblem && { photoUrls: photoProblem }),
-          },
-        };
-      try {
-        return await send(dispatch, {
-          itemId,
-          key: draft.requestId,
-          fields: { ...fields, photoUrls: photos.map(({ url }) => url) },
-        });
-      } catch (failure) {
-        // The server sweeps uploads that stay unused for a month. The draft still has the files.
-        const swept = photos.filter(
-          ({ key, url }) => key !== url && failure.unknownUrls?.includes(url),
-        );
-        if (!mayResend || swept.length === 0) throw failure;
-        for (const { key } of swept) dispatch(sendPhoto(key));
-        return attempt(false);
-      }
+const carryOut =
+  (name, runId, { shownItem, resumed }) =>
+  async (dispatch, getState) => {
+    const isWanted = () =>
+      selectIsOwnDraft(getState(), name) &&
+      selectProgress(getState(), name).runId === runId;
+    function checkWanted() {
+      if (!isWanted()) throw STOPPED;
     }
 
-    const item = await attempt(true);
-    if (!itemId && current().draft.pin)
-      dispatch(pinUsed({ userId: item.ownerId, pin: current().draft.pin }));
-    dispatch(discardDraft(name));
-    return item;
+    running.add(runId);
+    try {
+      if (resumed) await dispatch(settleDraft(name));
+      checkWanted();
+      await sendDraft(
+        { name, runId, dispatch, getState, checkWanted },
+        shownItem,
+      );
+    } catch (failure) {
+      if (isWanted() ? failure.code === NO_ANSWER : isInDoubt(getState(), name))
+        await dispatch(settleQuietly(name));
+      // A run that outlives its sign-in goes on when that member returns.
+      if (isWanted() && !isSignedOut(failure)) dispatch(failRun(name, failure));
+    } finally {
+      running.delete(runId);
+    }
   };
+
+// With no answer, the next connection asks again.
+const settleQuietly = (name) => (dispatch, getState) =>
+  dispatch(settleDraft(name)).then(
+    () =>
+      isInDoubt(getState(), name) &&
+      dispatch(runEnded({ name, failure: NOT_ARRIVED })),
+    () => {},
+  );
+
+/** Publishes a new listing or, given the item as its form shows it, saves an edit. */
+export const publishDraft = (name, shownItem) => (dispatch) => {
+  const runId = newId();
+  dispatch(runStarted({ name, runId }));
+  return dispatch(carryOut(name, runId, { shownItem }));
+};
+
+export const stopPublishing = (name) => (dispatch, getState) =>
+  dispatch(
+    selectProgress(getState(), name).hasLeft
+      ? failRun(name, STOPPED_LATE)
+      : runEnded({ name }),
+  );
+
+/** Finds out what became of the member's drafts, and goes on with runs that were cut short. */
+export const resumeDrafts = () => (dispatch, getState) => {
+  for (const name of selectOwnDraftNames(getState())) {
+    const { runId } = selectProgress(getState(), name);
+    if (!runId) dispatch(settleQuietly(name));
+    else if (!running.has(runId))
+      dispatch(carryOut(name, runId, { resumed: true }));
+  }
+};

@@ -1,48 +1,67 @@
+import { REFUSALS } from '@nearlend/rules/refusals';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
+import { isSignedOut } from '../../../api/http';
 import { listingCalls } from '../../../api/listings';
 import { Price } from '../../../components/items/Price';
 import { Card, Row, Stack } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
 import { useConfirm } from '../../../components/ui/Confirm';
-import { HALF_GAP } from '../../../components/ui/PagedList';
 import { Thumbnail } from '../../../components/ui/Photo';
 import { Tag } from '../../../components/ui/Tag';
-import { Problem, Text } from '../../../components/ui/Text';
+import { Text } from '../../../components/ui/Text';
 import { Touch } from '../../../components/ui/Touch';
 import { useOpenItem } from '../../../hooks/useOpenItem';
-import { discardDraft } from '../../../services/listing/publish';
+import { discardDraft } from '../../../services/listing/settle';
 import { draftName } from '../../../store/drafts';
+import { toastShown } from '../../../store/toast';
+import { useStyles } from '../MyItemsScreen.styles';
+
+const askToDelete = (title) => ({
+  title: 'Delete this item?',
+  body: `“${title}” and its reviews will leave Nearlend. To hide it for a while, pause it instead.`,
+  yes: 'Delete',
+  no: 'Keep it',
+  danger: true,
+});
+
+const askToPause = (title, { message }) => ({
+  title: 'Not deleted',
+  body: `${title}: ${message}`,
+  yes: 'Pause it',
+});
 
 export function OwnItem({ item }) {
   const { id, title, status } = item;
+  const styles = useStyles();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const open = useOpenItem();
   const confirm = useConfirm();
-  const [changeItem, changing] = listingCalls.useChangeItemMutation();
-  const [deleteItem, deleting] = listingCalls.useDeleteItemMutation();
+  const [changeItem] = listingCalls.useChangeItemMutation();
+  const [deleteItem] = listingCalls.useDeleteItemMutation();
   const active = status === ItemStatus.ACTIVE;
 
-  function toggle() {
-    deleting.reset();
-    return changeItem({
-      id,
-      status: active ? ItemStatus.PAUSED : ItemStatus.ACTIVE,
-    });
+  // The row itself may be behind the tab bar by then, or scrolled away.
+  const tell = (error) =>
+    isSignedOut(error) || dispatch(toastShown(`${title}: ${error.message}`));
+
+  async function setStatus(next) {
+    const { error } = await changeItem({ id, status: next });
+    if (error) tell(error);
   }
+  const pause = () => setStatus(ItemStatus.PAUSED);
+  const resume = () => setStatus(ItemStatus.ACTIVE);
 
   async function remove() {
-    const question = {
-      title: 'Delete this item?',
-      body: `“${title}” and its reviews will leave Nearlend. To hide it for a while, pause it instead.`,
-      yes: 'Delete',
-      no: 'Keep it',
-      danger: true,
-    };
-    if ((await confirm(question)) && (await deleteItem(id)).data)
+    if (!(await confirm(askToDelete(title)))) return;
+    const { error } = await deleteItem(id);
+    if (!error || error.code === REFUSALS.ITEM_DELETED.code)
       dispatch(discardDraft(draftName(item.ownerId, id)));
+    else if (!active || error.code !== REFUSALS.ITEM_HAS_BOOKINGS.code)
+      tell(error);
+    else if (await confirm(askToPause(title, error))) await pause();
   }
 
   const button = (label, props) => (
@@ -55,7 +74,7 @@ export function OwnItem({ item }) {
     />
   );
   return (
-    <Card style={{ margin: HALF_GAP, padding: 12 }}>
+    <Card style={styles.row}>
       <Touch role="link" onPress={() => open(item)}>
         <Row gap={12}>
           <Thumbnail path={item.cardUrl} placeholder={item.placeholder} />
@@ -65,17 +84,22 @@ export function OwnItem({ item }) {
             </Text>
             <Price of={item} type="small" tone="onSurfaceVariant" />
           </Stack>
-          <Tag label={status} tone={active ? 'success' : undefined} />
+          <Stack gap={4} align="flex-end">
+            <Tag label={status} tone={active ? 'success' : undefined} />
+            {item.notBackYet && <Tag label="Not back yet" tone="warning" />}
+          </Stack>
         </Row>
       </Touch>
       <Row>
         {button('Edit', {
           onPress: () => navigation.navigate('EditItem', { id }),
         })}
-        {button(active ? 'Pause' : 'Resume', { writes: true, onPress: toggle })}
+        {button(active ? 'Pause' : 'Resume', {
+          writes: true,
+          onPress: active ? pause : resume,
+        })}
         {button('Delete', { writes: true, kind: 'danger', onPress: remove })}
       </Row>
-      <Problem>{(deleting.error ?? changing.error)?.message}</Problem>
     </Card>
   );
 }

@@ -1,26 +1,32 @@
 import { countOf } from '@nearlend/rules/counting';
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { api } from '../../../api';
 import { ButtonField } from '../../../components/form/ButtonField';
 import { DayCalendar } from '../../../components/form/DayCalendar';
 import { Row } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
-import { daysOfPeriods } from '../../../services/days';
-import { blockedDaysOf } from '../../../services/listing/draft';
+import { heldDaysOf } from '../../../services/listing/blocked-days';
 
-export function BlockedDaysField({ listing: { draft, change }, item, error }) {
-  const [open, setOpen] = useState(false);
-  const days = blockedDaysOf(draft, item);
-  const savedDays = daysOfPeriods(item?.blockedPeriods ?? []);
-  const booked = daysOfPeriods(item?.unavailablePeriods ?? []).filter(
-    (day) => !savedDays.includes(day) && !days.includes(day),
-  );
+export function BlockedDaysField({ listing: { draft, item, change }, error }) {
+  const dispatch = useDispatch();
+  const [open, setOpen] = useState(null);
+  const days = draft.blockedDays;
+  const held = heldDaysOf(item);
+
+  function show() {
+    // A request may have come since the form opened.
+    if (item)
+      dispatch(api.util.invalidateTags([{ type: 'Item', id: item.id }]));
+    setOpen({ showing: held.find((day) => days.includes(day)) });
+  }
   const toggle = (day) =>
     change({
       blockedDays: days.includes(day)
         ? days.filter((other) => other !== day)
-        : [...days, day],
+        : [...days, day].sort(),
     });
   const title =
     days.length > 0
@@ -37,16 +43,18 @@ export function BlockedDaysField({ listing: { draft, change }, item, error }) {
         title={title}
         detail="Mark days when you need it"
         error={error}
-        onPress={() => setOpen(true)}
+        onPress={show}
       />
       {open && (
-        <Sheet title="Blocked days" onClose={() => setOpen(false)}>
+        <Sheet title="Blocked days" onClose={() => setOpen(null)}>
           <Text type="small" quiet>
             Tap the days when nobody can borrow it, up to a year ahead.
           </Text>
           <DayCalendar
+            showing={open.showing}
+            timeZone={item?.timeZone}
             chosen={days}
-            taken={booked}
+            taken={held}
             takenAs="booked"
             onDay={toggle}
           />
@@ -58,7 +66,7 @@ export function BlockedDaysField({ listing: { draft, change }, item, error }) {
               grow
               onPress={() => change({ blockedDays: [] })}
             />
-            <Button label="Done" grow={2} onPress={() => setOpen(false)} />
+            <Button label="Done" grow={2} onPress={() => setOpen(null)} />
           </Row>
         </Sheet>
       )}

@@ -1,29 +1,25 @@
 import { LIMITS } from '@nearlend/rules/limits';
-import { visibleLength } from '@nearlend/rules/visible-text';
 import { PhotoPurpose } from '@nearlend/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { TextField } from '../../../components/form/TextField';
+import { useSelector } from 'react-redux';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { Scroll } from '../../../components/layout/Scroll';
-import { Row } from '../../../components/layout/Stack';
-import { PhotosField } from '../../../components/photos/PhotosField';
+import { Stack } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
 import { useConfirm } from '../../../components/ui/Confirm';
-import { Problem, Text } from '../../../components/ui/Text';
+import { Text } from '../../../components/ui/Text';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useListingDraft } from '../../../hooks/useListingDraft';
 import { usePhotoList } from '../../../hooks/usePhotoList';
 import { usePublish } from '../../../hooks/usePublish';
-import { toastShown } from '../../../store/toast';
-import { BlockedDaysField } from './BlockedDaysField';
-import { CategoryTiles } from './CategoryTiles';
-import { LocationField } from './LocationField';
-import { MeetupField } from './MeetupField';
+import { draftName } from '../../../store/drafts';
+import { selectUser } from '../../../store/session';
+import { useStyles } from '../UploadItemScreen.styles';
+import { ListingFields } from './ListingFields';
+import { ListingFooter } from './ListingFooter';
 import { Preview } from './Preview';
-import { PriceField } from './PriceField';
 
 const DISCARD = {
   title: 'Discard this draft?',
@@ -33,21 +29,28 @@ const DISCARD = {
   danger: true,
 };
 
-function countNear(text, max) {
-  const count = visibleLength(text);
-  return count > 0.8 * max && `${count} of ${max}`;
-}
+const PART_NAMES = {
+  photoKeys: 'photos',
+  priceText: 'price',
+  priceUnit: 'price unit',
+  pin: 'location',
+  meetupPref: 'meetup time',
+  blockedDays: 'blocked days',
+};
 
 /** The one form for a new listing and, given `item`, for an edit. */
 export function ListingForm({ item }) {
+  const styles = useStyles();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
   const confirm = useConfirm();
   const scroll = useRef(null);
   const [previewing, setPreviewing] = useState(false);
 
-  const listing = useListingDraft(item);
-  const { draft, change } = listing;
+  const name = draftName(useSelector(selectUser).id, item?.id);
+  const listing = useListingDraft(name, item);
+  const { draft, stored, changed, change, isPublishing } = listing;
+  const [isResumedEdit] = useState(Boolean(item && stored));
+  const isUnsent = changed.length > 0 && !isPublishing;
   const photos = usePhotoList({
     keys: draft.photoKeys,
     onChange: (photoKeys) => change({ photoKeys }),
@@ -56,33 +59,21 @@ export function ListingForm({ item }) {
   });
 
   // A new listing waits as a draft. An edit left half done would be a surprise later, so it is settled now.
-  const leave = useLeaveGuard(
-    Boolean(item) && listing.isSaved,
-    listing.discard,
-  );
-  const { publish, errors, problem, reset } = usePublish(listing, {
+  const leave = useLeaveGuard(Boolean(item) && isUnsent, listing.discard);
+  const publisher = usePublish(listing, {
     // After the messages have taken their room.
     onProblems: (names) =>
       requestAnimationFrame(() => scroll.current?.revealFirst(names)),
-    onDone() {
-      dispatch(
-        toastShown(
-          item ? 'Changes saved' : 'Published. Neighbours can find it now.',
-        ),
-      );
-      if (navigation.isFocused())
-        leave(() =>
-          item
-            ? navigation.goBack()
-            : navigation.popTo('Tabs', { screen: 'MyItems' }),
-        );
-    },
+    onDone: () =>
+      leave(() =>
+        item
+          ? navigation.goBack()
+          : navigation.popTo('Tabs', { screen: 'MyItems' }),
+      ),
   });
 
   async function discard() {
-    if (!(await confirm(DISCARD))) return;
-    reset();
-    listing.discard();
+    if (await confirm(DISCARD)) listing.discard();
   }
 
   const header = (
@@ -91,80 +82,57 @@ export function ListingForm({ item }) {
       modal
       onBack={navigation.goBack}
     >
-      {listing.isSaved && (
-        <Text type="caption" quiet style={{ marginRight: 10 }}>
-          Draft saved
+      {isUnsent && (
+        <Text type="caption" quiet style={styles.state}>
+          {item ? 'Not saved' : 'Draft saved'}
         </Text>
       )}
     </Header>
   );
   const footer = (
-    <>
-      <Problem centre>{problem}</Problem>
-      <Row gap={10} align="flex-start">
-        <Button
-          label="Preview"
-          kind="plain"
-          large
-          grow
-          onPress={() => setPreviewing(true)}
-        />
-        <Button
-          label={item ? 'Save' : 'Publish'}
-          grow={2}
-          writes
-          onPress={publish}
-        />
-      </Row>
-    </>
+    <ListingFooter
+      listing={listing}
+      publisher={publisher}
+      onPreview={() => setPreviewing(true)}
+    />
   );
 
   return (
     <Screen header={header} footer={footer}>
       <Scroll ref={scroll}>
-        <PhotosField list={photos} hasCover error={errors.photoUrls} />
-        <TextField
-          name="title"
-          label="Title"
-          placeholder="What are you lending?"
-          aside={countNear(draft.title, LIMITS.titleMax)}
-          value={draft.title}
-          error={errors.title}
-          onChangeText={(title) => change({ title })}
-        />
-        <CategoryTiles listing={listing} error={errors.category} />
-        <PriceField listing={listing} error={errors.price} />
-        <LocationField listing={listing} error={errors.lat} />
-        <TextField
-          name="description"
-          label="Description"
-          optional
-          multiline
-          placeholder="What is included, and anything a borrower should know"
-          aside={countNear(draft.description, LIMITS.description)}
-          value={draft.description}
-          error={errors.description}
-          onChangeText={(description) => change({ description })}
-        />
-        <MeetupField listing={listing} error={errors.meetupPref} />
-        <BlockedDaysField
-          listing={listing}
-          item={item}
-          error={errors.blockedPeriods}
-        />
-        {!item && listing.isSaved && (
-          <Button
-            label="Discard draft"
-            icon="trash-outline"
-            kind="danger"
-            onPress={discard}
-          />
+        {isResumedEdit && isUnsent && (
+          <Text type="small" tone="warning">
+            {`Unsaved changes: ${changed.map((part) => PART_NAMES[part] ?? part).join(', ')}.`}
+          </Text>
         )}
+        <Stack
+          gap={20}
+          collapsable={false}
+          inert={isPublishing}
+          importantForAccessibility={
+            isPublishing ? 'no-hide-descendants' : 'auto'
+          }
+          accessibilityElementsHidden={isPublishing}
+          style={isPublishing && styles.locked}
+        >
+          <ListingFields
+            listing={listing}
+            photos={photos}
+            errors={publisher.errors}
+          />
+          {!item && Boolean(stored) && (
+            <Button
+              label="Discard draft"
+              icon="trash-outline"
+              kind="danger"
+              onPress={discard}
+            />
+          )}
+        </Stack>
       </Scroll>
       {previewing && (
         <Preview
           listing={listing}
-          item={item}
           photos={photos.photos}
           onClose={() => setPreviewing(false)}
         />

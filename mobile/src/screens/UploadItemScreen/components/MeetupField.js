@@ -3,19 +3,24 @@ import { Chip, ChipWrap } from '../../../components/ui/Chip';
 
 const QUICK_TIMES = ['Weekdays after 6 pm', 'Weekends', 'Mornings', 'Any time'];
 
+const holds = (text, time) =>
+  text.split(',').some((part) => part.trim() === time);
+
+/** A chip adds to what was typed, and takes away only its own words. */
+function toggled(text, time) {
+  if (holds(text, time))
+    return text
+      .split(',')
+      .filter((part) => part.trim() !== time)
+      .join(',')
+      .trimStart();
+  const typed = text.trimEnd().replace(/,$/, '');
+  return typed ? `${typed}, ${time}` : time;
+}
+
 export function MeetupField({ listing: { draft, change }, error }) {
-  const parts = draft.meetupPref
-    .split(',')
-    .map((part) => part.trim())
-    .filter(Boolean);
-  // A chip adds to what was typed, and takes away only its own words.
   const toggle = (time) =>
-    change({
-      meetupPref: (parts.includes(time)
-        ? parts.filter((part) => part !== time)
-        : [...parts, time]
-      ).join(', '),
-    });
+    change({ meetupPref: toggled(draft.meetupPref, time) });
   return (
     <TextField
       name="meetupPref"
@@ -31,7 +36,7 @@ export function MeetupField({ listing: { draft, change }, error }) {
             key={time}
             role="checkbox"
             label={time}
-            selected={parts.includes(time)}
+            selected={holds(draft.meetupPref, time)}
             onPress={() => toggle(time)}
           />
         ))}

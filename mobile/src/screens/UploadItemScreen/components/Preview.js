@@ -16,8 +16,7 @@ import { GUTTER } from '../../../theme';
 
 /** The draft, drawn by the same components as the feed and Item detail. */
 export function Preview({
-  listing: { draft, fields, pin },
-  item,
+  listing: { draft, fields, pin, item },
   photos,
   onClose,
 }) {

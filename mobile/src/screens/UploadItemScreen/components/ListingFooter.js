@@ -1,0 +1,54 @@
+import { Row } from '../../../components/layout/Stack';
+import { Button } from '../../../components/ui/Button';
+import { Problem } from '../../../components/ui/Text';
+import { describeRun } from '../../../services/listing/run-words';
+
+function noteOf(listing, { gotPayouts }) {
+  const { publishedAs } = listing.progress;
+  if (listing.isPublishing) {
+    const { doing, waiting } = describeRun(listing.name, listing.photos);
+    return { tone: 'primary', text: `${doing} ${waiting ?? ''}`.trim() };
+  }
+  if (gotPayouts)
+    return {
+      tone: 'success',
+      text: 'Payouts are set up. You can publish now.',
+    };
+  return {
+    tone: 'warning',
+    text:
+      publishedAs &&
+      `“${publishedAs}” was published from this draft before your last changes. Publish would add a second item.`,
+  };
+}
+
+/** `publisher` comes from `usePublish`. */
+export function ListingFooter({ listing, publisher, onPreview }) {
+  const { name, item, photos, isPublishing } = listing;
+  const note = noteOf(listing, publisher);
+  const aside = isPublishing
+    ? {
+        label: 'Stop',
+        name: describeRun(name, photos).stop,
+        onPress: publisher.stop,
+      }
+    : { label: 'Preview', onPress: onPreview };
+  return (
+    <>
+      <Problem centre tone={note.tone}>
+        {note.text}
+      </Problem>
+      <Problem centre>{publisher.problem}</Problem>
+      <Row gap={10} align="flex-start">
+        <Button kind="plain" large grow {...aside} />
+        <Button
+          label={item ? 'Save' : 'Publish'}
+          grow={2}
+          writes
+          busy={isPublishing}
+          onPress={publisher.publish}
+        />
+      </Row>
+    </>
+  );
+}
