@@ -1,8 +1,10 @@
 import { distanceKm } from '@nearlend/rules/geography';
 import { newLender, publish } from '../testing/factories.js';
 import { expect, test } from './support/fixtures.js';
-import { dayName, nextMonth } from './support/helpers.js';
+import { dayName, nextMonth, ownItems } from './support/helpers.js';
 import { fillBasics, publishForm } from './support/listing.js';
+
+const SUGGESTION = 'GET /api/category-suggestion';
 
 test('four inputs and at most 8 taps lead from My items to published', async ({
   open,
@@ -42,15 +44,68 @@ test.describe('the form', () => {
     await expect(app.role('radio', 'Party')).toBeChecked();
   });
 
+  test('publishes under the last title’s category, however soon and however slow', async ({
+    open,
+    lender,
+  }) => {
+    const app = await open(lender, '/upload');
+    await fillBasics(app, 'Kayak');
+    await expect(app.role('radio', 'Water')).toBeChecked();
+    const release = app.line.hold(SUGGESTION);
+    await app.fill({ Title: 'Cordless drill' });
+    await app.tap('Publish');
+    await app.sees('Publishing…');
+    release();
+    await expect
+      .poll(() => ownItems(lender))
+      .toMatchObject([{ category: 'tools' }]);
+  });
+
+  test('asks for a category when the title points to none', async ({
+    open,
+    lender,
+  }) => {
+    const app = await open(lender, '/upload');
+    app.line.delay(300, SUGGESTION);
+    await fillBasics(app, 'Xqzzv');
+    await app.tap('Publish');
+    await app.sees('Choose a category.');
+    await app.choose('Other');
+    expect((await publishForm(app, lender)).category).toBe('other');
+  });
+
+  test('suggests nothing offline, and catches up on reconnect', async ({
+    open,
+    lender,
+  }) => {
+    const app = await open(lender, '/upload');
+    await app.fill({ Title: 'Kayak' });
+    await expect(app.role('radio', 'Water')).toBeChecked();
+    app.line.cut();
+    await app.fill({ Title: 'Cordless drill' });
+    await expect(app.role('radio', 'Water')).not.toBeChecked();
+    await app.seesNo('Suggested from the title');
+    app.line.restore();
+    await expect(app.role('radio', 'Tools')).toBeChecked();
+  });
+
   test('shows earnings, and a price guide from five nearby items on', async ({
     open,
+    server,
     place,
     lender,
   }) => {
+    const neighbour = await newLender(server);
+    for (let count = 0; count < 6; count += 1)
+      await publish(neighbour, {
+        ...place,
+        title: 'Cement mixer',
+        price: 7000,
+      });
     for (const price of [500, 1000, 1200, 1500, 9000])
-      await publish(lender, { ...place, price });
+      await publish(neighbour, { ...place, price });
     for (const price of [100, 200, 300, 400])
-      await publish(lender, { ...place, price, priceUnit: 'hour' });
+      await publish(neighbour, { ...place, price, priceUnit: 'hour' });
     const app = await open(lender, '/upload');
     await app.fill({ Title: 'Drill', Price: ' $12,00 ' });
     await app.sees('You earn $11.40 a day · Similar items nearby: $10–$15');

@@ -130,9 +130,9 @@ export function usePhotoList({ keys, onChange, purpose, max }) {
 }
 
 /** The same for a screen with no draft: its photos go when it does. */
-export function useScreenPhotos({ initialKeys = [], ...options }) {
+export function useScreenPhotos(options) {
   const dispatch = useDispatch();
-  const [keys, onChange] = useState(initialKeys);
+  const [keys, onChange] = useState([]);
   const latest = useLatest(keys);
   useEffect(
     () => () => void dispatch(discardPhotos(latest.current)),

@@ -59,6 +59,10 @@ export const draftsSlice = createSlice({
       progress.hasLeft = true;
       if (progress.sent === Sent.NOTHING) progress.sent = Sent.THIS_VERSION;
     },
+    /** The server refused the only request that it ever got of this draft. */
+    draftRefused(state, { payload: name }) {
+      state.progress[name].sent = Sent.NOTHING;
+    },
     runEnded(state, { payload: { name, failure } }) {
       if (state.byName[name]) endRun(state, name, { failure });
     },
@@ -82,6 +86,7 @@ export const {
   draftChanged,
   runStarted,
   draftSent,
+  draftRefused,
   runEnded,
   draftRenewed,
   draftFinished,

@@ -23,6 +23,12 @@ export function newPhone() {
   phone.reset();
 }
 
+/** A signed-in phone whose storage holds `rows`. */
+export function phoneWith(rows) {
+  newPhone();
+  saved = { rows, tokens: JSON.stringify(SESSION) };
+}
+
 /** Starts the app with none of its memory, over what the last run stored. Needs fake timers. */
 export async function launch(routes = {}) {
   phone.endApp();
@@ -47,7 +53,13 @@ export async function launch(routes = {}) {
     'POST /sessions': SESSION,
     'GET /me': USER,
     'POST /media': () => ({ url: `/media/${calls.length}.jpg` }),
-    'POST /items': { id: 'new', ownerId: USER.id },
+    'GET /category-suggestion': { category: 'outdoor' },
+    'POST /items': ({ data }) => ({
+      ...JSON.parse(data),
+      id: 'new',
+      ownerId: USER.id,
+      status: 'active',
+    }),
     ...routes,
   });
   const screen = render(createElement(require('../../App').default));
@@ -81,6 +93,7 @@ export async function launch(routes = {}) {
     seesNo: (text) => expect(screen.queryAllByText(text).length).toBe(0),
     has: (label) => screen.queryAllByLabelText(label).length > 0,
     callsTo: (route) => calls.filter((call) => call.route === route),
+    bodiesOf: (route) => app.callsTo(route).map(({ data }) => JSON.parse(data)),
     async signIn() {
       await app.type('Email', 'lender@example.com');
       await app.type('Password', 'a sample password');

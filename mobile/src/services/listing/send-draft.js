@@ -1,6 +1,7 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { listingCalls, readFreshItem } from '../../api/listings';
 import {
+  draftRefused,
   draftRenewed,
   draftSent,
   partsOfName,
@@ -22,12 +23,18 @@ const { publishItem, changeItem } = listingCalls.endpoints;
 
 const isReused = (failure) => failure.code === REFUSALS.KEY_REUSED.code;
 
+// After a fault on the server's side, the write may have been made all the same.
+const isRefusal = (failure) =>
+  REFUSALS[failure.code?.toUpperCase()]?.status < 500 && !isReused(failure);
+
 /** Waits for everything that the draft needs, and gives it ready to send. */
 async function prepare({ name, dispatch, getState, checkWanted }, shownItem) {
   const { itemId } = partsOfName(name);
   const stored = selectStoredDraft(getState(), name);
   const [category] = await Promise.all([
-    itemId || stored.category ? undefined : suggestCategory(stored.title),
+    itemId || stored.category
+      ? undefined
+      : dispatch(suggestCategory(stored.title)),
     dispatch(awaitPhotos(() => stored.photoKeys ?? [])),
   ]);
   checkWanted();
@@ -90,9 +97,8 @@ async function meetsEarlierItem({
 export async function sendDraft(run, shownItem, mayRepeat = true) {
   const { name, dispatch, getState, checkWanted } = run;
   const isEdit = Boolean(partsOfName(name).itemId);
-  const mayExist =
-    !isEdit && selectProgress(getState(), name).sent !== Sent.NOTHING;
-  if (mayExist && (await meetsEarlierItem(run))) return;
+  const isFirst = selectProgress(getState(), name).sent === Sent.NOTHING;
+  if (!isEdit && !isFirst && (await meetsEarlierItem(run))) return;
 
   const listing = await prepare(run, shownItem);
   dispatch(draftSent(name));
@@ -100,6 +106,7 @@ export async function sendDraft(run, shownItem, mayRepeat = true) {
     await (isEdit ? sendEdit : sendListing)(run, listing);
   } catch (failure) {
     checkWanted();
+    if (isFirst && isRefusal(failure)) dispatch(draftRefused(name));
     // The server sweeps uploads that stay unused for a month. The draft still has the files.
     const swept = listing.photos.filter(
       ({ key, url }) => key !== url && failure.unknownUrls?.includes(url),

@@ -90,7 +90,7 @@ export function OwnItem({ item }) {
           </Stack>
         </Row>
       </Touch>
-      <Row>
+      <Row align="flex-start">
         {button('Edit', {
           onPress: () => navigation.navigate('EditItem', { id }),
         })}

@@ -2,10 +2,11 @@ import { publicPoint } from '@nearlend/rules/geography';
 import { lenderShare } from '@nearlend/rules/pricing';
 import { PriceUnit } from '@nearlend/rules/vocabulary';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { itemCalls } from '../../../api/items';
+import { searchCalls } from '../../../api/search';
 import { TextField } from '../../../components/form/TextField';
 import { Segments } from '../../../components/ui/Segments';
 import { useMoney } from '../../../hooks/useMoney';
+import { useSettledTitle } from '../../../hooks/useSuggestedCategory';
 import { choicesOf } from '../../../services/format';
 import { useStyles } from '../UploadItemScreen.styles';
 
@@ -13,10 +14,11 @@ export function PriceField({ listing: { draft, fields, pin, change }, error }) {
   const styles = useStyles();
   const money = useMoney();
   const { price, priceUnit, category } = fields;
+  const title = useSettledTitle(draft.title);
   const { low, high } =
-    itemCalls.usePriceGuideQuery(
+    searchCalls.usePriceGuideQuery(
       pin && category
-        ? { ...publicPoint(pin), category, priceUnit }
+        ? { ...publicPoint(pin), category, priceUnit, title }
         : skipToken,
     ).currentData ?? {};
 
