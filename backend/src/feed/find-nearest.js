@@ -6,10 +6,10 @@ import { readSearch } from '../search/read-search.js';
 import { regionsWithin } from '../search/regions.js';
 import { gatherIfFew, gatherMatches, walkOutward } from './nearest-sql.js';
 
-const FEW_OF_A_KIND = 1500;
+const FEW_OF_A_KIND = 600;
 const FIRST_LOOK = 1500;
 // An entry costs about this much more to reach by walking than by gathering.
-const WALKING_COST = 3;
+const WALKING_COST = 4;
 // Gathering this many more entries costs less than a second statement would.
 const STATEMENT_COST = 100;
 
@@ -38,8 +38,8 @@ export async function findNearest(run, search) {
 }
 
 /** Goes down the grades until it has a page. The word counts say which are worth a walk. */
-async function findByGrade(run, search, read) {
-  const { ranking, regions, itemsAround, shareOf } = read;
+async function findByGrade(run, search, ranking, crowding) {
+  const { regions, itemsAround, shareOf } = crowding;
   const { graded, count } = search;
   const lowest = graded ? GRADES.lowest : GRADES.lowestFull;
   const matchesFrom = (grade) => {
@@ -92,11 +92,18 @@ async function findByGrade(run, search, read) {
 
 /** `read(where)` gives the ranking and the counts, as `readSearch` does. */
 export async function findByWords(run, search, read) {
-  const { origin, reach, category, text } = search;
+  const { origin, reach, category, text, graded } = search;
   const regions = regionsWithin(origin, reach);
-  const { reading, ...words } = await read({ regions, category, text });
+  const { ranking, crowding, reading } = await read({
+    regions,
+    category,
+    text,
+    graded,
+  });
   const rows =
-    words.itemsAround > 0 ? await findByGrade(run, search, words) : [];
+    crowding.itemsAround > 0
+      ? await findByGrade(run, search, ranking, crowding)
+      : [];
   return { rows, reading };
 }
 

@@ -34,7 +34,7 @@ export function anyOf(conditions) {
 const rarestFirst = (parts) => parts.toSorted((a, b) => a.count - b.count);
 
 export function allOf(conditions) {
-  if (conditions.includes(null)) return null;
+  if (conditions.length === 0 || conditions.includes(null)) return null;
   const parts = rarestFirst([...new Set(conditions)]);
   return joinedBy('&', parts, parts[0].count);
 }

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp.js';
 import sum from 'lodash/sum.js';
 import sumBy from 'lodash/sumBy.js';
 import { allOf, anyOf, narrowestOf } from './conditions.js';
@@ -10,7 +11,8 @@ const FOR_BREVITY = 1;
 
 const STEPS = { partial: 16, full: 6 };
 // These bound the items that a long search has to grade, and the work for each.
-const MOST_DECIDING = 4;
+export const MOST_DECIDING = 4;
+const SHARERS = { always: 2000, share: 0.1 };
 const MOST_TESTS = 24;
 // As if each word had been seen this often more, so that the rarest do not outweigh all others.
 const UNSEEN = { items: 100, uses: 20 };
@@ -74,7 +76,7 @@ function fullBand(terms, forPairs) {
     },
   ];
   return {
-    condition: parts.length > 0 ? allOf(parts) : null,
+    condition: allOf(parts),
     parts,
     tests: testsOf(scored),
     lowest: GRADES.lowestFull,
@@ -83,14 +85,8 @@ function fullBand(terms, forPairs) {
   };
 }
 
-/** A telling word is shared, or any word if the search has none. What counts is how much more. */
-function partialBand(terms, forPairs, brief) {
-  const telling = terms.filter((term) => term.telling);
-  const deciding = (
-    telling.length > 0 ? telling : terms.filter((term) => term.isWord)
-  )
-    .sort((a, b) => b.weight - a.weight)
-    .filter(({ isMain }, rank) => isMain || rank < MOST_DECIDING);
+/** One of the `deciding` terms is shared. What counts is how much more. */
+function partialBand(terms, deciding, forPairs, brief) {
   const condition = anyOf(deciding.map(({ shared }) => shared));
   const forTerms = scoring(terms, { ...FOR_TERM, asSubject: FOR_SUBJECT });
   // One shared word says more about a title of three words than about one of ten.
@@ -126,17 +122,41 @@ function candidatesIn({ condition, parts, tests, lowest, steps, top }, grade) {
   ]);
 }
 
+/** The terms that could make a partial match, rarest first: the telling ones, or any words if there are none. */
+function sharableIn(terms) {
+  const telling = terms.filter((term) => term.telling);
+  return (
+    telling.length > 0 ? telling : terms.filter((term) => term.isWord)
+  ).sort((a, b) => b.weight - a.weight);
+}
+
+/** How many of them do. Words that a large part of all items have tell nothing. */
+function decidingCount(sharable, itemCount) {
+  const most = Math.max(SHARERS.always, SHARERS.share * itemCount);
+  let sharers = 0;
+  const { length } = sharable.filter(
+    ({ shared }) => (sharers += shared?.count ?? 0) <= most,
+  );
+  return clamp(length, 1, MOST_DECIDING);
+}
+
+/** A ranking with one grade, for the items that meet all of `parts`. */
+export function fullMatchesOnly(parts) {
+  const condition = allOf(parts);
+  const candidates = condition && narrowestOf(parts);
+  return {
+    full: { condition, lowest: GRADES.lowestFull },
+    candidatesFrom: () => candidates,
+  };
+}
+
 /**
  * How well an item fits a search. It is in the first band, `full` or `partial`, whose `condition` it meets.
  * There it gets the `points` of the `tests` that it meets, and climbs the band's `steps` by its share of `top`.
  */
-export function rankingOf(
-  { terms: matches, pairs, brief },
-  itemCount,
-  given = [],
-) {
+export function rankingOf({ terms: matches, pairs, brief }, itemCount, given) {
   const weights = matches.map(
-    (term, at) => given[at] ?? weightOf(term, itemCount),
+    (term, at) => given?.weights?.[at] ?? weightOf(term, itemCount),
   );
   const terms = matches.map((term, at) => ({ weight: weights[at], ...term }));
   const forPairs = pairs.map(({ condition, of }) => ({
@@ -144,9 +164,17 @@ export function rankingOf(
     points: FOR_PAIR * sum(of.map((at) => weights[at])),
   }));
   const full = fullBand(terms, forPairs);
-  const partial = partialBand(terms, forPairs, brief);
+  const sharable = sharableIn(terms);
+  const deciding = given?.deciding ?? decidingCount(sharable, itemCount);
+  const partial = partialBand(
+    terms,
+    sharable.filter(({ isMain }, rank) => isMain || rank < deciding),
+    forPairs,
+    brief,
+  );
   return {
     weights,
+    deciding,
     full,
     partial,
     candidatesFrom: (grade) =>

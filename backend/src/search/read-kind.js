@@ -1,7 +1,7 @@
 import { crowdingIn, crowdingStems } from './crowding.js';
 import { SUBJECT, thingWord } from './keys.js';
 import { lookUpWords } from './known-words.js';
-import { GRADES } from './ranking.js';
+import { fullMatchesOnly } from './ranking.js';
 import { meaningIn, readTitle } from './read-title.js';
 import { hasWordFrom } from './term-matches.js';
 import { stemOf } from './word-forms.js';
@@ -28,10 +28,7 @@ export async function readKind(run, kind, where) {
     rows.filter(({ stem }) => stem === kind),
   );
   return {
-    ...crowdingIn(rows, where),
-    ranking: {
-      full: { condition, lowest: GRADES.lowestFull },
-      candidatesFrom: () => condition,
-    },
+    crowding: crowdingIn(rows, where),
+    ranking: fullMatchesOnly([condition]),
   };
 }

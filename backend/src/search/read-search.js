@@ -1,10 +1,10 @@
 import { correctionsFor, doubtfulIn } from './corrections.js';
 import { crowdingIn, crowdingStems } from './crowding.js';
-import { BRIEF_TITLES, briefWord } from './keys.js';
+import { BRIEF_TITLES, briefWord, MENTION } from './keys.js';
 import { lookUpWords } from './known-words.js';
-import { rankingOf } from './ranking.js';
+import { fullMatchesOnly, rankingOf } from './ranking.js';
 import { termsOf } from './search-terms.js';
-import { matchesOf } from './term-matches.js';
+import { hasTermFrom, matchesOf } from './term-matches.js';
 
 /**
  * Reads a search against the words that items have. `run(text, values)` is a prepared query.
@@ -13,7 +13,7 @@ import { matchesOf } from './term-matches.js';
  * before, whatever has been listed since.
  */
 export async function readSearch(run, vocabulary, search, reading) {
-  const { corrected = null, lookalikes = [], weights } = reading ?? {};
+  const { corrected = null, lookalikes = [] } = reading ?? {};
   const read = termsOf(corrected ?? search.text, vocabulary, lookalikes);
   const { terms, pairs } = read;
   const doubtful = reading ? [] : doubtfulIn(terms, vocabulary);
@@ -38,14 +38,17 @@ export async function readSearch(run, vocabulary, search, reading) {
 
   const crowding = crowdingIn(rows, search);
   const { itemCount } = crowding;
-  const ranking = rankingOf(
-    matchesOf(read, rows, itemCount),
-    itemCount,
-    weights,
-  );
+  const ranking = search.graded
+    ? rankingOf(matchesOf(read, rows, itemCount), itemCount, reading)
+    : fullMatchesOnly(
+        terms
+          .filter(({ needed }) => needed)
+          .map((term) => hasTermFrom(MENTION, term, rows, itemCount)),
+      );
+  const { weights = [], deciding = 0 } = ranking;
   return {
-    ...crowding,
+    crowding,
     ranking,
-    reading: { corrected, lookalikes, weights: ranking.weights },
+    reading: { corrected, lookalikes, weights, deciding },
   };
 }

@@ -1,3 +1,4 @@
+/* Turns a search's terms into conditions, given the `rows` of `known_words` that they led to. */
 import sumBy from 'lodash/sumBy.js';
 import { anyOf, hasKey, hasKeyStarting } from './conditions.js';
 import {
@@ -11,85 +12,81 @@ import {
 } from './keys.js';
 import { MOST_COMPLETIONS, usesOf } from './known-words.js';
 
-const placesFrom = (weakest) => [...PLACES.keys()].slice(weakest);
+const filedUnder = (rows, ...lists) =>
+  rows.filter(({ stem }) => lists.some((stems) => stems.includes(stem)));
 
 /** Having the word of one of `rows`, at the place `weakest` or a better one. */
-export const hasWordFrom = (weakest, rows) =>
-  anyOf(
-    rows.flatMap((row) =>
-      placesFrom(weakest).map((place) => {
-        const count = row[PLACES[place].column];
-        return count > 0 ? hasKey(keyAt(place, row.word), count) : null;
-      }),
-    ),
-  );
-
-/**
- * Turns a search's terms into conditions, given the rows of `known_words` that they led to.
- * An item may have a term `anywhere`, as a `whole` word, or `inTitle`. `shared` is what a partial match needs.
- */
-export function matchesOf({ terms, pairs }, rows, itemCount) {
-  const filedUnder = (stems) => rows.filter(({ stem }) => stems.includes(stem));
-
-  function matchOf(term) {
-    const { start } = term;
-    const same = filedUnder(term.stems);
-    const longer = rows.filter(({ word }) => start && word.startsWith(start));
-    const areMany = longer.length > MOST_COMPLETIONS;
-    const all = [
-      ...new Set([
-        ...same,
-        ...filedUnder(term.perhaps),
-        ...(areMany ? [] : longer),
-      ]),
-    ];
-    // Only the first few were counted. Each letter leaves about a third of the items.
-    const guess =
-      areMany && sumBy(longer, usesOf) + itemCount / 3 ** start.length;
-    const from = (weakest) =>
-      anyOf([
-        hasWordFrom(weakest, all),
-        ...placesFrom(weakest).map(
-          (place) =>
-            areMany &&
-            hasKeyStarting(keyAt(place, start), guess / PLACES.length),
-        ),
-      ]);
-    const having = (...lists) => hasWordFrom(MENTION, filedUnder(lists.flat()));
-    const { stems, perhaps, guesses, hints, isUnfinished } = term;
-    const anywhere = from(MENTION);
-    // The start of a word says little, unless it is long or is still being typed.
-    const begins = isUnfinished || start.length > 3;
-    return {
-      needed: term.needed,
-      telling: term.telling,
-      isMain: term.isMain,
-      isWord: term.isWord,
-      worth: term.worth,
-      anywhere,
-      hinted: begins
-        ? anyOf([anywhere, having(guesses, hints)])
-        : having(stems, perhaps, guesses, hints),
-      whole: having(stems),
-      inTitle: begins ? from(TITLE) : hasWordFrom(TITLE, same),
-      shared: isUnfinished
-        ? anyOf([anywhere, having(guesses)])
-        : having(stems, perhaps, guesses),
-      asSubject:
-        isUnfinished && term.subjects.length > 0
-          ? from(SUBJECT)
-          : hasWordFrom(SUBJECT, filedUnder(term.subjects)),
-    };
+export function hasWordFrom(weakest, rows) {
+  const keys = [];
+  for (const row of rows) {
+    for (let place = weakest; place <= SUBJECT; place += 1) {
+      const count = row[PLACES[place].column];
+      if (count > 0) keys.push(hasKey(keyAt(place, row.word), count));
+    }
   }
+  return anyOf(keys);
+}
 
+/** Having a term in any way that makes a full match. */
+export function hasTermFrom(
+  weakest,
+  { stems, perhaps, start },
+  rows,
+  itemCount,
+) {
+  const filed = filedUnder(rows, stems, perhaps);
+  const longer = rows.filter(({ word }) => start && word.startsWith(start));
+  if (longer.length <= MOST_COMPLETIONS)
+    return hasWordFrom(weakest, new Set([...filed, ...longer]));
+
+  // Only the first few were counted. Each letter leaves about a third of the items.
+  const guess = sumBy(longer, usesOf) + itemCount / 3 ** start.length;
+  return anyOf([
+    hasWordFrom(weakest, filed),
+    ...[MENTION, TITLE, SUBJECT]
+      .slice(weakest)
+      .map((place) =>
+        hasKeyStarting(keyAt(place, start), guess / PLACES.length),
+      ),
+  ]);
+}
+
+/** The ways in which an item may have a term. `shared` is what a partial match needs. */
+function matchOf(term, rows, itemCount) {
+  const { stems, subjects, perhaps, guesses, hints, isUnfinished } = term;
+  const from = (weakest) => hasTermFrom(weakest, term, rows, itemCount);
+  const having = (weakest, ...lists) =>
+    hasWordFrom(weakest, filedUnder(rows, ...lists));
+  const anywhere = from(MENTION);
+  const surely = having(MENTION, stems, perhaps);
+  // The start of a word says little, unless it is long or is still being typed.
+  const begins = isUnfinished || term.start.length > 3;
   return {
-    terms: terms.map(matchOf),
-    brief: BRIEF_TITLES.map((most) =>
-      hasWordFrom(MENTION, filedUnder([briefWord(most)])),
-    ),
-    pairs: pairs.map(({ stems, of }) => ({
-      of,
-      condition: hasWordFrom(MENTION, filedUnder(stems)),
-    })),
+    needed: term.needed,
+    telling: term.telling,
+    isMain: term.isMain,
+    isWord: term.isWord,
+    worth: term.worth,
+    anywhere,
+    hinted: anyOf([
+      begins ? anywhere : surely,
+      having(MENTION, guesses, hints),
+    ]),
+    shared: anyOf([isUnfinished ? anywhere : surely, having(MENTION, guesses)]),
+    whole: having(MENTION, stems),
+    inTitle: begins ? from(TITLE) : having(TITLE, stems),
+    asSubject:
+      isUnfinished && subjects.length > 0
+        ? from(SUBJECT)
+        : having(SUBJECT, subjects),
+  };
+}
+
+export function matchesOf({ terms, pairs }, rows, itemCount) {
+  const having = (stems) => hasWordFrom(MENTION, filedUnder(rows, stems));
+  return {
+    terms: terms.map((term) => matchOf(term, rows, itemCount)),
+    pairs: pairs.map(({ stems, of }) => ({ of, condition: having(stems) })),
+    brief: BRIEF_TITLES.map((most) => having([briefWord(most)])),
   };
 }

@@ -26,7 +26,7 @@ import { queryDtoOf } from '../../common/dto.js';
 import { pageFields } from '../../common/paging.js';
 import { MOST_DOUBTFUL, MOST_GUESSES } from '../../search/corrections.js';
 import { titleSoFar } from '../../search/dto/search.dto.js';
-import { GRADES, MAX_WEIGHT } from '../../search/ranking.js';
+import { GRADES, MAX_WEIGHT, MOST_DECIDING } from '../../search/ranking.js';
 
 const BAD_RADIUS = `Give a radius above 0 and at most ${LIMITS.radiusMaxKm} km.`;
 const radius = refine(number(0, LIMITS.radiusMaxKm, BAD_RADIUS), (value) =>
@@ -49,6 +49,7 @@ const reading = nullable(
       }),
       { max: MOST_DOUBTFUL * MOST_GUESSES, error: OUT_OF_RANGE },
     ),
+    deciding: integer(0, MOST_DECIDING, OUT_OF_RANGE),
     weights: listOf(integer(0, MAX_WEIGHT, OUT_OF_RANGE), {
       max: LONGEST_READING,
       error: OUT_OF_RANGE,
