@@ -1,7 +1,7 @@
 import { HOUR } from '@nearlend/rules/time';
 import { publish, rental } from '../testing/factories.js';
 import { expect, test } from './support/fixtures.js';
-import { doubleTap } from './support/taps.js';
+import { doubleTap, doubleTapOnto } from './support/taps.js';
 
 test('a double tap on Approve only approves', async ({
   open,
@@ -12,10 +12,10 @@ test('a double tap on Approve only approves', async ({
     request: { startsIn: 3 * HOUR },
   });
   const app = await open(lender, `/bookings/${booking.id}`);
-  await doubleTap(app.button('Approve'));
-  await expect(app.button('Confirm handover')).toBeEnabled();
+  await doubleTapOnto(app.button('Approve'), app.button('Confirm handover'));
   await expect(app.page.getByRole('dialog')).toHaveCount(0);
   await app.tap(/^Chat/);
+  await expect(app.field('Message')).toBeVisible();
   expect(app.line.delivered(/^POST .api.bookings/)).toHaveLength(1);
 });
 
@@ -35,7 +35,7 @@ test('a double tap leaves an item paused, and a question open', async ({
 }) => {
   await publish(lender);
   const app = await open(lender, '/my-items');
-  await doubleTap(app.button(/^Pause/));
+  await doubleTapOnto(app.button(/^Pause/), app.button(/^Resume/));
   await doubleTap(app.button(/^Delete/), 200);
   await app.tap('Keep it');
   await expect(app.button(/^Resume/)).toBeVisible();
@@ -46,7 +46,10 @@ test('a question that opens under the finger is not answered by it', async ({
   open,
   borrower,
 }) => {
-  const app = await open(borrower, '/profile');
+  // On a screen this tall the second tap lands on the backdrop, which means no.
+  const app = await open(borrower, '/profile', {
+    viewport: { width: 390, height: 1100 },
+  });
   await doubleTap(app.button('Sign out'), 300);
   await expect(app.role('dialog', 'Sign out?')).toBeVisible();
 });

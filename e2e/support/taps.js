@@ -22,3 +22,23 @@ export async function doubleTap(control, gapMs = 500) {
     tap();
   }, gapMs);
 }
+
+const STEP_MS = 20;
+
+/** Two taps 500 ms apart, with the page's clock slowed so that `successor` is sure to be there for the second. */
+export async function doubleTapOnto(control, successor) {
+  const page = control.page();
+  await control.click({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  const tap = () => page.mouse.click(x + width / 2, y + height / 2);
+
+  await page.clock.pauseAt(Date.now() + 5000);
+  await tap();
+  for (let passed = 0; passed < 500; passed += STEP_MS) {
+    if (!(await successor.isVisible())) await page.waitForTimeout(300);
+    await page.clock.runFor(STEP_MS);
+  }
+  await successor.waitFor();
+  await tap();
+  await page.clock.resume();
+}

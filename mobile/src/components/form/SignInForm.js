@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { NO_ANSWER } from '../../api/http';
 import { useLatest } from '../../hooks/useLatest';
@@ -71,11 +72,11 @@ export const CodeField = (props) => (
   />
 );
 
-/** A try that the connection cut short is finished on reconnect, unless the form has changed since. */
+/** A try that the connection cut short is finished on reconnect, unless the form has been changed or left. */
 export function SubmitRow({ form, label, onPress }) {
   const online = useOnline();
   const unanswered = form.failure?.code === NO_ANSWER;
-  const finish = useLatest(unanswered ? onPress : null);
+  const finish = useLatest(useIsFocused() && unanswered ? onPress : null);
   useEffect(() => {
     if (online) finish.current?.();
   }, [finish, online]);
