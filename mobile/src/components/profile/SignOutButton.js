@@ -8,7 +8,7 @@ export function SignOutButton({ kind = 'danger' }) {
   const confirm = useConfirm();
   const question = {
     title: 'Sign out?',
-    body: 'Drafts and saved pages on this device will be removed.',
+    body: 'Drafts, unsent messages and saved pages on this device will be removed.',
     yes: 'Sign out',
     no: 'Stay',
     danger: true,
