@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR } from '@nearlend/rules/time';
 import { rental } from '../testing/factories.js';
-import { expect, test as base } from './support/fixtures.js';
+import { reject, test as base } from './support/desk.js';
+import { expect } from './support/fixtures.js';
 
 const DESK = { viewport: { width: 1280, height: 900 } };
 
@@ -21,11 +22,6 @@ const test = base.extend({
 
 const entryOf = (app, { title }) =>
   app.page.getByRole('link').filter({ hasText: title });
-const reject = (agent, { id }) =>
-  agent.post(`/api/agent/claims/${id}/outcome`, {
-    status: 'rejected',
-    resolution: 'It was like that before.',
-  });
 
 test('a no-show is reported, objected to and settled by an agent', async ({
   open,
@@ -82,6 +78,7 @@ test('Refresh brings the open claim up to date, and the queue shows severity and
   await app.sees('Outcome: rejected');
   await expect(entryOf(app, claim)).toHaveCount(0);
   await app.choose('Closed');
+  await app.scrollTo(entryOf(app, claim));
   await expect(entryOf(app, claim)).toContainText('Rejected');
 });
 

@@ -1,6 +1,7 @@
 import { HOUR } from '@nearlend/rules/time';
 import { act, rental } from '../testing/factories.js';
-import { expect, test } from './support/fixtures.js';
+import { test } from './support/desk.js';
+import { expect } from './support/fixtures.js';
 import { doubleTap } from './support/taps.js';
 
 // Each brings a new booking to where the action is open, and gives the path of its screen.
