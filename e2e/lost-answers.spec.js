@@ -1,5 +1,5 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
-import { publish, rental, request } from '../testing/factories.js';
+import { act, publish, rental, request } from '../testing/factories.js';
 import { expect, test } from './support/fixtures.js';
 import { dayAhead } from './support/helpers.js';
 
@@ -208,12 +208,16 @@ test('an error does not show on the next booking opened from a toast', async ({
   borrower,
 }) => {
   const { booking } = await rental({ lender, borrower }, 'requested');
-  const kayak = await publish(lender, { title: 'Kayak' });
+  const other = await request(
+    borrower,
+    await publish(lender, { title: 'Kayak' }),
+  );
   const app = await open(lender, `/bookings/${booking.id}`);
   await refuse(app, '**/approve', REFUSALS.SERVER_FAULT);
   await app.tap('Approve');
   await app.sees(REFUSALS.SERVER_FAULT.message);
-  await request(borrower, kayak);
+  await app.stored(other.id);
+  await act(borrower, other, 'cancel');
   await app.tap('Open');
   await app.sees(/^Kayak$/);
   await app.seesNo(REFUSALS.SERVER_FAULT.message);
