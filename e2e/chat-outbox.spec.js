@@ -159,6 +159,10 @@ test('a photo that will not upload fails alone, says so on any screen, and can b
 
   app.line.restore();
   await app.follow('Cordless drill');
+  await expect(bubbles(app)).toHaveText([
+    sent('At noon'),
+    /^The gate.*Not sent/,
+  ]);
   await doubleTap(app.button('Retry'));
   await expect(bubbles(app)).toHaveText(['The gate', 'At noon'].map(sent));
   await chat.holds(['At noon', 'The gate']);

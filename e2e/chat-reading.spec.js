@@ -169,6 +169,7 @@ test('earlier messages load on scrolling up, also after a failure', async ({
   app.line.cut();
   await scrollUpTo(app, 'Reconnect to see more.');
   app.line.restore();
+  await app.sees('Line 60.');
   await scrollUpTo(app, 'Line 1.');
 });
 

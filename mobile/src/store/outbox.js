@@ -8,8 +8,9 @@ const isCopyOf = (entry) => (message) =>
 
 /**
  * Messages that were sent and are not yet known to be stored, oldest first, as
- * `{ clientId, chatId, authorId, body, photoKey, failure }`. Like a draft, each
- * waits for its author if the sign-in merely ends.
+ * `{ clientId, chatId, authorId, body, photoKey, after, failure }`. `after` is the
+ * position that it followed. Like a draft, each waits for its author if the
+ * sign-in merely ends.
  */
 export const outboxSlice = createSlice({
   name: 'outbox',

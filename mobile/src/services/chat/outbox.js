@@ -7,6 +7,7 @@ import {
 } from '../../store/outbox';
 import { photoByKey, PhotoState } from '../../store/photos';
 import { selectUser } from '../../store/session';
+import { selectMessages } from '../../store/threads';
 import { newId } from '../ids';
 import { discardPhotos, sendPhoto } from '../photos/uploads';
 import { deliver, selectWaiting } from './deliver';
@@ -14,7 +15,8 @@ import { deliver, selectWaiting } from './deliver';
 /** `content` is `{ chatId, body, photoKey }`. From here on the photo is the outbox's to discard. */
 export const sendMessage = (content) => (dispatch, getState) => {
   const authorId = selectUser(getState()).id;
-  dispatch(messageQueued({ ...content, authorId, clientId: newId() }));
+  const after = selectMessages(getState(), content.chatId)[0]?.position ?? 0;
+  dispatch(messageQueued({ ...content, authorId, after, clientId: newId() }));
 };
 
 export const selectCanRetry = (state, { failure, photoKey }) =>

@@ -5,7 +5,11 @@ import { catchUp, loadEarlier } from '../../../services/chat/threads';
 import { selectUnsent } from '../../../store/outbox';
 import { selectIsLoaded, selectMessages } from '../../../store/threads';
 
-/** One chat's `rows`, newest first: what is in the outbox, then what the server has stored. */
+// What is on its way comes last. What has failed stays where it was written, so that it hides no later message.
+const placeOf = ({ position, failure, after }) =>
+  position ?? (failure ? after + 0.5 : Number.MAX_SAFE_INTEGER);
+
+/** One chat's `rows`, newest first: what the server has stored, and what is in the outbox. */
 export function useThread(chatId) {
   const dispatch = useDispatch();
   const messages = useSelector((state) => selectMessages(state, chatId));
@@ -15,7 +19,10 @@ export function useThread(chatId) {
   );
   const isLoaded = useSelector((state) => selectIsLoaded(state, chatId));
   const rows = useMemo(
-    () => [...[...unsent].reverse(), ...messages],
+    () =>
+      [...messages, ...unsent]
+        .sort((a, b) => placeOf(a) - placeOf(b))
+        .reverse(),
     [messages, unsent],
   );
 
