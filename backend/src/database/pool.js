@@ -12,6 +12,7 @@ export class Pool extends pg.Pool {
   // Each connection that is out, with the function that ends its borrower's turn.
   #lent = new Map();
   #turns;
+  #memberCameAt = -Infinity;
 
   /** `termsFor(caller)` gives what a connection must agree to before it is lent. */
   constructor({ lead, termsFor, ...options }) {
@@ -29,6 +30,11 @@ export class Pool extends pg.Pool {
     );
   }
 
+  /** How long ago a member last asked for a connection. */
+  get quietForMs() {
+    return performance.now() - this.#memberCameAt;
+  }
+
   connect(callback) {
     const lending = this.#lend(currentCaller());
     if (!callback) return lending;
@@ -39,6 +45,7 @@ export class Pool extends pg.Pool {
   }
 
   async #lend(caller) {
+    if (caller?.memberId) this.#memberCameAt = performance.now();
     const endTurn = await this.#turns.take(caller);
     let connection;
     try {

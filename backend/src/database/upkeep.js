@@ -8,6 +8,7 @@ export const KEEP_LOG_UNTIL = 'nearlend.keep_log_until';
 
 const CHECKPOINT_AFTER = 8 * MB;
 const REST_PER_STEP = 3;
+const QUIET_MS = 3000;
 const MOST_CHANGED_ROWS = 1000;
 const SMALL_INDEXES = 16 * MB;
 const FREEZE_AT_AGE = 200_000_000;
@@ -15,35 +16,42 @@ const FREEZE_AT_AGE = 200_000_000;
 const STATISTICS_TARGET = 10;
 
 // The counters start from nothing at each start, so a table's growth counts too.
-// Cleaning reads every index whole. For large ones it waits until a fiftieth of the rows are dead.
-const TABLES_IN_NEED = `
-  SELECT relid::regclass::text AS name, cleans
-  FROM pg_stat_all_tables JOIN pg_class ON pg_class.oid = relid,
-    LATERAL (SELECT least(50 + reltuples / 10, ${MOST_CHANGED_ROWS}) AS many,
-      n_dead_tup > reltuples / 50 OR pg_indexes_size(relid) < ${SMALL_INDEXES} AS cleans) limits
-  WHERE relkind = 'r' AND (
+const TABLES = `
+  SELECT relid::regclass::text AS name,
     (n_mod_since_analyze > many AND relid <> 'pg_statistic'::regclass)
-    OR (n_dead_tup > many AND cleans)
-    OR pg_relation_size(relid) / 8192 > 10 + relpages * 1.1
-    OR age(relfrozenxid) > ${FREEZE_AT_AGE})
-  ORDER BY name`;
+      OR pg_relation_size(relid) / 8192 > 10 + relpages * 1.1
+      OR age(relfrozenxid) > ${FREEZE_AT_AGE} AS changed,
+    n_dead_tup > many AS littered,
+    n_dead_tup < reltuples / 5 AND pg_indexes_size(relid) > ${SMALL_INDEXES} AS "canWait"
+  FROM pg_stat_all_tables JOIN pg_class ON pg_class.oid = relid,
+    least(50 + reltuples / 10, ${MOST_CHANGED_ROWS}) AS many
+  WHERE relkind = 'r' ORDER BY name`;
 
-/** Vacuums and analyses the tables that have changed, and gives their names. */
+async function step(pool, sql) {
+  const started = performance.now();
+  await pool.query(sql);
+  if (pool.quietForMs < QUIET_MS)
+    await sleep(REST_PER_STEP * (performance.now() - started));
+}
+
+/** Vacuums and analyses the tables that need it, and gives their names. */
 export async function tidyTables(pool, signal) {
   await pool.query('SELECT pg_stat_force_next_flush()');
-  const { rows } = await pool.query(TABLES_IN_NEED);
-  const steps = rows.flatMap(({ name, cleans }) => [
-    `VACUUM (INDEX_CLEANUP ${cleans}) ${name}`,
-    `SET LOCAL default_statistics_target = ${STATISTICS_TARGET}; ANALYZE ${name}`,
-  ]);
-
-  for (const step of steps) {
+  const { rows } = await pool.query(TABLES);
+  const tidied = [];
+  for (const { name, changed, littered, canWait } of rows) {
     if (signal?.aborted) break;
-    const started = performance.now();
-    await pool.query(step);
-    await sleep(REST_PER_STEP * (performance.now() - started));
+    // Cleaning reads every index whole, so for large ones it waits until no member is about.
+    const cleans = !canWait || pool.quietForMs >= QUIET_MS;
+    if (!changed && !(littered && cleans)) continue;
+    await step(pool, `VACUUM (INDEX_CLEANUP ${cleans}) ${name}`);
+    await step(
+      pool,
+      `SET LOCAL default_statistics_target = ${STATISTICS_TARGET}; ANALYZE ${name}`,
+    );
+    tidied.push(name);
   }
-  return rows.map(({ name }) => name);
+  return tidied;
 }
 
 /** Without checkpoints the log would grow until the next stop, and a start after a crash would replay it all. */

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { readdirSync, renameSync, watch } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { jest } from '@jest/globals';
 import pg from 'pg';
 import { newLender, publish } from '../../../testing/factories.js';
 import { mustRun, runCommand } from '../../../testing/server-process.js';
@@ -49,6 +50,27 @@ describe('upkeep', () => {
     const first = await sizeAfterRewrite();
     await sizeAfterRewrite();
     expect(await sizeAfterRewrite()).toBeLessThan(1.1 * first);
+  });
+
+  test('cleans large indexes only once no member is about', async () => {
+    await sql(`
+      CREATE TABLE large AS SELECT n, md5(n::text) FROM generate_series(1, 40000) n;
+      CREATE INDEX ON large (md5) WITH (fillfactor = 10)`);
+    await database.tidy();
+    const deadAfterUpkeep = async () => {
+      await database.tidy();
+      return (
+        await sql("SELECT pg_stat_get_dead_tuples('large'::regclass)::int AS n")
+      )[0].n;
+    };
+
+    await sql('DELETE FROM large WHERE n % 20 = 0');
+    const quiet = jest
+      .spyOn(database.pool, 'quietForMs', 'get')
+      .mockReturnValue(0);
+    expect(await deadAfterUpkeep()).toBe(2000);
+    quiet.mockRestore();
+    expect(await deadAfterUpkeep()).toBe(0);
   });
 
   test('lets the log be reused, except while a backup still needs it', async () => {
