@@ -143,6 +143,27 @@ test.describe('an edit', () => {
     });
   });
 
+  test('that is stopped too late never claims to be unsaved', async ({
+    open,
+    lender,
+  }) => {
+    const item = await publish(lender, { title: 'Ladder' });
+    const app = await open(lender, '/my-items');
+    await app.tap('Edit Ladder');
+    await app.fill({ Title: 'Steps' });
+    const release = app.line.holdAnswers(/^PATCH/);
+    await app.tap('Save');
+    await expect
+      .poll(() => lender.get(pathOf(item)))
+      .toMatchObject({ title: 'Steps' });
+    await app.tap('Stop saving');
+    await app.tap('Close');
+    await expect(app.button(/^Interrupted Steps/)).toBeVisible();
+    release();
+    await app.sees('Changes saved');
+    await app.seesNo('Interrupted');
+  });
+
   test('that never arrives says so, and keeps what was typed', async ({
     open,
     lender,

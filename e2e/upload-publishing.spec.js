@@ -1,4 +1,4 @@
-import { newMember, publish } from '../testing/factories.js';
+import { newLender, newMember, publish, signIn } from '../testing/factories.js';
 import { expect, profileAt, test } from './support/fixtures.js';
 import { ownItems } from './support/helpers.js';
 import { fillBasics, movePin, publishForm } from './support/listing.js';
@@ -111,6 +111,34 @@ test.describe('a Publish that waits for a photo', () => {
     expect(app.line.delivered(PUBLISH)).toEqual([]);
   });
 
+  test('ends with the sign-in, and nothing of it reaches the next member', async ({
+    open,
+    server,
+    place,
+    lender,
+  }) => {
+    const next = await newLender(server, profileAt('Sample neighbour', place));
+    const app = await publishAndClose(open, lender);
+    await app.goTo('Profile');
+    await app.tap('Sign out');
+    await app
+      .role('dialog', 'Sign out?')
+      .getByRole('button', { name: 'Sign out' })
+      .click();
+    await app.signIn(next.email);
+    await app.goTo('My items');
+    app.line.restore();
+    await app.tap('Upload item');
+    await app.sees('0 of 8');
+    await fillBasics(app, 'Tent');
+    await publishForm(app, next);
+    const first = await signIn(server, lender.email);
+    expect([await titlesOf(first), await titlesOf(next)]).toEqual([
+      [],
+      ['Tent'],
+    ]);
+  });
+
   test('goes on after a restart', async ({ open, lender }) => {
     const app = await publishAndClose(open, lender);
     await app.stored('runId');
@@ -152,6 +180,20 @@ test('a double tap on Publish, over a slow line that drops it once, makes one it
   await doubleTap(app.button('Publish'));
   await app.sees('Published');
   expect(await titlesOf(lender)).toEqual(['Kayak']);
+});
+
+test('a double tap on Remove, during the uploads, takes one photo', async ({
+  open,
+  lender,
+}) => {
+  const app = await startKayak(open, lender, (line) => line.hold(UPLOAD));
+  await app.addPhotos(['tall.jpg', 'cmyk.jpg']);
+  await doubleTap(app.button('Remove photo 1'), 200);
+  app.line.restore();
+  expect((await publishForm(app, lender)).photos).toMatchObject([
+    { height: 1600 },
+    {},
+  ]);
 });
 
 test('a file that is no image leaves the photos beside it', async ({

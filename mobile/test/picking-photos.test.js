@@ -11,6 +11,20 @@ const CAMERA = /with the camera/;
 const SHOT = { name: 'shot.jpg', width: 3000, height: 4000 };
 const HUGE = { name: 'huge.jpg', width: 8160, height: 6120 };
 const UNAVAILABLE = { code: 'photos_unavailable', message: 'Not right now.' };
+const RENTAL_ROUTES = {
+  'GET /chats/rental': { unreadCount: 0 },
+  'GET /bookings/rental': {
+    id: 'rental',
+    chatId: 'rental',
+    title: 'Sample kayak',
+    status: 'active',
+    party: 'lender',
+    borrower: { displayName: 'Sample borrower' },
+    start: '2020-01-01T00:00:00Z',
+    end: '2999-01-01T00:00:00Z',
+    claims: [],
+  },
+};
 
 const uploadsOf = (app) =>
   app.callsTo('POST /media').map(({ data }) => {
@@ -93,20 +107,29 @@ describe('when the system ends the app behind the camera', () => {
     await app.press(CAMERA);
   }
 
-  test('a profile photo goes back to Edit profile, and never into a listing', async () => {
-    let app = await launch();
-    await app.press('Profile');
-    await app.press(/^Edit profile/);
-    await shootAndBeEnded(app);
-
-    app = await launch();
-    expect(app.has('Remove the photo')).toBe(Platform.OS === 'android');
-    await app.settle(() =>
-      require('../src/navigation/navigator').navigator.navigate('UploadItem'),
+  const visit = (app, ...screen) =>
+    app.settle(() =>
+      require('../src/navigation/navigator').navigator.navigate(...screen),
     );
-    app.sees('0 of 8');
-    expect(uploadsOf(app)).toMatchObject(recovered({ purpose: 'profile' }));
-  });
+
+  test.each([
+    ['profile', 'EditProfile', undefined, 'Remove the photo'],
+    ['chat', 'Chat', { id: 'rental' }, 'Remove photo 1'],
+    ['claim', 'ClaimForm', { id: 'rental' }, 'Remove photo 1'],
+  ])(
+    'a %s photo goes back to %s, and never into a listing',
+    async (purpose, screen, params, control) => {
+      let app = await launch(RENTAL_ROUTES);
+      await visit(app, screen, params);
+      await shootAndBeEnded(app);
+
+      app = await launch(RENTAL_ROUTES);
+      expect(app.has(control)).toBe(Platform.OS === 'android');
+      await visit(app, 'UploadItem');
+      app.sees('0 of 8');
+      expect(uploadsOf(app)).toMatchObject(recovered({ purpose }));
+    },
+  );
 
   test('a listing’s photo joins its draft', async () => {
     let app = await launch();

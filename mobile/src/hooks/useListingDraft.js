@@ -1,5 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { selectLastPin } from '../services/listing/default-pin';
+import { isInDoubt } from '../services/listing/failures';
 import { selectListing } from '../services/listing/select-listing';
 import { applyChanges, discardDraft } from '../services/listing/settle';
 import { selectProgress, selectStoredDraft } from '../store/drafts';
@@ -17,12 +18,14 @@ export function useListingDraft(name, item) {
   );
   const lastPin = useSelector(selectLastPin);
   const progress = useSelector((state) => selectProgress(state, name));
+  const mayHaveArrived = useSelector((state) => isInDoubt(state, name));
 
   return {
     ...listing,
     name,
     progress,
     isPublishing: Boolean(progress.runId),
+    mayHaveArrived,
     awaitsCategory: suggestion.isAwaited,
     pinIsRemembered: !listing.draft.pin && Boolean(lastPin),
     change: (changes) => dispatch(applyChanges(name, item, changes)),

@@ -7,7 +7,7 @@ import { DayCalendar } from '../../../components/form/DayCalendar';
 import { Row } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
 import { Sheet } from '../../../components/ui/Sheet';
-import { Text } from '../../../components/ui/Text';
+import { Problem, Text } from '../../../components/ui/Text';
 import { heldDaysOf } from '../../../services/listing/blocked-days';
 
 export function BlockedDaysField({ listing: { draft, item, change }, error }) {
@@ -49,7 +49,9 @@ export function BlockedDaysField({ listing: { draft, item, change }, error }) {
         <Sheet title="Blocked days" onClose={() => setOpen(null)}>
           <Text type="small" quiet>
             Tap the days when nobody can borrow it, up to a year ahead.
+            {held.length > 0 && ' Crossed-out days are requested or booked.'}
           </Text>
+          <Problem>{error}</Problem>
           <DayCalendar
             showing={open.showing}
             timeZone={item?.timeZone}

@@ -50,7 +50,8 @@ export function ListingForm({ item }) {
   const listing = useListingDraft(name, item);
   const { draft, stored, changed, change, isPublishing } = listing;
   const [isResumedEdit] = useState(Boolean(item && stored));
-  const isUnsent = changed.length > 0 && !isPublishing;
+  const isUnsent =
+    changed.length > 0 && !isPublishing && !listing.mayHaveArrived;
   const photos = usePhotoList({
     keys: draft.photoKeys,
     onChange: (photoKeys) => change({ photoKeys }),
