@@ -9,6 +9,8 @@ import { PHOTO_STORE, storeFailed } from './photo-store.js';
 import { IS_UNUSED } from './photo-uses.js';
 
 const MEASURED_AT_ONCE = 10;
+// Below this, uploads that race cannot reach a limit between them.
+const FAR_FROM_LIMITS = LIMITS.unusedPhotoBytes / 2;
 
 // `condition` is never user input.
 async function bytesOwned(tx, ownerId, condition = 'true') {
@@ -30,6 +32,31 @@ export class PhotoAllowanceService {
 
   /** Records a stored photo, or refuses if its owner has no room for it. */
   async record(photo) {
+    if (!(await this.#insertIfFarFromLimits(photo)))
+      await this.#insertIfRoom(photo);
+  }
+
+  // One statement and no lock, for nearly every upload.
+  async #insertIfFarFromLimits(photo) {
+    const { rowCount } = await this.database.prepared(
+      `INSERT INTO photos (id, owner_id, restricted, width, height, placeholder, bytes, created_at)
+       SELECT $1, $2, $3, $4, $5, $6, $7, $8 FROM photos WHERE owner_id = $2
+       HAVING count(bytes) = count(*) AND coalesce(sum(bytes), 0) < ${FAR_FROM_LIMITS}`,
+      [
+        photo.id,
+        photo.ownerId,
+        photo.restricted,
+        photo.width,
+        photo.height,
+        photo.placeholder,
+        photo.bytes,
+        photo.createdAt,
+      ],
+    );
+    return rowCount === 1;
+  }
+
+  async #insertIfRoom(photo) {
     const { ownerId, bytes } = photo;
     await this.#measureEarlier(ownerId);
     await this.database.transaction(async (tx) => {
