@@ -15,6 +15,8 @@ const STATEMENT_COST = 100;
 
 const rowsOf = async (run, { text, values }) => (await run(text, values)).rows;
 
+const wereFew = (rows) => rows[0]?.id !== null;
+
 export const areaOf = ({ lat, lng, radius = LIMITS.radiusKm }) => ({
   origin: toSpace({ lat, lng }),
   reach: kmToChord(radius),
@@ -29,7 +31,7 @@ export async function findNearest(run, search) {
   const around = { ...search, regions: regionsWithin(origin, reach) };
   if (hasKind) {
     const few = await rowsOf(run, gatherIfFew(around, FEW_OF_A_KIND));
-    if (few[0]?.id !== null) return few;
+    if (wereFew(few)) return few;
   }
   const rows = await rowsOf(run, walkOutward(search, FIRST_LOOK));
   return rows.length === search.count
@@ -66,13 +68,21 @@ async function findByGrade(run, search, ranking, crowding) {
     return candidates ? rowsOf(run, write(part, ...rest)) : [];
   };
 
+  // The counts know nothing of prices or dates, which may rule out nearly every match.
+  const isNarrowed = search.maxPrice || search.priceUnit;
+  if (isNarrowed && matchesFrom(lowest) > FEW_OF_A_KIND) {
+    const few = await take(gatherIfFew, lowest, FEW_OF_A_KIND);
+    if (wereFew(few)) return few;
+  }
+  const leastWalk = isNarrowed || search.start ? FIRST_LOOK : 0;
+
   while (top >= lowest && rows.length < count) {
     let [floor, matches] = [top, matchesFrom(top)];
     if (areMany(matches)) {
       const walked = await take(
         walkOutward,
         top,
-        Math.ceil(3 * walkFor(matches)),
+        Math.max(leastWalk, Math.ceil(3 * walkFor(matches))),
       );
       if (rows.length + walked.length === count) return [...rows, ...walked];
       floor = top >= GRADES.lowestFull ? GRADES.lowestFull : lowest;

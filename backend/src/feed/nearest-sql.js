@@ -90,19 +90,19 @@ function matchingWords(search, value) {
 }
 
 function matchingKind(search, value) {
-  const { category, regions } = search;
+  const { category, regions, words } = search;
   const categories = category ? [category] : Object.values(Category);
   return `
-    SELECT found.*, 0 AS grade
+    SELECT item_id, x, y, z, ${words ? gradeOf(words, value) : 0} AS grade
     FROM unnest(${value(regions, 'int[]')}) AS area(id), unnest(${value(categories, 'text[]')}) AS kind(name), LATERAL (
-      SELECT item_id, x, y, z FROM feed_entries
+      SELECT item_id, x, y, z ${words ? ', words' : ''} FROM feed_entries
       WHERE region = area.id AND category = kind.name
         AND ${all(kindFilters({ ...search, category: null }, value))}
       ORDER BY price LIMIT (SELECT 100000000)
     ) found`;
 }
 
-function gathered(search, value) {
+function gathered(matching, search, value) {
   const { origin, reach, after = START, count, words } = search;
   const top = value(words?.top ?? 0, 'int');
   const late = itemFilters(search, value).filter(Boolean);
@@ -111,7 +111,7 @@ function gathered(search, value) {
     SELECT * FROM (
       SELECT * FROM (
         SELECT grade, cube(ARRAY[x, y, z]) <-> ${value(`(${origin})`, 'cube')} AS distance, item_id
-        FROM (${(words ? matchingWords : matchingKind)(search, value)}) matches OFFSET 0
+        FROM (${matching(search, value)}) matches OFFSET 0
       ) measured
       WHERE distance <= ${value(reach, 'float8')}
         AND grade BETWEEN ${value(words?.floor ?? 0, 'int')} AND ${top}
@@ -124,17 +124,17 @@ function gathered(search, value) {
 
 /** Gathers every match in the regions around and sorts them. With words, it keeps the grades from `floor` to `top`. */
 export const gatherMatches = (search) =>
-  statement((value) => gathered(search, value));
+  statement((value) => gathered(search.words ? matchingWords : matchingKind, search, value));
 
-/** The same with no words, unless there are over `most` matches: then it gives one row with no id. */
+/** The same by way of category, price and unit, unless over `most` entries have those: then it gives one row with no id. */
 export const gatherIfFew = (search, most) =>
   statement(
     (value) => `
       SELECT page.* FROM (
-        SELECT EXISTS (${matchingKind(search, value)} OFFSET ${most}) AS are_many OFFSET 0
+        SELECT EXISTS (${matchingKind({ ...search, words: null }, value)} OFFSET ${most}) AS are_many OFFSET 0
       ) probe LEFT JOIN LATERAL (
-        SELECT * FROM (${gathered(search, value)}) cards WHERE NOT are_many OFFSET 0
+        SELECT * FROM (${gathered(matchingKind, search, value)}) cards WHERE NOT are_many OFFSET 0
       ) page ON true
       WHERE are_many OR id IS NOT NULL
-      ORDER BY distance, id`,
+      ORDER BY grade DESC, distance, id`,
   );
