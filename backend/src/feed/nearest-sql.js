@@ -124,7 +124,9 @@ function gathered(matching, search, value) {
 
 /** Gathers every match in the regions around and sorts them. With words, it keeps the grades from `floor` to `top`. */
 export const gatherMatches = (search) =>
-  statement((value) => gathered(search.words ? matchingWords : matchingKind, search, value));
+  statement((value) =>
+    gathered(search.words ? matchingWords : matchingKind, search, value),
+  );
 
 /** The same by way of category, price and unit, unless over `most` entries have those: then it gives one row with no id. */
 export const gatherIfFew = (search, most) =>

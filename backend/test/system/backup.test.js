@@ -18,9 +18,8 @@ import {
   temporaryFolder,
 } from '../support/installation.js';
 
-const FIRST_RELEASE = fileURLToPath(
-  new URL('fixtures/0.1.0.backup', import.meta.url),
-);
+const backupOf = (release) =>
+  fileURLToPath(new URL(`fixtures/${release}.backup`, import.meta.url));
 const postgres = Boolean(process.env.TEST_DATABASE_URL);
 
 /** All that a member can see, with each photo as its bytes in place of its URL. */
@@ -30,6 +29,10 @@ async function everythingSeenBy(member) {
     me: await member.get('/api/me'),
     items: await member.getAll('/api/me/items'),
     found: await member.getAll('/api/items', { ...LONDON, q: 'cordles drils' }),
+    foundByKind: await member.getAll('/api/items', {
+      ...LONDON,
+      q: 'a power tool',
+    }),
     bookings,
     messages: await member.getAll(`/api/chats/${bookings[0].chatId}/messages`),
     claim: await member.get(`/api/claims/${bookings[0].claims[0].id}`),
@@ -147,21 +150,25 @@ test.each([
   expect(readdirSync(DATA_DIR)).toEqual([]);
 });
 
-test('the backup of the first release still opens', async () => {
-  const env = { DATA_DIR: temporaryFolder() };
-  await mustRun(['restore', FIRST_RELEASE], env);
-  const { seen, photos } = await everythingSeenBy(
-    await signIn(await runServer(env), 'lender@example.com'),
-  );
-  expect(seen).toMatchObject({
-    me: { displayName: 'Sample lender', ratingAvg: 4, payoutsEnabled: true },
-    found: [{ title: 'Cordless drill', ratingCount: 1 }],
-    items: [{ ...LONDON, price: 2000 }],
-    bookings: [
-      { status: 'completed', payment: { captured: 6900, paidOut: 5700 } },
-    ],
-    messages: [{ body: 'Sample message' }],
-    claim: { type: 'damaged', photoUrls: [expect.any(String)] },
-  });
-  expect(photos.every((bytes) => bytes.length > 100)).toBe(true);
-});
+test.each(['0.1.0', '0.2.0'])(
+  'the backup of %s still opens',
+  async (release) => {
+    const env = { DATA_DIR: temporaryFolder() };
+    await mustRun(['restore', backupOf(release)], env);
+    const { seen, photos } = await everythingSeenBy(
+      await signIn(await runServer(env), 'lender@example.com'),
+    );
+    expect(seen).toMatchObject({
+      me: { displayName: 'Sample lender', ratingAvg: 4, payoutsEnabled: true },
+      found: [{ title: 'Cordless drill', ratingCount: 1 }],
+      foundByKind: [{ title: 'Cordless drill' }],
+      items: [{ ...LONDON, price: 2000 }],
+      bookings: [
+        { status: 'completed', payment: { captured: 6900, paidOut: 5700 } },
+      ],
+      messages: [{ body: 'Sample message' }],
+      claim: { type: 'damaged', photoUrls: [expect.any(String)] },
+    });
+    expect(photos.every((bytes) => bytes.length > 100)).toBe(true);
+  },
+);
