@@ -118,7 +118,10 @@ const hasWord =
 function matchOf(item, { q = '', sort }) {
   const words = q.split(' ');
   if (words.every(hasWord(item))) return 'full';
-  const telling = words.filter((word) => !['blue', 'used'].includes(word));
+  // Nearly every item is "barely used", so sharing that says nothing.
+  const telling = words.filter(
+    (word) => !['blue', 'barely', 'used'].includes(word),
+  );
   return sort === 'best' && telling.some(hasWord(item)) ? 'partial' : null;
 }
 

@@ -1,4 +1,5 @@
 import { DAY } from '@nearlend/rules/time';
+import fc from 'fast-check';
 import { withQuery } from '../../testing/api-client.js';
 import {
   LONDON,
@@ -204,4 +205,39 @@ test('the widest radius, page and search are accepted', async () => {
   expect(
     (await search({ radius: 50, limit: 50, q: 'c '.repeat(50) })).items.length,
   ).toBeGreaterThan(0);
+});
+
+test('any text can be listed, and is then found by its title', async () => {
+  const pieces = [
+    ...['drill', 'a', 'for', 'mk', 'iv', '6', 'ft', '½', 'x', 'constructor'],
+    ...['ﷺ', '电钻', 'ก', '𐐷𐐷𐐷', '🛶', 'İ', 'ß', 'trampolene', 'set'],
+    ...[...' ,-./\'"&+\\:*!^#=~()'],
+  ];
+  const texts = fc.array(fc.constantFrom(...pieces), { maxLength: 7 });
+  let lng = 0;
+  await fc.assert(
+    fc.asyncProperty(texts, fc.constantFrom('', ' '), async (parts, gap) => {
+      const title = `Oboe ${parts.join(gap)}`;
+      const query = { lat: -30, lng: (lng += 1), q: title };
+      const description = [...`${parts.join('-')}-ᚠ-`.repeat(700)]
+        .slice(0, 2000)
+        .join('');
+      const { id } = await publish(lender, {
+        title,
+        description,
+        lat: -30,
+        lng,
+      });
+      for (const sort of ['best', 'nearest'])
+        expect(await search({ ...query, sort })).toMatchObject({
+          items: [{ id, match: 'full' }],
+        });
+      const { suggestions } = await viewer.get(
+        '/api/search-suggestions',
+        query,
+      );
+      expect(suggestions).not.toEqual([]);
+    }),
+    { seed: 20270107, numRuns: 40 },
+  );
 });

@@ -1,23 +1,8 @@
-import { defineCheck } from '@nearlend/rules/checks';
+import { checkFields, defineCheck } from '@nearlend/rules/checks';
 
 import { ApiProperty } from '@nestjs/swagger';
-import { ValidateBy, validateSync } from 'class-validator';
 import mapValues from 'lodash/mapValues.js';
-import { invalidFields } from './refusal.js';
-
-class Rejected {
-  constructor(message) {
-    this.message = message;
-  }
-}
-
-const accepted = {
-  name: 'rule',
-  validator: {
-    validate: (value) => !(value instanceof Rejected),
-    defaultMessage: ({ value }) => value.message,
-  },
-};
+import { invalidFields, rejectFields } from './refusal.js';
 
 /** A DTO class whose fields are the given checks from `rules`. */
 export function dtoOf(checks) {
@@ -25,7 +10,6 @@ export function dtoOf(checks) {
     static checks = checks;
   }
   for (const [name, check] of Object.entries(checks)) {
-    ValidateBy(accepted)(Dto.prototype, name);
     ApiProperty({ ...check.schema, required: !check.optional })(
       Dto.prototype,
       name,
@@ -48,7 +32,7 @@ function fromQuery(check) {
 /** The same for a query string, where numbers arrive as text. */
 export const queryDtoOf = (checks) => dtoOf(mapValues(checks, fromQuery));
 
-/** The input as a DTO of clean values, or a refusal that names each bad field. */
+/** The input as clean values, or a refusal that names each bad field. */
 export function checked(Dto, input = {}) {
   // A misspelt field would otherwise be dropped without a word.
   const unknown = Object.keys(input).find(
@@ -59,18 +43,9 @@ export function checked(Dto, input = {}) {
       [unknown]: `The field "${unknown}" is not known here.`,
     });
 
-  const dto = new Dto();
-  for (const name in Dto.checks) {
-    const { value, error } = Dto.checks[name](input[name]);
-    dto[name] = error ? new Rejected(error) : value;
-  }
-  const errors = validateSync(dto);
-  if (errors.length === 0) return dto;
-  throw invalidFields(
-    Object.fromEntries(
-      errors.map(({ property, constraints }) => [property, constraints.rule]),
-    ),
-  );
+  const { values, errors } = checkFields(Dto.checks, input);
+  rejectFields(errors);
+  return values;
 }
 
 /** Registered once for every route. Nest's own pipe copies each input first, which costs the feed a tenth of its time. */

@@ -43,8 +43,10 @@ export class FeedService {
     ];
     await this.beforeLooking?.({ lat, lng });
 
+    const { origin, reach } = areaOf({ lat, lng, radius });
     const search = {
-      ...areaOf({ lat, lng, radius }),
+      origin,
+      reach,
       after: cursor && { grade, distance, id },
       count: limit + 1,
       now: this.clock.now(),
@@ -75,9 +77,8 @@ export class FeedService {
       row.grade,
       reading,
     ];
-    return {
-      ...pageOf(rows, limit, cursorOf, present),
-      correctedQuery: (rows.length > 0 && reading?.corrected) || null,
-    };
+    const page = pageOf(rows, limit, cursorOf, present);
+    page.correctedQuery = (rows.length > 0 && reading?.corrected) || null;
+    return page;
   }
 }

@@ -7,7 +7,7 @@ import { regionsWithin } from '../search/regions.js';
 import { gatherIfFew, gatherMatches, walkOutward } from './nearest-sql.js';
 
 const FEW_OF_A_KIND = 600;
-const FIRST_LOOK = 1500;
+const FIRST_LOOK = 1000;
 // An entry costs about this much more to reach by walking than by gathering.
 const WALKING_COST = 4;
 // Gathering this many more entries costs less than a second statement would.
@@ -15,6 +15,7 @@ const STATEMENT_COST = 100;
 
 const rowsOf = async (run, { text, values }) => (await run(text, values)).rows;
 
+const isPriced = ({ maxPrice, priceUnit }) => maxPrice || priceUnit;
 const wereFew = (rows) => rows[0]?.id !== null;
 
 export const areaOf = ({ lat, lng, radius = LIMITS.radiusKm }) => ({
@@ -24,12 +25,12 @@ export const areaOf = ({ lat, lng, radius = LIMITS.radiusKm }) => ({
 
 /** Up to `search.count` rows for a search with no words, nearest first. */
 export async function findNearest(run, search) {
-  const { category, maxPrice, priceUnit, start, origin, reach } = search;
-  const hasKind = category || maxPrice || priceUnit;
-  if (!hasKind && !start) return rowsOf(run, walkOutward(search));
+  const { category, start, origin, reach } = search;
+  if (!category && !start && !isPriced(search))
+    return rowsOf(run, walkOutward(search));
 
   const around = { ...search, regions: regionsWithin(origin, reach) };
-  if (hasKind) {
+  if (isPriced(search)) {
     const few = await rowsOf(run, gatherIfFew(around, FEW_OF_A_KIND));
     if (wereFew(few)) return few;
   }
@@ -69,12 +70,11 @@ async function findByGrade(run, search, ranking, crowding) {
   };
 
   // The counts know nothing of prices or dates, which may rule out nearly every match.
-  const isNarrowed = search.maxPrice || search.priceUnit;
-  if (isNarrowed && matchesFrom(lowest) > FEW_OF_A_KIND) {
+  if (isPriced(search) && matchesFrom(lowest) > FEW_OF_A_KIND) {
     const few = await take(gatherIfFew, lowest, FEW_OF_A_KIND);
     if (wereFew(few)) return few;
   }
-  const leastWalk = isNarrowed || search.start ? FIRST_LOOK : 0;
+  const leastWalk = isPriced(search) || search.start ? FIRST_LOOK : 0;
 
   while (top >= lowest && rows.length < count) {
     let [floor, matches] = [top, matchesFrom(top)];

@@ -3,7 +3,7 @@ import { FILLER } from './common-words.js';
 import { isCorrectable, nearestOf, slipsAllowedIn } from './slips.js';
 import { stemOf } from './word-forms.js';
 
-export const MOST_DOUBTFUL = 6;
+export const MOST_DOUBTFUL = 5;
 export const MOST_GUESSES = 3;
 
 /** The terms that are looked into if no item has them. On its own, a right word never is. */

@@ -14,7 +14,7 @@ import {
 import { isNumber } from './measures.js';
 import { areRelated, meaningIn, readTitle } from './read-title.js';
 import { plainForm } from './word-forms.js';
-import { wordsOf } from './words.js';
+import { clip, wordsOf } from './words.js';
 
 const isHyphenated = ({ gap }) => /^[\p{Pd}'.]$/u.test(gap);
 
@@ -34,7 +34,7 @@ function addWords(add, words, placeOf, vocabulary) {
   for (const each of words) {
     const { typed, word, meant } = each;
     // "e-bike" and "r.c." are also one word each.
-    run = isHyphenated(each) && !isNumber(run + typed) ? run + typed : typed;
+    run = isHyphenated(each) && !isNumber(run) ? clip(run + typed) : typed;
     for (const form of [typed, word, meant, run])
       if (form) add(form, placeOf(each));
     const tail = vocabulary.tailOf(word);

@@ -20,7 +20,7 @@ export async function readSearch(run, vocabulary, search, reading) {
   const rows = await lookUpWords(run, {
     stems: [
       ...crowdingStems(search),
-      ...BRIEF_TITLES.map(briefWord),
+      ...(search.graded ? BRIEF_TITLES.map(briefWord) : []),
       ...terms.flatMap(({ stems, perhaps, guesses, hints }) => [
         ...stems,
         ...perhaps,

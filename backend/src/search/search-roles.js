@@ -56,7 +56,7 @@ function occasionIn({ words, names, main }, kept, spelling) {
 }
 
 /**
- * - `kept` are the words less repeats and filler, unless all are filler.
+ * - `kept` are the words less repeats and filler, or the last if all are filler: "a can" may become "a canoe".
  * - `measures` maps a word to its pair, if it has one.
  * - `asides` improve a match, but no item has to have them.
  */
@@ -69,8 +69,9 @@ export function rolesIn(read, spelling) {
     (each, at) => measures.get(each) || !isFillerAt(words, at, names),
   );
   // A number may rightly come twice, as in "3 x 3".
-  const kept = uniqBy(meaningful.length > 0 ? meaningful : words, (each) =>
-    isNumber(each.word) ? each : (measures.get(each) ?? each.word),
+  const kept = uniqBy(
+    meaningful.length > 0 ? meaningful : words.slice(-1),
+    (each) => (isNumber(each.word) ? each : (measures.get(each) ?? each.word)),
   );
   const packaging = kept
     .slice(1)
@@ -83,10 +84,7 @@ export function rolesIn(read, spelling) {
     countIn(kept, measures),
     ...packaging,
     ...occasionIn(read, kept, spelling),
-  ];
-  return {
-    kept,
-    measures,
-    asides: asides.filter((each) => !measures.get(each)),
-  };
+  ].filter((each) => !measures.get(each));
+  const isAllAside = kept.every((each) => asides.includes(each));
+  return { kept, measures, asides: isAllAside ? [] : asides };
 }

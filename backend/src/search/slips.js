@@ -11,13 +11,6 @@ export const isCorrectable = (word) =>
 
 export const slipsAllowedIn = (word) => (word.length < TWO_SLIPS_FROM ? 1 : 2);
 
-/** Those of `words` that are fewest slips from `typed`, if that is at most `allowed`. */
-export function nearestOf(words, typed, allowed) {
-  const slips = words.map((word) => editDistance(typed, word).steps);
-  const fewest = Math.min(allowed, ...slips);
-  return words.filter((word, index) => slips[index] === fewest);
-}
-
 const lessOneLetter = (letters) =>
   letters.map((_, index) => letters.toSpliced(index, 1));
 
@@ -42,6 +35,26 @@ function hasAtMost(count, bits) {
   return bits === 0;
 }
 
+/** Those of `words` that are fewest slips from `typed`, if that is at most `allowed`. */
+export function nearestOf(
+  words,
+  typed,
+  allowed,
+  letters = words.map(lettersUsed),
+) {
+  const used = lettersUsed(typed);
+  // A slip adds or removes at most one letter, which rules out nearly every word at a glance.
+  const likely = words.filter(
+    (word, index) =>
+      hasAtMost(allowed, letters[index] & ~used) &&
+      hasAtMost(allowed, used & ~letters[index]) &&
+      Math.abs(word.length - typed.length) <= allowed,
+  );
+  const slips = likely.map((word) => editDistance(typed, word).steps);
+  const fewest = Math.min(allowed, ...slips);
+  return likely.filter((word, index) => slips[index] === fewest);
+}
+
 /** Words that are known to be spelt right. */
 export class WordList {
   #known;
@@ -62,14 +75,6 @@ export class WordList {
   /** As `nearestOf`, among the words with the same first letter. */
   nearest(typed, allowed) {
     const { group = [], letters } = this.#byFirstLetter[typed[0]] ?? {};
-    const used = lettersUsed(typed);
-    // A slip adds or removes at most one letter, which rules out nearly every word at a glance.
-    const likely = group.filter(
-      (word, index) =>
-        hasAtMost(allowed, letters[index] & ~used) &&
-        hasAtMost(allowed, used & ~letters[index]) &&
-        Math.abs(word.length - typed.length) <= allowed,
-    );
-    return nearestOf(likely, typed, allowed);
+    return nearestOf(group, typed, allowed, letters);
   }
 }

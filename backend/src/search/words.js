@@ -32,7 +32,7 @@ const fold = (text) =>
     .replace(/'(?=s\b)/g, '')
     .normalize('NFC');
 
-const clip = (word) =>
+export const clip = (word) =>
   word.length > MAX_WORD ? [...word].slice(0, MAX_WORD).join('') : word;
 
 /**
