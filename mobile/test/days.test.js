@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {
   dayOf,
   daysOfPeriods,
+  isDay,
   periodOfDays,
   periodsOfDays,
   today,
@@ -85,4 +86,9 @@ test('with no zone, or one that the device does not know, days are the device’
     local,
     local,
   ]);
+});
+
+test('only a day that the calendar has is a day', () => {
+  const texts = ['2028-02-29', '2027-02-29', '2027-13-45', 'soon', undefined];
+  expect(texts.filter(isDay)).toEqual(['2028-02-29']);
 });

@@ -1,12 +1,17 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import { mergePeriods } from '@nearlend/rules/periods';
 import { DAY, millis, MINUTE } from '@nearlend/rules/time';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { serverNow } from '../api/server-time';
 
 /*
  * A day is "yyyy-MM-dd" in `zone`: an item's `timeZone`, or the device's own if that
  * is null or left out. The server knows only instants.
  */
+
+export const isDay = (text) =>
+  /^2\d{3}-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
 
 export const deviceZone = () =>
   new Intl.DateTimeFormat().resolvedOptions().timeZone;

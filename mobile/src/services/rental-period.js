@@ -9,7 +9,7 @@ import { max } from 'date-fns/max';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 import { startOfHour } from 'date-fns/startOfHour';
-import { dayOf } from './days';
+import { dayOf, isDay } from './days';
 
 /*
  * A choice is `{ start, end, endIsLatest, awaitsLastDay }`. It has an `end` only
@@ -64,8 +64,6 @@ function choiceOfDays(item, { from, to = from }, now) {
     end: max([setHours(start, USUAL_END_HOUR), addHours(start, 1)]),
   };
 }
-
-const isDay = (text) => /^\d{4}-\d\d-\d\d$/.test(text) && parseISO(text) > 0;
 
 /** `days` come from a link, so they may be missing, past or no days at all. */
 export function firstChoice(item, days, now) {

@@ -1,11 +1,7 @@
 import { checkFields } from '@nearlend/rules/checks';
 import { category, price, priceUnit, searchText } from '@nearlend/rules/fields';
 import { SearchOrder, searchOrder } from '@nearlend/rules/search';
-import { isValid } from 'date-fns/isValid';
-import { periodOfDays, startOfDay } from './days';
-
-const isDay = (text) =>
-  /^2\d{3}-\d\d-\d\d$/.test(text) && isValid(startOfDay(text));
+import { isDay, periodOfDays } from './days';
 
 /** A search's filters from its route params, which in a browser come from the address. What cannot be read is left out. */
 export function filtersOf(params = {}) {
