@@ -87,10 +87,11 @@ export async function call(config, hasLeft) {
   }
 }
 
+/** A server whose disk is full still serves reads, and says why it refuses a write. */
 export const serverAnswers = () =>
   send({ url: '/health', timeout: PROBE_TIMEOUT_MS }).then(
     (health) => health.status === 'ok',
-    () => false,
+    ({ code }) => code === REFUSALS.DISK_FULL.code,
   );
 
 export const mediaUri = (path) => SERVER_URL + path;
