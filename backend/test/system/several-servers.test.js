@@ -49,7 +49,11 @@ test('a photo uploaded on one server opens on the other, and is on neither’s d
   ]);
   for (const { url } of [open, signed])
     expect(await borrower.get(url)).toEqual(await lender.get(url));
-  expect(readdirSync(one.env.DATA_DIR)).toEqual(['incoming']);
+  for (const { env } of [one, two])
+    expect(readdirSync(env.DATA_DIR, { recursive: true })).toEqual([
+      'incoming',
+      'made-private',
+    ]);
 });
 
 test('a photo from before sizes were recorded is measured in the store', async () => {
