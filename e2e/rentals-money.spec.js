@@ -87,7 +87,7 @@ test('after a failed charge the borrower sends another card, and the lender’s 
     await open(borrower, pathOf(booking)),
   ];
   await lending.tap('Approve');
-  await lending.sees('could not be charged');
+  await lending.sees('could not be charged. The borrower can send another');
   await borrowing.sees('Your card could not be charged. Send');
 
   await borrowing.choose('Is declined');
@@ -98,7 +98,10 @@ test('after a failed charge the borrower sends another card, and the lender’s 
   await borrowing.tap('Send again · $69.00');
 
   await lending.sees('Answer by');
-  await lending.seesNo('could not be charged');
+  // Only the timeline still tells of it.
+  await expect(lending.text('could not be charged')).toHaveText([
+    'The card could not be charged',
+  ]);
   await lending.tap('Approve');
   await borrowing.sees('The card has been charged.');
 });
