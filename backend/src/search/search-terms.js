@@ -7,7 +7,7 @@ import { rolesIn } from './search-roles.js';
 import { doersOf, doingOf, stemOf } from './word-forms.js';
 
 // How much each kind of term counts, beside a word that is as rare.
-const WORTH = { thing: 1.2, word: 1, number: 0.6, measure: 0.5, aside: 0.3 };
+const WORTH = { name: 1.2, word: 1, number: 0.6, measure: 0.5, aside: 0.3 };
 
 /*
  * A term is a word to find. These list what `known_words` files its matches under, surest first:
@@ -54,6 +54,8 @@ function wordTerm(each, search, vocabulary, lookalikes) {
     );
 
   const isMain = main?.words.includes(each);
+  // A word that is not English is most often a brand or a model.
+  const isName = isMain || !spelling.isEnglish(word);
   const isWhole =
     spelling.isRight(typed) || vocabulary.thingsNamed(word).length > 0;
   const [before, after] = [-1, 1].map(
@@ -94,7 +96,7 @@ function wordTerm(each, search, vocabulary, lookalikes) {
     isWhole,
     isUnfinished: !isWhole && (!after || typed.length > 3),
     isMain,
-    worth: isAside ? WORTH.aside : isMain ? WORTH.thing : WORTH.word,
+    worth: isAside ? WORTH.aside : isName ? WORTH.name : WORTH.word,
   };
 }
 
