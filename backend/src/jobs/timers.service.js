@@ -30,7 +30,7 @@ export class Timers {
     this.tick();
   }
 
-  @Interval(TICK_MS)
+  @Interval('timers', TICK_MS)
   tick() {
     for (const job of this.jobs) this.#queue(job);
   }

@@ -1,3 +1,4 @@
+import { SchedulerRegistry } from '@nestjs/schedule';
 import { ApiClient } from '../../../testing/api-client.js';
 import { newEmail, PASSWORD, signIn } from '../../../testing/factories.js';
 import { loggedCode } from '../../../testing/logged-code.js';
@@ -48,6 +49,8 @@ export async function startServer(env = {}, swaps = {}) {
     ...swaps,
   });
   afterFile(() => close().then(() => database.close()));
+  // A tick by the real clock would land in the middle of some test. Tests call `runTimers`.
+  app.get(SchedulerRegistry).deleteInterval('timers');
 
   const server = {
     app,
