@@ -4,8 +4,8 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { AppFrame } from './src/components/layout/AppFrame';
 import { ConfirmProvider } from './src/components/ui/Confirm';
 import { Navigation } from './src/navigation';
-import { watchConnection } from './src/services/connection';
-import { installOfflineShell } from './src/services/offline-shell';
+import { installOfflineShell } from './src/services/connection/offline-shell';
+import { watchConnection } from './src/services/connection/watch-connection';
 import { persistor, store } from './src/store';
 import { Themed } from './src/theme/Themed';
 

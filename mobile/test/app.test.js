@@ -2,9 +2,9 @@ import { act, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 import App from '../App';
-import { navigator } from '../src/navigation/navigator';
+import { signedOut } from '../src/api/events';
+import { navigator } from '../src/services/navigator';
 import { store } from '../src/store';
-import { signedOut } from '../src/store/events';
 import { serve, SESSION, USER } from './support/fake-server';
 import {
   fire,

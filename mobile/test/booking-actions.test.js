@@ -1,7 +1,7 @@
 import { chargesFor } from '@nearlend/rules/pricing';
 import { DAY, HOUR } from '@nearlend/rules/time';
 import { act, screen } from '@testing-library/react-native';
-import { navigator } from '../src/navigation/navigator';
+import { navigator } from '../src/services/navigator';
 import { USER } from './support/fake-server';
 import {
   CARD,

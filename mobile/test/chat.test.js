@@ -7,7 +7,7 @@ import {
   ScrollView,
   StyleSheet,
 } from 'react-native';
-import { navigator } from '../src/navigation/navigator';
+import { navigator } from '../src/services/navigator';
 import { serve, USER } from './support/fake-server';
 import { FakeWebSocket } from './support/fake-websocket';
 import {

@@ -7,7 +7,7 @@ import {
   periodOfDays,
   periodsOfDays,
   today,
-} from '../src/services/days';
+} from '../src/utils/days';
 
 const NOW = Date.parse('2027-01-07T20:00Z');
 jest.useFakeTimers({ now: NOW });

@@ -1,11 +1,11 @@
 import { DAY } from '@nearlend/rules/time';
 import fc from 'fast-check';
-import { periodsOfDays } from '../src/services/days';
 import {
   blockedDaysOf,
   fieldsForDays,
 } from '../src/services/listing/blocked-days';
 import { mergeLists } from '../src/services/listing/merge-lists';
+import { periodsOfDays } from '../src/utils/days';
 
 const NOW = Date.parse('2027-08-20T12:00Z');
 jest.useFakeTimers({ now: NOW });

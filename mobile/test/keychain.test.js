@@ -1,6 +1,6 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { accountCalls } from '../src/api/accounts';
-import { signOut } from '../src/services/sign-out';
+import { signOut } from '../src/services/session/sign-out';
 import { createStore } from '../src/store';
 import { serve, SESSION, USER } from './support/fake-server';
 

@@ -8,9 +8,9 @@ import {
 } from 'react-native';
 import App from '../App';
 import { accountCalls } from '../src/api/accounts';
-import { navigator } from '../src/navigation/navigator';
+import { sessionExpired, signedOut } from '../src/api/events';
+import { navigator } from '../src/services/navigator';
 import { store } from '../src/store';
-import { sessionExpired, signedOut } from '../src/store/events';
 import { serve, SESSION, USER } from './support/fake-server';
 
 jest.useFakeTimers();

@@ -109,7 +109,7 @@ describe('when the system ends the app behind the camera', () => {
 
   const visit = (app, ...screen) =>
     app.settle(() =>
-      require('../src/navigation/navigator').navigator.navigate(...screen),
+      require('../src/services/navigator').navigator.navigate(...screen),
     );
 
   test.each([

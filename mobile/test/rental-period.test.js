@@ -2,12 +2,12 @@ import { rentalPeriodProblems } from '@nearlend/rules/periods';
 import { DAY } from '@nearlend/rules/time';
 import { lightFormat } from 'date-fns/lightFormat';
 import fc from 'fast-check';
-import { daysAfter } from '../src/services/days';
 import {
   firstChoice,
   periodOf,
   withDayTapped,
-} from '../src/services/rental-period';
+} from '../src/screens/RequestFormScreen/rental-period';
+import { daysAfter } from '../src/utils/days';
 
 const at = (day, hour) => new Date(2027, 0, day, hour);
 const NOW = at(7, 15).getTime();

@@ -1,5 +1,5 @@
 import { HOUR } from '@nearlend/rules/time';
-import { learnServerTime, serverNow } from '../src/api/server-time';
+import { learnServerTime, serverNow } from '../src/utils/server-time';
 
 jest.useFakeTimers();
 

@@ -1,11 +1,11 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { baseQuery, post } from '../src/api';
 import { accountCalls } from '../src/api/accounts';
+import { sessionExpired } from '../src/api/events';
 import { itemCalls } from '../src/api/items';
 import { listingCalls } from '../src/api/listings';
 import { createStore } from '../src/store';
 import { connectionChanged } from '../src/store/connection';
-import { sessionExpired } from '../src/store/events';
 import { serve, SESSION, USER } from './support/fake-server';
 
 jest.useFakeTimers({ advanceTimers: true });

@@ -13,7 +13,7 @@ import NativeView from 'react-native/Libraries/Components/View/ViewNativeCompone
 import ShareIntents from 'react-native/Libraries/Share/NativeShareModule';
 import NativeAppearance from 'react-native/Libraries/Utilities/NativeAppearance';
 import { PaperProvider } from 'react-native-paper';
-import { MomentInput } from '../src/components/form/MomentInput';
+import { MomentInput } from '../src/screens/RequestFormScreen/components/MomentInput';
 import { store } from '../src/store';
 import { toastShown } from '../src/store/toast';
 import { DARK, LIGHT } from '../src/theme/palettes';

@@ -1,5 +1,5 @@
-import { writeTokens } from '../services/token-storage';
 import { api, patch, post } from '.';
+import { writeTokens } from './token-storage';
 
 const postTo =
   (url) =>

@@ -1,13 +1,13 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { addListener } from '@reduxjs/toolkit';
-import { newId } from '../services/ids';
+import { newId } from '../utils/ids';
 import {
   connectionDoubted,
   RECONNECT_TO_CONTINUE,
   serverAnswered,
   sessionExpired,
   writeLeftInDoubt,
-} from '../store/events';
+} from './events';
 import {
   call,
   isSignedOut,

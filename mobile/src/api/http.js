@@ -1,8 +1,8 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import axios from 'axios';
-import { readTokens, writeTokens } from '../services/token-storage';
+import { learnServerTime } from '../utils/server-time';
 import { SERVER_URL } from './server-address';
-import { learnServerTime } from './server-time';
+import { readTokens, writeTokens } from './token-storage';
 
 export const TIMEOUT_MS = 15_000;
 const PROBE_TIMEOUT_MS = 5000;

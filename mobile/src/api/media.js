@@ -1,14 +1,13 @@
-import { formPartOf } from '../services/photos/photo-files';
 import { baseQuery, post } from '.';
 
 // A photo on a weak signal takes far longer than any other call.
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** `store` holds `dispatch`, `getState` and an abort `signal`. Gives `{ data }` or `{ error }`. */
-export function uploadPhoto({ file, purpose, onProgress }, store) {
+export function uploadPhoto({ formPart, purpose, onProgress }, store) {
   const form = new FormData();
   form.append('purpose', purpose);
-  form.append('file', formPartOf(file));
+  form.append('file', formPart);
   return baseQuery(
     {
       ...post('/media', form),

@@ -4,8 +4,8 @@ import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { NO_ANSWER } from '../api/http';
-import { newId } from '../services/ids';
 import { toastShown } from '../store/toast';
+import { newId } from '../utils/ids';
 import { useFailure } from './useFailure';
 import { useIsMounted } from './useIsMounted';
 

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useContext, useRef } from 'react';
-import { useConfirm } from '../components/ui/Confirm';
 import { WritesUnderWay } from './screen-writes';
+import { useConfirm } from './useConfirm';
 
 const NOT_SAVED = {
   title: 'Discard your changes?',

@@ -1,8 +1,8 @@
 import { formatMoney, parsePrice } from '@nearlend/rules/money';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { LOCALE } from '../services/format';
 import { selectInstallation } from '../store/device';
+import { LOCALE } from '../utils/format';
 
 export function useMoney() {
   const { currency } = useSelector(selectInstallation);

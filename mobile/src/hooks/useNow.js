@@ -1,5 +1,5 @@
 import { useEffect, useReducer } from 'react';
-import { onClockCorrected, serverNow } from '../api/server-time';
+import { onClockCorrected, serverNow } from '../utils/server-time';
 
 const TICK_MS = 15_000;
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { socket } from '../services/socket';
+import { socket } from '../services/connection/socket';
 import { useLatest } from './useLatest';
 
 export function useSocketEvent(event, onEvent) {

@@ -5,17 +5,17 @@ import { useSelector } from 'react-redux';
 import { accountCalls } from '../api/accounts';
 import { Screen } from '../components/layout/Screen';
 import { Loaded } from '../components/ui/Loaded';
-import { useSignedInServices } from '../hooks/useSignedInServices';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { navigator } from '../services/navigator';
+import { endLaunch } from '../services/session/pending-link';
 import { selectInstallation } from '../store/device';
 import { selectUser } from '../store/session';
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
 import { TapShield } from './TapShield';
+import { useSignOutDuties } from './hooks/useSignOutDuties';
+import { useSignedInServices } from './hooks/useSignedInServices';
 import { linking } from './links';
-import { navigator } from './navigator';
-import { endLaunch } from './pending-link';
-import { useSignOutDuties } from './useSignOutDuties';
 
 const documentTitle = {
   formatter: (options) =>

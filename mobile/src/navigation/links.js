@@ -1,5 +1,5 @@
 import { SERVER_URL } from '../api/server-address';
-import { getInitialURL } from './pending-link';
+import { getInitialURL } from '../services/session/pending-link';
 
 export const linking = {
   prefixes: ['nearlend://', SERVER_URL],
@@ -32,5 +32,3 @@ export const linking = {
     },
   },
 };
-
-export const linkToItem = (id) => `${SERVER_URL}/items/${id}`;

@@ -1,8 +1,8 @@
 import { distanceKm } from '@nearlend/rules/geography';
 import { LIMITS } from '@nearlend/rules/limits';
 import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { sessionExpired, signedOut } from '../api/events';
 import { itemCalls } from '../api/items';
-import { sessionExpired, signedOut } from './events';
 import { selectUser } from './session';
 
 export const Where = Object.freeze({

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { signedOut } from './events';
+import { signedOut } from '../api/events';
 
 const NEW = 'new';
 

@@ -6,11 +6,11 @@ import {
 } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { api } from '../api';
+import { sessionExpired, signedOut } from '../api/events';
 import { browsingSlice } from './browsing';
 import { connectionSlice } from './connection';
 import { deviceSlice } from './device';
 import { draftsSlice } from './drafts';
-import { sessionExpired, signedOut } from './events';
 import { spreadItemNews } from './item-news';
 import { boundCache } from './offline-cache';
 import { outboxSlice } from './outbox';

@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { accountCalls } from '../api/accounts';
-import { sessionExpired, signedOut } from './events';
+import { sessionExpired, signedOut } from '../api/events';
 
 const {
   createAccount,

@@ -1,7 +1,7 @@
 import { LIMITS } from '@nearlend/rules/limits';
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { createTransform } from 'redux-persist';
-import { sessionExpired, signedOut } from './events';
+import { sessionExpired, signedOut } from '../api/events';
 
 export const RECENT_MESSAGES = LIMITS.pageSizeMax;
 // Android's storage holds about 2 MB a row, and a character can take 3 bytes.

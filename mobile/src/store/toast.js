@@ -1,5 +1,5 @@
 import { createSlice, isAnyOf, nanoid } from '@reduxjs/toolkit';
-import { sessionExpired, signedOut } from './events';
+import { sessionExpired, signedOut } from '../api/events';
 
 export const toastSlice = createSlice({
   name: 'toast',

@@ -2,8 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import App from '../../App';
 import { accountCalls } from '../../src/api/accounts';
+import { signedOut } from '../../src/api/events';
 import { store } from '../../src/store';
-import { signedOut } from '../../src/store/events';
 import { serve, SESSION, USER } from './fake-server';
 
 export const CARD = {

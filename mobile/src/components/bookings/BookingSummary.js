@@ -2,10 +2,10 @@ import { otherParty } from '@nearlend/rules/booking-flow';
 import { lenderShare } from '@nearlend/rules/pricing';
 import { Party } from '@nearlend/rules/vocabulary';
 import { useMoney } from '../../hooks/useMoney';
-import { formatPeriod } from '../../services/format';
-import { Card, Row, Stack } from '../layout/Stack';
+import { formatPeriod } from '../../utils/format';
 import { nameOf } from '../profile/MemberRow';
 import { Thumbnail } from '../ui/Photo';
+import { Card, Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { BookingTag } from './BookingTag';
 

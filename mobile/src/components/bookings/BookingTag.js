@@ -1,6 +1,6 @@
 import { awaitsNoShowAnswer, isDisputed } from '@nearlend/rules/booking-flow';
 import { BookingStatus, Party } from '@nearlend/rules/vocabulary';
-import { capitalized } from '../../services/format';
+import { capitalized } from '../../utils/format';
 import { Tag } from '../ui/Tag';
 
 const TONES = {

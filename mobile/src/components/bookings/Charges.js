@@ -1,6 +1,6 @@
 import { describeUnits, FEE_PERCENT } from '@nearlend/rules/pricing';
 import { useMoney } from '../../hooks/useMoney';
-import { Card, Row } from '../layout/Stack';
+import { Card, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 export function AmountLine({ label, cents, strong, tone }) {

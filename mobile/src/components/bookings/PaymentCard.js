@@ -3,7 +3,7 @@ import { FEE_PERCENT, lenderShare } from '@nearlend/rules/pricing';
 import { MoneyMove, Party, PaymentState } from '@nearlend/rules/vocabulary';
 import { Divider } from 'react-native-paper';
 import { useMoney } from '../../hooks/useMoney';
-import { Card } from '../layout/Stack';
+import { Card } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { AmountLine, Charges, SubtotalLine } from './Charges';
 

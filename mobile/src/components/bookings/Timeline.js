@@ -1,7 +1,7 @@
 import { Role } from '@nearlend/rules/vocabulary';
-import { formatMoment } from '../../services/format';
-import { Card, Row, Stack } from '../layout/Stack';
+import { formatMoment } from '../../utils/format';
 import { Icon } from '../ui/Icon';
+import { Card, Row, Stack } from '../ui/Stack';
 import { Heading, Text } from '../ui/Text';
 
 const EVENTS = {

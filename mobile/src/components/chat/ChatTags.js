@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { selectHasFailed } from '../../store/outbox';
-import { Row } from '../layout/Stack';
+import { Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 
 /** What in a chat needs the member. */

@@ -1,9 +1,9 @@
 import { partyOf } from '@nearlend/rules/booking-flow';
 import { useSeenNotices } from '../../hooks/useSeenNotices';
-import { capitalized, formatMoment } from '../../services/format';
-import { Card, Row } from '../layout/Stack';
+import { capitalized, formatMoment } from '../../utils/format';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { InfoRow } from '../ui/InfoRow';
+import { Card, Row } from '../ui/Stack';
 import { Heading, Text } from '../ui/Text';
 import { CLAIM_TYPE_NAMES, ClaimTags } from './ClaimTags';
 

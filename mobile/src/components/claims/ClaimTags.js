@@ -1,8 +1,8 @@
 import { isOverdue, isUndecided } from '@nearlend/rules/claims';
 import { ClaimStatus, ClaimType } from '@nearlend/rules/vocabulary';
 import { useNow } from '../../hooks/useNow';
-import { capitalized } from '../../services/format';
-import { Row } from '../layout/Stack';
+import { capitalized } from '../../utils/format';
+import { Row } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 
 export const CLAIM_TYPE_NAMES = {

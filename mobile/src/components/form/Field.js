@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { View } from 'react-native';
 import { useScroll } from '../layout/Scroll';
-import { Row } from '../layout/Stack';
+import { Row } from '../ui/Stack';
 import { Problem, Text } from '../ui/Text';
 
 /** A label, a control, and its error or hint. `name` lets the page scroll to it. */

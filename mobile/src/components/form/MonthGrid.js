@@ -1,11 +1,11 @@
 import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
-import { aYearAhead, startOfDay, today } from '../../services/days';
-import { LOCALE } from '../../services/format';
 import { centred, stylesHook, TOUCH } from '../../theme';
-import { Row } from '../layout/Stack';
+import { aYearAhead, startOfDay, today } from '../../utils/days';
+import { LOCALE } from '../../utils/format';
 import { IconButton } from '../ui/Button';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 

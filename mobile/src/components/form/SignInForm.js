@@ -6,8 +6,8 @@ import { useOnline } from '../../hooks/useOnline';
 import { column } from '../../theme';
 import { Screen } from '../layout/Screen';
 import { Scroll } from '../layout/Scroll';
-import { Stack } from '../layout/Stack';
 import { Button, IconButton } from '../ui/Button';
+import { Stack } from '../ui/Stack';
 import { Problem } from '../ui/Text';
 import { FormText } from './TextField';
 

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import { useColors } from '../../theme';
 import { useScroll } from '../layout/Scroll';
-import { Row } from '../layout/Stack';
+import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Field } from './Field';
 import { useFieldBox } from './field-box';

@@ -2,8 +2,8 @@ import { useCallback } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useOpenItem } from '../../hooks/useOpenItem';
 import { WIDTH } from '../../theme';
-import { Row } from '../layout/Stack';
 import { HALF_GAP, PagedList } from '../ui/PagedList';
+import { Row } from '../ui/Stack';
 import { CardSkeleton, ItemCard } from './ItemCard';
 
 const NARROWEST_CARD = 330;

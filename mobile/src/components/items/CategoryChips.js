@@ -1,7 +1,7 @@
 import { Category } from '@nearlend/rules/vocabulary';
 import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { choicesOf } from '../../services/format';
+import { choicesOf } from '../../utils/format';
 import { Chip, ChipRow } from '../ui/Chip';
 
 const CHOICES = [{ value: undefined, label: 'All' }, ...choicesOf(Category)];

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { formatDistance } from '../../services/format';
 import { raised, RADIUS, stylesHook } from '../../theme';
-import { Row, Stack } from '../layout/Stack';
+import { formatDistance } from '../../utils/format';
 import { Icon } from '../ui/Icon';
 import { Photo } from '../ui/Photo';
 import { Rating } from '../ui/Rating';
+import { Row, Stack } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 import { Heading, Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { capitalized, formatDistance } from '../../services/format';
 import { GUTTER } from '../../theme';
-import { Card, Row, Stack } from '../layout/Stack';
+import { capitalized, formatDistance } from '../../utils/format';
 import { PlaceRow } from '../location/PlaceRow';
 import { Carousel } from '../photos/Carousel';
 import { PhotoViewer } from '../photos/PhotoViewer';
 import { MemberRow } from '../profile/MemberRow';
 import { InfoRow } from '../ui/InfoRow';
 import { Rating } from '../ui/Rating';
+import { Card, Row, Stack } from '../ui/Stack';
 import { Heading, Text } from '../ui/Text';
 
 function Facts({ item }) {

@@ -1,6 +1,6 @@
 import { chargesFor } from '@nearlend/rules/pricing';
 import { useMoney } from '../../hooks/useMoney';
-import { Stack } from '../layout/Stack';
+import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Price } from './Price';
 

@@ -1,8 +1,8 @@
 import { LIMITS } from '@nearlend/rules/limits';
 import { useDispatch, useSelector } from 'react-redux';
 import { areaChosen, selectArea } from '../../store/browsing';
-import { Stack } from '../layout/Stack';
 import { Button } from '../ui/Button';
+import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 export function WidenButton({ kind }) {

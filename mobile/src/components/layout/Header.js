@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { GUTTER, stylesHook } from '../../theme';
 import { IconButton } from '../ui/Button';
+import { Row } from '../ui/Stack';
 import { Heading, Text } from '../ui/Text';
-import { Row } from './Stack';
 
 export function TabHeader({ title, children }) {
   return (

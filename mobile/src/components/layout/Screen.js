@@ -2,8 +2,8 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, GUTTER, stylesHook, WIDTH } from '../../theme';
-import { BannerHeight, useTopRoom } from './banner-height';
-import { ContentWidth } from './content-width';
+import { BannerHeight, useTopRoom } from '../ui/banner-height';
+import { ContentWidth } from '../ui/content-width';
 
 /** A page clear of the system bars and the keyboard. `footer` sticks to the bottom. */
 export function Screen({ header, footer, wide, bleed, children }) {

@@ -8,7 +8,7 @@ import {
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../../theme';
-import { useSideRoom } from './content-width';
+import { useSideRoom } from '../ui/content-width';
 
 const MARGIN = 16;
 

@@ -9,13 +9,13 @@ import {
   Where,
 } from '../../store/browsing';
 import { Field } from '../form/Field';
-import { Stack } from '../layout/Stack';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { RadioRow } from '../ui/InfoRow';
 import { Segments } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
 import { Spinner } from '../ui/Spinner';
+import { Stack } from '../ui/Stack';
 import { Problem } from '../ui/Text';
 import { PinPicker } from './PinPicker';
 

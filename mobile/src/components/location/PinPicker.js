@@ -5,10 +5,10 @@ import { selectFix, selectHome } from '../../store/browsing';
 import { centred, covering } from '../../theme';
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
-import { Row } from '../layout/Stack';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Overlay } from '../ui/Overlay';
+import { Row } from '../ui/Stack';
 import { Problem, Text } from '../ui/Text';
 import { PlaceMap } from './PlaceMap';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Row } from '../layout/Stack';
 import { Thumbnail } from '../ui/Photo';
+import { Row } from '../ui/Stack';
 import { Touch } from '../ui/Touch';
 import { PhotoViewer } from './PhotoViewer';
 

@@ -4,10 +4,10 @@ import { usePhotoDrops } from '../../hooks/usePhotoDrops';
 import { PhotoSource } from '../../services/photos/pick-photos';
 import { WIDTH } from '../../theme';
 import { Field } from '../form/Field';
-import { Row } from '../layout/Stack';
 import { Button } from '../ui/Button';
 import { Photo } from '../ui/Photo';
 import { Sheet } from '../ui/Sheet';
+import { Row } from '../ui/Stack';
 import { Problem } from '../ui/Text';
 import { AddTile, PhotoTile } from './PhotoTile';
 

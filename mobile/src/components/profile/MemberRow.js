@@ -1,6 +1,6 @@
-import { Row, Stack } from '../layout/Stack';
 import { Avatar } from '../ui/Photo';
 import { Rating } from '../ui/Rating';
+import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 /** An account made through the API may have no name yet. */

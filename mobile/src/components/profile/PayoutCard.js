@@ -1,9 +1,9 @@
 import { useSelector } from 'react-redux';
 import { usePayoutSetup } from '../../hooks/usePayoutSetup';
 import { selectUser } from '../../store/session';
-import { Card } from '../layout/Stack';
 import { Button } from '../ui/Button';
 import { InfoRow } from '../ui/InfoRow';
+import { Card } from '../ui/Stack';
 import { Tag } from '../ui/Tag';
 
 export function PayoutCard() {

@@ -4,10 +4,10 @@ import { PhotoState } from '../../store/photos';
 import { ButtonField } from '../form/ButtonField';
 import { FormScreen } from '../form/FormScreen';
 import { FormText } from '../form/TextField';
-import { Row, Stack } from '../layout/Stack';
 import { HomePicker } from '../location/HomePicker';
 import { Button } from '../ui/Button';
 import { Avatar } from '../ui/Photo';
+import { Row, Stack } from '../ui/Stack';
 import { Problem } from '../ui/Text';
 import { PayoutCard } from './PayoutCard';
 

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
-import { signOut } from '../../services/sign-out';
+import { useConfirm } from '../../hooks/useConfirm';
+import { signOut } from '../../services/session/sign-out';
 import { Button } from '../ui/Button';
-import { useConfirm } from '../ui/Confirm';
 
 export function SignOutButton({ kind = 'danger' }) {
   const dispatch = useDispatch();

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
+import { RECONNECT_TO_CONTINUE } from '../../api/events';
 import { useAction } from '../../hooks/useAction';
-import { RECONNECT_TO_CONTINUE } from '../../store/events';
 import { centred, covering, RADIUS, stylesHook, TOUCH } from '../../theme';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';

@@ -1,8 +1,8 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { column } from '../../theme';
-import { Stack } from '../layout/Stack';
 import { Button } from './Button';
 import { IconDisc } from './Icon';
+import { Stack } from './Stack';
 import { Heading, Text } from './Text';
 
 const FRAME = { ...column(380), paddingHorizontal: 16, paddingVertical: 48 };

@@ -1,6 +1,6 @@
 import { TOUCH } from '../../theme';
-import { Row, Stack } from '../layout/Stack';
 import { Icon, IconDisc } from './Icon';
+import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touch } from './Touch';
 

@@ -1,6 +1,6 @@
 import { Modal } from 'react-native';
 import { useTapShield } from '../../hooks/useTapShield';
-import { BannerHeight } from '../layout/banner-height';
+import { BannerHeight } from './banner-height';
 
 // On the web, Modal brings the focus trap and the Escape key.
 export function Overlay({ name, onClose, children }) {

@@ -6,13 +6,13 @@ import { useOnline } from '../../hooks/useOnline';
 import { useResume } from '../../hooks/useResume';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { GUTTER, useColors } from '../../theme';
-import { Stack } from '../layout/Stack';
-import { useSideRoom } from '../layout/content-width';
 import { Button, IconButton } from './Button';
 import { FailedState } from './EmptyState';
 import { Waiting } from './Loaded';
 import { Spinner } from './Spinner';
+import { Stack } from './Stack';
 import { Problem, Text } from './Text';
+import { useSideRoom } from './content-width';
 
 // Rows are padded by half a gap each, which also spaces the columns of a grid.
 export const HALF_GAP = 6;

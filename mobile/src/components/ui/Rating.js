@@ -1,5 +1,5 @@
-import { Row } from '../layout/Stack';
 import { Icon } from './Icon';
+import { Row } from './Stack';
 import { Text } from './Text';
 
 const ratingInWords = ({ ratingAvg, ratingCount }) =>

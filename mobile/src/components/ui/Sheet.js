@@ -15,9 +15,9 @@ import {
   stylesHook,
   WIDTH,
 } from '../../theme';
-import { Row } from '../layout/Stack';
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
+import { Row } from './Stack';
 import { Heading } from './Text';
 
 /** A bottom sheet on a phone, and a centred dialog in a wide window. */

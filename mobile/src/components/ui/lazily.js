@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { Stack } from '../layout/Stack';
 import { Button } from './Button';
 import { Spinner } from './Spinner';
+import { Stack } from './Stack';
 import { Text } from './Text';
 
 /** A component whose code loads when it is first shown. Unlike `React.lazy`, a failed load can be tried again. */

@@ -9,15 +9,15 @@ import {
 import { LoadedScreen } from '../../components/layout/LoadedScreen';
 import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
-import { Card } from '../../components/layout/Stack';
 import { PlaceRow } from '../../components/location/PlaceRow';
 import { MemberRow } from '../../components/profile/MemberRow';
 import { InfoRow } from '../../components/ui/InfoRow';
+import { Card } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useBooking } from '../../hooks/useBooking';
 import { useNow } from '../../hooks/useNow';
 import { useSeenNotices } from '../../hooks/useSeenNotices';
-import { capitalized } from '../../services/format';
+import { capitalized } from '../../utils/format';
 import { Actions } from './components/Actions';
 import { NextStep } from './components/NextStep';
 

@@ -15,8 +15,8 @@ import {
 } from '../../components/ui/PagedList';
 import { Segments } from '../../components/ui/Segments';
 import { Heading } from '../../components/ui/Text';
-import { capitalized, choicesOf } from '../../services/format';
 import { GUTTER } from '../../theme';
+import { capitalized, choicesOf } from '../../utils/format';
 
 const EMPTY = {
   [BookingSide.BORROWING]: {

@@ -11,16 +11,16 @@ import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormText } from '../../components/form/TextField';
 import { LoadedScreen } from '../../components/layout/LoadedScreen';
-import { Card } from '../../components/layout/Stack';
 import { PhotosField } from '../../components/photos/PhotosField';
 import { RadioRow } from '../../components/ui/InfoRow';
+import { Card } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useBooking } from '../../hooks/useBooking';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useNow } from '../../hooks/useNow';
 import { useScreenPhotos } from '../../hooks/usePhotoList';
-import { formatMoment } from '../../services/format';
+import { formatMoment } from '../../utils/format';
 
 const ICONS = {
   [ClaimType.DAMAGED]: 'hammer-outline',

@@ -1,7 +1,7 @@
 import { Header } from '../../components/layout/Header';
 import { ProfileForm } from '../../components/profile/ProfileForm';
-import { useProfileForm } from '../../components/profile/useProfileForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useProfileForm } from '../../hooks/useProfileForm';
 
 export function EditProfileScreen({ navigation }) {
   const profile = useProfileForm();

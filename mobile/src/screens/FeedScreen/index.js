@@ -11,20 +11,20 @@ import {
 } from '../../components/items/search-pill';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { Stack } from '../../components/layout/Stack';
 import { AreaChip } from '../../components/location/AreaChip';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Icon } from '../../components/ui/Icon';
 import { RefreshButton, reloadList } from '../../components/ui/PagedList';
+import { Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
-import { useFeed } from '../../hooks/useFeed';
 import { useFollowDevice } from '../../hooks/useLocate';
 import { useOnline } from '../../hooks/useOnline';
 import { selectArea } from '../../store/browsing';
 import { useStyles } from './FeedScreen.styles';
 import { NotCached, SavedElsewhere } from './components/CacheNotes';
+import { useFeed } from './hooks/useFeed';
 
 export function FeedScreen({ navigation }) {
   const styles = useStyles();

@@ -2,7 +2,6 @@ import { chatCalls } from '../../api/chats';
 import { ChatTags } from '../../components/chat/ChatTags';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { Card, Row, Stack } from '../../components/layout/Stack';
 import { nameOf } from '../../components/profile/MemberRow';
 import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -13,8 +12,9 @@ import {
   reloadList,
 } from '../../components/ui/PagedList';
 import { Thumbnail } from '../../components/ui/Photo';
+import { Card, Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { formatDay } from '../../services/format';
+import { formatDay } from '../../utils/format';
 
 function Thread({
   chat: { id, cardUrl, title, otherParty, lastMessage, unreadCount, activeAt },

@@ -1,18 +1,18 @@
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import { useDispatch } from 'react-redux';
+import { SERVER_URL } from '../../api/server-address';
 import { ItemPresentation } from '../../components/items/ItemPresentation';
 import { PriceWithFees } from '../../components/items/PriceWithFees';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
-import { Card, Row } from '../../components/layout/Stack';
-import { useTopRoom } from '../../components/layout/banner-height';
-import { useSideRoom } from '../../components/layout/content-width';
 import { Button, IconButton } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Loaded } from '../../components/ui/Loaded';
+import { Card, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { linkToItem } from '../../navigation/links';
+import { useTopRoom } from '../../components/ui/banner-height';
+import { useSideRoom } from '../../components/ui/content-width';
 import { shareLink } from '../../services/share';
 import { toastShown } from '../../store/toast';
 import { useStyles } from './ItemDetailScreen.styles';
@@ -56,7 +56,7 @@ export function ItemDetailScreen({
   }
 
   async function share() {
-    const url = linkToItem(id);
+    const url = `${SERVER_URL}/items/${id}`;
     const copied = await shareLink({ title: item.title, url }).catch(
       () => void dispatch(toastShown(url)),
     );

@@ -1,15 +1,15 @@
 import { chatCalls } from '../../api/chats';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { Card, Row } from '../../components/layout/Stack';
 import { IconButton } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { HALF_GAP, PagedList, useEntries } from '../../components/ui/PagedList';
+import { Card, Row } from '../../components/ui/Stack';
 import { Tag } from '../../components/ui/Tag';
 import { Problem, Text } from '../../components/ui/Text';
 import { useFailure } from '../../hooks/useFailure';
-import { formatMoment } from '../../services/format';
 import { screenOfNotice } from '../../services/notifications';
+import { formatMoment } from '../../utils/format';
 import { useSeenOnSight } from './hooks/useSeenOnSight';
 
 export function NoticesScreen({ navigation }) {

@@ -1,7 +1,7 @@
 import { Header } from '../../components/layout/Header';
 import { ProfileForm } from '../../components/profile/ProfileForm';
 import { SignOutButton } from '../../components/profile/SignOutButton';
-import { useProfileForm } from '../../components/profile/useProfileForm';
+import { useProfileForm } from '../../hooks/useProfileForm';
 
 export function ProfileSetupScreen() {
   const profile = useProfileForm();

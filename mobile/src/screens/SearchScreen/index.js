@@ -7,10 +7,9 @@ import { CardSkeletons } from '../../components/items/CardList';
 import { CategoryChips } from '../../components/items/CategoryChips';
 import { NoPlace } from '../../components/items/NoPlace';
 import { Screen } from '../../components/layout/Screen';
-import { Row, Stack } from '../../components/layout/Stack';
 import { IconButton } from '../../components/ui/Button';
+import { Row, Stack } from '../../components/ui/Stack';
 import { useDebounced } from '../../hooks/useDebounced';
-import { filtersOf, queryOf } from '../../services/search-filters';
 import { searchMade, selectArea } from '../../store/browsing';
 import { useStyles } from './SearchScreen.styles';
 import { FilterChips } from './components/FilterChips';
@@ -19,6 +18,7 @@ import { RecentSearches } from './components/RecentSearches';
 import { Results } from './components/Results';
 import { SearchBox } from './components/SearchBox';
 import { Suggestions } from './components/Suggestions';
+import { filtersOf, queryOf } from './search-filters';
 
 const TYPING_PAUSE_MS = 150;
 

@@ -10,8 +10,8 @@ import {
   SignInPage,
   SubmitRow,
 } from '../../components/form/SignInForm';
-import { Stack } from '../../components/layout/Stack';
 import { Button } from '../../components/ui/Button';
+import { Stack } from '../../components/ui/Stack';
 import { Tag } from '../../components/ui/Tag';
 import { Heading, Problem, Text } from '../../components/ui/Text';
 import { useCheckedForm } from '../../hooks/useCheckedForm';

@@ -4,9 +4,9 @@ import { messagesFailed, selectUnsent } from '../../store/outbox';
 import { PhotoState } from '../../store/photos';
 import { messageArrived } from '../../store/threads';
 import { toastShown } from '../../store/toast';
+import { ask } from '../connection/socket';
 import { resumePhoto } from '../photos/resume-photos';
 import { awaitPhotos } from '../photos/uploads';
-import { ask } from '../socket';
 import { catchUp } from './threads';
 
 const TRIES = 2;

@@ -8,7 +8,7 @@ import {
 import { photoByKey, PhotoState } from '../../store/photos';
 import { selectUser } from '../../store/session';
 import { selectMessages } from '../../store/threads';
-import { newId } from '../ids';
+import { newId } from '../../utils/ids';
 import { discardPhotos, sendPhoto } from '../photos/uploads';
 import { deliver, selectWaiting } from './deliver';
 

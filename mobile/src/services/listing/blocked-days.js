@@ -1,14 +1,14 @@
 import { mergePeriods, subtractPeriods } from '@nearlend/rules/periods';
 import { millis } from '@nearlend/rules/time';
-import { serverNow } from '../../api/server-time';
 import {
   dayOf,
   daysOfPeriods,
   deviceZone,
   periodsOfDays,
   startOfDay,
-} from '../days';
-import { formatDay } from '../format';
+} from '../../utils/days';
+import { formatDay } from '../../utils/format';
+import { serverNow } from '../../utils/server-time';
 
 const DAYS_NAMED = 3;
 

@@ -3,9 +3,9 @@ import { ITEM_FIELDS } from '@nearlend/rules/fields';
 import { parsePrice, priceAsTyped } from '@nearlend/rules/money';
 import { PriceUnit } from '@nearlend/rules/vocabulary';
 import { shallowEqual } from 'react-redux';
-import { today } from '../days';
-import { LOCALE } from '../format';
-import { newId } from '../ids';
+import { today } from '../../utils/days';
+import { LOCALE } from '../../utils/format';
+import { newId } from '../../utils/ids';
 import { blockedDaysOf, clashProblem, fieldsForDays } from './blocked-days';
 import { mergeLists } from './merge-lists';
 

@@ -1,5 +1,4 @@
 import { NO_ANSWER } from '../../api/http';
-import { navigator } from '../../navigation/navigator';
 import {
   partsOfName,
   runEnded,
@@ -7,6 +6,7 @@ import {
   selectProgress,
 } from '../../store/drafts';
 import { toastShown } from '../../store/toast';
+import { navigator } from '../navigator';
 
 /** The form works out for itself what is wrong, so that no message outlives its cause. */
 export const INCOMPLETE = { code: 'incomplete' };

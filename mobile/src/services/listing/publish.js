@@ -6,7 +6,7 @@ import {
   selectOwnDraftNames,
   selectProgress,
 } from '../../store/drafts';
-import { newId } from '../ids';
+import { newId } from '../../utils/ids';
 import { failRun, isInDoubt, NOT_ARRIVED, STOPPED_LATE } from './failures';
 import { sendDraft } from './send-draft';
 import { settleDraft } from './settle';

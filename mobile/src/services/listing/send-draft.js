@@ -11,7 +11,7 @@ import {
   Sent,
 } from '../../store/drafts';
 import { toastShown } from '../../store/toast';
-import { newId } from '../ids';
+import { newId } from '../../utils/ids';
 import { awaitPhotos, sendPhoto } from '../photos/uploads';
 import { changesLists, requestOf } from './draft';
 import { INCOMPLETE } from './failures';

@@ -16,7 +16,7 @@ import {
   Sent,
 } from '../../store/drafts';
 import { toastShown } from '../../store/toast';
-import { newId } from '../ids';
+import { newId } from '../../utils/ids';
 import { discardPhotos } from '../photos/uploads';
 import { blockedDaysOf } from './blocked-days';
 import { changeDraft } from './draft';

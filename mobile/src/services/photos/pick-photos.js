@@ -1,6 +1,6 @@
-import { navigator } from '../../navigation/navigator';
 import { pickRecovered } from '../../store/photos';
 import { selectUser } from '../../store/session';
+import { navigator } from '../navigator';
 import { openPicker, takeInterruptedPick } from './open-picker';
 
 export const PhotoSource = Object.freeze({

@@ -12,7 +12,8 @@ import {
   PhotoState,
 } from '../../store/photos';
 import { selectUser } from '../../store/session';
-import { newId } from '../ids';
+import { newId } from '../../utils/ids';
+import { formPartOf } from './photo-files';
 import { preparePhoto, removeKept } from './prepare-photo';
 
 /* Takes each picked photo through keep, compress and upload, whichever screen is open. */
@@ -51,7 +52,7 @@ async function upload(key, file, store) {
       return { error: REFUSALS.NOT_SIGNED_IN };
     return uploadPhoto(
       {
-        file,
+        formPart: formPartOf(file),
         purpose,
         onProgress: (progress) => dispatch(photoProgressed({ key, progress })),
       },

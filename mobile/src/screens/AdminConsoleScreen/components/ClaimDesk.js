@@ -10,15 +10,15 @@ import { ClaimDetails } from '../../../components/claims/ClaimDetails';
 import { Field } from '../../../components/form/Field';
 import { FormText } from '../../../components/form/TextField';
 import { Scroll } from '../../../components/layout/Scroll';
-import { Card, Row } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
-import { useConfirm } from '../../../components/ui/Confirm';
 import { Loaded } from '../../../components/ui/Loaded';
 import { Segments } from '../../../components/ui/Segments';
+import { Card, Row } from '../../../components/ui/Stack';
 import { Problem } from '../../../components/ui/Text';
+import { useConfirm } from '../../../hooks/useConfirm';
 import { useFailure } from '../../../hooks/useFailure';
 import { useOnline } from '../../../hooks/useOnline';
-import { capitalized, choicesOf } from '../../../services/format';
+import { capitalized, choicesOf } from '../../../utils/format';
 import { useDraftForm } from '../hooks/useDraftForm';
 import { Leftovers } from './Leftovers';
 

@@ -10,15 +10,15 @@ import { Timeline } from '../../../components/bookings/Timeline';
 import { Field } from '../../../components/form/Field';
 import { FormText } from '../../../components/form/TextField';
 import { Scroll } from '../../../components/layout/Scroll';
-import { Card, Stack } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
-import { useConfirm } from '../../../components/ui/Confirm';
 import { RadioRow } from '../../../components/ui/InfoRow';
 import { Loaded } from '../../../components/ui/Loaded';
+import { Card, Stack } from '../../../components/ui/Stack';
 import { Problem } from '../../../components/ui/Text';
+import { useConfirm } from '../../../hooks/useConfirm';
 import { useMoney } from '../../../hooks/useMoney';
 import { useSeenNotices } from '../../../hooks/useSeenNotices';
-import { capitalized } from '../../../services/format';
+import { capitalized } from '../../../utils/format';
 import { useDraftForm } from '../hooks/useDraftForm';
 import { Leftovers } from './Leftovers';
 

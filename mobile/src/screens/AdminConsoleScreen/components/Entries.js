@@ -4,10 +4,10 @@ import {
   CLAIM_TYPE_NAMES,
   ClaimTags,
 } from '../../../components/claims/ClaimTags';
-import { Row } from '../../../components/layout/Stack';
+import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { useMoney } from '../../../hooks/useMoney';
-import { capitalized, formatMoment } from '../../../services/format';
+import { capitalized, formatMoment } from '../../../utils/format';
 
 /* What each queue shows under an entry's title. */
 

@@ -1,5 +1,5 @@
-import { Card } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Stack';
 import { Problem, Text } from '../../../components/ui/Text';
 
 /** What is left in the forms of a case that was closed under the agent's hands. `why` says what happened. */

@@ -1,11 +1,11 @@
 import { AgentQueue, QueueState } from '@nearlend/rules/vocabulary';
 import { claimCalls } from '../../../api/claims';
-import { Card, Stack } from '../../../components/layout/Stack';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { PagedList } from '../../../components/ui/PagedList';
 import { Segments } from '../../../components/ui/Segments';
+import { Card, Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
-import { choicesOf } from '../../../services/format';
+import { choicesOf } from '../../../utils/format';
 import { useStyles } from '../AdminConsoleScreen.styles';
 import { QUEUES } from '../queues';
 

@@ -8,12 +8,12 @@ import { reviewRefusal } from '@nearlend/rules/reviews';
 import { millis } from '@nearlend/rules/time';
 import { BookingAction, BookingStatus } from '@nearlend/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
-import { ChatButton } from '../../../components/chat/ChatButton';
-import { Stack } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
+import { Stack } from '../../../components/ui/Stack';
 import { Problem } from '../../../components/ui/Text';
 import { useBookingAction } from '../hooks/useBookingAction';
 import { AnotherCard } from './AnotherCard';
+import { ChatButton } from './ChatButton';
 import { NoteSheet } from './NoteSheet';
 
 const {

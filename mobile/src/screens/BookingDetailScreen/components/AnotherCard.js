@@ -1,8 +1,8 @@
 import { BookingAction } from '@nearlend/rules/vocabulary';
 import { useDispatch } from 'react-redux';
 import { CardField } from '../../../components/bookings/CardField';
-import { Card } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Stack';
 import { Problem } from '../../../components/ui/Text';
 import { useCheckedForm } from '../../../hooks/useCheckedForm';
 import { useMoney } from '../../../hooks/useMoney';

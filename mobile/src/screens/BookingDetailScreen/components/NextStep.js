@@ -7,7 +7,7 @@ import {
 } from '@nearlend/rules/booking-flow';
 import { BookingStatus, Party } from '@nearlend/rules/vocabulary';
 import { Text } from '../../../components/ui/Text';
-import { formatMoment } from '../../../services/format';
+import { formatMoment } from '../../../utils/format';
 import { useStyles } from '../BookingDetailScreen.styles';
 
 const dueBack = ({ end }) => `Due back on ${formatMoment(end)}.`;

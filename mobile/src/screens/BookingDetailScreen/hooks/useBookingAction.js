@@ -1,12 +1,12 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { serverNow } from '../../../api/server-time';
-import { useConfirm } from '../../../components/ui/Confirm';
+import { useConfirm } from '../../../hooks/useConfirm';
 import { useFailure } from '../../../hooks/useFailure';
 import { useMoney } from '../../../hooks/useMoney';
 import { settle } from '../../../services/payments';
 import { toastShown } from '../../../store/toast';
+import { serverNow } from '../../../utils/server-time';
 import { questionBefore } from '../questions';
 
 // With these the booking changes too, which would clear a message beside the buttons unread.

@@ -1,19 +1,19 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Row } from '../../../components/layout/Stack';
 import { PhotoStrip } from '../../../components/photos/PhotoStrip';
 import { Button } from '../../../components/ui/Button';
-import { useConfirm } from '../../../components/ui/Confirm';
 import { Icon } from '../../../components/ui/Icon';
 import { Thumbnail } from '../../../components/ui/Photo';
+import { Row } from '../../../components/ui/Stack';
 import { Problem, Text } from '../../../components/ui/Text';
+import { useConfirm } from '../../../hooks/useConfirm';
 import { useOnline } from '../../../hooks/useOnline';
 import { retryMessage, selectCanRetry } from '../../../services/chat/outbox';
-import { formatShortMoment } from '../../../services/format';
 import { messageRemoved } from '../../../store/outbox';
 import { photoByKey } from '../../../store/photos';
 import { selectUser } from '../../../store/session';
+import { formatShortMoment } from '../../../utils/format';
 import { useStyles } from '../ChatScreen.styles';
 
 const PHOTO_SIZE = 200;

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { chatCalls } from '../../../api/chats';
 import { useInView } from '../../../hooks/useInView';
 import { useRetried } from '../../../hooks/useRetried';
-import { ask } from '../../../services/socket';
+import { ask } from '../../../services/connection/socket';
 import { selectUser } from '../../../store/session';
 import { lastUnbroken } from '../../../store/threads';
 

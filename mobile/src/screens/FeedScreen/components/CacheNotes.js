@@ -3,7 +3,7 @@ import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Text } from '../../../components/ui/Text';
 import { useTabBarRoom } from '../../../hooks/useTabBarRoom';
-import { formatDistance } from '../../../services/format';
+import { formatDistance } from '../../../utils/format';
 import { useStyles } from '../FeedScreen.styles';
 
 export function SavedElsewhere({ km }) {

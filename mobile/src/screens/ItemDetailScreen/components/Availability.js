@@ -1,8 +1,8 @@
 import { DayCalendar } from '../../../components/form/DayCalendar';
-import { Card } from '../../../components/layout/Stack';
 import { InfoRow } from '../../../components/ui/InfoRow';
+import { Card } from '../../../components/ui/Stack';
 import { Heading, Text } from '../../../components/ui/Text';
-import { daysOfPeriods } from '../../../services/days';
+import { daysOfPeriods } from '../../../utils/days';
 
 export const NOT_BACK_YET = 'Not back yet';
 

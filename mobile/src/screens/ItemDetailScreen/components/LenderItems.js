@@ -1,8 +1,8 @@
 import { itemCalls } from '../../../api/items';
 import { Price } from '../../../components/items/Price';
-import { Card, Row, Stack } from '../../../components/layout/Stack';
 import { nameOf } from '../../../components/profile/MemberRow';
 import { Thumbnail } from '../../../components/ui/Photo';
+import { Card, Row, Stack } from '../../../components/ui/Stack';
 import { Heading, Text } from '../../../components/ui/Text';
 import { Touch } from '../../../components/ui/Touch';
 import { useOpenItem } from '../../../hooks/useOpenItem';

@@ -1,14 +1,14 @@
 import { countOf } from '@nearlend/rules/counting';
 import { itemCalls } from '../../../api/items';
-import { Card, Row, Stack } from '../../../components/layout/Stack';
 import { nameOf } from '../../../components/profile/MemberRow';
 import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
 import { useEntries } from '../../../components/ui/PagedList';
 import { Avatar } from '../../../components/ui/Photo';
+import { Card, Row, Stack } from '../../../components/ui/Stack';
 import { Heading, Problem, Text } from '../../../components/ui/Text';
 import { useNextPage } from '../../../hooks/useNextPage';
-import { formatDay } from '../../../services/format';
+import { formatDay } from '../../../utils/format';
 
 const Review = ({ review: { author, stars, comment, createdAt } }) => (
   <Stack gap={6}>

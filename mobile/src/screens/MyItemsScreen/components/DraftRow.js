@@ -1,11 +1,10 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Card, Row, Stack } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
 import { InfoRow } from '../../../components/ui/InfoRow';
+import { Card, Row, Stack } from '../../../components/ui/Stack';
 import { Problem, Text } from '../../../components/ui/Text';
-import { capitalized } from '../../../services/format';
 import { formOf, verdictOn } from '../../../services/listing/failures';
 import { stopPublishing } from '../../../services/listing/publish';
 import { describeRun } from '../../../services/listing/run-words';
@@ -18,6 +17,7 @@ import {
 } from '../../../store/drafts';
 import { photoByKey } from '../../../store/photos';
 import { selectUser } from '../../../store/session';
+import { capitalized } from '../../../utils/format';
 import { useStyles } from '../MyItemsScreen.styles';
 
 function headingOf(name, { runId, failure }, run) {

@@ -3,10 +3,10 @@ import {
   lateCancelFrom,
   lateCancelSplit,
 } from '@nearlend/rules/pricing';
-import { Card } from '../../../components/layout/Stack';
+import { Card } from '../../../components/ui/Stack';
 import { Heading, Text } from '../../../components/ui/Text';
 import { useMoney } from '../../../hooks/useMoney';
-import { formatMoment } from '../../../services/format';
+import { formatMoment } from '../../../utils/format';
 
 /** `of` holds a period and its charges. */
 export function CancelTerms({ of, now }) {

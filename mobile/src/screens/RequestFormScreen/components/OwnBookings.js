@@ -1,10 +1,10 @@
 import { holdsDates } from '@nearlend/rules/booking-flow';
 import { BookingSide, BookingStatus } from '@nearlend/rules/vocabulary';
 import { bookingCalls } from '../../../api/bookings';
-import { Card } from '../../../components/layout/Stack';
 import { InfoRow } from '../../../components/ui/InfoRow';
 import { useEntries } from '../../../components/ui/PagedList';
-import { formatPeriod } from '../../../services/format';
+import { Card } from '../../../components/ui/Stack';
+import { formatPeriod } from '../../../utils/format';
 
 /** The member's own bookings of the item, which the calendar cannot tell from anybody else's. */
 export function OwnBookings({ item, onOpen }) {

@@ -4,13 +4,13 @@ import { describeUnits, UNIT_LENGTH, unitsIn } from '@nearlend/rules/pricing';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { DayCalendar } from '../../../components/form/DayCalendar';
 import { Field } from '../../../components/form/Field';
-import { MomentInput } from '../../../components/form/MomentInput';
-import { Card, Row } from '../../../components/layout/Stack';
 import { IconButton } from '../../../components/ui/Button';
+import { Card, Row } from '../../../components/ui/Stack';
 import { Problem, Text } from '../../../components/ui/Text';
-import { dayOf, daysOfPeriods, periodOfDays } from '../../../services/days';
-import { formatPeriod } from '../../../services/format';
-import { isTaken, periodFrom } from '../../../services/rental-period';
+import { dayOf, daysOfPeriods, periodOfDays } from '../../../utils/days';
+import { formatPeriod } from '../../../utils/format';
+import { isTaken, periodFrom } from '../rental-period';
+import { MomentInput } from './MomentInput';
 
 export function PeriodFields({ item, choice, problems, now }) {
   const { period, setStart, setEnd, tapDay } = choice;

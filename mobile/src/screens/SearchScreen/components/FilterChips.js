@@ -3,20 +3,16 @@ import { PriceUnit } from '@nearlend/rules/vocabulary';
 import { useState } from 'react';
 import { DayCalendar } from '../../../components/form/DayCalendar';
 import { TextField } from '../../../components/form/TextField';
-import { Row } from '../../../components/layout/Stack';
 import { AreaChip } from '../../../components/location/AreaChip';
 import { Button } from '../../../components/ui/Button';
 import { Chip, ChipRow } from '../../../components/ui/Chip';
 import { Segments } from '../../../components/ui/Segments';
 import { Sheet } from '../../../components/ui/Sheet';
+import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { useMoney } from '../../../hooks/useMoney';
-import {
-  daysOfPeriods,
-  periodOfDays,
-  startOfDay,
-} from '../../../services/days';
-import { choicesOf, formatDay } from '../../../services/format';
+import { daysOfPeriods, periodOfDays, startOfDay } from '../../../utils/days';
+import { choicesOf, formatDay } from '../../../utils/format';
 import { SortChip } from './SortChip';
 
 const UNITS = [{ value: undefined, label: 'Any' }, ...choicesOf(PriceUnit)];

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { Row, Stack } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
 import { Chip, ChipWrap } from '../../../components/ui/Chip';
+import { Row, Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { searchesCleared } from '../../../store/browsing';
 

@@ -2,8 +2,8 @@ import { Match } from '@nearlend/rules/search';
 import { useMemo } from 'react';
 import { CardList } from '../../../components/items/CardList';
 import { EndOfNearby } from '../../../components/items/WidenRadius';
-import { Stack } from '../../../components/layout/Stack';
 import { useEntries } from '../../../components/ui/PagedList';
+import { Stack } from '../../../components/ui/Stack';
 import { Heading, Text } from '../../../components/ui/Text';
 import { useStyles } from '../SearchScreen.styles';
 

@@ -4,9 +4,9 @@ import { useDispatch } from 'react-redux';
 import { api } from '../../../api';
 import { ButtonField } from '../../../components/form/ButtonField';
 import { DayCalendar } from '../../../components/form/DayCalendar';
-import { Row } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
 import { Sheet } from '../../../components/ui/Sheet';
+import { Row } from '../../../components/ui/Stack';
 import { Problem, Text } from '../../../components/ui/Text';
 import { heldDaysOf } from '../../../services/listing/blocked-days';
 

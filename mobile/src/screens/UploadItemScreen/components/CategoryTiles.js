@@ -1,11 +1,11 @@
 import { Category } from '@nearlend/rules/vocabulary';
 import { useWindowDimensions, View } from 'react-native';
 import { Field } from '../../../components/form/Field';
-import { Row } from '../../../components/layout/Stack';
 import { Icon } from '../../../components/ui/Icon';
+import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { Touch } from '../../../components/ui/Touch';
-import { choicesOf } from '../../../services/format';
+import { choicesOf } from '../../../utils/format';
 import { useStyles } from '../UploadItemScreen.styles';
 
 const ICONS = {

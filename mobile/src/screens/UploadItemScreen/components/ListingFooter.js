@@ -1,5 +1,5 @@
-import { Row } from '../../../components/layout/Stack';
 import { Button } from '../../../components/ui/Button';
+import { Row } from '../../../components/ui/Stack';
 import { Problem } from '../../../components/ui/Text';
 import { describeRun } from '../../../services/listing/run-words';
 

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ButtonField } from '../../../components/form/ButtonField';
 import { PinPicker } from '../../../components/location/PinPicker';
-import { formatDistance } from '../../../services/format';
 import { selectHome } from '../../../store/browsing';
+import { formatDistance } from '../../../utils/format';
 
 function describe({ pin, pinIsRemembered }, home) {
   if (!pin) return 'Choose on the map';

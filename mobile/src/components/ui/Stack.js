@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { GUTTER, raised, RADIUS, stylesHook } from '../../theme';
-import { Touch } from '../ui/Touch';
+import { Touch } from './Touch';
 
 export const Stack = ({ gap = 8, align, grow, style, ...props }) => (
   <View

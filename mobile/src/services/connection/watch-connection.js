@@ -1,13 +1,13 @@
 import { addListener } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
-import { api } from '../api';
-import { serverAnswers } from '../api/http';
-import { connectionChanged } from '../store/connection';
+import { api } from '../../api';
 import {
   connectionDoubted,
   serverAnswered,
   writeLeftInDoubt,
-} from '../store/events';
+} from '../../api/events';
+import { serverAnswers } from '../../api/http';
+import { connectionChanged } from '../../store/connection';
 import { onNetworkEvent } from './network-events';
 
 const PROBE_EVERY_MS = 3000;

@@ -3,7 +3,7 @@ import { mergePeriods } from '@nearlend/rules/periods';
 import { DAY, millis, MINUTE } from '@nearlend/rules/time';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
-import { serverNow } from '../api/server-time';
+import { serverNow } from './server-time';
 
 /*
  * A day is "yyyy-MM-dd" in `zone`: an item's `timeZone`, or the device's own if that

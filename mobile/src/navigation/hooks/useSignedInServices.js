@@ -1,14 +1,14 @@
 import { BookingSide, SocketEvent } from '@nearlend/rules/vocabulary';
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-import { api } from '../api';
-import { accountCalls } from '../api/accounts';
-import { bookingCalls, bookingTags } from '../api/bookings';
-import { notify } from '../services/notifications';
-import { openSocket } from '../services/socket';
+import { api } from '../../api';
+import { accountCalls } from '../../api/accounts';
+import { bookingCalls, bookingTags } from '../../api/bookings';
+import { useSocketEvent } from '../../hooks/useSocketEvent';
+import { openSocket } from '../../services/connection/socket';
+import { notify } from '../../services/notifications';
 import { useBookingNews } from './useBookingNews';
 import { useChatServices } from './useChatServices';
-import { useSocketEvent } from './useSocketEvent';
 import { useUnfinishedWork } from './useUnfinishedWork';
 
 const NO_RENDER = { selectFromResult: () => ({}) };

@@ -1,13 +1,13 @@
 import { SocketEvent } from '@nearlend/rules/vocabulary';
 import { useDispatch } from 'react-redux';
-import { api } from '../api';
+import { api } from '../../api';
 import {
   bookedItemTags,
   bookingCalls,
   bookingTags,
   selectListedBooking,
-} from '../api/bookings';
-import { useSocketEvent } from './useSocketEvent';
+} from '../../api/bookings';
+import { useSocketEvent } from '../../hooks/useSocketEvent';
 
 const reloadItemOf = (id) => async (dispatch, getState) => {
   const fetched = () =>

@@ -3,10 +3,10 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { Platform, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { formatMoment } from '../../services/format';
-import { Text } from '../ui/Text';
-import { Touch } from '../ui/Touch';
-import { useFieldBox } from './field-box';
+import { useFieldBox } from '../../../components/form/field-box';
+import { Text } from '../../../components/ui/Text';
+import { Touch } from '../../../components/ui/Touch';
+import { formatMoment } from '../../../utils/format';
 
 /** Android has no picker for a date and a time together, so it asks for one and then the other. */
 function askAndroid(value, minimumDate, onChange) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { chatCalls } from '../../api/chats';
-import { stylesHook } from '../../theme';
-import { Button } from '../ui/Button';
-import { ChatTags } from './ChatTags';
+import { chatCalls } from '../../../api/chats';
+import { ChatTags } from '../../../components/chat/ChatTags';
+import { Button } from '../../../components/ui/Button';
+import { stylesHook } from '../../../theme';
 
 export function ChatButton({ booking: { chatId } }) {
   const styles = useStyles();

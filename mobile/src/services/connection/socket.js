@@ -1,10 +1,10 @@
 import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
-import { isSignedOut, TIMED_OUT, TIMEOUT_MS, tokenAfter } from '../api/http';
-import { SERVER_URL } from '../api/server-address';
-import { connectionDoubted, sessionExpired } from '../store/events';
+import { connectionDoubted, sessionExpired } from '../../api/events';
+import { isSignedOut, TIMED_OUT, TIMEOUT_MS, tokenAfter } from '../../api/http';
+import { SERVER_URL } from '../../api/server-address';
+import { readTokens } from '../../api/token-storage';
 import { onNetworkChange } from './network-events';
-import { readTokens } from './token-storage';
 
 const RETRY_MS = 5000;
 

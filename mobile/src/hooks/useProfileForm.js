@@ -2,11 +2,11 @@ import { PROFILE_FIELDS } from '@nearlend/rules/fields';
 import { PhotoPurpose } from '@nearlend/rules/vocabulary';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { accountCalls } from '../../api/accounts';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { useScreenPhotos } from '../../hooks/usePhotoList';
-import { selectHome } from '../../store/browsing';
-import { selectUser } from '../../store/session';
+import { accountCalls } from '../api/accounts';
+import { selectHome } from '../store/browsing';
+import { selectUser } from '../store/session';
+import { useCheckedForm } from './useCheckedForm';
+import { useScreenPhotos } from './usePhotoList';
 
 /** Holds only what the member changes. The rest is shown as the server has it, and is not sent. */
 export function useProfileForm() {

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { accountCalls } from '../api/accounts';
-import { useOnline } from '../hooks/useOnline';
-import { clearUpAfterSignIns } from '../services/sign-out';
+import { accountCalls } from '../../api/accounts';
+import { useOnline } from '../../hooks/useOnline';
+import { clearUpAfterSignIns } from '../../services/session/sign-out';
 
 const RETRY_MS = 10_000;
 

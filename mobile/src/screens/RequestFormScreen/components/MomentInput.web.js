@@ -2,7 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useFieldBox } from './field-box';
+import { useFieldBox } from '../../../components/form/field-box';
 
 const asText = (moment) => lightFormat(moment, "yyyy-MM-dd'T'HH:mm");
 

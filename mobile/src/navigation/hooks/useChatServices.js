@@ -1,12 +1,12 @@
 import { SocketEvent } from '@nearlend/rules/vocabulary';
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'react-redux';
-import { runOutbox } from '../services/chat/outbox';
-import { catchUpOpenChats, isHeldUpTo } from '../services/chat/threads';
-import { socket } from '../services/socket';
-import { messageArrived } from '../store/threads';
-import { useRetried } from './useRetried';
-import { useSocketEvent } from './useSocketEvent';
+import { useRetried } from '../../hooks/useRetried';
+import { useSocketEvent } from '../../hooks/useSocketEvent';
+import { runOutbox } from '../../services/chat/outbox';
+import { catchUpOpenChats, isHeldUpTo } from '../../services/chat/threads';
+import { socket } from '../../services/connection/socket';
+import { messageArrived } from '../../store/threads';
 
 /** Sends the outbox and keeps open bookings' chats up to date, whichever screen is open. */
 export function useChatServices() {

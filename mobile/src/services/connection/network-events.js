@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { SERVER_URL } from '../api/server-address';
+import { SERVER_URL } from '../../api/server-address';
 
 // By default NetInfo would poll an address of Google's. Configuring it drops its listeners, so this comes first.
 NetInfo.configure({

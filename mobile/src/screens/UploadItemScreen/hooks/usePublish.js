@@ -2,13 +2,16 @@ import { REFUSALS } from '@nearlend/rules/refusals';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { useConfirm } from '../components/ui/Confirm';
-import { publishDraft, stopPublishing } from '../services/listing/publish';
-import { draftFinished, draftRemoved, runEnded } from '../store/drafts';
-import { selectUser } from '../store/session';
-import { useLatest } from './useLatest';
-import { usePayoutSetup } from './usePayoutSetup';
-import { useStoreEvent } from './useStoreEvent';
+import { useConfirm } from '../../../hooks/useConfirm';
+import { useLatest } from '../../../hooks/useLatest';
+import { usePayoutSetup } from '../../../hooks/usePayoutSetup';
+import { useStoreEvent } from '../../../hooks/useStoreEvent';
+import {
+  publishDraft,
+  stopPublishing,
+} from '../../../services/listing/publish';
+import { draftFinished, draftRemoved, runEnded } from '../../../store/drafts';
+import { selectUser } from '../../../store/session';
 
 const PAYOUTS_FIRST = {
   title: 'Set up payouts first',

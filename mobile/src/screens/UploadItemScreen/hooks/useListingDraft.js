@@ -1,9 +1,9 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { selectLastPin } from '../services/listing/default-pin';
-import { isInDoubt } from '../services/listing/failures';
-import { selectListing } from '../services/listing/select-listing';
-import { applyChanges, discardDraft } from '../services/listing/settle';
-import { selectProgress, selectStoredDraft } from '../store/drafts';
+import { selectLastPin } from '../../../services/listing/default-pin';
+import { isInDoubt } from '../../../services/listing/failures';
+import { selectListing } from '../../../services/listing/select-listing';
+import { applyChanges, discardDraft } from '../../../services/listing/settle';
+import { selectProgress, selectStoredDraft } from '../../../store/drafts';
 import { useSuggestedCategory } from './useSuggestedCategory';
 
 /** The draft of a new listing or, given `item`, of an edit to it. */

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-import { resumeDrafts } from '../services/listing/publish';
-import { recoverInterruptedPick } from '../services/photos/pick-photos';
+import { useOnline } from '../../hooks/useOnline';
+import { resumeDrafts } from '../../services/listing/publish';
+import { recoverInterruptedPick } from '../../services/photos/pick-photos';
 import {
   discardStrayPhotos,
   resumePhotos,
-} from '../services/photos/resume-photos';
-import { useOnline } from './useOnline';
+} from '../../services/photos/resume-photos';
 
 /** Goes on with what the end of the app, of a sign-in or of a connection cut short. */
 export function useUnfinishedWork() {

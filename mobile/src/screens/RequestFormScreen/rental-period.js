@@ -9,7 +9,7 @@ import { max } from 'date-fns/max';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 import { startOfHour } from 'date-fns/startOfHour';
-import { dayOf, isDay } from './days';
+import { dayOf, isDay } from '../../utils/days';
 
 /*
  * A choice is `{ start, end, endIsLatest, awaitsLastDay }`. It has an `end` only

@@ -1,11 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { itemCalls } from '../api/items';
-import { selectArea } from '../store/browsing';
-import { cardsFor, selectClosestFeed } from '../store/saved-feed';
-import { useDebounced } from './useDebounced';
-import { useOnline } from './useOnline';
+import { itemCalls } from '../../../api/items';
+import { useDebounced } from '../../../hooks/useDebounced';
+import { useOnline } from '../../../hooks/useOnline';
+import { selectArea } from '../../../store/browsing';
+import { cardsFor, selectClosestFeed } from '../../../store/saved-feed';
 
 const SLOW_ANSWER_MS = 1000;
 const NO_RENDER = { selectFromResult: () => ({}) };

@@ -1,10 +1,14 @@
 import { addListener, isAnyOf } from '@reduxjs/toolkit';
-import { forgetLink } from '../navigation/pending-link';
-import { sessionExpired, signedOut } from '../store/events';
-import { selectUser, signOutNoted } from '../store/session';
-import { forgetCachedPhotos } from './offline-shell';
-import { discardPhotos } from './photos/uploads';
-import { clearTokens, onTokensCleared, readTokens } from './token-storage';
+import { sessionExpired, signedOut } from '../../api/events';
+import {
+  clearTokens,
+  onTokensCleared,
+  readTokens,
+} from '../../api/token-storage';
+import { selectUser, signOutNoted } from '../../store/session';
+import { forgetCachedPhotos } from '../connection/offline-shell';
+import { discardPhotos } from '../photos/uploads';
+import { forgetLink } from './pending-link';
 
 const SIGNATURE = /[^.]+$/;
 
