@@ -4,6 +4,29 @@ import importX, { createNodeResolver } from 'eslint-plugin-import-x';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { oneWay } from './scripts/layers.js';
+
+const SERVER_LAYERS = oneWay('backend/src', [
+  'cli',
+  ['sample', 'backup', 'server.js'],
+  'app.module.js',
+  'jobs',
+  ['claims', 'reviews', 'chat'],
+  'bookings',
+  ['listings', 'feed'],
+  'search',
+  'items',
+  'availability',
+  'payments',
+  'notifications',
+  'accounts',
+  'users',
+  'media',
+  'realtime',
+  'http',
+  'database',
+  'common',
+]);
 
 const forbidImports = (...patterns) => ({
   'no-restricted-imports': ['error', { patterns }],
@@ -129,11 +152,17 @@ export default [
   },
   { files: ['backend/**'], rules: forbidImports(NOT_MOBILE) },
   {
+    files: ['backend/src/**'],
+    rules: {
+      'import-x/no-restricted-paths': ['error', { zones: SERVER_LAYERS }],
+    },
+  },
+  {
     files: ['backend/**/*.controller.js'],
     rules: forbidImports(NOT_MOBILE, {
       group: ['@nestjs/common'],
       importNames: ['Post', 'Put', 'Patch', 'Delete'],
-      message: 'Use common/write-routes.js.',
+      message: 'Use http/write-routes.js.',
     }),
   },
   {

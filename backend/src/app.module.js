@@ -5,17 +5,17 @@ import { AccountsModule } from './accounts/accounts.module.js';
 import { BookingsModule } from './bookings/bookings.module.js';
 import { ChatModule } from './chat/chat.module.js';
 import { ClaimsModule } from './claims/claims.module.js';
-import { CapacityGuard } from './common/capacity.guard.js';
-import { DiskSpace } from './common/disk-space.js';
-import { VALIDATION_PIPE } from './common/dto.js';
-import { ErrorFilter } from './common/error-filter.js';
-import { IdempotencyInterceptor } from './common/idempotency.interceptor.js';
-import { RateLimits } from './common/rate-limits.js';
-import { StatusController } from './common/status.controller.js';
 import { FeedModule } from './feed/feed.module.js';
+import { CapacityGuard } from './http/capacity.guard.js';
+import { DiskSpaceService } from './http/disk-space.service.js';
+import { VALIDATION_PIPE } from './http/dto.js';
+import { ErrorFilter } from './http/error.filter.js';
+import { IdempotencyInterceptor } from './http/idempotency.interceptor.js';
+import { RateLimitsService } from './http/rate-limits.service.js';
+import { StatusController } from './http/status.controller.js';
 import { ItemsModule } from './items/items.module.js';
-import { TimersModule } from './jobs/jobs.module.js';
-import { MapModule } from './map/map.module.js';
+import { JobsModule } from './jobs/jobs.module.js';
+import { ListingsModule } from './listings/listings.module.js';
 import { MediaModule } from './media/media.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PaymentsModule } from './payments/payments.module.js';
@@ -35,8 +35,8 @@ class FoundationModule {}
     ChatModule,
     ClaimsModule,
     ItemsModule,
-    TimersModule,
-    MapModule,
+    JobsModule,
+    ListingsModule,
     MediaModule,
     NotificationsModule,
     PaymentsModule,
@@ -58,8 +58,8 @@ export class AppModule {
   static around(parts) {
     const providers = [
       ...parts.map(([provide, useValue]) => ({ provide, useValue })),
-      RateLimits,
-      DiskSpace,
+      RateLimitsService,
+      DiskSpaceService,
       IdempotencyInterceptor,
     ];
     return {

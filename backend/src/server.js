@@ -4,22 +4,23 @@ import compression from 'compression';
 import { CODE_SENDER, LogCodeSender } from './accounts/code-sender.js';
 import { AppModule } from './app.module.js';
 import { Clock } from './common/clock.js';
-import { HttpAdapter } from './common/http-adapter.js';
-import { jsonBody } from './common/json-body.js';
-import { createLog, LOG, logRequests } from './common/log.js';
-import { serveOpenApi } from './common/openapi.js';
+import { createLog, LOG } from './common/log.js';
 import { OperatorError } from './common/operator-error.js';
 import { Signer } from './common/secrets.js';
-import { securityHeaders } from './common/security-headers.js';
 import { Settings } from './common/settings.js';
-import { trustProxies } from './common/trusted-proxies.js';
-import { webBuild } from './common/web-build.js';
 import { Database } from './database/database.js';
 import { prepareDatabase } from './database/open-database.js';
+import { HttpAdapter } from './http/http.adapter.js';
+import { jsonBody } from './http/json-body.js';
+import { logRequests } from './http/log-requests.js';
+import { serveOpenApi } from './http/openapi.js';
+import { securityHeaders } from './http/security-headers.js';
+import { trustProxies } from './http/trusted-proxies.js';
+import { webBuild } from './http/web-build.js';
 import { openPhotoStore, PHOTO_STORE } from './media/photo-store.js';
 import { LocalPaymentProvider } from './payments/local-provider.js';
 import { PAYMENT_PROVIDER } from './payments/payment-provider.js';
-import { serveSockets } from './realtime/socket-server.js';
+import { SocketAdapter } from './realtime/socket.adapter.js';
 
 const DRAIN_MS = 10_000;
 
@@ -51,7 +52,7 @@ export async function createServer(settings, database, swaps = {}) {
   app.use(logRequests(log), securityHeaders(settings), webBuild());
   app.use('/api', keepOutOfCaches, tellTime(clock), compression(), jsonBody);
   serveOpenApi(app);
-  const sockets = serveSockets(app);
+  app.useWebSocketAdapter(new SocketAdapter(app));
   await app.init();
 
   const http = app.getHttpServer();
@@ -75,7 +76,6 @@ export async function createServer(settings, database, swaps = {}) {
     async close() {
       const closeIdle = setInterval(() => http.closeIdleConnections(), 50);
       const giveUp = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
-      await sockets.close();
       await app.close();
       clearInterval(closeIdle);
       clearTimeout(giveUp);

@@ -9,8 +9,8 @@ import {
   rental,
   signIn,
 } from '../../testing/factories.js';
-import { DiskSpace } from '../src/common/disk-space.js';
 import { MB } from '../src/common/free-space.js';
+import { DiskSpaceService } from '../src/http/disk-space.service.js';
 import { refused, startServer } from './support/test-server.js';
 
 // The drill does the same on a file system that is really full.
@@ -25,7 +25,7 @@ const leaveFree = (bytes) => {
 
 beforeAll(async () => {
   server = await startServer();
-  disk = server.app.get(DiskSpace);
+  disk = server.app.get(DiskSpaceService);
   lender = await newLender(server);
   const borrower = await newMember(server);
   ({ booking } = await rental({ lender, borrower }, 'approved'));

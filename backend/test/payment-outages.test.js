@@ -9,7 +9,7 @@ import {
   requestFields,
 } from '../../testing/factories.js';
 import { waitFor } from '../../testing/wait-for.js';
-import { Timers } from '../src/jobs/timers.service.js';
+import { TimersService } from '../src/jobs/timers.service.js';
 import { newsFor, readAs, tryAct } from './support/booking-steps.js';
 import { expectBooksToBalance } from './support/expect-books.js';
 import { refused, startServer } from './support/test-server.js';
@@ -125,7 +125,7 @@ test('a hanging retry holds up neither deadlines nor escalations', async () => {
   const refund = server.provider.hold('refund');
   const tick = (time) => {
     server.clock.advance(time);
-    server.app.get(Timers).tick();
+    server.app.get(TimersService).tick();
   };
   tick(MINUTE);
   await refund.reached;

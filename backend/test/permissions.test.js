@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR } from '@nearlend/rules/time';
+import { ModulesContainer } from '@nestjs/core';
+import { MESSAGE_METADATA } from '@nestjs/websockets/constants.js';
 import { ApiClient } from '../../testing/api-client.js';
 import {
   act,
@@ -11,7 +13,6 @@ import {
   requestFields,
   upload,
 } from '../../testing/factories.js';
-import { ChatEvents } from '../src/chat/chat.events.js';
 import { documentedRoutes } from './support/routes.js';
 import { startServer } from './support/test-server.js';
 
@@ -233,9 +234,20 @@ test('every route and socket event has a row', async () => {
   expect(
     (await documentedRoutes(server)).map(({ name }) => name).sort(),
   ).toEqual(Object.keys(ROUTES).sort());
-  expect(Object.keys(server.app.get(ChatEvents).byName)).toEqual(
-    Object.keys(EVENTS),
-  );
+  const events = [...server.app.get(ModulesContainer).values()]
+    .flatMap(({ providers }) => [...providers.values()])
+    .flatMap(({ metatype }) =>
+      Object.values(
+        Object.getOwnPropertyDescriptors(metatype?.prototype ?? {}),
+      ),
+    )
+    .flatMap(
+      ({ value }) =>
+        (typeof value === 'function' &&
+          Reflect.getMetadata(MESSAGE_METADATA, value)) ||
+        [],
+    );
+  expect(events).toEqual(Object.keys(EVENTS));
 });
 
 test.each(Object.entries(EVENTS))(

@@ -7,7 +7,7 @@ import {
   photoForm,
   rental,
 } from '../../testing/factories.js';
-import { RateLimits, RATES } from '../src/common/rate-limits.js';
+import { RateLimitsService, RATES } from '../src/http/rate-limits.service.js';
 import {
   refused,
   startServer,
@@ -35,7 +35,7 @@ const exhausted = (allowed, status) =>
 test.each(Object.entries(RATES))(
   '%s allows its count and refuses the next',
   async (rate, { points }) => {
-    const [limits, key] = [small.app.get(RateLimits), randomUUID()];
+    const [limits, key] = [small.app.get(RateLimitsService), randomUUID()];
     for (let spent = 0; spent < Math.ceil(points * 0.05); spent += 1)
       await limits.spend(rate, key);
     await expect(limits.spend(rate, key)).rejects.toMatchObject({

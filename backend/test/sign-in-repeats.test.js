@@ -7,7 +7,7 @@ import {
   PASSWORD,
   signIn,
 } from '../../testing/factories.js';
-import { Sessions } from '../src/accounts/sessions.service.js';
+import { SessionsService } from '../src/accounts/sessions.service.js';
 import {
   refused,
   startServer,
@@ -170,7 +170,7 @@ test('one session past the limit ends the longest unused, and the sign-in succee
   const user = await server.db.user.findUnique({ where: { id: member.id } });
   const count = () => server.db.session.count({ where: { userId: user.id } });
   const startMany = (many) =>
-    times(many, () => server.app.get(Sessions).start(user));
+    times(many, () => server.app.get(SessionsService).start(user));
   server.clock.advance(MINUTE);
   const unused = await signIn(server, member.email);
   server.clock.advance(MINUTE);

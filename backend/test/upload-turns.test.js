@@ -7,9 +7,9 @@ import { LIMITS } from '@nearlend/rules/limits';
 import { newMember, photoForm, upload } from '../../testing/factories.js';
 import { plainPhoto } from '../../testing/photo-checks.js';
 import { waitFor } from '../../testing/wait-for.js';
-import { DiskSpace } from '../src/common/disk-space.js';
 import { FREE_FOR_UPLOADS } from '../src/common/free-space.js';
-import { RateLimits } from '../src/common/rate-limits.js';
+import { DiskSpaceService } from '../src/http/disk-space.service.js';
+import { RateLimitsService } from '../src/http/rate-limits.service.js';
 import {
   refused,
   startServer,
@@ -76,7 +76,7 @@ test('another member’s upload does not wait behind a burst', async () => {
 
 test('a batch of 40 photos, after three others, meets no limit', async () => {
   await times(120, () =>
-    server.app.get(RateLimits).spend('uploadsByMember', member.id),
+    server.app.get(RateLimitsService).spend('uploadsByMember', member.id),
   );
   expect(statusesOf(await times(40, () => tryUpload()))).toEqual(
     Array(40).fill(201),
@@ -126,7 +126,7 @@ test('a disk that fills while an upload arrives is a 503, and uploads then recov
 });
 
 test('uploads stop at the disk’s reserve', async () => {
-  const measure = jest.spyOn(server.app.get(DiskSpace), 'measure');
+  const measure = jest.spyOn(server.app.get(DiskSpaceService), 'measure');
   measure.mockReturnValue(FREE_FOR_UPLOADS - 1);
   expect(await tryUpload()).toMatchObject(refused(503, 'disk_full'));
   measure.mockReturnValue(FREE_FOR_UPLOADS);

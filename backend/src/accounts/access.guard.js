@@ -2,14 +2,14 @@ import { REFUSALS } from '@nearlend/rules/refusals';
 import { Role } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { RateLimits } from '../common/rate-limits.js';
 import { Refusal } from '../common/refusal.js';
-import { ACCESS, AGENTS, OPEN } from '../common/route-decorators.js';
-import { bearerToken, Sessions } from './sessions.service.js';
+import { RateLimitsService } from '../http/rate-limits.service.js';
+import { ACCESS, AGENTS, OPEN } from '../http/route-decorators.js';
+import { bearerToken, SessionsService } from './sessions.service.js';
 
 /** Registered once for every route. */
 @Injectable()
-@Dependencies(Reflector, Sessions, RateLimits)
+@Dependencies(Reflector, SessionsService, RateLimitsService)
 export class AccessGuard {
   constructor(reflector, sessions, rateLimits) {
     this.reflector = reflector;

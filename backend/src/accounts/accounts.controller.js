@@ -1,9 +1,9 @@
 import { Bind, Controller, Dependencies, HttpCode, Ip } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { RemembersVisitors } from '../common/idempotency.interceptor.js';
-import { CheckedBody, Member, Open } from '../common/route-decorators.js';
-import { Delete, Post } from '../common/write-routes.js';
-import { Accounts } from './accounts.service.js';
+import { RemembersVisitors } from '../http/idempotency.interceptor.js';
+import { CheckedBody, Member, Open } from '../http/route-decorators.js';
+import { Delete, Post } from '../http/write-routes.js';
+import { AccountsService } from './accounts.service.js';
 import {
   NewAccountDto,
   PhoneDto,
@@ -15,10 +15,10 @@ import {
   SignOutDto,
 } from './dto/account.dto.js';
 import { RepeatKey } from './repeat-key.decorator.js';
-import { Sessions } from './sessions.service.js';
+import { SessionsService } from './sessions.service.js';
 
 @Controller('api')
-@Dependencies(Accounts, Sessions)
+@Dependencies(AccountsService, SessionsService)
 export class AccountsController {
   constructor(accounts, sessions) {
     this.accounts = accounts;

@@ -2,14 +2,20 @@ import { Module } from '@nestjs/common';
 import { JwtModule } from '@nestjs/jwt';
 import { RealtimeModule } from '../realtime/realtime.module.js';
 import { AccountsController } from './accounts.controller.js';
-import { Accounts } from './accounts.service.js';
-import { OneTimeCodes } from './one-time-codes.service.js';
-import { Sessions } from './sessions.service.js';
+import { AccountsService } from './accounts.service.js';
+import { OneTimeCodesService } from './one-time-codes.service.js';
+import { SessionsGateway } from './sessions.gateway.js';
+import { SessionsService } from './sessions.service.js';
 
 @Module({
   imports: [JwtModule.register({}), RealtimeModule],
   controllers: [AccountsController],
-  providers: [Accounts, Sessions, OneTimeCodes],
-  exports: [Sessions, OneTimeCodes],
+  providers: [
+    AccountsService,
+    SessionsService,
+    OneTimeCodesService,
+    SessionsGateway,
+  ],
+  exports: [SessionsService],
 })
 export class AccountsModule {}

@@ -2,17 +2,23 @@ import { REFUSALS } from '@nearlend/rules/refusals';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { v5 as derivedId } from 'uuid';
 import { Clock } from '../common/clock.js';
-import { RateLimits } from '../common/rate-limits.js';
 import { Refusal } from '../common/refusal.js';
 import { Database } from '../database/database.js';
+import { RateLimitsService } from '../http/rate-limits.service.js';
 import { createUser, createUserWithPassword } from './create-user.js';
-import { OneTimeCodes } from './one-time-codes.service.js';
+import { OneTimeCodesService } from './one-time-codes.service.js';
 import { hashPassword, passwordMatches } from './passwords.js';
-import { Sessions } from './sessions.service.js';
+import { SessionsService } from './sessions.service.js';
 
 @Injectable()
-@Dependencies(Database, Clock, RateLimits, Sessions, OneTimeCodes)
-export class Accounts {
+@Dependencies(
+  Database,
+  Clock,
+  RateLimitsService,
+  SessionsService,
+  OneTimeCodesService,
+)
+export class AccountsService {
   constructor(database, clock, rateLimits, sessions, codes) {
     this.database = database;
     this.clock = clock;

@@ -4,10 +4,10 @@ import { REFUSALS } from '@nearlend/rules/refusals';
 import { MINUTE } from '@nearlend/rules/time';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
-import { RateLimits } from '../common/rate-limits.js';
 import { Refusal } from '../common/refusal.js';
 import { Signer } from '../common/secrets.js';
 import { Database } from '../database/database.js';
+import { RateLimitsService } from '../http/rate-limits.service.js';
 import { CODE_SENDER } from './code-sender.js';
 
 const LIFETIME = 10 * MINUTE;
@@ -17,8 +17,8 @@ const SPENT = {
 };
 
 @Injectable()
-@Dependencies(Database, Clock, Signer, RateLimits, CODE_SENDER)
-export class OneTimeCodes {
+@Dependencies(Database, Clock, Signer, RateLimitsService, CODE_SENDER)
+export class OneTimeCodesService {
   constructor(database, clock, signer, rateLimits, sender) {
     this.codes = database.client.oneTimeCode;
     this.clock = clock;

@@ -10,7 +10,7 @@ import { Clock } from '../common/clock.js';
 import { Refusal } from '../common/refusal.js';
 import { digest, randomToken, Signer } from '../common/secrets.js';
 import { Database, lockRow } from '../database/database.js';
-import { Realtime } from '../realtime/realtime.service.js';
+import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 import { presentOwnUser } from '../users/user.presenter.js';
 
 const TOKEN_LIFETIME = 15 * MINUTE;
@@ -25,8 +25,8 @@ export const bearerToken = (header) =>
   /^Bearer (\S+)$/i.exec(header ?? '')?.[1];
 
 @Injectable()
-@Dependencies(Database, Clock, Signer, JwtService, Realtime)
-export class Sessions {
+@Dependencies(Database, Clock, Signer, JwtService, RealtimeGateway)
+export class SessionsService {
   checked = new LRUCache({ max: 20_000, ttl: TRUST_CHECK_FOR_MS });
 
   constructor(database, clock, signer, jwt, realtime) {

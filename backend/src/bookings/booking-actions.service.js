@@ -2,20 +2,25 @@ import { amountGivenBack, decide } from '@nearlend/rules/booking-flow';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { MoneyMove } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { checkDatesFree } from '../availability/check-dates.js';
 import { Refusal, refuseIf } from '../common/refusal.js';
-import { MoneyMoves } from '../payments/money-moves.service.js';
-import { Bookings } from './bookings.service.js';
-import { checkDatesFree } from './check-dates.js';
-import { Settlement } from './settlement.service.js';
-import { Transitions } from './transitions.service.js';
+import { MoneyMovesService } from '../payments/money-moves.service.js';
+import { BookingsService } from './bookings.service.js';
+import { SettlementService } from './settlement.service.js';
+import { TransitionsService } from './transitions.service.js';
 
 const cardDeclined = (message) =>
   new Refusal(REFUSALS.CARD_DECLINED, message && { message });
 
 /** What a party does to a booking. */
 @Injectable()
-@Dependencies(Bookings, Transitions, Settlement, MoneyMoves)
-export class BookingActions {
+@Dependencies(
+  BookingsService,
+  TransitionsService,
+  SettlementService,
+  MoneyMovesService,
+)
+export class BookingActionsService {
   constructor(bookings, transitions, settlement, moves) {
     this.bookings = bookings;
     this.transitions = transitions;

@@ -7,10 +7,10 @@ import {
   Member,
   PathId,
   WriteId,
-} from '../common/route-decorators.js';
-import { Post } from '../common/write-routes.js';
-import { BookingActions } from './booking-actions.service.js';
-import { Bookings } from './bookings.service.js';
+} from '../http/route-decorators.js';
+import { Post } from '../http/write-routes.js';
+import { BookingActionsService } from './booking-actions.service.js';
+import { BookingsService } from './bookings.service.js';
 import {
   BookingsQuery,
   CancelDto,
@@ -18,10 +18,10 @@ import {
   RequestDto,
   ResendDto,
 } from './dto/booking.dto.js';
-import { Requests } from './requests.service.js';
+import { RequestsService } from './requests.service.js';
 
 @Controller('api/bookings')
-@Dependencies(Bookings, Requests, BookingActions)
+@Dependencies(BookingsService, RequestsService, BookingActionsService)
 export class BookingsController {
   constructor(bookings, requests, actions) {
     this.bookings = bookings;

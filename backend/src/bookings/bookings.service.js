@@ -7,14 +7,14 @@ import {
 } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import sortBy from 'lodash/sortBy.js';
+import { AUTHORIZING } from '../availability/held-dates.js';
 import { Clock } from '../common/clock.js';
-import { keyset, pageOf } from '../common/paging.js';
 import { found, invalidFields } from '../common/refusal.js';
 import { Database, lockRow } from '../database/database.js';
+import { keyset, pageOf } from '../database/paging.js';
 import { BOOKING_PARTS, presentBooking } from './booking.presenter.js';
 import { DeadlinesService } from './deadlines.service.js';
-import { AUTHORIZING } from './held-dates.js';
-import { Transitions } from './transitions.service.js';
+import { TransitionsService } from './transitions.service.js';
 
 function onSide({ id }, side) {
   if (side === BookingSide.BORROWING) return { borrowerId: id };
@@ -46,8 +46,8 @@ const ORDERS = {
 
 /** Gives bookings to their parties, as they stand now. */
 @Injectable()
-@Dependencies(Database, Clock, DeadlinesService, Transitions)
-export class Bookings {
+@Dependencies(Database, Clock, DeadlinesService, TransitionsService)
+export class BookingsService {
   constructor(database, clock, deadlines, transitions) {
     this.database = database;
     this.bookings = database.client.booking;

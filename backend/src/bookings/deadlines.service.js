@@ -3,15 +3,21 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { Database, lockRow } from '../database/database.js';
 import { MoveRetriesService } from '../payments/move-retries.service.js';
-import { Settlement } from './settlement.service.js';
-import { Transitions } from './transitions.service.js';
+import { SettlementService } from './settlement.service.js';
+import { TransitionsService } from './transitions.service.js';
 
 const BATCH = 200;
 const READER_WAITS_MS = 2000;
 
 /** Brings bookings up to date with the clock. A deadline holds from its instant, whether or not the timer has run. */
 @Injectable()
-@Dependencies(Database, Clock, Transitions, Settlement, MoveRetriesService)
+@Dependencies(
+  Database,
+  Clock,
+  TransitionsService,
+  SettlementService,
+  MoveRetriesService,
+)
 export class DeadlinesService {
   constructor(database, clock, transitions, settlement, retries) {
     this.database = database;

@@ -6,8 +6,8 @@ import {
   CheckedQuery,
   Member,
   PathId,
-} from '../common/route-decorators.js';
-import { Post } from '../common/write-routes.js';
+} from '../http/route-decorators.js';
+import { Post } from '../http/write-routes.js';
 import { DisputesService } from './disputes.service.js';
 import { QueueQuery, RulingDto } from './dto/booking.dto.js';
 

@@ -3,13 +3,13 @@ import { REFUSALS } from '@nearlend/rules/refusals';
 import { BookingStatus, QueueState, Role } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
-import { findPage } from '../common/paging.js';
 import { found, Refusal } from '../common/refusal.js';
 import { Database, lockRow } from '../database/database.js';
+import { findPage } from '../database/paging.js';
 import { BOOKING_PARTS, presentBooking } from './booking.presenter.js';
 import { DeadlinesService } from './deadlines.service.js';
-import { Settlement } from './settlement.service.js';
-import { Transitions } from './transitions.service.js';
+import { SettlementService } from './settlement.service.js';
+import { TransitionsService } from './transitions.service.js';
 
 /** To an agent, any other booking does not exist. */
 const EVER_DISPUTED = { disputedAt: { not: null } };
@@ -28,7 +28,13 @@ const QUEUES = {
 
 /** The agents' work on bookings whose parties disagree about the handover. */
 @Injectable()
-@Dependencies(Database, Clock, DeadlinesService, Transitions, Settlement)
+@Dependencies(
+  Database,
+  Clock,
+  DeadlinesService,
+  TransitionsService,
+  SettlementService,
+)
 export class DisputesService {
   constructor(database, clock, deadlines, transitions, settlement) {
     this.database = database;

@@ -4,12 +4,12 @@ import { Party } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { lockRow } from '../database/database.js';
-import { Listings } from '../items/listings.service.js';
-import { Transitions } from './transitions.service.js';
+import { ListingsService } from '../listings/listings.service.js';
+import { TransitionsService } from './transitions.service.js';
 
 /** An item's pin is the meetup spot of its bookings, so their borrowers hear when it moves. */
 @Injectable()
-@Dependencies(Clock, Transitions, Listings)
+@Dependencies(Clock, TransitionsService, ListingsService)
 export class MeetupSpotsService {
   constructor(clock, transitions, listings) {
     this.clock = clock;

@@ -3,7 +3,7 @@ import {
   isNotBackYet,
   UPCOMING_STATUSES,
 } from '@nearlend/rules/booking-flow';
-import { standingAt } from './held-dates.js';
+import { standingAt } from '../availability/held-dates.js';
 
 const WORDING = {
   not_back: (item) =>

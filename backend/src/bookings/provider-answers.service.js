@@ -7,12 +7,12 @@ import {
   SocketEvent,
 } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { AUTHORIZING } from '../availability/held-dates.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
-import { MoneyMoves } from '../payments/money-moves.service.js';
-import { Realtime } from '../realtime/realtime.service.js';
-import { AUTHORIZING } from './held-dates.js';
-import { Transitions } from './transitions.service.js';
+import { MoneyMovesService } from '../payments/money-moves.service.js';
+import { RealtimeGateway } from '../realtime/realtime.gateway.js';
+import { TransitionsService } from './transitions.service.js';
 
 const REQUEST = { event: 'requested', to: BookingStatus.REQUESTED };
 
@@ -21,7 +21,13 @@ const REQUEST = { event: 'requested', to: BookingStatus.REQUESTED };
  * `attended` means that the member who asked for the move is still waiting on it.
  */
 @Injectable()
-@Dependencies(Clock, MoneyMoves, Transitions, Realtime, Database)
+@Dependencies(
+  Clock,
+  MoneyMovesService,
+  TransitionsService,
+  RealtimeGateway,
+  Database,
+)
 export class ProviderAnswersService {
   constructor(clock, moves, transitions, realtime, database) {
     this.clock = clock;

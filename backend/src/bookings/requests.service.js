@@ -9,17 +9,20 @@ import {
 } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import pick from 'lodash/pick.js';
+import {
+  checkDatesFree,
+  checkItemIsBack,
+} from '../availability/check-dates.js';
+import { AUTHORIZING } from '../availability/held-dates.js';
 import { Clock } from '../common/clock.js';
 import { Refusal, rejectFields } from '../common/refusal.js';
 import { Settings } from '../common/settings.js';
 import { Database, lockRow } from '../database/database.js';
 import { notDeleted } from '../items/items.service.js';
-import { MoneyMoves } from '../payments/money-moves.service.js';
-import { Bookings } from './bookings.service.js';
-import { checkDatesFree, checkItemIsBack } from './check-dates.js';
+import { MoneyMovesService } from '../payments/money-moves.service.js';
+import { BookingsService } from './bookings.service.js';
 import { DeadlinesService } from './deadlines.service.js';
-import { AUTHORIZING } from './held-dates.js';
-import { Settlement } from './settlement.service.js';
+import { SettlementService } from './settlement.service.js';
 
 /** Turns a borrower's request into a booking: hold the dates, then hold the money. */
 @Injectable()
@@ -27,12 +30,12 @@ import { Settlement } from './settlement.service.js';
   Database,
   Clock,
   Settings,
-  MoneyMoves,
-  Settlement,
+  MoneyMovesService,
+  SettlementService,
   DeadlinesService,
-  Bookings,
+  BookingsService,
 )
-export class Requests {
+export class RequestsService {
   constructor(
     database,
     clock,

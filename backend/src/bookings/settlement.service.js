@@ -1,6 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { LOG } from '../common/log.js';
-import { decidesBooking, MoneyMoves } from '../payments/money-moves.service.js';
+import {
+  decidesBooking,
+  MoneyMovesService,
+} from '../payments/money-moves.service.js';
 import { MoveRetriesService } from '../payments/move-retries.service.js';
 import { ProviderAnswersService } from './provider-answers.service.js';
 
@@ -8,8 +11,13 @@ const RETRIES_AT_ONCE = 8;
 
 /** Brings bookings up to date with the payment provider. */
 @Injectable()
-@Dependencies(MoneyMoves, MoveRetriesService, ProviderAnswersService, LOG)
-export class Settlement {
+@Dependencies(
+  MoneyMovesService,
+  MoveRetriesService,
+  ProviderAnswersService,
+  LOG,
+)
+export class SettlementService {
   constructor(moves, retries, answers, log) {
     this.moves = moves;
     this.retries = retries;

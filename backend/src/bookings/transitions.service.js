@@ -7,8 +7,8 @@ import {
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { forAgents } from '../notifications/for-agents.js';
-import { Notices } from '../notifications/notices.service.js';
-import { MoneyMoves } from '../payments/money-moves.service.js';
+import { NoticesService } from '../notifications/notices.service.js';
+import { MoneyMovesService } from '../payments/money-moves.service.js';
 import { bookingNotices, disputeNotice } from './booking-notices.js';
 import { forNextBorrower } from './next-borrower.js';
 
@@ -23,8 +23,8 @@ function withStep(timeline, step) {
 
 /** Writes changes to a booking. Each method needs the booking's row locked in `tx`. */
 @Injectable()
-@Dependencies(Clock, MoneyMoves, Notices)
-export class Transitions {
+@Dependencies(Clock, MoneyMovesService, NoticesService)
+export class TransitionsService {
   constructor(clock, moves, notices) {
     this.clock = clock;
     this.moves = moves;

@@ -1,15 +1,16 @@
 import { Module } from '@nestjs/common';
+import { AccountsModule } from '../accounts/accounts.module.js';
 import { BookingsModule } from '../bookings/bookings.module.js';
 import { MediaModule } from '../media/media.module.js';
 import { RealtimeModule } from '../realtime/realtime.module.js';
-import { ChatEvents } from './chat.events.js';
+import { ChatGateway } from './chat.gateway.js';
 import { ChatsController } from './chats.controller.js';
-import { Chats } from './chats.service.js';
+import { ChatsService } from './chats.service.js';
 import { InboxService } from './inbox.service.js';
 
 @Module({
-  imports: [BookingsModule, MediaModule, RealtimeModule],
+  imports: [AccountsModule, BookingsModule, MediaModule, RealtimeModule],
   controllers: [ChatsController],
-  providers: [Chats, InboxService, ChatEvents],
+  providers: [ChatsService, InboxService, ChatGateway],
 })
 export class ChatModule {}

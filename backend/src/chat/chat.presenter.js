@@ -1,5 +1,5 @@
 import { isUnderWay, otherParty, partyOf } from '@nearlend/rules/booking-flow';
-import { standingAt } from '../bookings/held-dates.js';
+import { standingAt } from '../availability/held-dates.js';
 import { cardPath } from '../media/photo-paths.js';
 import { presentUser } from '../users/user.presenter.js';
 

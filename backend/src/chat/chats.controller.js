@@ -1,12 +1,12 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { CheckedQuery, Member, PathId } from '../common/route-decorators.js';
-import { Chats } from './chats.service.js';
+import { CheckedQuery, Member, PathId } from '../http/route-decorators.js';
+import { ChatsService } from './chats.service.js';
 import { InboxQuery, MessagesQuery } from './dto/chat.dto.js';
 import { InboxService } from './inbox.service.js';
 
 @Controller('api/chats')
-@Dependencies(Chats, InboxService)
+@Dependencies(ChatsService, InboxService)
 export class ChatsController {
   constructor(chats, inbox) {
     this.chats = chats;

@@ -2,18 +2,18 @@ import { isUnderWay } from '@nearlend/rules/booking-flow';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { SocketEvent } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Bookings } from '../bookings/bookings.service.js';
-import { findPage } from '../common/paging.js';
+import { BookingsService } from '../bookings/bookings.service.js';
 import { found, invalidFields, Refusal } from '../common/refusal.js';
 import { Database } from '../database/database.js';
+import { findPage } from '../database/paging.js';
 import { attachPhotos } from '../media/attach-photos.js';
-import { PhotoLinks } from '../media/photo-links.service.js';
-import { Realtime } from '../realtime/realtime.service.js';
+import { PhotoLinksService } from '../media/photo-links.service.js';
+import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 import { presentMessage } from './chat.presenter.js';
 
 @Injectable()
-@Dependencies(Database, Bookings, PhotoLinks, Realtime)
-export class Chats {
+@Dependencies(Database, BookingsService, PhotoLinksService, RealtimeGateway)
+export class ChatsService {
   constructor(database, bookings, links, realtime) {
     this.database = database;
     this.seats = database.client.chatSeat;

@@ -1,16 +1,16 @@
 import { SocketEvent } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
-import { findPage } from '../common/paging.js';
 import { found } from '../common/refusal.js';
 import { Database } from '../database/database.js';
-import { PhotoLinks } from '../media/photo-links.service.js';
-import { Realtime } from '../realtime/realtime.service.js';
+import { findPage } from '../database/paging.js';
+import { PhotoLinksService } from '../media/photo-links.service.js';
+import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 import { presentSeat, SEAT_DETAILS } from './chat.presenter.js';
 
 /** A member's chats, and how much of each is unread. */
 @Injectable()
-@Dependencies(Database, Clock, PhotoLinks, Realtime)
+@Dependencies(Database, Clock, PhotoLinksService, RealtimeGateway)
 export class InboxService {
   constructor(database, clock, links, realtime) {
     this.database = database;

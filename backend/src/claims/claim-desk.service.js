@@ -8,16 +8,16 @@ import {
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { ClaimStatus, ClaimType, QueueState } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Transitions } from '../bookings/transitions.service.js';
+import { TransitionsService } from '../bookings/transitions.service.js';
 import { Clock } from '../common/clock.js';
-import { findPage } from '../common/paging.js';
 import { found, Refusal } from '../common/refusal.js';
 import { Database, lockRow } from '../database/database.js';
-import { PhotoLinks } from '../media/photo-links.service.js';
-import { Notices } from '../notifications/notices.service.js';
+import { findPage } from '../database/paging.js';
+import { PhotoLinksService } from '../media/photo-links.service.js';
+import { NoticesService } from '../notifications/notices.service.js';
 import { forParties } from './claim-notices.js';
 import { CLAIM_PARTS, presentClaim } from './claim.presenter.js';
-import { Claims } from './claims.service.js';
+import { ClaimsService } from './claims.service.js';
 
 const QUEUES = {
   [QueueState.OPEN]: {
@@ -33,8 +33,15 @@ const QUEUES = {
 
 /** The lender services team's work on claims. */
 @Injectable()
-@Dependencies(Database, Clock, Claims, Transitions, PhotoLinks, Notices)
-export class ClaimDesk {
+@Dependencies(
+  Database,
+  Clock,
+  ClaimsService,
+  TransitionsService,
+  PhotoLinksService,
+  NoticesService,
+)
+export class ClaimDeskService {
   constructor(database, clock, claims, transitions, links, notices) {
     this.database = database;
     this.clock = clock;

@@ -8,10 +8,10 @@ import {
   Member,
   PathId,
   WriteId,
-} from '../common/route-decorators.js';
-import { Patch, Post } from '../common/write-routes.js';
-import { ClaimDesk } from './claim-desk.service.js';
-import { Claims } from './claims.service.js';
+} from '../http/route-decorators.js';
+import { Patch, Post } from '../http/write-routes.js';
+import { ClaimDeskService } from './claim-desk.service.js';
+import { ClaimsService } from './claims.service.js';
 import {
   ClaimDto,
   OutcomeDto,
@@ -20,7 +20,7 @@ import {
 } from './dto/claim.dto.js';
 
 @Controller('api')
-@Dependencies(Claims, ClaimDesk)
+@Dependencies(ClaimsService, ClaimDeskService)
 export class ClaimsController {
   constructor(claims, desk) {
     this.claims = claims;

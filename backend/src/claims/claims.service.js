@@ -6,22 +6,29 @@ import {
   BOOKING_PARTS,
   presentBooking,
 } from '../bookings/booking.presenter.js';
-import { Bookings } from '../bookings/bookings.service.js';
-import { Transitions } from '../bookings/transitions.service.js';
+import { BookingsService } from '../bookings/bookings.service.js';
+import { TransitionsService } from '../bookings/transitions.service.js';
 import { found, refuseIf } from '../common/refusal.js';
 import { Database } from '../database/database.js';
-import { Listings } from '../items/listings.service.js';
+import { ListingsService } from '../listings/listings.service.js';
 import { attachPhotos } from '../media/attach-photos.js';
-import { PhotoLinks } from '../media/photo-links.service.js';
+import { PhotoLinksService } from '../media/photo-links.service.js';
 import { forAgents } from '../notifications/for-agents.js';
-import { Notices } from '../notifications/notices.service.js';
+import { NoticesService } from '../notifications/notices.service.js';
 import { forParties } from './claim-notices.js';
 import { CLAIM_PARTS, presentClaim } from './claim.presenter.js';
 
-/** Filing and reading claims. `ClaimDesk` is the agents' side. */
+/** Filing and reading claims. `ClaimDeskService` is the agents' side. */
 @Injectable()
-@Dependencies(Database, Bookings, Transitions, Listings, PhotoLinks, Notices)
-export class Claims {
+@Dependencies(
+  Database,
+  BookingsService,
+  TransitionsService,
+  ListingsService,
+  PhotoLinksService,
+  NoticesService,
+)
+export class ClaimsService {
   constructor(database, bookings, transitions, listings, links, notices) {
     this.database = database;
     this.bookings = bookings;

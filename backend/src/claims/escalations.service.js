@@ -3,11 +3,11 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
 import { forAgents } from '../notifications/for-agents.js';
-import { Notices } from '../notifications/notices.service.js';
+import { NoticesService } from '../notifications/notices.service.js';
 
 /** Alerts the agents to claims that are nearly due and have no answer. */
 @Injectable()
-@Dependencies(Database, Clock, Notices)
+@Dependencies(Database, Clock, NoticesService)
 export class EscalationsService {
   constructor(database, clock, notices) {
     this.database = database;

@@ -8,12 +8,12 @@ import { writeBackup } from '../backup/write-backup.js';
 import { unhurried } from '../common/caller.js';
 import { Clock } from '../common/clock.js';
 import { OperatorError } from '../common/operator-error.js';
-import { keepDataPrivate } from '../common/private-data.js';
 import { Refusal } from '../common/refusal.js';
 import { Settings } from '../common/settings.js';
 import { isConnectionFailure } from '../database/failures.js';
 import { connectDatabase, prepareDatabase } from '../database/open-database.js';
 import { openPhotoStore } from '../media/photo-store.js';
+import { keepDataPrivate } from './private-data.js';
 
 const settings = new Settings(process.env);
 const clock = new Clock();

@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { keepDataPrivate } from '../common/private-data.js';
 import { Settings } from '../common/settings.js';
 import { connectDatabase } from '../database/open-database.js';
+import { keepDataPrivate } from './private-data.js';
 
 function addressOf({ publicUrl, host }, port) {
   if (publicUrl) return publicUrl;

@@ -1,6 +1,6 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { CheckedQuery, Member } from '../common/route-decorators.js';
+import { CheckedQuery, Member } from '../http/route-decorators.js';
 import {
   FeedQuery,
   PriceGuideQuery,

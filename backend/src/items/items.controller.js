@@ -1,31 +1,14 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { PageQuery } from '../common/page.dto.js';
-import {
-  CheckedBody,
-  CheckedQuery,
-  Member,
-  PathId,
-  WriteId,
-} from '../common/route-decorators.js';
-import { Delete, Patch, Post } from '../common/write-routes.js';
-import { ItemChangesDto, NewItemDto } from './dto/item.dto.js';
-import { Items } from './items.service.js';
-import { Listings } from './listings.service.js';
+import { PageQuery } from '../http/page.dto.js';
+import { CheckedQuery, Member, PathId } from '../http/route-decorators.js';
+import { ItemsService } from './items.service.js';
 
 @Controller('api')
-@Dependencies(Items, Listings)
+@Dependencies(ItemsService)
 export class ItemsController {
-  constructor(items, listings) {
+  constructor(items) {
     this.items = items;
-    this.listings = listings;
-  }
-
-  @Post('items')
-  @ApiOperation({ summary: 'Publish an item' })
-  @Bind(Member(), WriteId(), CheckedBody(NewItemDto))
-  publish(member, id, body) {
-    return this.listings.publish(member, id, body);
   }
 
   @Get('items/:id')
@@ -33,20 +16,6 @@ export class ItemsController {
   @Bind(Member(), PathId())
   read(member, { id }) {
     return this.items.read(member, id);
-  }
-
-  @Patch('items/:id')
-  @ApiOperation({ summary: 'Edit, pause or resume your item' })
-  @Bind(Member(), PathId(), CheckedBody(ItemChangesDto))
-  edit(member, { id }, body) {
-    return this.listings.edit(member, id, body);
-  }
-
-  @Delete('items/:id')
-  @ApiOperation({ summary: 'Delete your item' })
-  @Bind(Member(), PathId())
-  remove(member, { id }) {
-    return this.listings.remove(member, id);
   }
 
   @Get('me/items')

@@ -1,13 +1,10 @@
 import { Module } from '@nestjs/common';
-import { SearchModule } from '../search/search.module.js';
 import { ItemsController } from './items.controller.js';
-import { Items } from './items.service.js';
-import { Listings } from './listings.service.js';
+import { ItemsService } from './items.service.js';
 
 @Module({
-  imports: [SearchModule],
   controllers: [ItemsController],
-  providers: [Items, Listings],
-  exports: [Listings],
+  providers: [ItemsService],
+  exports: [ItemsService],
 })
 export class ItemsModule {}

@@ -2,11 +2,11 @@ import { publicPoint } from '@nearlend/rules/geography';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { stillHolding } from '../bookings/held-dates.js';
+import { stillHolding } from '../availability/held-dates.js';
 import { Clock } from '../common/clock.js';
-import { findPage } from '../common/paging.js';
 import { found, Refusal } from '../common/refusal.js';
 import { Database } from '../database/database.js';
+import { findPage } from '../database/paging.js';
 import { presentCard, presentItem } from './item.presenter.js';
 
 const ITEM_PARTS = {
@@ -22,10 +22,10 @@ export function notDeleted(item) {
   return item;
 }
 
-/** Reads items. `Listings` changes them. */
+/** Reads items. `ListingsService` changes them. */
 @Injectable()
 @Dependencies(Database, Clock)
-export class Items {
+export class ItemsService {
   constructor(database, clock) {
     this.items = database.client.item;
     this.clock = clock;

@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
 import { ScheduleModule } from '@nestjs/schedule';
-import { Timers } from './timers.service.js';
+import { TimersService } from './timers.service.js';
 
-@Module({ imports: [ScheduleModule.forRoot()], providers: [Timers] })
-export class TimersModule {}
+@Module({ imports: [ScheduleModule.forRoot()], providers: [TimersService] })
+export class JobsModule {}

@@ -1,22 +1,22 @@
 import { HOUR, MINUTE } from '@nearlend/rules/time';
-import { OneTimeCodes } from '../accounts/one-time-codes.service.js';
-import { Sessions } from '../accounts/sessions.service.js';
+import { OneTimeCodesService } from '../accounts/one-time-codes.service.js';
+import { SessionsService } from '../accounts/sessions.service.js';
 import { DeadlinesService } from '../bookings/deadlines.service.js';
-import { Settlement } from '../bookings/settlement.service.js';
+import { SettlementService } from '../bookings/settlement.service.js';
 import { EscalationsService } from '../claims/escalations.service.js';
-import { IdempotencyInterceptor } from '../common/idempotency.interceptor.js';
-import { RateLimits } from '../common/rate-limits.js';
 import { Database } from '../database/database.js';
-import { IncomingFiles } from '../media/incoming-files.js';
-import { PhotoSweep } from '../media/photo-sweep.service.js';
-import { PayoutSetup } from '../payments/payout-setup.service.js';
+import { IdempotencyInterceptor } from '../http/idempotency.interceptor.js';
+import { RateLimitsService } from '../http/rate-limits.service.js';
+import { IncomingFilesService } from '../media/incoming-files.service.js';
+import { PhotoSweepService } from '../media/photo-sweep.service.js';
+import { PayoutSetupService } from '../payments/payout-setup.service.js';
 
 const WITH_EXPIRING_ROWS = [
   IdempotencyInterceptor,
-  Sessions,
-  OneTimeCodes,
-  PayoutSetup,
-  RateLimits,
+  SessionsService,
+  OneTimeCodesService,
+  PayoutSetupService,
+  RateLimitsService,
 ];
 
 /**
@@ -35,19 +35,19 @@ export const jobsOf = (get, signal) => [
   },
   {
     name: 'payments',
-    run: () => get(Settlement).retryDue(signal),
+    run: () => get(SettlementService).retryDue(signal),
     wakes: 'deadlines',
   },
   { name: 'escalation', run: () => get(EscalationsService).escalateDue() },
   {
     name: 'unused photos',
     every: HOUR,
-    run: () => get(PhotoSweep).run(signal),
+    run: () => get(PhotoSweepService).run(signal),
   },
   {
     name: 'abandoned uploads',
     every: HOUR,
-    run: () => get(IncomingFiles).clearAbandoned(),
+    run: () => get(IncomingFilesService).clearAbandoned(),
   },
   {
     name: 'expired rows',

@@ -11,7 +11,7 @@ const TICK_MS = 15_000;
 /** Runs each job in a lane of its own, so that one which hangs or fails holds up no other. */
 @Injectable()
 @Dependencies(Clock, LOG, ModuleRef)
-export class Timers {
+export class TimersService {
   #stopping = new AbortController();
   #runs = new Set();
 
@@ -72,7 +72,7 @@ export class Timers {
     }
   }
 
-  async beforeApplicationShutdown() {
+  async onApplicationShutdown() {
     this.#stopping.abort();
     await this.#untilIdle();
   }

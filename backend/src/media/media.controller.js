@@ -15,20 +15,20 @@ import {
   CheckedQuery,
   Member,
   Open,
-} from '../common/route-decorators.js';
-import { CACHE_FOREVER } from '../common/web-build.js';
-import { Post } from '../common/write-routes.js';
+} from '../http/route-decorators.js';
+import { CACHE_FOREVER } from '../http/web-build.js';
+import { Post } from '../http/write-routes.js';
 import {
   PhotoPath,
   SignatureQuery,
   UPLOAD_FORM,
   UploadDto,
 } from './dto/media.dto.js';
-import { Media } from './media.service.js';
+import { MediaService } from './media.service.js';
 import { ReceivePhotoGuard } from './receive-photo.guard.js';
 
 @Controller()
-@Dependencies(Media)
+@Dependencies(MediaService)
 export class MediaController {
   constructor(media) {
     this.media = media;

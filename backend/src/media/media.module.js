@@ -1,20 +1,20 @@
 import { Module } from '@nestjs/common';
-import { IncomingFiles } from './incoming-files.js';
+import { IncomingFilesService } from './incoming-files.service.js';
 import { MediaController } from './media.controller.js';
-import { Media } from './media.service.js';
+import { MediaService } from './media.service.js';
 import { PhotoAllowanceService } from './photo-allowance.service.js';
-import { PhotoLinks } from './photo-links.service.js';
-import { PhotoSweep } from './photo-sweep.service.js';
+import { PhotoLinksService } from './photo-links.service.js';
+import { PhotoSweepService } from './photo-sweep.service.js';
 
 @Module({
   controllers: [MediaController],
   providers: [
-    Media,
+    MediaService,
     PhotoAllowanceService,
-    PhotoLinks,
-    PhotoSweep,
-    IncomingFiles,
+    PhotoLinksService,
+    PhotoSweepService,
+    IncomingFilesService,
   ],
-  exports: [PhotoLinks, PhotoSweep, IncomingFiles],
+  exports: [PhotoLinksService, PhotoSweepService, IncomingFilesService],
 })
 export class MediaModule {}

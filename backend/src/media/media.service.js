@@ -5,7 +5,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { found, Refusal } from '../common/refusal.js';
 import { PhotoAllowanceService } from './photo-allowance.service.js';
-import { PhotoLinks } from './photo-links.service.js';
+import { PhotoLinksService } from './photo-links.service.js';
 import { pathOfName, photoOfName } from './photo-paths.js';
 import {
   discardPhoto,
@@ -18,8 +18,8 @@ import { readUpload } from './read-upload.js';
 const RESTRICTED_PURPOSES = [PhotoPurpose.CHAT, PhotoPurpose.CLAIM];
 
 @Injectable()
-@Dependencies(PhotoAllowanceService, PHOTO_STORE, PhotoLinks, Clock)
-export class Media {
+@Dependencies(PhotoAllowanceService, PHOTO_STORE, PhotoLinksService, Clock)
+export class MediaService {
   constructor(allowance, store, links, clock) {
     this.allowance = allowance;
     this.store = store;

@@ -11,7 +11,7 @@ const STEP = 10 * MINUTE;
 /** Gives photos their URLs: plain for public ones, signed and short-lived for restricted ones. */
 @Injectable()
 @Dependencies(Signer, Clock)
-export class PhotoLinks {
+export class PhotoLinksService {
   constructor(signer, clock) {
     this.signer = signer;
     this.clock = clock;

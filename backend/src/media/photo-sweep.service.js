@@ -15,7 +15,7 @@ export const SWEEP_PAUSE = 'sweep_paused_until';
 
 @Injectable()
 @Dependencies(Database, PHOTO_STORE, Clock)
-export class PhotoSweep {
+export class PhotoSweepService {
   constructor(database, store, clock) {
     this.database = database;
     this.store = store;

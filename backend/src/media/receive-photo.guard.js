@@ -3,10 +3,10 @@ import { LIMITS } from '@nearlend/rules/limits';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { Dependencies, Injectable } from '@nestjs/common';
 import multer from 'multer';
-import { DiskSpace } from '../common/disk-space.js';
-import { RateLimits } from '../common/rate-limits.js';
 import { invalidFields, Refusal } from '../common/refusal.js';
-import { IncomingFiles } from './incoming-files.js';
+import { DiskSpaceService } from '../http/disk-space.service.js';
+import { RateLimitsService } from '../http/rate-limits.service.js';
+import { IncomingFilesService } from './incoming-files.service.js';
 import { storeFailed } from './photo-store.js';
 import { UploadGate } from './upload-gate.js';
 
@@ -19,7 +19,7 @@ const noFile = () =>
 
 /** A guard, so that it runs after sign-in is checked and before an Idempotency-Key is compared. */
 @Injectable()
-@Dependencies(IncomingFiles, RateLimits, DiskSpace)
+@Dependencies(IncomingFilesService, RateLimitsService, DiskSpaceService)
 export class ReceivePhotoGuard {
   #gate = new UploadGate();
 

@@ -1,17 +1,13 @@
 import { Bind, Controller, Dependencies, Get, HttpCode } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { PageQuery } from '../common/page.dto.js';
-import {
-  CheckedBody,
-  CheckedQuery,
-  Member,
-} from '../common/route-decorators.js';
-import { Post } from '../common/write-routes.js';
+import { PageQuery } from '../http/page.dto.js';
+import { CheckedBody, CheckedQuery, Member } from '../http/route-decorators.js';
+import { Post } from '../http/write-routes.js';
 import { SeenDto } from './dto/notice.dto.js';
-import { Notices } from './notices.service.js';
+import { NoticesService } from './notices.service.js';
 
 @Controller('api/notices')
-@Dependencies(Notices)
+@Dependencies(NoticesService)
 export class NoticesController {
   constructor(notices) {
     this.notices = notices;

@@ -1,14 +1,14 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
-import { findPage } from '../common/paging.js';
 import { Database } from '../database/database.js';
-import { NoticeSender } from './notice-sender.js';
+import { findPage } from '../database/paging.js';
+import { NoticeSenderService } from './notice-sender.service.js';
 
 const presentNotice = ({ userId, ...notice }) => notice;
 
 @Injectable()
-@Dependencies(Database, Clock, NoticeSender)
-export class Notices {
+@Dependencies(Database, Clock, NoticeSenderService)
+export class NoticesService {
   constructor(database, clock, sender) {
     this.database = database;
     this.notices = database.client.notice;

@@ -1,13 +1,13 @@
 import { Module } from '@nestjs/common';
 import { RealtimeModule } from '../realtime/realtime.module.js';
-import { NoticeSender } from './notice-sender.js';
+import { NoticeSenderService } from './notice-sender.service.js';
 import { NoticesController } from './notices.controller.js';
-import { Notices } from './notices.service.js';
+import { NoticesService } from './notices.service.js';
 
 @Module({
   imports: [RealtimeModule],
   controllers: [NoticesController],
-  providers: [Notices, NoticeSender],
-  exports: [Notices],
+  providers: [NoticesService, NoticeSenderService],
+  exports: [NoticesService],
 })
 export class NotificationsModule {}

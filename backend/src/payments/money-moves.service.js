@@ -18,7 +18,7 @@ export const decidesBooking = ({ kind }) =>
 /** Moves money in three steps: record the intent, call the provider, commit its answer. */
 @Injectable()
 @Dependencies(Database, Clock, PAYMENT_PROVIDER, MoveRetriesService)
-export class MoneyMoves {
+export class MoneyMovesService {
   constructor(database, clock, provider, retries) {
     this.database = database;
     this.clock = clock;

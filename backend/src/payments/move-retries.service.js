@@ -3,10 +3,10 @@ import { AgentQueue } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import pick from 'lodash/pick.js';
 import { Clock } from '../common/clock.js';
-import { findPage } from '../common/paging.js';
 import { Database } from '../database/database.js';
+import { findPage } from '../database/paging.js';
 import { forAgents } from '../notifications/for-agents.js';
-import { Notices } from '../notifications/notices.service.js';
+import { NoticesService } from '../notifications/notices.service.js';
 
 /** Whoever starts on a move has this long to carry it out before a timer does. */
 export const ONE_TRY_MS = 20_000;
@@ -31,7 +31,7 @@ const presentStuckMove = (move) => ({
 
 /** Says when a move that failed is tried again, and shows agents those that stay stuck. */
 @Injectable()
-@Dependencies(Database, Clock, Notices)
+@Dependencies(Database, Clock, NoticesService)
 export class MoveRetriesService {
   constructor(database, clock, notices) {
     this.moves = database.client.pendingMove;

@@ -3,14 +3,14 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { digest, randomToken } from '../common/secrets.js';
 import { Database } from '../database/database.js';
-import { Notices } from '../notifications/notices.service.js';
+import { NoticesService } from '../notifications/notices.service.js';
 
 const LINK_LIFETIME = 15 * MINUTE;
 
 /** The local provider's onboarding: a single-use page that enables payouts. */
 @Injectable()
-@Dependencies(Database, Clock, Notices)
-export class PayoutSetup {
+@Dependencies(Database, Clock, NoticesService)
+export class PayoutSetupService {
   constructor(database, clock, notices) {
     this.database = database;
     this.links = database.client.payoutLink;

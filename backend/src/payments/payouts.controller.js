@@ -1,11 +1,11 @@
 import { Bind, Controller, Dependencies, Get, Req, Res } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { CheckedPath, Member, Open } from '../common/route-decorators.js';
 import { Settings } from '../common/settings.js';
-import { Post } from '../common/write-routes.js';
+import { CheckedPath, Member, Open } from '../http/route-decorators.js';
+import { Post } from '../http/write-routes.js';
 import { PayoutLinkPath } from './dto/payout.dto.js';
 import { DONE_PAGE, EXPIRED_PAGE, onboardingPage } from './payout-page.js';
-import { PayoutSetup } from './payout-setup.service.js';
+import { PayoutSetupService } from './payout-setup.service.js';
 
 const show = (response, page) =>
   response
@@ -14,7 +14,7 @@ const show = (response, page) =>
     .send(page || EXPIRED_PAGE);
 
 @Controller()
-@Dependencies(PayoutSetup, Settings)
+@Dependencies(PayoutSetupService, Settings)
 export class PayoutsController {
   constructor(setup, settings) {
     this.setup = setup;

@@ -1,7 +1,7 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { PageQuery } from '../common/page.dto.js';
-import { AgentsOnly, CheckedQuery } from '../common/route-decorators.js';
+import { PageQuery } from '../http/page.dto.js';
+import { AgentsOnly, CheckedQuery } from '../http/route-decorators.js';
 import { MoveRetriesService } from './move-retries.service.js';
 
 @Controller('api/agent/stuck-payments')

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { Realtime } from './realtime.service.js';
+import { RealtimeGateway } from './realtime.gateway.js';
 
-@Module({ providers: [Realtime], exports: [Realtime] })
+@Module({ providers: [RealtimeGateway], exports: [RealtimeGateway] })
 export class RealtimeModule {}

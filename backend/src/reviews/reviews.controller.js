@@ -1,19 +1,19 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { PageQuery } from '../common/page.dto.js';
+import { PageQuery } from '../http/page.dto.js';
 import {
   CheckedBody,
   CheckedQuery,
   Member,
   PathId,
   WriteId,
-} from '../common/route-decorators.js';
-import { Post } from '../common/write-routes.js';
+} from '../http/route-decorators.js';
+import { Post } from '../http/write-routes.js';
 import { ReviewDto } from './dto/review.dto.js';
-import { Reviews } from './reviews.service.js';
+import { ReviewsService } from './reviews.service.js';
 
 @Controller('api')
-@Dependencies(Reviews)
+@Dependencies(ReviewsService)
 export class ReviewsController {
   constructor(reviews) {
     this.reviews = reviews;

@@ -1,11 +1,11 @@
 import { Module } from '@nestjs/common';
 import { BookingsModule } from '../bookings/bookings.module.js';
 import { ReviewsController } from './reviews.controller.js';
-import { Reviews } from './reviews.service.js';
+import { ReviewsService } from './reviews.service.js';
 
 @Module({
   imports: [BookingsModule],
   controllers: [ReviewsController],
-  providers: [Reviews],
+  providers: [ReviewsService],
 })
 export class ReviewsModule {}

@@ -3,10 +3,10 @@ import { reviewRefusal } from '@nearlend/rules/reviews';
 import { Party } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import pick from 'lodash/pick.js';
-import { Bookings } from '../bookings/bookings.service.js';
-import { findPage } from '../common/paging.js';
+import { BookingsService } from '../bookings/bookings.service.js';
 import { refuseIf } from '../common/refusal.js';
 import { Database } from '../database/database.js';
+import { findPage } from '../database/paging.js';
 import { notDeleted } from '../items/items.service.js';
 import { presentUser } from '../users/user.presenter.js';
 
@@ -27,8 +27,8 @@ const presentReview = (review) => ({
 });
 
 @Injectable()
-@Dependencies(Database, Bookings)
-export class Reviews {
+@Dependencies(Database, BookingsService)
+export class ReviewsService {
   constructor(database, bookings) {
     this.database = database;
     this.bookings = bookings;

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR } from '@nearlend/rules/time';
 import { BookingAction, ClaimType, TestCard } from '@nearlend/rules/vocabulary';
-import { BookingActions } from '../bookings/booking-actions.service.js';
-import { Requests } from '../bookings/requests.service.js';
-import { Chats } from '../chat/chats.service.js';
-import { Claims } from '../claims/claims.service.js';
-import { Reviews } from '../reviews/reviews.service.js';
+import { BookingActionsService } from '../bookings/booking-actions.service.js';
+import { RequestsService } from '../bookings/requests.service.js';
+import { ChatsService } from '../chat/chats.service.js';
+import { ClaimsService } from '../claims/claims.service.js';
+import { ReviewsService } from '../reviews/reviews.service.js';
 
 export const RENTALS_SPAN = 3 * DAY;
 
@@ -15,11 +15,11 @@ export async function playSampleRentals(
   { lender, borrower, items, clock, wait },
 ) {
   const [requests, actions, chats, claims, reviews] = [
-    Requests,
-    BookingActions,
-    Chats,
-    Claims,
-    Reviews,
+    RequestsService,
+    BookingActionsService,
+    ChatsService,
+    ClaimsService,
+    ReviewsService,
   ].map((service) => app.get(service));
   const request = async (item, startsIn) => {
     const period = {

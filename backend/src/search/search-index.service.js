@@ -75,7 +75,7 @@ export class SearchIndexService {
     }
   }
 
-  async beforeApplicationShutdown() {
+  async onApplicationShutdown() {
     this.#stopping.abort();
     await this.rebuilding;
   }

@@ -1,6 +1,6 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { CheckedQuery } from '../common/route-decorators.js';
+import { CheckedQuery } from '../http/route-decorators.js';
 import { CategorySuggestionService } from './category-suggestion.service.js';
 import { TitleQuery } from './dto/search.dto.js';
 

@@ -1,12 +1,12 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { CheckedBody, Member } from '../common/route-decorators.js';
-import { Patch } from '../common/write-routes.js';
+import { CheckedBody, Member } from '../http/route-decorators.js';
+import { Patch } from '../http/write-routes.js';
 import { ProfileDto } from './dto/user.dto.js';
-import { Users } from './users.service.js';
+import { UsersService } from './users.service.js';
 
 @Controller('api/me')
-@Dependencies(Users)
+@Dependencies(UsersService)
 export class UsersController {
   constructor(users) {
     this.users = users;

@@ -1,12 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { requireTogether } from '../common/field-pairs.js';
 import { Database } from '../database/database.js';
+import { requireTogether } from '../http/field-pairs.js';
 import { attachPhotos } from '../media/attach-photos.js';
 import { presentOwnUser } from './user.presenter.js';
 
 @Injectable()
 @Dependencies(Database)
-export class Users {
+export class UsersService {
   constructor(database) {
     this.database = database;
   }

@@ -7,7 +7,7 @@ import { Clock } from '../../src/common/clock.js';
 import { createLog } from '../../src/common/log.js';
 import { Settings } from '../../src/common/settings.js';
 import { connectDatabase } from '../../src/database/open-database.js';
-import { Timers } from '../../src/jobs/timers.service.js';
+import { TimersService } from '../../src/jobs/timers.service.js';
 import { createServer } from '../../src/server.js';
 import { FlakyProvider } from './flaky-provider.js';
 import { afterFile, newInstallation } from './installation.js';
@@ -61,7 +61,7 @@ export async function startServer(env = {}, swaps = {}) {
     database,
     db: database.client,
     url: `http://127.0.0.1:${await listen()}`,
-    runTimers: () => app.get(Timers).runDue(),
+    runTimers: () => app.get(TimersService).runDue(),
     codeSentTo: (address) => loggedCode(logLines, address),
     async newAgent() {
       const email = newEmail();

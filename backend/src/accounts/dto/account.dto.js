@@ -7,7 +7,7 @@ import {
   SIGN_UP_FIELDS,
 } from '@nearlend/rules/account-fields';
 import { text } from '@nearlend/rules/checks';
-import { dtoOf } from '../../common/dto.js';
+import { dtoOf } from '../../http/dto.js';
 
 export class NewAccountDto extends dtoOf(SIGN_UP_FIELDS) {}
 export class SignInDto extends dtoOf(SIGN_IN_FIELDS) {}

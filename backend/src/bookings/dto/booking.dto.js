@@ -11,8 +11,8 @@ import {
   BookingSide,
   BookingStatus,
 } from '@nearlend/rules/vocabulary';
-import { dtoOf, queryDtoOf } from '../../common/dto.js';
-import { pageFields } from '../../common/paging.js';
+import { dtoOf, queryDtoOf } from '../../http/dto.js';
+import { pageFields } from '../../http/page.dto.js';
 
 export class RequestDto extends dtoOf(REQUEST_FIELDS) {}
 

@@ -6,8 +6,8 @@ import {
   uuid,
 } from '@nearlend/rules/checks';
 import { MESSAGE_FIELDS } from '@nearlend/rules/fields';
-import { dtoOf, queryDtoOf } from '../../common/dto.js';
-import { pageFields } from '../../common/paging.js';
+import { dtoOf, queryDtoOf } from '../../http/dto.js';
+import { pageFields } from '../../http/page.dto.js';
 
 const position = integer(1, 2 ** 31 - 1, 'Give a message’s position, from 1.');
 

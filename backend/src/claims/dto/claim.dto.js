@@ -4,7 +4,7 @@ import {
   REPLY_FIELDS,
   SEVERITY_FIELDS,
 } from '@nearlend/rules/fields';
-import { dtoOf } from '../../common/dto.js';
+import { dtoOf } from '../../http/dto.js';
 
 export class ClaimDto extends dtoOf(CLAIM_FIELDS) {}
 export class SeverityDto extends dtoOf(SEVERITY_FIELDS) {}

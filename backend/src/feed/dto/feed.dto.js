@@ -22,8 +22,8 @@ import {
 } from '@nearlend/rules/fields';
 import { LIMITS } from '@nearlend/rules/limits';
 import { searchOrder } from '@nearlend/rules/search';
-import { queryDtoOf } from '../../common/dto.js';
-import { pageFields } from '../../common/paging.js';
+import { queryDtoOf } from '../../http/dto.js';
+import { pageFields } from '../../http/page.dto.js';
 import { MOST_DOUBTFUL, MOST_GUESSES } from '../../search/corrections.js';
 import { titleSoFar } from '../../search/dto/search.dto.js';
 import { GRADES, MAX_WEIGHT, MOST_DECIDING } from '../../search/ranking.js';

@@ -1,6 +1,6 @@
 import { integer, oneOf, optional, text } from '@nearlend/rules/checks';
 import { PhotoPurpose } from '@nearlend/rules/vocabulary';
-import { dtoOf, queryDtoOf } from '../../common/dto.js';
+import { dtoOf, queryDtoOf } from '../../http/dto.js';
 
 export class UploadDto extends dtoOf({
   purpose: oneOf('a purpose', PhotoPurpose),

@@ -1,6 +1,6 @@
 import { instant, listOf, optional, uuid } from '@nearlend/rules/checks';
 import { LIMITS } from '@nearlend/rules/limits';
-import { dtoOf } from '../../common/dto.js';
+import { dtoOf } from '../../http/dto.js';
 
 export class SeenDto extends dtoOf({
   until: instant,

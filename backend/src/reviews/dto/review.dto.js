@@ -1,4 +1,4 @@
 import { REVIEW_FIELDS } from '@nearlend/rules/fields';
-import { dtoOf } from '../../common/dto.js';
+import { dtoOf } from '../../http/dto.js';
 
 export class ReviewDto extends dtoOf(REVIEW_FIELDS) {}

@@ -1,7 +1,7 @@
 import { allOptional, oneOf } from '@nearlend/rules/checks';
 import { ITEM_FIELDS } from '@nearlend/rules/fields';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
-import { dtoOf } from '../../common/dto.js';
+import { dtoOf } from '../../http/dto.js';
 
 export class NewItemDto extends dtoOf(ITEM_FIELDS) {}
 

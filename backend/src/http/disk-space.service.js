@@ -1,17 +1,17 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
-import { Database } from '../database/database.js';
 import {
   describeDisk,
   FREE_FOR_UPLOADS,
   FREE_FOR_WRITES,
   freeBytes,
   MB,
-} from './free-space.js';
-import { LOG } from './log.js';
-import { refuseIf } from './refusal.js';
-import { Settings } from './settings.js';
+} from '../common/free-space.js';
+import { LOG } from '../common/log.js';
+import { refuseIf } from '../common/refusal.js';
+import { Settings } from '../common/settings.js';
+import { Database } from '../database/database.js';
 
 const LOOK_EVERY_MS = 1000;
 
@@ -28,7 +28,7 @@ const FULL = {
 /** Refuses uploads, and then writes, before the data folder's disk is so full that the database would stop. */
 @Injectable()
 @Dependencies(Settings, Database, LOG)
-export class DiskSpace {
+export class DiskSpaceService {
   #state = ROOMY;
   #arrivingBytes = 0;
 

@@ -6,10 +6,10 @@ import { writeIdOf } from '@nearlend/rules/write-ids';
 import { Dependencies, Injectable, SetMetadata } from '@nestjs/common';
 import isPlainObject from 'lodash/isPlainObject.js';
 import { from, lastValueFrom } from 'rxjs';
+import { Clock } from '../common/clock.js';
+import { invalidFields, Refusal } from '../common/refusal.js';
+import { digest } from '../common/secrets.js';
 import { Database } from '../database/database.js';
-import { Clock } from './clock.js';
-import { invalidFields, Refusal } from './refusal.js';
-import { digest } from './secrets.js';
 
 const HOLD_MS = 6000;
 const POLL_MS = 50;

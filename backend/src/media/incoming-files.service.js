@@ -12,7 +12,7 @@ const HEAD_BYTES = 4100;
 /** A multer storage engine. Uploads wait on disk, so that many large ones cost little memory. */
 @Injectable()
 @Dependencies(Settings)
-export class IncomingFiles {
+export class IncomingFilesService {
   constructor(settings) {
     this.folder = join(settings.dataDir, 'incoming');
     mkdirSync(this.folder, { recursive: true, mode: 0o700 });

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { chmod, opendir, readdir, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { unlessGone } from './synced-files.js';
+import { unlessGone } from '../common/synced-files.js';
 
 const OTHERS = 0o077;
 const OURS = /^(database(-.+)?|photos|incoming|made-private)$/;

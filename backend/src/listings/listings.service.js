@@ -2,12 +2,12 @@ import { blockedPeriodProblems, mergePeriods } from '@nearlend/rules/periods';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
-import { requireTogether } from '../common/field-pairs.js';
 import { rejectFields } from '../common/refusal.js';
 import { Database } from '../database/database.js';
+import { requireTogether } from '../http/field-pairs.js';
+import { ItemsService } from '../items/items.service.js';
 import { attachPhotos } from '../media/attach-photos.js';
 import { SearchIndexService } from '../search/search-index.service.js';
-import { Items } from './items.service.js';
 import {
   checkIsRepeat,
   checkMayChange,
@@ -19,8 +19,8 @@ const coverOf = ([cover]) =>
 
 /** A lender's changes to their items. */
 @Injectable()
-@Dependencies(Database, Clock, Items, SearchIndexService)
-export class Listings {
+@Dependencies(Database, Clock, ItemsService, SearchIndexService)
+export class ListingsService {
   #pinListeners = [];
 
   constructor(database, clock, items, index) {

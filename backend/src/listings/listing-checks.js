@@ -3,11 +3,11 @@ import { mergePeriods, overlaps } from '@nearlend/rules/periods';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import isEqual from 'lodash/isEqual.js';
-import { stillHolding } from '../bookings/held-dates.js';
+import { stillHolding } from '../availability/held-dates.js';
 import { Refusal } from '../common/refusal.js';
 import { lockRow } from '../database/database.js';
+import { notDeleted } from '../items/items.service.js';
 import { photoOfUrl } from '../media/photo-paths.js';
-import { notDeleted } from './items.service.js';
 
 export async function checkMayPublish(tx, member) {
   // So that a member's simultaneous publishes are counted one by one.

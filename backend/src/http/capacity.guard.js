@@ -1,10 +1,10 @@
 import { LIMITS } from '@nearlend/rules/limits';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { currentCaller } from './caller.js';
-import { DiskSpace } from './disk-space.js';
-import { Refusal } from './refusal.js';
-import { Settings } from './settings.js';
+import { currentCaller } from '../common/caller.js';
+import { Refusal } from '../common/refusal.js';
+import { Settings } from '../common/settings.js';
+import { DiskSpaceService } from './disk-space.service.js';
 
 // Nobody could go on reading without these, and they write only a few bytes.
 const SIGN_IN_ROUTE = /^\/api\/(sessions|phone-codes)(\/|$)/;
@@ -17,7 +17,7 @@ const isUpload = ({ route }) => route.path === '/api/media';
 
 /** Registered once for every route, after the sign-in is checked. */
 @Injectable()
-@Dependencies(Settings, DiskSpace)
+@Dependencies(Settings, DiskSpaceService)
 export class CapacityGuard {
   #openCalls = new Map();
 

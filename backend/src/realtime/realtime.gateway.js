@@ -1,4 +1,6 @@
-import { Injectable } from '@nestjs/common';
+import { Dependencies } from '@nestjs/common';
+import { WebSocketGateway } from '@nestjs/websockets';
+import { Database } from '../database/database.js';
 
 const SESSIONS_ENDED = 'sessions-ended';
 
@@ -6,18 +8,23 @@ const userRoom = (id) => `user:${id}`;
 const sessionRoom = (id) => `session:${id}`;
 
 /** Reaches members' open sockets, on whichever server they are. */
-@Injectable()
-export class Realtime {
+@WebSocketGateway()
+@Dependencies(Database)
+export class RealtimeGateway {
   #sessionListeners = [];
 
-  attach(io, { severalServers }) {
+  constructor(database) {
+    this.severalServers = !database.embedded;
+  }
+
+  afterInit(io) {
     this.io = io;
-    this.severalServers = severalServers;
     io.on(SESSIONS_ENDED, () => this.#tellSessionListeners());
   }
 
-  admit(socket, member) {
-    socket.join([userRoom(member.id), sessionRoom(member.sessionId)]);
+  handleConnection(socket) {
+    const { id, sessionId } = socket.member;
+    socket.join([userRoom(id), sessionRoom(sessionId)]);
   }
 
   emit(userIds, event, payload) {

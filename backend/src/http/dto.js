@@ -2,7 +2,7 @@ import { checkFields, defineCheck } from '@nearlend/rules/checks';
 
 import { ApiProperty } from '@nestjs/swagger';
 import mapValues from 'lodash/mapValues.js';
-import { invalidFields, rejectFields } from './refusal.js';
+import { invalidFields, rejectFields } from '../common/refusal.js';
 
 /** A DTO class whose fields are the given checks from `rules`. */
 export function dtoOf(checks) {

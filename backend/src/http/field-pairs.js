@@ -1,4 +1,4 @@
-import { invalidFields } from './refusal.js';
+import { invalidFields } from '../common/refusal.js';
 
 const stateOf = (value) => (value == null ? value : 'given');
 

@@ -2,10 +2,10 @@ import { REFUSALS } from '@nearlend/rules/refusals';
 import { Dependencies, Injectable } from '@nestjs/common';
 import mapValues from 'lodash/mapValues.js';
 import flexible from 'rate-limiter-flexible';
+import { Refusal } from '../common/refusal.js';
+import { digest } from '../common/secrets.js';
+import { Settings } from '../common/settings.js';
 import { Database } from '../database/database.js';
-import { Refusal } from './refusal.js';
-import { digest } from './secrets.js';
-import { Settings } from './settings.js';
 
 const { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } = flexible;
 
@@ -31,7 +31,7 @@ const MAX_COUNT = 2 ** 30;
 
 @Injectable()
 @Dependencies(Settings, Database)
-export class RateLimits {
+export class RateLimitsService {
   constructor(settings, database) {
     const inDatabase = {
       storeClient: {

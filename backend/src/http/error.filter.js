@@ -1,8 +1,8 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { Catch, Dependencies, HttpException } from '@nestjs/common';
+import { LOG } from '../common/log.js';
+import { Refusal } from '../common/refusal.js';
 import { isConnectionFailure, isDiskFull } from '../database/failures.js';
-import { LOG } from './log.js';
-import { Refusal } from './refusal.js';
 
 function classify(error) {
   const fault = error instanceof Refusal ? error.cause : error;

@@ -1,12 +1,12 @@
 import { Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
+import { Settings } from '../common/settings.js';
 import { Database } from '../database/database.js';
-import { DiskSpace } from './disk-space.js';
+import { DiskSpaceService } from './disk-space.service.js';
 import { Open } from './route-decorators.js';
-import { Settings } from './settings.js';
 
 @Controller('api')
-@Dependencies(Database, Settings, DiskSpace)
+@Dependencies(Database, Settings, DiskSpaceService)
 export class StatusController {
   constructor(database, settings, disk) {
     this.database = database;

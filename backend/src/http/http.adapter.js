@@ -1,6 +1,6 @@
 import { createServer, IncomingMessage, ServerResponse } from 'node:http';
 import { ExpressAdapter } from '@nestjs/platform-express';
-import { onBehalfOf } from './caller.js';
+import { onBehalfOf } from '../common/caller.js';
 
 // Longer than a proxy's usual 60 s, so that it never reuses a connection just as we close it.
 const KEEP_ALIVE_MS = 75_000;

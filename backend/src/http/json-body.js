@@ -1,7 +1,7 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import express from 'express';
 import isPlainObject from 'lodash/isPlainObject.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../common/refusal.js';
 
 export const MAX_BODY_BYTES = 100 * 1024;
 const MAX_NESTING = 8;

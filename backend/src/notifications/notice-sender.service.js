@@ -1,11 +1,11 @@
 import { SocketEvent } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Realtime } from '../realtime/realtime.service.js';
+import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 
 /** The local sender raises a notice inside the open app. A push sender has the same method. */
 @Injectable()
-@Dependencies(Realtime)
-export class NoticeSender {
+@Dependencies(RealtimeGateway)
+export class NoticeSenderService {
   constructor(realtime) {
     this.realtime = realtime;
   }

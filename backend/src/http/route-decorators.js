@@ -9,6 +9,7 @@ import {
   SetMetadata,
 } from '@nestjs/common';
 import { ApiExtension } from '@nestjs/swagger';
+import { MessageBody } from '@nestjs/websockets';
 import { dtoOf } from './dto.js';
 
 const PARAMETER_TYPES = 'design:paramtypes';
@@ -28,6 +29,7 @@ const typed = (source) => (Dto) => (target, method, index) => {
 export const CheckedBody = typed(Body);
 export const CheckedQuery = typed(Query);
 export const CheckedPath = typed(Param);
+export const CheckedMessage = typed(MessageBody);
 
 class IdPath extends dtoOf({ id: uuid }) {}
 export const PathId = () => CheckedPath(IdPath);

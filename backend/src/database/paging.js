@@ -1,43 +1,15 @@
-import { defineCheck, integer, optional } from '@nearlend/rules/checks';
 import { LIMITS } from '@nearlend/rules/limits';
-import { queryDtoOf } from './dto.js';
-
-const BAD_CURSOR = { error: 'This cursor is not one that the list gave out.' };
 
 const encodeCursor = (values) =>
   Buffer.from(JSON.stringify(values)).toString('base64url');
 
-function decodeCursor(text) {
+export function decodeCursor(text) {
   try {
     return JSON.parse(Buffer.from(text, 'base64url').toString());
   } catch {
     return null;
   }
 }
-
-/** The `cursor` and `limit` fields of a list whose cursor holds one value for each check. */
-export const pageFields = (...parts) => ({
-  cursor: optional(
-    defineCheck({ type: 'string' }, (text) => {
-      const values = typeof text === 'string' && decodeCursor(text);
-      if (!Array.isArray(values) || values.length !== parts.length)
-        return BAD_CURSOR;
-      const results = parts.map((check, index) => check(values[index]));
-      return results.some(({ error }) => error)
-        ? BAD_CURSOR
-        : { value: results.map(({ value }) => value) };
-    }),
-  ),
-  limit: optional(
-    integer(
-      1,
-      LIMITS.pageSizeMax,
-      `Give a limit from 1 to ${LIMITS.pageSizeMax}.`,
-    ),
-  ),
-});
-
-export const pageDtoOf = (...parts) => queryDtoOf(pageFields(...parts));
 
 /** `rows` holds one more than the page if a next page exists. */
 export const pageOf = (rows, limit, cursorOf, present) => ({
