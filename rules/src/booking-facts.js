@@ -1,9 +1,13 @@
 import { DAY, HOUR, millis } from './time.js';
 import { BookingStatus as Status, Party } from './vocabulary.js';
 
+export const ANSWER_WITHIN = 24 * HOUR;
+export const HANDOVER_OPENS_BEFORE = 24 * HOUR;
+export const NO_SHOW_OPENS_AFTER = 2 * HOUR;
 export const NO_SHOW_ANSWER_HOURS = 48;
 export const NOT_BACK_AFTER = 24 * HOUR;
-const CLAIM_WINDOW = 7 * DAY;
+export const CLAIM_WINDOW = 7 * DAY;
+export const REVIEW_WINDOW = 14 * DAY;
 
 const UNDER_WAY = [Status.APPROVED, Status.ACTIVE, Status.RETURN_PENDING];
 

@@ -110,7 +110,7 @@ export const MESSAGE_FIELDS = {
 };
 
 export const REVIEW_FIELDS = {
-  stars: integer(1, 5, 'Choose 1 to 5 stars.'),
+  stars: integer(1, LIMITS.stars, `Choose 1 to ${LIMITS.stars} stars.`),
   comment: optional(prose('a comment', { max: LIMITS.reviewComment })),
 };
 

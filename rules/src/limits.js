@@ -1,4 +1,4 @@
-import { DAY, HOUR } from './time.js';
+import { DAY, HOUR, MINUTE } from './time.js';
 
 export const LIMITS = Object.freeze({
   titleMin: 3,
@@ -16,6 +16,7 @@ export const LIMITS = Object.freeze({
   photoBytes: 20 * 1024 * 1024,
   photoPixels: 50_000_000,
   unusedPhotoBytes: 2 * 2 ** 30,
+  unusedPhotoLifetime: 30 * DAY,
   memberPhotoBytes: 20 * 2 ** 30,
   callsAtOnce: 50,
   uploadsAtOnce: 120,
@@ -28,16 +29,21 @@ export const LIMITS = Object.freeze({
   pageSize: 20,
   pageSizeMax: 50,
   searchText: 100,
+  priceGuideItemsMin: 5,
   requestMessage: 1000,
   chatMessage: 4000,
+  unreadChatsCounted: 100,
+  stars: 5,
   reviewComment: 1000,
   claimText: 2000,
   codeDigits: 6,
   codeGuesses: 5,
+  codeLifetime: 10 * MINUTE,
   sessions: 100,
   unansweredRequests: 10,
   rentalMin: HOUR,
   rentalMax: 31 * DAY,
   rentalNotice: HOUR,
   rentalAhead: 366 * DAY,
+  paymentStuckAfter: 30 * MINUTE,
 });

@@ -1,3 +1,4 @@
+import { spanInWords } from './counting.js';
 import { LIMITS } from './limits.js';
 import { millis } from './time.js';
 
@@ -43,16 +44,24 @@ export function rentalPeriodProblems({ start, end }, now) {
   const notice = millis(start) - millis(now);
   const length = millis(end) - millis(start);
   if (notice < LIMITS.rentalNotice)
-    return { start: 'Start at least 1 hour from now.' };
+    return {
+      start: `Start at least ${spanInWords(LIMITS.rentalNotice)} from now.`,
+    };
   if (notice > LIMITS.rentalAhead)
-    return { start: 'Start within a year from now.' };
+    return {
+      start: `Start within ${spanInWords(LIMITS.rentalAhead)} from now.`,
+    };
   if (length <= 0) return { end: END_BEFORE_START };
-  if (length < LIMITS.rentalMin) return { end: 'Rent for at least 1 hour.' };
-  if (length > LIMITS.rentalMax) return { end: 'Rent for at most 31 days.' };
+  if (length < LIMITS.rentalMin)
+    return { end: `Rent for at least ${spanInWords(LIMITS.rentalMin)}.` };
+  if (length > LIMITS.rentalMax)
+    return { end: `Rent for at most ${spanInWords(LIMITS.rentalMax)}.` };
   return null;
 }
 
 export const blockedPeriodProblems = (periods, now) =>
   periods.some(({ end }) => millis(end) - millis(now) > LIMITS.blockAhead)
-    ? { blockedPeriods: 'Block days up to a year ahead.' }
+    ? {
+        blockedPeriods: `Block days up to ${spanInWords(LIMITS.blockAhead)} ahead.`,
+      }
     : null;

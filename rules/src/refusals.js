@@ -1,3 +1,11 @@
+import {
+  CLAIM_WINDOW,
+  HANDOVER_OPENS_BEFORE,
+  NO_SHOW_OPENS_AFTER,
+  NOT_BACK_AFTER,
+  REVIEW_WINDOW,
+} from './booking-facts.js';
+import { spanInWords } from './counting.js';
 import { LIMITS } from './limits.js';
 
 const TABLE = {
@@ -82,12 +90,12 @@ const TABLE = {
   ],
   handover_too_early: [
     409,
-    'Handover can be confirmed from 24 hours before the start.',
+    `Handover can be confirmed from ${spanInWords(HANDOVER_OPENS_BEFORE)} before the start.`,
   ],
   already_confirmed: [409, 'You have confirmed. Waiting for the other person.'],
   no_show_too_early: [
     409,
-    'A no-show can be reported from 2 hours after the start.',
+    `A no-show can be reported from ${spanInWords(NO_SHOW_OPENS_AFTER)} after the start.`,
   ],
   dispute_closed: [409, 'This dispute has already been settled.'],
   return_too_early: [
@@ -96,16 +104,22 @@ const TABLE = {
   ],
   chat_read_only: [409, 'This booking has ended, so its chat is read-only.'],
   claim_before_handover: [409, 'A claim needs a rental that was handed over.'],
-  claim_too_late: [409, 'Claims close 7 days after the end of the rental.'],
+  claim_too_late: [
+    409,
+    `Claims close ${spanInWords(CLAIM_WINDOW)} after the end of the rental.`,
+  ],
   claim_too_early: [
     409,
-    'An item can be reported as not returned 24 hours after the end.',
+    `An item can be reported as not returned ${spanInWords(NOT_BACK_AFTER)} after the end.`,
   ],
   claim_after_return: [409, 'The return has been confirmed.'],
   claim_already_open: [409, 'You already have an open claim of this type.'],
   claim_closed: [409, 'This claim already has an outcome.'],
   review_too_early: [409, 'Reviews open once the booking is completed.'],
-  review_too_late: [409, 'Reviews close 14 days after completion.'],
+  review_too_late: [
+    409,
+    `Reviews close ${spanInWords(REVIEW_WINDOW)} after completion.`,
+  ],
   review_not_returned: [
     409,
     'The item was not returned, so you cannot review this booking.',
@@ -113,7 +127,7 @@ const TABLE = {
   already_reviewed: [409, 'You have already reviewed this booking.'],
   unused_photos_full: [
     409,
-    `You have ${LIMITS.unusedPhotoBytes / 2 ** 30} GB of photos that nothing uses, which is the limit. Publish your drafts, or wait: unused photos are deleted after 30 days.`,
+    `You have ${LIMITS.unusedPhotoBytes / 2 ** 30} GB of photos that nothing uses, which is the limit. Publish your drafts, or wait: unused photos are deleted after ${spanInWords(LIMITS.unusedPhotoLifetime)}.`,
   ],
   photos_full: [
     409,

@@ -1,8 +1,7 @@
+import { REVIEW_WINDOW } from './booking-facts.js';
 import { REFUSALS } from './refusals.js';
-import { DAY, millis } from './time.js';
+import { millis } from './time.js';
 import { BookingStatus, Party } from './vocabulary.js';
-
-const REVIEW_WINDOW = 14 * DAY;
 
 /** A borrower who was found not to have returned the item has no review to give. */
 export const isBarredFromReview = (booking, party) =>

@@ -1,7 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { LIMITS } from '@nearlend/rules/limits';
 import { REFUSALS } from '@nearlend/rules/refusals';
-import { MINUTE } from '@nearlend/rules/time';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { Refusal } from '../common/refusal.js';
@@ -10,7 +9,6 @@ import { Database } from '../database/database.js';
 import { RateLimitsService } from '../http/rate-limits.service.js';
 import { CODE_SENDER } from './code-sender.js';
 
-const LIFETIME = 10 * MINUTE;
 const SPENT = {
   message:
     'Too many wrong tries. That code no longer works, so get another code.',
@@ -38,7 +36,7 @@ export class OneTimeCodesService {
     const fresh = {
       codeHash: this.hash(to, code),
       attempts: 0,
-      expiresAt: this.clock.after(LIFETIME),
+      expiresAt: this.clock.after(LIMITS.codeLifetime),
     };
     await this.codes.upsert({
       where: { address: to },

@@ -1,3 +1,4 @@
+import { LIMITS } from '@nearlend/rules/limits';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
 import { kindsOfTitle, readKind } from '../search/read-kind.js';
@@ -5,7 +6,6 @@ import { Vocabulary } from '../search/vocabulary.js';
 import { areaOf, findByWords, findNearest } from './find-nearest.js';
 
 const SAMPLE = 100;
-const FEWEST_ITEMS = 5;
 
 @Injectable()
 @Dependencies(Database, Vocabulary)
@@ -24,7 +24,8 @@ export class PriceGuideService {
       category,
       priceUnit,
     });
-    if (rows.length < FEWEST_ITEMS) return { low: null, high: null };
+    if (rows.length < LIMITS.priceGuideItemsMin)
+      return { low: null, high: null };
     const prices = rows.map(({ price }) => price).sort((a, b) => a - b);
     const quarter = Math.floor(prices.length / 4);
     return { low: prices[quarter], high: prices.at(-1 - quarter) };
@@ -36,7 +37,7 @@ export class PriceGuideService {
       const { rows } = await findByWords(this.run, search, (where) =>
         readKind(this.run, kind, where),
       );
-      if (rows.length >= FEWEST_ITEMS) return rows;
+      if (rows.length >= LIMITS.priceGuideItemsMin) return rows;
     }
     return [];
   }

@@ -1,4 +1,4 @@
-import { DAY } from '@nearlend/rules/time';
+import { LIMITS } from '@nearlend/rules/limits';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { NIL as BEFORE_ANY_ID } from 'uuid';
 import { Clock } from '../common/clock.js';
@@ -7,7 +7,6 @@ import { namesOf } from './photo-paths.js';
 import { PHOTO_STORE } from './photo-store.js';
 import { IS_UNUSED } from './photo-uses.js';
 
-const KEEP_UNUSED_FOR = 30 * DAY;
 const BATCH = 500;
 
 /** The `installation` row in which a backup says until when it needs every photo. */
@@ -51,7 +50,7 @@ export class PhotoSweepService {
          FOR UPDATE SKIP LOCKED)
        RETURNING id, restricted`,
       [
-        this.clock.after(-KEEP_UNUSED_FOR),
+        this.clock.after(-LIMITS.unusedPhotoLifetime),
         SWEEP_PAUSE,
         this.clock.now().toISOString(),
         ids,

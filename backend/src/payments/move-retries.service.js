@@ -1,4 +1,5 @@
-import { HOUR, MINUTE } from '@nearlend/rules/time';
+import { LIMITS } from '@nearlend/rules/limits';
+import { HOUR } from '@nearlend/rules/time';
 import { AgentQueue } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import pick from 'lodash/pick.js';
@@ -13,7 +14,6 @@ export const ONE_TRY_MS = 20_000;
 
 const FIRST_WAIT_MS = 15_000;
 const LONGEST_WAIT = HOUR;
-const STUCK_AFTER = 30 * MINUTE;
 
 const presentStuckMove = (move) => ({
   ...pick(move, [
@@ -48,7 +48,8 @@ export class MoveRetriesService {
     if (!move) return 0;
 
     const now = this.clock.now();
-    const newlyStuck = !move.stuckAt && now - move.createdAt >= STUCK_AFTER;
+    const newlyStuck =
+      !move.stuckAt && now - move.createdAt >= LIMITS.paymentStuckAfter;
     const wait = Math.min(FIRST_WAIT_MS * 2 ** move.failures, LONGEST_WAIT);
     const { failures } = await tx.pendingMove.update({
       where: { id },

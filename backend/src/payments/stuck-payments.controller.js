@@ -1,3 +1,5 @@
+import { spanInWords } from '@nearlend/rules/counting';
+import { LIMITS } from '@nearlend/rules/limits';
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { PageQuery } from '../http/page.dto.js';
@@ -14,7 +16,7 @@ export class StuckPaymentsController {
   @Get()
   @AgentsOnly()
   @ApiOperation({
-    summary: 'Moves of money that have failed for half an hour, oldest first',
+    summary: `Moves of money that have failed for ${spanInWords(LIMITS.paymentStuckAfter)}, oldest first`,
   })
   @Bind(CheckedQuery(PageQuery))
   list(query) {

@@ -1,13 +1,12 @@
+import { ANSWER_WITHIN } from '../booking-facts.js';
 import { REFUSALS } from '../refusals.js';
-import { HOUR, millis } from '../time.js';
+import { millis } from '../time.js';
 import {
   BookingAction as Action,
   BookingStatus as Status,
   MoneyMove,
   Party,
 } from '../vocabulary.js';
-
-const ANSWER_WITHIN = 24 * HOUR;
 
 const from = Status.REQUESTED;
 const releaseHold = (booking) => ({ [MoneyMove.RELEASE]: booking.total });

@@ -1,4 +1,5 @@
 import {
+  HANDOVER_OPENS_BEFORE,
   handoverField,
   hasConfirmedHandover,
   isDisputed,
@@ -7,14 +8,12 @@ import {
 } from '../booking-facts.js';
 import { cancelSplit, fullRefund } from '../pricing.js';
 import { REFUSALS } from '../refusals.js';
-import { HOUR, millis } from '../time.js';
+import { millis } from '../time.js';
 import {
   BookingAction as Action,
   BookingStatus as Status,
   Party,
 } from '../vocabulary.js';
-
-const HANDOVER_OPENS_BEFORE = 24 * HOUR;
 
 const from = Status.APPROVED;
 const closesDispute = ({ booking, at }) =>

@@ -3,19 +3,18 @@ import {
   handoverField,
   hasConfirmedHandover,
   isDisputed,
+  NO_SHOW_OPENS_AFTER,
   noShowAnswerDue,
 } from '../booking-facts.js';
 import { fullRefund, lateCancelSplit, noShowSplit } from '../pricing.js';
 import { REFUSALS } from '../refusals.js';
-import { HOUR, millis } from '../time.js';
+import { millis } from '../time.js';
 import {
   BookingAction as Action,
   BookingStatus as Status,
   DisputeOutcome,
   Party,
 } from '../vocabulary.js';
-
-const REPORTS_OPEN_AFTER = 2 * HOUR;
 
 const from = Status.APPROVED;
 const by = Object.values(Party);
@@ -49,7 +48,7 @@ export const NO_SHOWS = [
       !booking.noShowAt &&
       !booking.disputedAt,
     refusal: (booking, party, now) =>
-      now < millis(booking.start) + REPORTS_OPEN_AFTER
+      now < millis(booking.start) + NO_SHOW_OPENS_AFTER
         ? REFUSALS.NO_SHOW_TOO_EARLY
         : null,
     sets: ({ party, at }) => ({
