@@ -27,11 +27,7 @@ export function useAction({ onPress, writes, disabled, busy }) {
     // On a fast line a write is over before the second tap, which would send it again.
     if (writes) raiseShield();
     setWaiting(true);
-    try {
-      await result;
-    } finally {
-      setWaiting(false);
-    }
+    await Promise.resolve(result).finally(() => setWaiting(false));
   }
 
   return {

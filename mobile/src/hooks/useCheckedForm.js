@@ -22,6 +22,8 @@ const isKeyReused = (failure) => failure.code === REFUSALS.KEY_REUSED.code;
  * that calls `send(values, key)`, where `key` stays the same until a send succeeds.
  */
 export function useCheckedForm(checks, defaultValues) {
+  // `useForm` changes one object in place, which the React Compiler would take for no change.
+  'use no memo';
   const dispatch = useDispatch();
   const isMounted = useIsMounted();
   const [failure, setFailure] = useFailure();

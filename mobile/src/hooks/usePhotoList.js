@@ -51,17 +51,19 @@ export function usePhotoList({ keys, onChange, purpose, max }) {
   const dispatch = useDispatch();
   const stored = useSelector((state) => state.photos);
   const [notice, setNotice] = useState(null);
-  const latest = useLatest({ keys, onChange });
+  const latestRef = useLatest({ keys, onChange });
 
   function setKeys(next) {
     dispatch(
-      discardPhotos(latest.current.keys.filter((key) => !next.includes(key))),
+      discardPhotos(
+        latestRef.current.keys.filter((key) => !next.includes(key)),
+      ),
     );
-    latest.current.keys = next;
-    latest.current.onChange(next);
+    latestRef.current.keys = next;
+    latestRef.current.onChange(next);
   }
 
-  const keptOnAdding = () => (max === 1 ? [] : latest.current.keys);
+  const keptOnAdding = () => (max === 1 ? [] : latestRef.current.keys);
 
   function add(files) {
     if (files.length === 0) return;
@@ -106,8 +108,8 @@ export function usePhotoList({ keys, onChange, purpose, max }) {
     },
     /** Empties the list, and gives its keys to a caller that will discard them. */
     handOver() {
-      const given = latest.current.keys;
-      latest.current.keys = [];
+      const given = latestRef.current.keys;
+      latestRef.current.keys = [];
       setKeys([]);
       setNotice(null);
       return given;
@@ -115,11 +117,11 @@ export function usePhotoList({ keys, onChange, purpose, max }) {
     retry: (key) => dispatch(sendPhoto(key)),
     /** Waits for the uploads, and rejects if one has failed. */
     async urls() {
-      const photos = await dispatch(awaitPhotos(() => latest.current.keys));
+      const photos = await dispatch(awaitPhotos(() => latestRef.current.keys));
       const holds = (state) =>
         Boolean(
           photosProblem(
-            latest.current.keys.map((key) => photoByKey(state.photos, key)),
+            latestRef.current.keys.map((key) => photoByKey(state.photos, key)),
           ),
         );
       if (photosProblem(photos))

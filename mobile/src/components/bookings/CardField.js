@@ -1,9 +1,10 @@
+import { useWatch } from 'react-hook-form';
 import { TEST_CARDS } from '../../services/payments';
 import { FormText } from '../form/TextField';
 import { Chip, ChipWrap } from '../ui/Chip';
 
 export function CardField({ form }) {
-  const typed = form.watch('paymentMethod');
+  const typed = useWatch({ control: form.control, name: 'paymentMethod' });
   return (
     <FormText
       form={form}

@@ -1,13 +1,13 @@
-import { useCallback } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useScroll } from '../layout/Scroll';
 import { Row } from '../ui/Stack';
 import { Problem, Text } from '../ui/Text';
 
-/** A label, a control, and its error or hint. `name` lets the page scroll to it. */
+/** A label, a control, and its error or hint. The page can scroll to it by `name`, and keeps it in view while it is `focused`. */
 export function Field({
-  ref,
   name,
+  focused,
   label,
   aside,
   optional,
@@ -15,17 +15,20 @@ export function Field({
   hint,
   children,
 }) {
-  const fields = useScroll()?.fields;
-  const register = useCallback(
-    (view) => {
-      fields?.set(name, view);
-      if (ref) ref.current = view;
-    },
-    [fields, name, ref],
-  );
+  const scroll = useScroll();
+  const frame = useRef(null);
+  useEffect(() => {
+    scroll?.register(name, frame.current);
+    return () => scroll?.register(name, null);
+  }, [name, scroll]);
+  useEffect(() => {
+    if (!focused) return undefined;
+    scroll?.setFocused(frame.current);
+    return () => scroll?.setFocused(null);
+  }, [focused, scroll]);
 
   return (
-    <View ref={register} collapsable={false} style={{ gap: 8 }}>
+    <View ref={frame} collapsable={false} style={{ gap: 8 }}>
       <Row spread wrap>
         <Text type="label">
           {label}

@@ -1,8 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import { useColors } from '../../theme';
-import { useScroll } from '../layout/Scroll';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Field } from './Field';
@@ -25,19 +24,10 @@ export function TextField({
 }) {
   const styles = useFieldBox();
   const colors = useColors();
-  const scroll = useScroll();
-  const frame = useRef(null);
   const [focused, setFocused] = useState(false);
 
-  function setFocus(has) {
-    setFocused(has);
-    if (!scroll) return;
-    scroll.focused = has ? frame.current : null;
-    scroll.reveal(scroll.focused);
-  }
-
   return (
-    <Field ref={frame} {...{ name, label, aside, optional, error, hint }}>
+    <Field {...{ name, focused, label, aside, optional, error, hint }}>
       <Row wrap align="stretch">
         <View
           style={[
@@ -54,8 +44,8 @@ export function TextField({
             aria-invalid={Boolean(error)}
             placeholderTextColor={colors.onSurfaceVariant}
             style={[styles.input, input.multiline && styles.lines]}
-            onFocus={() => setFocus(true)}
-            onBlur={() => setFocus(false)}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
             {...input}
           />
           {suffix}
@@ -69,13 +59,16 @@ export function TextField({
 
 /** A text field in a form from `useCheckedForm`. */
 export function FormText({ form, name, ...props }) {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name });
   return (
     <TextField
-      ref={field.ref}
+      ref={ref}
       name={name}
-      value={field.value}
-      onChangeText={field.onChange}
+      value={value}
+      onChangeText={onChange}
       error={fieldState.error?.message}
       {...props}
     />

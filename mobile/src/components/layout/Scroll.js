@@ -30,6 +30,7 @@ export function Scroll({
   const sideRoom = useSideRoom();
   const scroller = useRef(null);
   const content = useRef(null);
+  const focused = useRef(null);
   const viewport = useRef({ top: 0, height: 0 });
 
   const control = useMemo(() => {
@@ -50,10 +51,15 @@ export function Scroll({
       if (y !== now) scroller.current?.scrollTo({ y: Math.max(0, y) });
     }
 
-    const self = {
-      fields,
-      focused: null,
-      reveal: (view) => view && locate(view).then(show),
+    const revealFocused = () =>
+      focused.current && locate(focused.current).then(show);
+    return {
+      register: (name, view) => void fields.set(name, view),
+      revealFocused,
+      setFocused(view) {
+        focused.current = view;
+        revealFocused();
+      },
       /** Scrolls to whichever of the named fields is highest on the page. */
       async revealFirst(names) {
         const places = await Promise.all(
@@ -65,7 +71,6 @@ export function Scroll({
         if (places.length > 0) show(places.sort((a, b) => a.top - b.top)[0]);
       },
     };
-    return self;
   }, []);
   useImperativeHandle(ref, () => control, [control]);
 
@@ -81,7 +86,7 @@ export function Scroll({
         }
         onLayout={({ nativeEvent }) => {
           viewport.current.height = nativeEvent.layout.height;
-          control.reveal(control.focused);
+          control.revealFocused();
         }}
       >
         <View

@@ -12,7 +12,7 @@ export function Carousel({ photos, title, start = 0, fit, onOpen, style }) {
   const list = useRef(null);
   const [size, setSize] = useState(null);
   const [index, setIndex] = useState(start);
-  const step = (by) => () => list.current.scrollToIndex({ index: index + by });
+  const step = (by) => list.current.scrollToIndex({ index: index + by });
 
   const slide = ({ item: { url, uri, cardUrl, placeholder }, index: at }) => {
     const name = `${title}, photo ${at + 1} of ${photos.length}`;
@@ -77,7 +77,7 @@ export function Carousel({ photos, title, start = 0, fit, onOpen, style }) {
           icon="chevron-back"
           kind="scrim"
           style={[styles.arrow, { left: 8 }]}
-          onPress={step(-1)}
+          onPress={() => step(-1)}
         />
       )}
       {index < photos.length - 1 && (
@@ -86,7 +86,7 @@ export function Carousel({ photos, title, start = 0, fit, onOpen, style }) {
           icon="chevron-forward"
           kind="scrim"
           style={[styles.arrow, { right: 8 }]}
-          onPress={step(1)}
+          onPress={() => step(1)}
         />
       )}
       {photos.length > 1 && (

@@ -54,11 +54,11 @@ export function NextPage({ query }) {
 export function PagedList({
   query,
   entries,
-  loading = <Waiting />,
+  loading,
   empty,
   end,
   header,
-  onRefresh = () => reloadList(query),
+  onRefresh = reloadList,
   ...list
 }) {
   const colors = useColors();
@@ -73,7 +73,7 @@ export function PagedList({
 
   async function refresh() {
     setRefreshing(true);
-    await onRefresh();
+    await onRefresh(query);
     setRefreshing(false);
   }
 
@@ -83,7 +83,7 @@ export function PagedList({
   ) : query.isError ? (
     <FailedState query={query} />
   ) : (
-    loading
+    (loading ?? <Waiting />)
   );
   return (
     <FlashList

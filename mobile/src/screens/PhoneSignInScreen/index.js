@@ -4,6 +4,7 @@ import {
   phoneIn,
 } from '@nearlend/rules/account-fields';
 import { useLocales } from 'expo-localization';
+import { useWatch } from 'react-hook-form';
 import { accountCalls } from '../../api/accounts';
 import {
   CodeField,
@@ -25,7 +26,8 @@ export function PhoneSignInScreen({ navigation }) {
     enterCode: accountCalls.useSignInByPhoneMutation()[0],
   });
   const { form, sent, submit } = flow;
-  const { value: number } = phone(form.watch('phone'));
+  const typed = useWatch({ control: form.control, name: 'phone' });
+  const { value: number } = phone(typed);
   const destination = number
     ? `The code goes to ${formatPhone(number)}.`
     : 'For another country, start with its code.';

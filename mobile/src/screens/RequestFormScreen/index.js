@@ -3,6 +3,7 @@ import { rentalPeriodProblems } from '@nearlend/rules/periods';
 import { quote } from '@nearlend/rules/pricing';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { NO_ANSWER } from '../../api/http';
 import { itemCalls } from '../../api/items';
@@ -35,7 +36,8 @@ function RequestForm({ item, days, header, navigation }) {
   const form = useCheckedForm(CHECKS, { message: '', paymentMethod: '' });
   const choice = usePeriodChoice(item, days, form.clearFailure);
   const { period } = choice;
-  const leave = useLeaveGuard(Boolean(form.watch('message')));
+  const message = useWatch({ control: form.control, name: 'message' });
+  const leave = useLeaveGuard(Boolean(message));
   const problems = rentalPeriodProblems(period, now);
   const charges = !problems && quote(item, period);
   const openBooking = ({ id }) => navigation.replace('BookingDetail', { id });
@@ -44,7 +46,7 @@ function RequestForm({ item, days, header, navigation }) {
   const [itemAtSending, setItemAtSending] = useState(item);
   const awaitsAnswer = form.isSubmitting || form.failure?.code === NO_ANSWER;
 
-  const submit = form.submit(async (fields, key) => {
+  async function send(fields, key) {
     if (problems) return scroll.current.revealFirst(Object.keys(problems));
     const request = {
       ...fields,
@@ -62,7 +64,7 @@ function RequestForm({ item, days, header, navigation }) {
       };
     });
     leave(() => openBooking(booking));
-  });
+  }
 
   return (
     <FormScreen
@@ -73,7 +75,7 @@ function RequestForm({ item, days, header, navigation }) {
         label: charges
           ? `Send request · ${money.exact(charges.total)}`
           : 'Send request',
-        onPress: submit,
+        onPress: () => form.submit(send)(),
       }}
     >
       <Row gap={12}>

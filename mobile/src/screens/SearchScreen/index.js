@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { searchCalls } from '../../api/search';
@@ -28,7 +28,6 @@ export function SearchScreen({ navigation, route }) {
   const area = useSelector(selectArea);
   const filters = filtersOf(route.params);
   const { q = '', from, to } = filters;
-  const dates = useMemo(() => ({ from, to }), [from, to]);
 
   const [text, setText] = useState(q);
   const [submitted, setSubmitted] = useState(q);
@@ -93,7 +92,7 @@ export function SearchScreen({ navigation, route }) {
         <Results
           query={shown}
           about={[area.origin, filters]}
-          dates={dates}
+          dates={{ from, to }}
           onOpen={remember}
           header={text === '' && <RecentSearches onPick={submit} />}
           empty={isAwaited ? <CardSkeletons /> : nothing}

@@ -1,4 +1,5 @@
 import { createContext, useContext, useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useCheckedForm } from '../../../hooks/useCheckedForm';
 
 /** `[texts, setTexts]`: what the agent has typed and not sent, by case and field. */
@@ -9,7 +10,7 @@ export function useDraftForm(caseId, checks, name) {
   const [texts, setTexts] = useContext(Drafts);
   const slot = `${caseId} ${name}`;
   const form = useCheckedForm(checks, { [name]: texts[slot] ?? '' });
-  const text = form.watch(name);
+  const text = useWatch({ control: form.control, name });
   useEffect(
     () => setTexts((kept) => ({ ...kept, [slot]: text })),
     [setTexts, slot, text],
