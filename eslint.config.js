@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import babelParser from '@babel/eslint-parser';
 import js from '@eslint/js';
 import importX, { createNodeResolver } from 'eslint-plugin-import-x';
@@ -27,6 +28,35 @@ const SERVER_LAYERS = oneWay('backend/src', [
   'database',
   'common',
 ]);
+
+const namesIn = (folder) => readdirSync(new URL(folder, import.meta.url));
+const APP_LAYERS = [
+  ...oneWay('mobile/src', [
+    'navigation',
+    'screens',
+    'components',
+    'hooks',
+    'services',
+    'store',
+    'api',
+    'theme',
+    'utils',
+  ]),
+  ...oneWay('mobile/src/screens', [namesIn('mobile/src/screens')]),
+  ...oneWay('mobile/src/components', [
+    ['bookings', 'chat', 'claims', 'items'],
+    'profile',
+    ['location', 'photos'],
+    'form',
+    'layout',
+    'ui',
+  ]),
+  ...oneWay('mobile/src/services', [
+    ['chat', 'listing', 'session'],
+    ['connection', 'photos'],
+    namesIn('mobile/src/services').filter((name) => name.endsWith('.js')),
+  ]),
+];
 
 const forbidImports = (...patterns) => ({
   'no-restricted-imports': ['error', { patterns }],
@@ -206,4 +236,8 @@ export default [
     rules: onHermes({ syntax: [NO_COLOURS] }),
   },
   { files: ['mobile/src/theme/**'], rules: onHermes() },
+  {
+    files: ['mobile/src/**'],
+    rules: { 'import-x/no-restricted-paths': ['error', { zones: APP_LAYERS }] },
+  },
 ];

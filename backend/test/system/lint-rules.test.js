@@ -29,8 +29,8 @@ const PRESENT = [
   'new Intl.NumberFormat()',
 ];
 
-/** The expressions that ESLint refuses as missing from Hermes, in a file at `path`. */
-async function refusedIn(path, expressions) {
+/** The expressions that ESLint refuses in a file at `path`, with `reason` in its message. */
+async function refusedIn(path, reason, expressions) {
   const report = await new Promise((resolve) => {
     execFile(
       'node_modules/.bin/eslint',
@@ -40,7 +40,7 @@ async function refusedIn(path, expressions) {
     ).stdin.end(expressions.join(';\n'));
   });
   return JSON.parse(report)[0]
-    .messages.filter(({ message }) => message.includes('Hermes'))
+    .messages.filter(({ message }) => message.includes(reason))
     .map(({ line }) => expressions[line - 1]);
 }
 
@@ -50,5 +50,27 @@ test.each([
   'mobile/src/services/sample.js',
   'mobile/src/theme/sample.js',
 ])('ESLint refuses what Hermes lacks, and no more, in %s', async (path) => {
-  expect(await refusedIn(path, [...LACKING, ...PRESENT])).toEqual(LACKING);
+  expect(await refusedIn(path, 'Hermes', [...LACKING, ...PRESENT])).toEqual(
+    LACKING,
+  );
 });
+
+test.each([
+  ['api', ['../store/session', '../services/payments'], '../utils/ids'],
+  ['hooks', ['../components/ui/Text', '../navigation'], '../store/session'],
+  ['screens/FeedScreen', ['../SearchScreen'], '../../components/ui/Text'],
+  ['components/ui', ['../form/Field'], './Text'],
+  ['services/photos', ['../listing/publish'], '../navigator'],
+])(
+  'ESLint refuses an import that runs the wrong way from the app’s %s',
+  async (folder, wrong, right) => {
+    const importOf = (path) => `import '${path}'`;
+    expect(
+      await refusedIn(
+        `mobile/src/${folder}/sample.js`,
+        'Imports run one way',
+        [...wrong, right].map(importOf),
+      ),
+    ).toEqual(wrong.map(importOf));
+  },
+);
