@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { WORKERS } from './testing/workers.js';
 
 const { TEST_DATABASE_URL, TEST_S3_ENDPOINT } = process.env;
 const swc = JSON.parse(
@@ -9,21 +10,30 @@ const backend = {
   roots: ['<rootDir>/backend/test'],
   globalSetup: '<rootDir>/backend/test/support/make-templates.js',
   globalTeardown: '<rootDir>/backend/test/support/drop-templates.js',
+  setupFiles: ['<rootDir>/testing/thrift.js'],
   transform: {
     'backend/src/.+\\.js$': ['@swc/jest', { ...swc, swcrc: false }],
   },
 };
 
+const DATABASES = ['embedded', ...(TEST_DATABASE_URL ? ['postgres'] : [])];
+// These show nothing more on a second database, so only the last one runs them.
+const ON_ONE_DATABASE = ['/bad-input', '/fair-lane'];
+
 const api = (database) => ({
   ...backend,
   displayName: `api-${database}`,
   globals: { DATABASE_KIND: database },
-  testPathIgnorePatterns: ['/system/'],
+  testPathIgnorePatterns: [
+    '/system/',
+    ...(database === DATABASES.at(-1) ? [] : ON_ONE_DATABASE),
+  ],
 });
 
 export default {
-  testTimeout: 120_000,
-  maxWorkers: '100%',
+  // Only for a test that hangs. No test depends on the machine's speed.
+  testTimeout: 600_000,
+  maxWorkers: WORKERS,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     { displayName: 'rules', roots: ['<rootDir>/rules/test'], transform: {} },
@@ -34,7 +44,6 @@ export default {
       testPathIgnorePatterns:
         TEST_DATABASE_URL && TEST_S3_ENDPOINT ? [] : ['several-servers'],
     },
-    api('embedded'),
-    ...(TEST_DATABASE_URL ? [api('postgres')] : []),
+    ...DATABASES.map(api),
   ],
 };

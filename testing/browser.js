@@ -2,6 +2,8 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 const NAMES = [
+  // It has no windows or toolbars to draw for each test.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

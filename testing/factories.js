@@ -39,7 +39,7 @@ export async function newLender(server, profile) {
   return lender;
 }
 
-export function photoForm(bytes = photoBytes('clear.png'), purpose = 'item') {
+export function photoForm(bytes = photoBytes('small.png'), purpose = 'item') {
   const form = new FormData();
   form.set('purpose', purpose);
   form.set('file', new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');

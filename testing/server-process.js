@@ -12,6 +12,7 @@ const BUILT_COMMAND = fileURLToPath(
 );
 const MOVABLE_CLOCK = new URL('movable-clock.js', import.meta.url).href;
 const LINES_KEPT = 2000;
+const PORT_TRIES = 20;
 
 export const scratchFolder = () =>
   mkdtempSync(join(tmpdir(), 'nearlend-test-'));
@@ -19,12 +20,16 @@ export const scratchFolder = () =>
 // The developer's own settings must not reach a test server.
 const environment = (env) => ({ PATH: process.env.PATH, PORT: '0', ...env });
 
+// Set by the test runners alone.
+const preload = () =>
+  process.env.TEST_PRELOAD ? ['--import', process.env.TEST_PRELOAD] : [];
+
 /** Runs a `nearlend` command to its end: `{ code, output }`. */
 export const runCommand = (args, env, command = BUILT_COMMAND) =>
   new Promise((resolve) => {
     execFile(
       process.execPath,
-      [command, ...args],
+      [...preload(), command, ...args],
       { env: environment(env) },
       (error, stdout, stderr) =>
         resolve({
@@ -61,6 +66,7 @@ export class ServerProcess {
     this.commandLine = [
       ...wrapper,
       process.execPath,
+      ...preload(),
       '--import',
       MOVABLE_CLOCK,
       command,
@@ -69,6 +75,19 @@ export class ServerProcess {
   }
 
   async start() {
+    for (let tries = 1; ; tries += 1) {
+      try {
+        return await this.#launch();
+      } catch (error) {
+        // While the server was down, the system may have lent its port to another test.
+        const portLent =
+          this.url && this.log.at(-1)?.includes('using that PORT');
+        if (!portLent || tries === PORT_TRIES) throw error;
+      }
+    }
+  }
+
+  async #launch() {
     const [program, ...args] = this.commandLine;
     this.#offset = 0;
     this.child = spawn(program, args, {

@@ -1,6 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { test as base, expect } from '@playwright/test';
 import { signInBrowser } from '../../testing/browser.js';
+import { copyEmptyInstallation } from '../../testing/empty-installation.js';
 import {
   newEmail,
   newLender,
@@ -17,14 +18,16 @@ import { App } from './app.js';
 import { Line } from './line.js';
 import { startRelay } from './relay.js';
 
-async function withServer(use) {
+async function withServer(use, { firstStart = false } = {}) {
+  const DATA_DIR = scratchFolder();
+  if (!firstStart) await copyEmptyInstallation(DATA_DIR);
   const server = await new ServerProcess({
-    DATA_DIR: scratchFolder(),
+    DATA_DIR,
     RATE_LIMIT_SCALE: '100',
   }).start();
   await use(server);
   await server.stop();
-  await rm(server.env.DATA_DIR, { recursive: true });
+  await rm(DATA_DIR, { recursive: true });
 }
 
 // The browser reports every refused or unanswered call, which many tests cause on purpose.
@@ -35,11 +38,11 @@ let placesUsed = 0;
 // Playwright reads a fixture's needs from its first parameter, so an empty one must be written out.
 /* eslint-disable no-empty-pattern */
 export const test = base.extend({
-  sharedServer: [
-    ({}, use) => withServer(use),
-    { scope: 'worker', timeout: 120_000 },
-  ],
-  freshServer: ({}, use) => withServer(use),
+  sharedServer: [({}, use) => withServer(use), { scope: 'worker' }],
+  /** For one test alone, with nothing that others have left. */
+  ownServer: ({}, use) => withServer(use),
+  /** The same, on its very first start. */
+  freshServer: ({}, use) => withServer(use, { firstStart: true }),
 
   async server({ sharedServer }, use) {
     await use(sharedServer);

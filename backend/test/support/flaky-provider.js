@@ -1,3 +1,4 @@
+import { HOUR } from '@nearlend/rules/time';
 import { LocalPaymentProvider } from '../../src/payments/local-provider.js';
 
 /** The local provider, with the failures that a real one has. */
@@ -32,7 +33,7 @@ export class FlakyProvider {
   }
 
   /** Holds the next call of a kind: `reached` gives it when it arrives, and `release()` lets it go. */
-  hold(heldKind, { timeoutMs = 60_000 } = {}) {
+  hold(heldKind, { timeoutMs = HOUR } = {}) {
     const gate = {};
     const released = new Promise((resolve) => (gate.release = resolve));
     this.timeoutMs = timeoutMs;

@@ -1,4 +1,5 @@
-import { cp, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
+import { copyEmptyInstallation } from '../../../testing/empty-installation.js';
 import { createDatabase } from '../../../testing/postgres.js';
 import {
   scratchFolder,
@@ -33,7 +34,7 @@ export async function runServer(env, options) {
 export async function newInstallation({ postgres = onPostgres } = {}) {
   const DATA_DIR = temporaryFolder();
   if (!postgres) {
-    await cp(process.env.TEMPLATE_FOLDER, DATA_DIR, { recursive: true });
+    await copyEmptyInstallation(DATA_DIR);
     return { DATA_DIR };
   }
   const database = await createDatabase(

@@ -1,25 +1,19 @@
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
+import prepareTestServers, {
+  startOnce,
+} from '../../../testing/empty-installation.js';
 import { createDatabase } from '../../../testing/postgres.js';
-import {
-  scratchFolder,
-  ServerProcess,
-} from '../../../testing/server-process.js';
-
-async function startOnce(env) {
-  await (await new ServerProcess(env).start()).stop();
-}
+import { scratchFolder } from '../../../testing/server-process.js';
 
 /** Migrates one database of each kind, for every test to clone. */
 export default async function makeTemplates() {
   const { env } = process;
-  env.TEMPLATE_FOLDER = scratchFolder();
-  await startOnce({ DATA_DIR: env.TEMPLATE_FOLDER });
+  await prepareTestServers();
   if (!env.TEST_DATABASE_URL) return;
 
   globalThis.templateDatabase = await createDatabase(env.TEST_DATABASE_URL);
   env.TEMPLATE_DATABASE = globalThis.templateDatabase.name;
-  await startOnce({
-    DATA_DIR: join(env.TEMPLATE_FOLDER, 'unused'),
-    DATABASE_URL: globalThis.templateDatabase.url,
-  });
+  const DATA_DIR = scratchFolder();
+  await startOnce({ DATA_DIR, DATABASE_URL: globalThis.templateDatabase.url });
+  await rm(DATA_DIR, { recursive: true });
 }
