@@ -1,9 +1,16 @@
 import { Bind, Controller, Dependencies, HttpCode, Ip } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import {
+  ApiAcceptedResponse,
+  ApiCreatedResponse,
+  ApiNoContentResponse,
+  ApiOkResponse,
+  ApiOperation,
+} from '@nestjs/swagger';
 import { RemembersVisitors } from '../http/idempotency.interceptor.js';
 import { CheckedBody, Member, Open } from '../http/route-decorators.js';
 import { Delete, Post } from '../http/write-routes.js';
 import { AccountsService } from './accounts.service.js';
+import { SessionAnswer } from './dto/account-answer.dto.js';
 import {
   NewAccountDto,
   PhoneDto,
@@ -27,9 +34,8 @@ export class AccountsController {
 
   @Post('accounts')
   @Open()
-  @ApiOperation({
-    summary: 'Create an account: { sessionToken, refreshToken, user }',
-  })
+  @ApiOperation({ summary: 'Create an account' })
+  @ApiCreatedResponse({ type: SessionAnswer })
   @Bind(CheckedBody(NewAccountDto), Ip(), RepeatKey())
   signUp(body, ip, repeatKey) {
     return this.accounts.signUp(body, ip, repeatKey);
@@ -39,6 +45,7 @@ export class AccountsController {
   @Open()
   @HttpCode(200)
   @ApiOperation({ summary: 'Sign in with a password' })
+  @ApiOkResponse({ type: SessionAnswer })
   @Bind(CheckedBody(SignInDto), Ip())
   signIn(body, ip) {
     return this.accounts.signIn(body, ip);
@@ -49,6 +56,7 @@ export class AccountsController {
   @Open()
   @HttpCode(202)
   @ApiOperation({ summary: 'Send a sign-in code to a phone' })
+  @ApiAcceptedResponse({ description: 'The code is on its way' })
   @Bind(CheckedBody(PhoneDto), Ip())
   sendPhoneCode(body, ip) {
     return this.accounts.sendPhoneCode(body, ip);
@@ -60,6 +68,7 @@ export class AccountsController {
   @ApiOperation({
     summary: 'Sign in with a phone code, creating the account if it is new',
   })
+  @ApiOkResponse({ type: SessionAnswer })
   @Bind(CheckedBody(PhoneSignInDto), RepeatKey())
   signInByPhone(body, repeatKey) {
     return this.accounts.signInByPhone(body, repeatKey);
@@ -71,6 +80,9 @@ export class AccountsController {
   @HttpCode(202)
   @ApiOperation({
     summary: 'Send a password reset code, if the address has an account',
+  })
+  @ApiAcceptedResponse({
+    description: 'The same whether or not there is an account',
   })
   @Bind(CheckedBody(ResetRequestDto), Ip())
   sendResetCode(body, ip) {
@@ -84,6 +96,7 @@ export class AccountsController {
     summary:
       'Set a new password with a code, end all other sign-ins, and sign in',
   })
+  @ApiOkResponse({ type: SessionAnswer })
   @Bind(CheckedBody(ResetDto), RepeatKey())
   resetPassword(body, repeatKey) {
     return this.accounts.resetPassword(body, repeatKey);
@@ -93,6 +106,7 @@ export class AccountsController {
   @Open()
   @HttpCode(200)
   @ApiOperation({ summary: 'Exchange a refresh token for new tokens' })
+  @ApiOkResponse({ type: SessionAnswer })
   @Bind(CheckedBody(RefreshDto))
   refresh({ refreshToken }) {
     return this.sessions.refresh(refreshToken);
@@ -105,6 +119,7 @@ export class AccountsController {
     summary:
       'Sign out with a session token of any age, cut off after its last dot',
   })
+  @ApiNoContentResponse({ description: 'The same whatever the token' })
   @Bind(CheckedBody(SignOutDto))
   signOutLater({ unsignedToken }) {
     return this.sessions.signOutWith(unsignedToken);
@@ -113,6 +128,7 @@ export class AccountsController {
   @Delete('sessions/current')
   @HttpCode(204)
   @ApiOperation({ summary: 'Sign out' })
+  @ApiNoContentResponse({ description: 'Signed out' })
   @Bind(Member())
   signOut(member) {
     return this.sessions.signOut(member);

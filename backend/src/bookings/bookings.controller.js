@@ -1,6 +1,11 @@
 import { BookingAction } from '@nearlend/rules/vocabulary';
 import { Bind, Controller, Dependencies, Get, HttpCode } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import {
+  ApiCreatedResponse,
+  ApiExtraModels,
+  ApiOkResponse,
+  ApiOperation,
+} from '@nestjs/swagger';
 import {
   CheckedBody,
   CheckedQuery,
@@ -12,6 +17,11 @@ import { Post } from '../http/write-routes.js';
 import { BookingActionsService } from './booking-actions.service.js';
 import { BookingsService } from './bookings.service.js';
 import {
+  BookingAnswer,
+  BookingPageAnswer,
+  PaymentNewsAnswer,
+} from './dto/booking-answer.dto.js';
+import {
   BookingsQuery,
   CancelDto,
   NoteDto,
@@ -21,6 +31,7 @@ import {
 import { RequestsService } from './requests.service.js';
 
 @Controller('api/bookings')
+@ApiExtraModels(PaymentNewsAnswer)
 @Dependencies(BookingsService, RequestsService, BookingActionsService)
 export class BookingsController {
   constructor(bookings, requests, actions) {
@@ -31,6 +42,7 @@ export class BookingsController {
 
   @Post()
   @ApiOperation({ summary: 'Request an item, which authorizes the card' })
+  @ApiCreatedResponse({ type: BookingAnswer })
   @Bind(Member(), WriteId(), CheckedBody(RequestDto))
   request(member, id, body) {
     return this.requests.request(member, id, body);
@@ -41,6 +53,7 @@ export class BookingsController {
     summary:
       'Your bookings, newest first within groups: not ended and ended, or with order=status one for each status',
   })
+  @ApiOkResponse({ type: BookingPageAnswer })
   @Bind(Member(), CheckedQuery(BookingsQuery))
   list(member, query) {
     return this.bookings.list(member, query);
@@ -48,6 +61,7 @@ export class BookingsController {
 
   @Get(':id')
   @ApiOperation({ summary: 'A booking, with its timeline and payment' })
+  @ApiOkResponse({ type: BookingAnswer })
   @Bind(Member(), PathId())
   read(member, { id }) {
     return this.bookings.read(member, id);
@@ -56,6 +70,7 @@ export class BookingsController {
   @Post(':id/cancel')
   @HttpCode(200)
   @ApiOperation({ summary: 'Cancel, which releases the hold or refunds' })
+  @ApiOkResponse({ type: BookingAnswer })
   @Bind(Member(), PathId(), CheckedBody(CancelDto))
   cancel(member, { id }, body) {
     return this.actions.act(member, id, BookingAction.CANCEL, body);
@@ -64,6 +79,7 @@ export class BookingsController {
   @Post(':id/approve')
   @HttpCode(200)
   @ApiOperation({ summary: 'Approve a request, which captures the payment' })
+  @ApiOkResponse({ type: BookingAnswer })
   @Bind(Member(), PathId())
   approve(member, { id }) {
     return this.actions.act(member, id, BookingAction.APPROVE);
@@ -72,6 +88,7 @@ export class BookingsController {
   @Post(':id/deny')
   @HttpCode(200)
   @ApiOperation({ summary: 'Deny a request, which releases the hold' })
+  @ApiOkResponse({ type: BookingAnswer })
   @Bind(Member(), PathId())
   deny(member, { id }) {
     return this.actions.act(member, id, BookingAction.DENY);
@@ -82,6 +99,7 @@ export class BookingsController {
   @ApiOperation({
     summary: 'Send a request whose charge failed again, with another card',
   })
+  @ApiOkResponse({ type: BookingAnswer })
   @Bind(Member(), PathId(), CheckedBody(ResendDto))
   resend(member, { id }, body) {
     return this.actions.act(member, id, BookingAction.RESEND, body);
@@ -92,6 +110,7 @@ export class BookingsController {
   @ApiOperation({
     summary: 'Report that the other party did not come to the handover',
   })
+  @ApiOkResponse({ type: BookingAnswer })
   @Bind(Member(), PathId(), CheckedBody(NoteDto))
   reportNoShow(member, { id }, body) {
     return this.actions.act(member, id, BookingAction.NO_SHOW, body);
@@ -102,6 +121,7 @@ export class BookingsController {
   @ApiOperation({
     summary: 'Agree with their report, which cancels and refunds',
   })
+  @ApiOkResponse({ type: BookingAnswer })
   @Bind(Member(), PathId())
   agree(member, { id }) {
     return this.actions.act(member, id, BookingAction.AGREE);
@@ -112,6 +132,7 @@ export class BookingsController {
   @ApiOperation({
     summary: 'Object to their report, which leaves it to an agent',
   })
+  @ApiOkResponse({ type: BookingAnswer })
   @Bind(Member(), PathId(), CheckedBody(NoteDto))
   object(member, { id }, body) {
     return this.actions.act(member, id, BookingAction.OBJECT, body);
@@ -120,6 +141,7 @@ export class BookingsController {
   @Post(':id/handover')
   @HttpCode(200)
   @ApiOperation({ summary: 'Confirm the handover' })
+  @ApiOkResponse({ type: BookingAnswer })
   @Bind(Member(), PathId())
   confirmHandover(member, { id }) {
     return this.actions.act(member, id, BookingAction.HANDOVER);
@@ -128,6 +150,7 @@ export class BookingsController {
   @Post(':id/return')
   @HttpCode(200)
   @ApiOperation({ summary: 'Confirm the return, which pays the lender' })
+  @ApiOkResponse({ type: BookingAnswer })
   @Bind(Member(), PathId())
   confirmReturn(member, { id }) {
     return this.actions.act(member, id, BookingAction.RETURN);

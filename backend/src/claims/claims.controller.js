@@ -1,5 +1,9 @@
 import { Bind, Controller, Dependencies, Get, HttpCode } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import {
+  ApiCreatedResponse,
+  ApiOkResponse,
+  ApiOperation,
+} from '@nestjs/swagger';
 import { QueueQuery } from '../bookings/dto/booking.dto.js';
 import {
   AgentsOnly,
@@ -12,6 +16,7 @@ import {
 import { Patch, Post } from '../http/write-routes.js';
 import { ClaimDeskService } from './claim-desk.service.js';
 import { ClaimsService } from './claims.service.js';
+import { ClaimAnswer, QueuedClaimPageAnswer } from './dto/claim-answer.dto.js';
 import {
   ClaimDto,
   OutcomeDto,
@@ -29,6 +34,7 @@ export class ClaimsController {
 
   @Post('bookings/:id/claims')
   @ApiOperation({ summary: 'File a claim' })
+  @ApiCreatedResponse({ type: ClaimAnswer })
   @Bind(Member(), WriteId(), PathId(), CheckedBody(ClaimDto))
   file(member, claimId, { id }, body) {
     return this.claims.file(member, claimId, id, body);
@@ -38,6 +44,7 @@ export class ClaimsController {
   @ApiOperation({
     summary: 'A claim with its booking, for its parties and for agents',
   })
+  @ApiOkResponse({ type: ClaimAnswer })
   @Bind(Member(), PathId())
   read(member, { id }) {
     return this.claims.read(member, id);
@@ -48,6 +55,7 @@ export class ClaimsController {
   @ApiOperation({
     summary: 'Claims: open ones by dueBy, or closed ones latest first',
   })
+  @ApiOkResponse({ type: QueuedClaimPageAnswer })
   @Bind(CheckedQuery(QueueQuery))
   queue(query) {
     return this.desk.queue(query);
@@ -56,6 +64,7 @@ export class ClaimsController {
   @Patch('agent/claims/:id')
   @AgentsOnly()
   @ApiOperation({ summary: 'Set the severity, and with it dueBy' })
+  @ApiOkResponse({ type: ClaimAnswer })
   @Bind(Member(), PathId(), CheckedBody(SeverityDto))
   setSeverity(agent, { id }, body) {
     return this.desk.setSeverity(agent, id, body);
@@ -64,6 +73,7 @@ export class ClaimsController {
   @Post('agent/claims/:id/replies')
   @AgentsOnly()
   @ApiOperation({ summary: 'Reply to both parties' })
+  @ApiCreatedResponse({ type: ClaimAnswer })
   @Bind(Member(), PathId(), WriteId(), CheckedBody(ReplyDto))
   reply(agent, { id }, replyId, body) {
     return this.desk.reply(agent, id, replyId, body);
@@ -73,6 +83,7 @@ export class ClaimsController {
   @AgentsOnly()
   @HttpCode(200)
   @ApiOperation({ summary: 'Resolve or reject' })
+  @ApiOkResponse({ type: ClaimAnswer })
   @Bind(Member(), PathId(), CheckedBody(OutcomeDto))
   close(agent, { id }, body) {
     return this.desk.close(agent, id, body);

@@ -1,6 +1,11 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { CheckedQuery, Member } from '../http/route-decorators.js';
+import {
+  CardPageAnswer,
+  PriceGuideAnswer,
+  SuggestionsAnswer,
+} from './dto/feed-answer.dto.js';
 import {
   FeedQuery,
   PriceGuideQuery,
@@ -22,8 +27,9 @@ export class FeedController {
   @Get('items')
   @ApiOperation({
     summary:
-      'Cards near a point: full matches nearest first, or with sort=best all matches best first. correctedQuery names the words used if q was misspelt',
+      'Cards near a point: full matches nearest first, or with sort=best all matches best first',
   })
+  @ApiOkResponse({ type: CardPageAnswer })
   @Bind(Member(), CheckedQuery(FeedQuery))
   page(member, query) {
     return this.feed.page(member, query);
@@ -31,9 +37,9 @@ export class FeedController {
 
   @Get('search-suggestions')
   @ApiOperation({
-    summary:
-      'Ways to finish a search, from items listed nearby: { suggestions }',
+    summary: 'Ways to finish a search, from items listed nearby',
   })
+  @ApiOkResponse({ type: SuggestionsAnswer })
   @Bind(CheckedQuery(SuggestionsQuery))
   async suggest(query) {
     return { suggestions: await this.suggestions.complete(query) };
@@ -42,8 +48,9 @@ export class FeedController {
   @Get('price-guide')
   @ApiOperation({
     summary:
-      'The middle range of others’ prices nearby, for the kind of thing in title: { low, high }, null with fewer than five items',
+      'The middle range of others’ prices nearby, for the kind of thing in title',
   })
+  @ApiOkResponse({ type: PriceGuideAnswer })
   @Bind(Member(), CheckedQuery(PriceGuideQuery))
   priceGuide(member, query) {
     return this.prices.range(member, query);

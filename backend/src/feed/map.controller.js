@@ -1,5 +1,6 @@
 import { Controller, Dependencies, Get } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
+import { MapStartAnswer } from './dto/feed-answer.dto.js';
 import { MapService } from './map.service.js';
 
 @Controller('api')
@@ -10,10 +11,8 @@ export class MapController {
   }
 
   @Get('map-start')
-  @ApiOperation({
-    summary:
-      'Where most items are, as the public point of one of them: { lat, lng }, both null with no items',
-  })
+  @ApiOperation({ summary: 'Where most items are' })
+  @ApiOkResponse({ type: MapStartAnswer })
   start() {
     return this.map.start();
   }

@@ -1,22 +1,18 @@
-import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { DocumentBuilder, getSchemaPath, SwaggerModule } from '@nestjs/swagger';
 import { VERSION } from '../paths.js';
+import { RefusalAnswer } from './refusal-answer.dto.js';
 import { OPEN } from './route-decorators.js';
 
-const ERROR = {
-  description: 'A refusal. Its message is fit to show a person.',
-  content: {
-    'application/json': {
-      schema: {
-        type: 'object',
-        required: ['code', 'message'],
-        properties: {
-          code: { type: 'string' },
-          message: { type: 'string' },
-          fields: { type: 'object', additionalProperties: { type: 'string' } },
-        },
-      },
-    },
-  },
+const JSON_TYPE = 'application/json';
+
+const refusal = (description) => ({
+  description,
+  content: { [JSON_TYPE]: { schema: { $ref: getSchemaPath(RefusalAnswer) } } },
+});
+
+const FAILURES = {
+  '4XX': refusal('The call is refused'),
+  '5XX': refusal('The server, or something that it needs, has failed'),
 };
 
 const IDEMPOTENCY_KEY = {
@@ -26,20 +22,27 @@ const IDEMPOTENCY_KEY = {
   schema: { type: 'string', format: 'uuid' },
 };
 
+const bodyOf = ({ content }, { components }) =>
+  components.schemas[content?.[JSON_TYPE]?.schema.$ref?.split('/').at(-1)];
+
 function describe(app) {
   const outline = new DocumentBuilder()
     .setTitle('Nearlend')
     .setDescription(
-      'Money is in cents, distance in km, and times are ISO 8601 with an offset. A list is `{ items, nextCursor }`.',
+      'Money is in cents and distance in km. Times are ISO 8601: sent with any offset, and answered in UTC with milliseconds.',
     )
     .setVersion(VERSION)
     .addBearerAuth()
     .build();
-  const document = SwaggerModule.createDocument(app, outline);
+  const document = SwaggerModule.createDocument(app, outline, {
+    extraModels: [RefusalAnswer],
+  });
   for (const [method, operation] of Object.values(document.paths).flatMap(
     Object.entries,
   )) {
-    operation.responses.default = ERROR;
+    for (const response of Object.values(operation.responses))
+      response.description ||= bodyOf(response, document)?.description ?? '';
+    Object.assign(operation.responses, FAILURES);
     if (operation['x-access'] === OPEN) continue;
     operation.security = [{ bearer: [] }];
     if (method !== 'get') operation.parameters.push(IDEMPOTENCY_KEY);

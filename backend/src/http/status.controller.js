@@ -1,9 +1,10 @@
 import { Controller, Dependencies, Get } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { Settings } from '../common/settings.js';
 import { Database } from '../database/database.js';
 import { DiskSpaceService } from './disk-space.service.js';
 import { Open } from './route-decorators.js';
+import { HealthAnswer, InstallationAnswer } from './status-answer.dto.js';
 
 @Controller('api')
 @Dependencies(Database, Settings, DiskSpaceService)
@@ -20,6 +21,7 @@ export class StatusController {
     summary:
       'Answers 200 while the server has disk space and can reach its database',
   })
+  @ApiOkResponse({ type: HealthAnswer })
   async health() {
     this.disk.checkHealth();
     await this.database.prepared('SELECT 1');
@@ -29,6 +31,7 @@ export class StatusController {
   @Get('installation')
   @Open()
   @ApiOperation({ summary: 'The currency and map tiles of this installation' })
+  @ApiOkResponse({ type: InstallationAnswer })
   installation() {
     const { currency, mapTileUrl, mapAttribution, demo } = this.settings;
     return { currency, mapTileUrl, mapAttribution, demo };

@@ -1,7 +1,12 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { PageQuery } from '../http/page.dto.js';
 import { CheckedQuery, Member, PathId } from '../http/route-decorators.js';
+import {
+  ItemAnswer,
+  ItemPageAnswer,
+  LenderCardPageAnswer,
+} from './dto/item-answer.dto.js';
 import { ItemsService } from './items.service.js';
 
 @Controller('api')
@@ -13,6 +18,7 @@ export class ItemsController {
 
   @Get('items/:id')
   @ApiOperation({ summary: 'An item, with its owner and unavailable periods' })
+  @ApiOkResponse({ type: ItemAnswer })
   @Bind(Member(), PathId())
   read(member, { id }) {
     return this.items.read(member, id);
@@ -20,6 +26,7 @@ export class ItemsController {
 
   @Get('me/items')
   @ApiOperation({ summary: 'Your items, newest first' })
+  @ApiOkResponse({ type: ItemPageAnswer })
   @Bind(Member(), CheckedQuery(PageQuery))
   listOwn(member, query) {
     return this.items.listOwn(member, query);
@@ -27,6 +34,7 @@ export class ItemsController {
 
   @Get('users/:id/items')
   @ApiOperation({ summary: 'Cards for a lender’s active items, newest first' })
+  @ApiOkResponse({ type: LenderCardPageAnswer })
   @Bind(Member(), PathId(), CheckedQuery(PageQuery))
   listOfLender(member, { id }, query) {
     return this.items.listOfLender(member, id, query);

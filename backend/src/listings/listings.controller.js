@@ -1,5 +1,9 @@
 import { Bind, Controller, Dependencies } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import {
+  ApiCreatedResponse,
+  ApiOkResponse,
+  ApiOperation,
+} from '@nestjs/swagger';
 import {
   CheckedBody,
   Member,
@@ -7,6 +11,7 @@ import {
   WriteId,
 } from '../http/route-decorators.js';
 import { Delete, Patch, Post } from '../http/write-routes.js';
+import { ItemAnswer } from '../items/dto/item-answer.dto.js';
 import { ItemChangesDto, NewItemDto } from './dto/listing.dto.js';
 import { ListingsService } from './listings.service.js';
 
@@ -19,6 +24,7 @@ export class ListingsController {
 
   @Post('items')
   @ApiOperation({ summary: 'Publish an item' })
+  @ApiCreatedResponse({ type: ItemAnswer })
   @Bind(Member(), WriteId(), CheckedBody(NewItemDto))
   publish(member, id, body) {
     return this.listings.publish(member, id, body);
@@ -26,6 +32,7 @@ export class ListingsController {
 
   @Patch('items/:id')
   @ApiOperation({ summary: 'Edit, pause or resume your item' })
+  @ApiOkResponse({ type: ItemAnswer })
   @Bind(Member(), PathId(), CheckedBody(ItemChangesDto))
   edit(member, { id }, body) {
     return this.listings.edit(member, id, body);
@@ -33,6 +40,7 @@ export class ListingsController {
 
   @Delete('items/:id')
   @ApiOperation({ summary: 'Delete your item' })
+  @ApiOkResponse({ type: ItemAnswer })
   @Bind(Member(), PathId())
   remove(member, { id }) {
     return this.listings.remove(member, id);

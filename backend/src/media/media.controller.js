@@ -8,7 +8,13 @@ import {
   UploadedFile,
   UseGuards,
 } from '@nestjs/common';
-import { ApiBody, ApiConsumes, ApiOperation } from '@nestjs/swagger';
+import {
+  ApiBody,
+  ApiConsumes,
+  ApiCreatedResponse,
+  ApiOkResponse,
+  ApiOperation,
+} from '@nestjs/swagger';
 import {
   CheckedBody,
   CheckedPath,
@@ -18,6 +24,7 @@ import {
 } from '../http/route-decorators.js';
 import { CACHE_FOREVER } from '../http/web-build.js';
 import { Post } from '../http/write-routes.js';
+import { PHOTO_FILE, PhotoAnswer } from './dto/media-answer.dto.js';
 import {
   PhotoPath,
   SignatureQuery,
@@ -36,11 +43,10 @@ export class MediaController {
 
   @Post('api/media')
   @UseGuards(ReceivePhotoGuard)
-  @ApiOperation({
-    summary: 'Upload a photo: { url, cardUrl, placeholder, width, height }',
-  })
+  @ApiOperation({ summary: 'Upload a photo' })
   @ApiConsumes('multipart/form-data')
   @ApiBody(UPLOAD_FORM)
+  @ApiCreatedResponse({ type: PhotoAnswer })
   @Bind(Member(), CheckedBody(UploadDto), UploadedFile())
   upload(member, { purpose }, file) {
     return this.media.upload(member, purpose, file);
@@ -52,6 +58,7 @@ export class MediaController {
     summary:
       'A photo. Chat and claim photos need the signature that their URL came with',
   })
+  @ApiOkResponse(PHOTO_FILE)
   @Bind(CheckedPath(PhotoPath), CheckedQuery(SignatureQuery), Res())
   async read({ name }, signature, response) {
     const { bytes, restricted } = await this.media.read(name, signature);

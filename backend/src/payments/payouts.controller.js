@@ -1,8 +1,18 @@
 import { Bind, Controller, Dependencies, Get, Req, Res } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import {
+  ApiCreatedResponse,
+  ApiNotFoundResponse,
+  ApiOkResponse,
+  ApiOperation,
+} from '@nestjs/swagger';
 import { Settings } from '../common/settings.js';
 import { CheckedPath, Member, Open } from '../http/route-decorators.js';
 import { Post } from '../http/write-routes.js';
+import {
+  htmlPage,
+  PayoutLinkAnswer,
+  SPENT_LINK,
+} from './dto/payment-answer.dto.js';
 import { PayoutLinkPath } from './dto/payout.dto.js';
 import { DONE_PAGE, EXPIRED_PAGE, onboardingPage } from './payout-page.js';
 import { PayoutSetupService } from './payout-setup.service.js';
@@ -22,7 +32,8 @@ export class PayoutsController {
   }
 
   @Post('api/me/payout-link')
-  @ApiOperation({ summary: 'An expiring, single-use onboarding page: { url }' })
+  @ApiOperation({ summary: 'Make a link to the onboarding page' })
+  @ApiCreatedResponse({ type: PayoutLinkAnswer })
   @Bind(Member(), Req())
   createLink(member, request) {
     return this.setup.createLink(
@@ -33,7 +44,9 @@ export class PayoutsController {
 
   @Get('payouts/:token')
   @Open()
-  @ApiOperation({ summary: 'The onboarding page, as HTML' })
+  @ApiOperation({ summary: 'The onboarding page' })
+  @ApiOkResponse(htmlPage('A page whose form completes onboarding'))
+  @ApiNotFoundResponse(SPENT_LINK)
   @Bind(CheckedPath(PayoutLinkPath), Res())
   async page({ token }, response) {
     const user = await this.setup.userOf(token);
@@ -43,6 +56,8 @@ export class PayoutsController {
   @Post('payouts/:token')
   @Open()
   @ApiOperation({ summary: 'Complete onboarding' })
+  @ApiOkResponse(htmlPage('A page that says payouts are set up'))
+  @ApiNotFoundResponse(SPENT_LINK)
   @Bind(CheckedPath(PayoutLinkPath), Res())
   async complete({ token }, response) {
     show(response, (await this.setup.complete(token)) && DONE_PAGE);

@@ -1,9 +1,10 @@
 import { spanInWords } from '@nearlend/rules/counting';
 import { LIMITS } from '@nearlend/rules/limits';
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { PageQuery } from '../http/page.dto.js';
 import { AgentsOnly, CheckedQuery } from '../http/route-decorators.js';
+import { StuckPaymentPageAnswer } from './dto/payment-answer.dto.js';
 import { MoveRetriesService } from './move-retries.service.js';
 
 @Controller('api/agent/stuck-payments')
@@ -18,6 +19,7 @@ export class StuckPaymentsController {
   @ApiOperation({
     summary: `Moves of money that have failed for ${spanInWords(LIMITS.paymentStuckAfter)}, oldest first`,
   })
+  @ApiOkResponse({ type: StuckPaymentPageAnswer })
   @Bind(CheckedQuery(PageQuery))
   list(query) {
     return this.retries.listStuck(query);

@@ -1,5 +1,9 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import {
+  ApiCreatedResponse,
+  ApiOkResponse,
+  ApiOperation,
+} from '@nestjs/swagger';
 import { PageQuery } from '../http/page.dto.js';
 import {
   CheckedBody,
@@ -9,6 +13,7 @@ import {
   WriteId,
 } from '../http/route-decorators.js';
 import { Post } from '../http/write-routes.js';
+import { ReviewAnswer, ReviewPageAnswer } from './dto/review-answer.dto.js';
 import { ReviewDto } from './dto/review.dto.js';
 import { ReviewsService } from './reviews.service.js';
 
@@ -21,6 +26,7 @@ export class ReviewsController {
 
   @Post('bookings/:id/reviews')
   @ApiOperation({ summary: 'Review a completed booking, once' })
+  @ApiCreatedResponse({ type: ReviewAnswer })
   @Bind(Member(), WriteId(), PathId(), CheckedBody(ReviewDto))
   post(member, reviewId, { id }, body) {
     return this.reviews.post(member, reviewId, id, body);
@@ -28,6 +34,7 @@ export class ReviewsController {
 
   @Get('items/:id/reviews')
   @ApiOperation({ summary: 'An item’s reviews, newest first' })
+  @ApiOkResponse({ type: ReviewPageAnswer })
   @Bind(PathId(), CheckedQuery(PageQuery))
   listOfItem({ id }, query) {
     return this.reviews.listOfItem(id, query);

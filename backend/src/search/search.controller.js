@@ -1,7 +1,8 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { CheckedQuery } from '../http/route-decorators.js';
 import { CategorySuggestionService } from './category-suggestion.service.js';
+import { CategorySuggestionAnswer } from './dto/search-answer.dto.js';
 import { TitleQuery } from './dto/search.dto.js';
 
 @Controller('api')
@@ -12,10 +13,8 @@ export class SearchController {
   }
 
   @Get('category-suggestion')
-  @ApiOperation({
-    summary:
-      'The category that a title points to: { category }, which may be null',
-  })
+  @ApiOperation({ summary: 'The category that a title points to' })
+  @ApiOkResponse({ type: CategorySuggestionAnswer })
   @Bind(CheckedQuery(TitleQuery))
   async suggestCategory({ title }) {
     return { category: await this.categories.suggest(title) };

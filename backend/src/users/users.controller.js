@@ -1,7 +1,8 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { CheckedBody, Member } from '../http/route-decorators.js';
 import { Patch } from '../http/write-routes.js';
+import { ProfileAnswer } from './dto/user-answer.dto.js';
 import { ProfileDto } from './dto/user.dto.js';
 import { UsersService } from './users.service.js';
 
@@ -14,6 +15,7 @@ export class UsersController {
 
   @Get()
   @ApiOperation({ summary: 'The signed-in user' })
+  @ApiOkResponse({ type: ProfileAnswer })
   @Bind(Member())
   read(member) {
     return this.users.read(member);
@@ -21,6 +23,7 @@ export class UsersController {
 
   @Patch()
   @ApiOperation({ summary: 'Change the name, photo or home area' })
+  @ApiOkResponse({ type: ProfileAnswer })
   @Bind(Member(), CheckedBody(ProfileDto))
   edit(member, body) {
     return this.users.edit(member, body);

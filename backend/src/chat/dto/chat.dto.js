@@ -9,7 +9,11 @@ import { MESSAGE_FIELDS } from '@nearlend/rules/fields';
 import { dtoOf, queryDtoOf } from '../../http/dto.js';
 import { pageFields } from '../../http/page.dto.js';
 
-const position = integer(1, 2 ** 31 - 1, 'Give a message’s position, from 1.');
+export const position = integer(
+  1,
+  2 ** 31 - 1,
+  'Give a message’s position, from 1.',
+);
 
 export class MessageDto extends dtoOf(MESSAGE_FIELDS) {}
 
