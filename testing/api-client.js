@@ -1,6 +1,9 @@
 import { io } from 'socket.io-client';
 
-/** A caller of the HTTP API, for tests and benchmarks. It refreshes its token as the app does. */
+/**
+ * A caller of the HTTP API, for tests and benchmarks. It refreshes its token as the app does.
+ * If the server has an `observer`, that is shown each answer and each socket.
+ */
 export class ApiClient {
   constructor(server, session = null) {
     this.server = server;
@@ -33,7 +36,8 @@ export class ApiClient {
       body !== undefined &&
       typeof body !== 'string' &&
       !(body instanceof FormData);
-    const response = await fetch(new URL(path, this.server.url), {
+    const url = new URL(path, this.server.url);
+    const response = await fetch(url, {
       method,
       body: isJson ? JSON.stringify(body) : body,
       headers: {
@@ -46,11 +50,13 @@ export class ApiClient {
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const answersJson = response.headers.get('content-type')?.includes('json');
-    return {
+    const answer = {
       status: response.status,
       headers: response.headers,
       body: answersJson ? JSON.parse(bytes) : bytes,
     };
+    this.server.observer?.onAnswer(method, url.pathname, answer);
+    return answer;
   }
 
   /** Gives the body, and throws unless the call succeeded. */
@@ -98,6 +104,7 @@ export class ApiClient {
       forceNew: true,
       ...options,
     });
+    this.server.observer?.onSocket(socket);
     socket.heard = [];
     socket.onAny((...event) => socket.heard.push(event));
     await new Promise((resolve, reject) => {

@@ -13,6 +13,7 @@ import {
   requestFields,
   upload,
 } from '../../testing/factories.js';
+import { makeRightCall } from './support/right-calls.js';
 import { documentedRoutes } from './support/routes.js';
 import { startServer } from './support/test-server.js';
 
@@ -282,6 +283,13 @@ test('a stranger’s lists hold nobody else’s bookings, chats or notices', asy
   expect(await newcomer.getAll('/api/notices')).toMatchObject([
     { bookingId: null },
   ]);
+});
+
+// With the other rows, this holds a real success of every route against the reference.
+test.each(
+  Object.keys(ROUTES).filter((name) => Math.min(...ROUTES[name].expect) >= 300),
+)('%s succeeds with what it asks for', async (name) => {
+  expect((await makeRightCall(server, name)).status).toBeLessThan(300);
 });
 
 test.each(Object.entries(ROUTES))(

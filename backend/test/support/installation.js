@@ -5,6 +5,7 @@ import {
   scratchFolder,
   ServerProcess,
 } from '../../../testing/server-process.js';
+import { checkAnswersOf } from './answer-check.js';
 
 const onPostgres = globalThis.DATABASE_KIND === 'postgres';
 
@@ -27,6 +28,7 @@ export function temporaryFolder() {
 export async function runServer(env, options) {
   const server = await new ServerProcess(env, options).start();
   afterFile(() => server.stop('SIGKILL'));
+  await checkAnswersOf(server);
   return server;
 }
 

@@ -9,6 +9,7 @@ import { Settings } from '../../src/common/settings.js';
 import { connectDatabase } from '../../src/database/open-database.js';
 import { TimersService } from '../../src/jobs/timers.service.js';
 import { createServer } from '../../src/server.js';
+import { checkAnswersOf } from './answer-check.js';
 import { FlakyProvider } from './flaky-provider.js';
 import { afterFile, newInstallation } from './installation.js';
 
@@ -74,6 +75,7 @@ export async function startServer(env = {}, swaps = {}) {
       return signIn(server, email);
     },
   };
+  await checkAnswersOf(server);
   server.visitor = new ApiClient(server);
   await server.runTimers();
   return server;
