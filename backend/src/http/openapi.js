@@ -53,5 +53,5 @@ function describe(app) {
 export const serveOpenApi = (app) =>
   SwaggerModule.setup('api/docs', app, () => describe(app), {
     customSiteTitle: 'Nearlend API',
-    swaggerOptions: { validatorUrl: null },
+    swaggerOptions: { validatorUrl: null, defaultModelExpandDepth: 2 },
   });
