@@ -49,6 +49,14 @@ describe('suggestions while typing', () => {
     expect(await suggestionsAt(place, 'tro')).toEqual(['trowel']);
   });
 
+  test('never repeat what was typed, though they put a slip right', async () => {
+    const { place } = await stock(lender, ['Wheelbarrow', 'Steel wheelbarrow']);
+    expect(await suggestionsAt(place, 'Wheelbarrow ')).toEqual([
+      'steel wheelbarrow',
+    ]);
+    expect(await suggestionsAt(place, 'weelbarrow')).toContain('wheelbarrow');
+  });
+
   test('each finds something', async () => {
     const shelf = await stock(lender, [
       'Canon EF 24-70mm f/2.8 L II USM lens',

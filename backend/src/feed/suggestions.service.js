@@ -27,6 +27,10 @@ export class SuggestionsService {
     const titles = rows
       .filter(({ grade }) => grade >= GRADES.lowestFull)
       .map(({ title }) => title);
-    return completionsOf(reading.corrected ?? q, titles, this.vocabulary);
+    return completionsOf(
+      { text: q, corrected: reading.corrected },
+      titles,
+      this.vocabulary,
+    );
   }
 }

@@ -49,8 +49,9 @@ function phrasesIn(title, typed, vocabulary) {
 }
 
 /** What a member who has typed `text` may be after, given the `titles` that it finds. The commonest come first. */
-export function completionsOf(text, titles, vocabulary) {
-  const typed = termsOf(text, vocabulary, []).terms.map(
+export function completionsOf({ text, corrected }, titles, vocabulary) {
+  const asTyped = sameFor(text);
+  const typed = termsOf(corrected ?? text, vocabulary, []).terms.map(
     ({ source }) => source.typed,
   );
   const beginning = titles.filter(
@@ -59,7 +60,7 @@ export function completionsOf(text, titles, vocabulary) {
   const phrases = (beginning.length > 0 ? beginning : titles)
     .flatMap((title) => [...new Set(phrasesIn(title, typed, vocabulary))])
     .map((phrase) => ({ phrase, same: sameFor(phrase) }))
-    .filter(({ same }) => same);
+    .filter(({ same }) => same && same !== asTyped);
   const counts = countBy(phrases, 'same');
   return uniqBy(phrases, 'same')
     .sort((a, b) => counts[b.same] - counts[a.same])
