@@ -21,6 +21,7 @@ module.exports = {
     },
   },
   web: { output: 'single', favicon: './assets/icon.png' },
+  experiments: { reactCompiler: true },
   plugins: [
     'expo-image',
     'expo-web-browser',

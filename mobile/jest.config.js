@@ -20,6 +20,21 @@ const on = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test'],
   setupFiles: ['<rootDir>/test/support/native-modules.js'],
+  // As the preset has it, and with the React Compiler, as in the real bundles.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: {
+          name: 'metro',
+          bundler: 'jest',
+          platform,
+          supportsReactCompiler: true,
+        },
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
+  },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
 });
 
