@@ -1,28 +1,33 @@
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { AppFrame } from './src/components/layout/AppFrame';
 import { ConfirmProvider } from './src/components/ui/Confirm';
+import { LaterParts } from './src/components/ui/lazily';
 import { Navigation } from './src/navigation';
-import { installOfflineShell } from './src/services/connection/offline-shell';
+import { laterParts } from './src/navigation/later';
 import { watchConnection } from './src/services/connection/watch-connection';
 import { persistor, store } from './src/store';
 import { Themed } from './src/theme/Themed';
 
 watchConnection(store);
-installOfflineShell();
 
 export default function App() {
   return (
     <Provider store={store}>
       <PersistGate persistor={persistor}>
-        <SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <Themed>
-            <ConfirmProvider>
-              <AppFrame>
-                <Navigation />
-              </AppFrame>
-            </ConfirmProvider>
+            <LaterParts.Provider value={laterParts}>
+              <ConfirmProvider>
+                <AppFrame>
+                  <Navigation />
+                </AppFrame>
+              </ConfirmProvider>
+            </LaterParts.Provider>
           </Themed>
         </SafeAreaProvider>
       </PersistGate>

@@ -43,7 +43,10 @@ export async function signInBrowser(
   const entries = {
     tokens: JSON.stringify({ sessionToken, refreshToken }),
     'persist:session': persisted({ user: await member.get('/api/me') }),
-    'persist:device': persisted({ appearance }),
+    'persist:device': persisted({
+      appearance,
+      installation: await member.get('/api/installation'),
+    }),
   };
   await context.addInitScript((initial) => {
     if (!globalThis.location.host || localStorage.getItem('persist:device'))

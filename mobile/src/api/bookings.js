@@ -1,5 +1,6 @@
-import { BookingOrder, BookingSide } from '@nearlend/rules/vocabulary';
-import { api, KEPT, pagedList, post } from '.';
+import { BookingSide } from '@nearlend/rules/vocabulary';
+import { api, BY_CURSOR, KEPT, post } from '.';
+import { readBookings } from './booking-pages';
 
 const bookingTag = (id) => ({ type: 'Booking', id });
 const itemTag = (id) => ({ type: 'Item', id });
@@ -25,14 +26,13 @@ async function showAnswer({ id }, { dispatch, queryFulfilled }) {
 
 export const bookingCalls = api.injectEndpoints({
   endpoints: (build) => ({
-    bookings: pagedList(
-      build,
-      (side) => ({
-        url: '/bookings',
-        params: { side, order: BookingOrder.STATUS },
-      }),
-      { providesTags: ['Bookings'], ...KEPT },
-    ),
+    bookings: build.infiniteQuery({
+      infiniteQueryOptions: BY_CURSOR,
+      queryFn: ({ queryArg, pageParam }, _api, _options, send) =>
+        readBookings(queryArg, pageParam, send),
+      providesTags: ['Bookings'],
+      ...KEPT,
+    }),
     booking: build.query({
       query: (id) => ({ url: `/bookings/${encodeURIComponent(id)}` }),
       providesTags: (booking, error, id) => [bookingTag(id)],

@@ -50,3 +50,10 @@ export const chatCalls = api.injectEndpoints({
     }),
   }),
 });
+
+const selectChats = chatCalls.endpoints.chats.select();
+const selectNotices = chatCalls.endpoints.notices.select();
+
+export const selectUnreadCount = (state) =>
+  (selectChats(state).data?.pages[0].unreadTotal ?? 0) +
+  (selectNotices(state).data?.pages[0].unseen ?? 0);

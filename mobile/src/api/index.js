@@ -23,13 +23,18 @@ export const api = createApi({
 /** For answers that should still be there offline. */
 export const KEPT = { keepUnusedDataFor: 24 * 60 * 60 };
 
+/** For a hook that only holds a query, and draws nothing of it. */
+export const NO_RENDER = { selectFromResult: () => ({}) };
+
+export const BY_CURSOR = {
+  initialPageParam: '',
+  getNextPageParam: (page) => page.nextCursor,
+};
+
 /** A list that the server pages by cursor. `request(arg)` gives its `url` and `params`. */
 export const pagedList = (build, request, options) =>
   build.infiniteQuery({
-    infiniteQueryOptions: {
-      initialPageParam: '',
-      getNextPageParam: (page) => page.nextCursor,
-    },
+    infiniteQueryOptions: BY_CURSOR,
     query({ queryArg, pageParam }) {
       const { url, params } = request(queryArg);
       return { url, params: { ...params, cursor: pageParam || undefined } };

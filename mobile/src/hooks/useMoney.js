@@ -4,9 +4,11 @@ import { useSelector } from 'react-redux';
 import { selectInstallation } from '../store/device';
 import { LOCALE } from '../utils/format';
 
+/** Undefined until the currency is known, which every screen but the feed waits for. */
 export function useMoney() {
-  const { currency } = useSelector(selectInstallation);
+  const currency = useSelector(selectInstallation)?.currency;
   return useMemo(() => {
+    if (!currency) return undefined;
     const style = { currency, locale: LOCALE };
     return {
       symbol: formatMoney(0, style).replace(/[\p{N}\s]/gu, ''),

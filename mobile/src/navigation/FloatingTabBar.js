@@ -11,7 +11,7 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
   const { bottom } = useTabBarRoom();
 
   const tab = (route, index) => {
-    const { title, icon, unread } = descriptors[route.key].options;
+    const { title, icon, activeIcon, unread } = descriptors[route.key].options;
     const active = index === state.index;
     const tone = active ? 'primary' : 'onSurfaceVariant';
     function press() {
@@ -31,7 +31,7 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
         onPress={press}
         style={styles.tab}
       >
-        <Icon name={active ? icon : `${icon}-outline`} size={23} tone={tone} />
+        <Icon name={active ? activeIcon : icon} size={23} tone={tone} />
         <Text
           type="tag"
           tone={tone}

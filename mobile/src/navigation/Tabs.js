@@ -1,22 +1,21 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-
-import { chatCalls } from '../api/chats';
-import { BookingsScreen } from '../screens/BookingsScreen';
+import { useSelector } from 'react-redux';
+import { selectUnreadCount } from '../api/chats';
 import { FeedScreen } from '../screens/FeedScreen';
-import { InboxScreen } from '../screens/InboxScreen';
-import { MyItemsScreen } from '../screens/MyItemsScreen';
-import { ProfileScreen } from '../screens/ProfileScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 import { frameScreen } from './ScreenFrame';
+import { laterScreen, useLaterPartsAfterFeed } from './later';
 
 const Tab = createBottomTabNavigator();
 
+const MyItemsScreen = laterScreen('MyItems');
+const BookingsScreen = laterScreen('Bookings');
+const InboxScreen = laterScreen('Inbox');
+const ProfileScreen = laterScreen('Profile');
+
 export function Tabs() {
-  const unreadMessages =
-    chatCalls.useChatsInfiniteQuery().data?.pages[0].unreadTotal ?? 0;
-  const unread =
-    unreadMessages +
-    (chatCalls.useNoticesInfiniteQuery().data?.pages[0].unseen ?? 0);
+  const unread = useSelector(selectUnreadCount);
+  useLaterPartsAfterFeed();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -26,27 +25,48 @@ export function Tabs() {
       <Tab.Screen
         name="Feed"
         component={FeedScreen}
-        options={{ title: 'Feed', icon: 'compass' }}
+        options={{
+          title: 'Feed',
+          icon: 'compass-outline',
+          activeIcon: 'compass',
+        }}
       />
       <Tab.Screen
         name="MyItems"
         component={MyItemsScreen}
-        options={{ title: 'My items', icon: 'cube' }}
+        options={{
+          title: 'My items',
+          icon: 'cube-outline',
+          activeIcon: 'cube',
+        }}
       />
       <Tab.Screen
         name="Bookings"
         component={BookingsScreen}
-        options={{ title: 'Bookings', icon: 'calendar' }}
+        options={{
+          title: 'Bookings',
+          icon: 'calendar-outline',
+          activeIcon: 'calendar',
+        }}
       />
       <Tab.Screen
         name="Inbox"
         component={InboxScreen}
-        options={{ title: 'Inbox', icon: 'chatbubbles', unread }}
+        options={{
+          title: 'Inbox',
+          icon: 'chatbubbles-outline',
+          activeIcon: 'chatbubbles',
+          unread,
+        }}
       />
       <Tab.Screen
         name="Profile"
         component={ProfileScreen}
-        options={{ title: 'Profile', icon: 'person' }}
+        options={{
+          title: 'Profile',
+          icon: 'person-outline',
+          activeIcon: 'person',
+        }}
       />
     </Tab.Navigator>
   );

@@ -2,10 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import { NO_RENDER } from '../api';
 import { accountCalls } from '../api/accounts';
-import { Screen } from '../components/layout/Screen';
-import { Loaded } from '../components/ui/Loaded';
-import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { navigator } from '../services/navigator';
 import { endLaunch } from '../services/session/pending-link';
 import { selectInstallation } from '../store/device';
@@ -14,8 +12,10 @@ import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
 import { TapShield } from './TapShield';
 import { useSignOutDuties } from './hooks/useSignOutDuties';
-import { useSignedInServices } from './hooks/useSignedInServices';
+import { laterScreen, LaterServices } from './later';
 import { linking } from './links';
+
+const ProfileSetupScreen = laterScreen('ProfileSetup');
 
 const documentTitle = {
   formatter: (options) =>
@@ -31,33 +31,33 @@ const Container = (props) => (
 );
 
 // Links are read only from here on, so one that was opened before sign-in still leads to its screen.
-function SignedIn({ user }) {
-  useSignedInServices();
-  if (!user.displayName) return <ProfileSetupScreen />;
-  return (
-    <Container ref={navigator} linking={linking}>
-      <SignedInStack />
-    </Container>
-  );
-}
+const SignedIn = ({ user }) => (
+  <>
+    {user.displayName ? (
+      <Container ref={navigator} linking={linking}>
+        <SignedInStack />
+      </Container>
+    ) : (
+      <ProfileSetupScreen />
+    )}
+    <LaterServices />
+  </>
+);
 
 function Screens() {
   const user = useSelector(selectUser);
   const installation = useSelector(selectInstallation);
-  const query = accountCalls.useInstallationQuery();
+  // The currency never changes, so what was learnt before the sign-in holds.
+  accountCalls.useInstallationQuery(undefined, {
+    skip: Boolean(user && installation),
+    ...NO_RENDER,
+  });
 
   if (!user)
     return (
       <Container>
         <SignedOutStack />
       </Container>
-    );
-  // No price can be shown until the currency is known.
-  if (!installation)
-    return (
-      <Screen>
-        <Loaded query={query}>{() => null}</Loaded>
-      </Screen>
     );
   return <SignedIn key={user.id} user={user} />;
 }

@@ -1,7 +1,22 @@
 import { distanceKm } from '@nearlend/rules/geography';
+import { QueryStatus } from '@reduxjs/toolkit/query';
+import { selectArea } from './browsing';
 
 // Within this, a card's distance is as good as the public point that it is measured to.
 const DISTANCES_HOLD_KM = 0.5;
+
+const selectFeeds = (state) =>
+  Object.values(state.api.queries).filter(
+    ({ endpointName }) => endpointName === 'feed',
+  );
+
+/** Whether the feed has nothing to show yet, not even a failure or that it has no place. */
+export function selectFeedIsAwaited(state) {
+  const { origin, locating } = selectArea(state);
+  const hasEnded = ({ data, status }) =>
+    data || status === QueryStatus.rejected;
+  return origin ? !selectFeeds(state).some(hasEnded) : locating;
+}
 
 const serves = ({ category }, wanted) =>
   !category || category === wanted.category;
@@ -14,11 +29,8 @@ export function selectClosestFeed(state, wanted) {
   const rank = ({ originalArgs: saved }) =>
     2 * Math.round(distanceKm(saved, wanted)) +
     Number(saved.category !== wanted.category);
-  return Object.values(state.api.queries)
-    .filter(
-      ({ endpointName, data, originalArgs }) =>
-        endpointName === 'feed' && data && serves(originalArgs, wanted),
-    )
+  return selectFeeds(state)
+    .filter(({ data, originalArgs }) => data && serves(originalArgs, wanted))
     .sort(
       (a, b) =>
         rank(a) - rank(b) || b.fulfilledTimeStamp - a.fulfilledTimeStamp,

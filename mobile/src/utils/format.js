@@ -1,15 +1,15 @@
 import { isSameYear } from 'date-fns/isSameYear';
 
-export const LOCALE = new Intl.DateTimeFormat().resolvedOptions().locale;
+// The first date format is slow to make, and the feed needs none.
+export const LOCALE = new Intl.NumberFormat().resolvedOptions().locale;
 
 function formatter(options) {
-  const [thisYear, otherYear] = [options, { ...options, year: 'numeric' }].map(
-    (each) => new Intl.DateTimeFormat(LOCALE, each),
-  );
-  return (instant) =>
-    (isSameYear(instant, new Date()) ? thisYear : otherYear).format(
-      new Date(instant),
-    );
+  const byYear = {};
+  return (instant) => {
+    const year = isSameYear(instant, new Date()) ? undefined : 'numeric';
+    byYear[year] ??= new Intl.DateTimeFormat(LOCALE, { ...options, year });
+    return byYear[year].format(new Date(instant));
+  };
 }
 
 const DAY = { day: 'numeric', month: 'short' };

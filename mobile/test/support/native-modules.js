@@ -68,22 +68,18 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: {},
 }));
 
-// Jest cannot run the dynamic import that loads the calendar.
-jest.mock('../../src/components/form/DayCalendar', () => ({
-  DayCalendar: require('../../src/components/form/MonthGrid').default,
-}));
-
 jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
 }));
 
 jest.mock('socket.io-client', () => {
-  const socket = {
-    on: () => socket,
-    off: () => socket,
-    connect: () => socket,
+  const socket = Object.assign(new (require('node:events'))(), {
+    connect() {
+      setTimeout(() => socket.emit('connect'));
+      return socket;
+    },
     disconnect: () => socket,
-  };
+  }).setMaxListeners(0);
   return { io: () => socket };
 });
 

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { centred, useColors } from '../../theme';
 
 export function Icon({ name, size = 20, tone = 'onSurface' }) {
+  // The build ships only the names that it finds written out.
+  if (!(name in Ionicons.glyphMap)) console.error(`There is no icon ${name}.`);
   return (
     <View aria-hidden style={[centred, { width: size, height: size }]}>
       <Ionicons

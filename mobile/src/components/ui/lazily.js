@@ -1,41 +1,54 @@
-import { useEffect, useState } from 'react';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCode } from '../../hooks/useCode';
+import { codeLoader } from '../../services/connection/code-loader';
+import { reloadApp } from '../../services/connection/offline-shell';
 import { Button } from './Button';
 import { Spinner } from './Spinner';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-/** A component whose code loads when it is first shown. Unlike `React.lazy`, a failed load can be tried again. */
-export function lazily(load, { height }) {
-  let Component;
-  return function Lazy(props) {
-    const [state, setState] = useState(Component ? 'loaded' : 'loading');
-    useEffect(() => {
-      if (state !== 'loading') return;
-      load().then(
-        (loaded) => {
-          Component = loaded.default;
-          setState('loaded');
-        },
-        () => setState('failed'),
-      );
-    }, [state]);
-
-    if (state === 'loaded') return <Component {...props} />;
-    if (state === 'loading') return <Spinner style={{ height }} />;
-    return (
-      <Stack
-        align="center"
-        style={{ minHeight: height, justifyContent: 'center' }}
-      >
-        <Text quiet centre>
-          This part could not be loaded. Check your connection.
-        </Text>
-        <Button
-          label="Try again"
-          kind="soft"
-          onPress={() => setState('loading')}
-        />
-      </Stack>
-    );
-  };
+/** Draws the component that the loader's code exports as `name`, or why it cannot yet. */
+export function LoadedPart({ loader, name, height, props }) {
+  const { code, failed, outdated } = useCode(loader);
+  const Part = code?.[name];
+  if (code) return <Part {...props} />;
+  if (!failed) return <Spinner style={{ height }} />;
+  return (
+    <Stack align="center" style={[styles.failure, { minHeight: height }]}>
+      <Text quiet centre>
+        {outdated
+          ? 'Nearlend has been updated. Reload it to see this part.'
+          : 'This part could not be loaded. Check your connection.'}
+      </Text>
+      <Button
+        label={outdated ? 'Reload' : 'Try again'}
+        kind="soft"
+        onPress={outdated ? reloadApp : loader.load}
+      />
+    </Stack>
+  );
 }
+
+/** A component whose code loads when it is first shown. Unlike `React.lazy`, a failed load is tried again. */
+export function lazily(importCode, { height }) {
+  const loader = codeLoader(importCode);
+  return (props) => (
+    <LoadedPart name="default" {...{ loader, height, props }} />
+  );
+}
+
+/** Holds the loader of `navigation/later-parts.js`. */
+export const LaterParts = createContext(null);
+
+/**
+ * One of the overlays there, by its name as `part`. The feed opens them through this,
+ * since importing one would load it before the first card.
+ */
+export function LaterOverlay({ part, ...props }) {
+  const { code } = useCode(useContext(LaterParts));
+  const Part = code?.[part];
+  return code && <Part {...props} />;
+}
+
+const styles = StyleSheet.create({ failure: { justifyContent: 'center' } });

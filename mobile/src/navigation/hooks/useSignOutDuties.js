@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { accountCalls } from '../../api/accounts';
 import { useOnline } from '../../hooks/useOnline';
-import { clearUpAfterSignIns } from '../../services/session/sign-out';
+import { clearUpAfterSignIns } from '../../services/session/leaving';
 
 const RETRY_MS = 10_000;
 

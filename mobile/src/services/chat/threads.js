@@ -46,9 +46,14 @@ export const catchUp = (chatId) => async (dispatch, getState) => {
     await dispatch(loadEarlier(chatId, held().at(-1)?.position));
 };
 
-/** The meeting place is in these, so they must be here before the line goes, opened or not. */
-export const catchUpOpenChats = () => async (dispatch, getState) => {
-  const chats = await readOpenChats({ dispatch, getState });
+/**
+ * The meeting place is in these, so they must be here before the line goes, opened
+ * or not. `all` is every chat of the member's, if the caller has them.
+ */
+export const catchUpOpenChats = (all) => async (dispatch, getState) => {
+  const chats =
+    all?.filter(({ readOnly }) => !readOnly) ??
+    (await readOpenChats({ dispatch, getState }));
   dispatch(openChatsListed(chats.map(({ id }) => id)));
   for (const { id, lastMessage } of chats)
     if (lastMessage && !isHeldUpTo(getState(), lastMessage))

@@ -5,3 +5,7 @@ export function installOfflineShell() {}
 
 export const forgetCachedPhotos = () =>
   Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+
+export const isOutdated = async () => false;
+
+export { reloadAppAsync as reloadApp } from 'expo';

@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { NO_RENDER } from '../../../api';
 import { itemCalls } from '../../../api/items';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useOnline } from '../../../hooks/useOnline';
@@ -8,7 +9,6 @@ import { selectArea } from '../../../store/browsing';
 import { cardsFor, selectClosestFeed } from '../../../store/saved-feed';
 
 const SLOW_ANSWER_MS = 1000;
-const NO_RENDER = { selectFromResult: () => ({}) };
 
 function useStandIn(wanted, needed) {
   const online = useOnline();

@@ -1,27 +1,29 @@
 import { SocketEvent } from '@nearlend/rules/vocabulary';
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import { useStore } from 'react-redux';
+import { chatCalls } from '../../api/chats';
 import { useRetried } from '../../hooks/useRetried';
 import { useSocketEvent } from '../../hooks/useSocketEvent';
-import { runOutbox } from '../../services/chat/outbox';
 import { catchUpOpenChats, isHeldUpTo } from '../../services/chat/threads';
 import { socket } from '../../services/connection/socket';
-import { messageArrived } from '../../store/threads';
 
-/** Sends the outbox and keeps open bookings' chats up to date, whichever screen is open. */
-export function useChatServices() {
+/** Keeps the inbox and open bookings' chats up to date, whichever screen is open. */
+export function useOpenChats() {
   const { dispatch, getState } = useStore();
-  useEffect(() => dispatch(runOutbox()), [dispatch]);
+  const { data, isError } = chatCalls.useChatsInfiniteQuery();
+  const page = data?.pages[0];
+  const isAwaited = !page && !isError;
+  // An inbox of one page names every open chat, which saves asking for them.
+  const all = isError || page?.nextCursor ? undefined : page?.items;
 
   // Before the socket is up, whatever is fetched could at once fall behind.
   const { retry } = useRetried(
     useCallback(
-      () => socket.connected && dispatch(catchUpOpenChats()),
-      [dispatch],
+      () => !isAwaited && socket.connected && dispatch(catchUpOpenChats(all)),
+      [all, dispatch, isAwaited],
     ),
   );
   useSocketEvent(SocketEvent.NEW, (message) => {
-    dispatch(messageArrived(message));
     if (!isHeldUpTo(getState(), message)) retry();
   });
 }

@@ -1,0 +1,27 @@
+/*
+ * All that the first card does not need. A browser fetches it as one file, and each part
+ * runs when it is first used. A file for each would not do: Expo loads whatever two such
+ * files share before anything else.
+ */
+
+export { AdminConsoleScreen } from '../screens/AdminConsoleScreen';
+export { BookingDetailScreen } from '../screens/BookingDetailScreen';
+export { BookingsScreen } from '../screens/BookingsScreen';
+export { ChatScreen } from '../screens/ChatScreen';
+export { ClaimFormScreen } from '../screens/ClaimFormScreen';
+export { ClaimStatusScreen } from '../screens/ClaimStatusScreen';
+export { EditProfileScreen } from '../screens/EditProfileScreen';
+export { InboxScreen } from '../screens/InboxScreen';
+export { ItemDetailScreen } from '../screens/ItemDetailScreen';
+export { MyItemsScreen } from '../screens/MyItemsScreen';
+export { NoticesScreen } from '../screens/NoticesScreen';
+export { PasswordResetScreen } from '../screens/PasswordResetScreen';
+export { PhoneSignInScreen } from '../screens/PhoneSignInScreen';
+export { ProfileScreen } from '../screens/ProfileScreen';
+export { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+export { RequestFormScreen } from '../screens/RequestFormScreen';
+export { ReviewFormScreen } from '../screens/ReviewFormScreen';
+export { SearchScreen } from '../screens/SearchScreen';
+export { EditItemScreen, UploadItemScreen } from '../screens/UploadItemScreen';
+export { WelcomeScreen } from '../screens/WelcomeScreen';
+export { SignedInServices } from './SignedInServices';
