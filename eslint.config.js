@@ -5,6 +5,7 @@ import importX, { createNodeResolver } from 'eslint-plugin-import-x';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import icons from './mobile/icons/eslint-plugin.js';
 import { oneWay } from './scripts/layers.js';
 
 const SERVER_LAYERS = oneWay('backend/src', [
@@ -119,7 +120,7 @@ const NO_COLOURS = {
 
 export default [
   {
-    ignores: ['dist', 'data', 'backend/generated', 'test-results', '**/.expo'],
+    ignores: ['dist', 'data', '*/generated', 'test-results', '**/.expo'],
   },
   js.configs.recommended,
   {
@@ -226,6 +227,11 @@ export default [
   {
     files: ['mobile/src/api/**', 'mobile/test/**'],
     rules: forbidImports(NOT_BACKEND),
+  },
+  {
+    files: ['mobile/src/**'],
+    plugins: { icons },
+    rules: { 'icons/shipped': 'error' },
   },
   {
     files: ['mobile/**/*.web.js', 'mobile/public/*.js'],

@@ -61,6 +61,7 @@ export const buildWeb = () =>
         ...[
           'src',
           'assets',
+          'icons',
           'public',
           'App.js',
           'index.js',
