@@ -189,6 +189,21 @@ export default [
     },
   },
   {
+    files: [
+      'backend/src/**/*.{service,controller,gateway,guard,interceptor}.js',
+    ],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'MemberExpression[property.name=/^(client|pool|prepared|all|first|later)$/]:matches([object.name=/^(tx|database)$/], [object.property.name="database"])',
+          message: 'Statements go in the feature’s queries file.',
+        },
+      ],
+    },
+  },
+  {
     files: ['backend/**/*.controller.js'],
     rules: forbidImports(NOT_MOBILE, {
       group: ['@nestjs/common'],

@@ -8,6 +8,7 @@ import {
   requestFields,
 } from '../../testing/factories.js';
 import { OPENINGS, step } from './support/booking-plays.js';
+import { expectAvailabilityToFollowRules } from './support/expect-availability.js';
 import { expectBooksToBalance } from './support/expect-books.js';
 import { startServer } from './support/test-server.js';
 
@@ -110,6 +111,7 @@ async function play(price, steps) {
         else expect([200, 402, 403, 409, 503]).toContain(status);
       }),
     );
+    await expectAvailabilityToFollowRules(server, actors.stranger, item);
   }
 
   // Time ends every booking but those that wait for an agent.
@@ -188,8 +190,8 @@ test('those runs took every transition, each as the rules allow and with the rig
     eventsOf(TRANSITIONS.filter(({ passing }) => !passing)),
   );
   // The two that no timeline keeps.
-  for (const contains of ['is pending', 'is not back yet'])
-    expect(
-      await server.db.notice.count({ where: { body: { contains } } }),
-    ).toBeGreaterThan(0);
+  for (const event of ['approval_pending', 'not_back'])
+    expect(await server.db.notice.count({ where: { event } })).toBeGreaterThan(
+      0,
+    );
 });

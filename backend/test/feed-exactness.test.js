@@ -43,7 +43,8 @@ const insert = (some) =>
   server.database.transaction(
     async (tx) => {
       const counts = new WordCounts();
-      await insertItems(tx, some, server.app.get(Vocabulary), counts);
+      const rows = some.map(({ blocked, ...row }) => row);
+      await insertItems(tx, rows, server.app.get(Vocabulary), counts);
       await counts.save(tx);
     },
     { timeout: MINUTE },

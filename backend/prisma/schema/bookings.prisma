@@ -8,6 +8,8 @@ model Booking {
   status             String
   holding            Boolean
   deadlineAt         DateTime? @map("deadline_at") @db.Timestamptz(6)
+  freesAt            DateTime? @map("frees_at") @db.Timestamptz(6)
+  lateFrom           DateTime? @map("late_from") @db.Timestamptz(6)
   title              String
   coverPhotoId       String    @map("cover_photo_id") @db.Uuid
   price              Int
@@ -105,12 +107,17 @@ model LocalProviderCall {
 model Notice {
   id        String   @id @default(uuid()) @db.Uuid
   userId    String   @map("user_id") @db.Uuid
-  body      String
+  body      String?
+  event     String?
+  details   Json?
+  actorId   String?  @map("actor_id") @db.Uuid
   bookingId String?  @map("booking_id") @db.Uuid
   claimId   String?  @map("claim_id") @db.Uuid
   queue     String?
   seen      Boolean  @default(false)
   createdAt DateTime @map("created_at") @db.Timestamptz(6)
+
+  actor User? @relation(fields: [actorId], references: [id])
 
   @@map("notices")
 }

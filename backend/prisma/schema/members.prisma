@@ -36,6 +36,7 @@ model User {
   borrowings Booking[] @relation("borrower")
   lendings   Booking[] @relation("lender")
   reviews    Review[]
+  actedIn    Notice[]
 
   @@map("users")
 }

@@ -2,9 +2,10 @@
 // These models describe it to the client, and a test holds the two together.
 
 generator client {
-  provider   = "prisma-client-js"
-  engineType = "client"
-  output     = "../../generated"
+  provider        = "prisma-client-js"
+  engineType      = "client"
+  previewFeatures = ["relationJoins"]
+  output          = "../../generated"
 }
 
 datasource db {

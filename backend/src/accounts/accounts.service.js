@@ -5,6 +5,7 @@ import { Clock } from '../common/clock.js';
 import { Refusal } from '../common/refusal.js';
 import { Database } from '../database/database.js';
 import { RateLimitsService } from '../http/rate-limits.service.js';
+import { findAccount, storePassword } from './accounts.queries.js';
 import { createUser, createUserWithPassword } from './create-user.js';
 import { OneTimeCodesService } from './one-time-codes.service.js';
 import { hashPassword, passwordMatches } from './passwords.js';
@@ -27,13 +28,6 @@ export class AccountsService {
     this.codes = codes;
   }
 
-  find(where) {
-    return this.database.client.account.findUnique({
-      where,
-      include: { user: true },
-    });
-  }
-
   async signUp({ email, password }, ip, repeatKey) {
     await this.rateLimits.spend('signUpsByAddress', ip);
     // By this id, a repeat after a lost answer knows the account as its own work.
@@ -43,7 +37,7 @@ export class AccountsService {
       { id, email, password },
       this.clock.now(),
     ).catch(async (refusal) => {
-      const made = await this.find({ id });
+      const made = await findAccount(this.database, { id });
       if (made && (await passwordMatches(password, made.passwordHash)))
         return made.user;
       throw refusal;
@@ -52,7 +46,7 @@ export class AccountsService {
   }
 
   async signIn({ email, password }, ip) {
-    const account = await this.find({ email });
+    const account = await findAccount(this.database, { email });
     // Guesses count against one password, so a new one starts with none.
     const guessed = `${email} ${account?.passwordHash}`;
     const limits = [
@@ -73,10 +67,10 @@ export class AccountsService {
 
   async signInByPhone({ phone, code }, repeatKey) {
     await this.codes.redeem(phone, code, repeatKey);
-    const account = await this.find({ phone });
+    const account = await findAccount(this.database, { phone });
     return this.sessions.start(
       account?.user ??
-        (await createUser(this.database.client, { phone }, this.clock.now())),
+        (await createUser(this.database, { phone }, this.clock.now())),
     );
   }
 
@@ -85,18 +79,18 @@ export class AccountsService {
       channel: 'email',
       to: email,
       ip,
-      deliver: Boolean(await this.find({ email })),
+      deliver: Boolean(await findAccount(this.database, { email })),
     });
   }
 
   async resetPassword({ email, code, password }, repeatKey) {
     await this.codes.redeem(email, code, repeatKey);
-    const account = await this.find({ email });
+    const account = await findAccount(this.database, { email });
     if (!account) throw new Refusal(REFUSALS.WRONG_CODE);
     const passwordHash = await hashPassword(password);
     await this.database.transaction(async (tx) => {
-      await tx.account.update({ where: { email }, data: { passwordHash } });
-      await this.sessions.end(tx, { userId: account.user.id });
+      storePassword(tx, account.id, passwordHash);
+      await this.sessions.endAllOf(tx, account.user.id);
     });
     return this.sessions.start(account.user);
   }

@@ -7,6 +7,12 @@ import { Refusal } from '../common/refusal.js';
 import { Signer } from '../common/secrets.js';
 import { Database } from '../database/database.js';
 import { RateLimitsService } from '../http/rate-limits.service.js';
+import {
+  countCodeAttempt,
+  deleteExpiredCodes,
+  markCodeUsed,
+  replaceCode,
+} from './accounts.queries.js';
 import { CODE_SENDER } from './code-sender.js';
 
 const SPENT = {
@@ -18,7 +24,7 @@ const SPENT = {
 @Dependencies(Database, Clock, Signer, RateLimitsService, CODE_SENDER)
 export class OneTimeCodesService {
   constructor(database, clock, signer, rateLimits, sender) {
-    this.codes = database.client.oneTimeCode;
+    this.database = database;
     this.clock = clock;
     this.signer = signer;
     this.rateLimits = rateLimits;
@@ -33,40 +39,29 @@ export class OneTimeCodesService {
       LIMITS.codeDigits,
       '0',
     );
-    const fresh = {
+    await replaceCode(this.database, to, {
       codeHash: this.hash(to, code),
       attempts: 0,
       expiresAt: this.clock.after(LIMITS.codeLifetime),
-    };
-    await this.codes.upsert({
-      where: { address: to },
-      create: { address: to, ...fresh },
-      update: fresh,
     });
     if (deliver) await this.sender.send({ channel, to, code });
   }
 
   /** A used code stays good for the call that used it, which `repeatKey` names, in case its answer was lost. */
   async redeem(address, code, repeatKey) {
+    const { database, clock } = this;
     // Counting the attempt first keeps simultaneous guesses within the limit.
-    const [live] = await this.codes.updateManyAndReturn({
-      where: { address, expiresAt: { gt: this.clock.now() } },
-      data: { attempts: { increment: 1 } },
-    });
-    const usedHash = this.hash(address, `${code} ${repeatKey}`);
-    const used =
-      live?.attempts <= LIMITS.codeGuesses &&
-      (await this.codes.updateMany({
-        where: {
-          address,
-          codeHash: { in: [this.hash(address, code), usedHash] },
-        },
-        data: { codeHash: usedHash, attempts: 0 },
-      }));
-    if (used?.count) return;
+    const attempts = await countCodeAttempt(database, address, clock.now());
+    const [fresh, used] = [code, `${code} ${repeatKey}`].map((text) =>
+      this.hash(address, text),
+    );
+    const isRight =
+      attempts <= LIMITS.codeGuesses &&
+      (await markCodeUsed(database, address, fresh, used));
+    if (isRight) return;
     throw new Refusal(
       REFUSALS.WRONG_CODE,
-      live?.attempts >= LIMITS.codeGuesses ? SPENT : {},
+      attempts >= LIMITS.codeGuesses ? SPENT : {},
     );
   }
 
@@ -74,9 +69,7 @@ export class OneTimeCodesService {
     return this.signer.sign('one-time code', `${address} ${code}`);
   }
 
-  async forgetExpired() {
-    await this.codes.deleteMany({
-      where: { expiresAt: { lt: this.clock.now() } },
-    });
+  forgetExpired() {
+    return deleteExpiredCodes(this.database, this.clock.now());
   }
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { uuid } from '@nearlend/rules/checks';
 import { LIMITS } from '@nearlend/rules/limits';
 import { REFUSALS } from '@nearlend/rules/refusals';
@@ -9,9 +10,18 @@ import { LRUCache } from 'lru-cache';
 import { Clock } from '../common/clock.js';
 import { Refusal } from '../common/refusal.js';
 import { digest, randomToken, Signer } from '../common/secrets.js';
-import { Database, lockRow } from '../database/database.js';
+import { Database } from '../database/database.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 import { presentOwnUser } from '../users/user.presenter.js';
+import { lockUser } from '../users/users.queries.js';
+import {
+  deleteExpiredSessions,
+  deleteSession,
+  deleteSessionsOf,
+  findSessionUser,
+  insertSession,
+  rotateSession,
+} from './accounts.queries.js';
 
 const TOKEN_LIFETIME = 15 * MINUTE;
 const SESSION_LIFETIME = 180 * DAY;
@@ -19,7 +29,6 @@ const SESSION_LIFETIME = 180 * DAY;
 const TRUST_CHECK_FOR_MS = 5000;
 
 const seconds = (date) => Math.floor(date.getTime() / 1000);
-const idsOf = (sessions) => sessions.map(({ id }) => id);
 
 export const bearerToken = (header) =>
   /^Bearer (\S+)$/i.exec(header ?? '')?.[1];
@@ -31,7 +40,6 @@ export class SessionsService {
 
   constructor(database, clock, signer, jwt, realtime) {
     this.database = database;
-    this.sessions = database.client.session;
     this.clock = clock;
     this.signer = signer;
     this.jwt = jwt;
@@ -42,22 +50,16 @@ export class SessionsService {
   /** At the limit, the session that has gone longest without a refresh makes room. */
   async start(user) {
     const refreshToken = randomToken();
-    const session = await this.database.transaction(async (tx) => {
-      await lockRow(tx, 'users', user.id);
-      const surplus = await tx.session.findMany({
-        where: { userId: user.id },
-        orderBy: { expiresAt: 'desc' },
-        skip: LIMITS.sessions - 1,
-      });
-      if (surplus.length > 0)
-        await this.end(tx, { id: { in: idsOf(surplus) } });
-      return tx.session.create({
-        data: {
-          userId: user.id,
-          refreshHash: digest(refreshToken),
-          expiresAt: this.clock.after(SESSION_LIFETIME),
-        },
-      });
+    const session = {
+      id: randomUUID(),
+      userId: user.id,
+      refreshHash: digest(refreshToken),
+      expiresAt: this.clock.after(SESSION_LIFETIME),
+    };
+    await this.database.transaction(async (tx) => {
+      await lockUser(tx, user.id);
+      await this.endAllOf(tx, user.id, { kept: LIMITS.sessions - 1 });
+      insertSession(tx, session);
     });
     return this.answer(session, user, refreshToken);
   }
@@ -68,17 +70,10 @@ export class SessionsService {
    */
   async refresh(token) {
     const successor = this.signer.sign('refresh token', token);
-    const [session] = await this.sessions.updateManyAndReturn({
-      where: {
-        OR: [{ refreshHash: digest(token) }, { previousHash: digest(token) }],
-        expiresAt: { gt: this.clock.now() },
-      },
-      data: {
-        refreshHash: digest(successor),
-        previousHash: digest(token),
-        expiresAt: this.clock.after(SESSION_LIFETIME),
-      },
-      include: { user: true },
+    const { database, clock } = this;
+    const session = await rotateSession(database, digest(token), clock.now(), {
+      refreshHash: digest(successor),
+      expiresAt: clock.after(SESSION_LIFETIME),
     });
     if (!session) throw new Refusal(REFUSALS.NOT_SIGNED_IN);
     return this.answer(session, session.user, successor);
@@ -116,12 +111,7 @@ export class SessionsService {
       })
       .catch(() => null);
     if (!claims) return null;
-    const {
-      rows: [user],
-    } = await this.database.prepared(
-      'SELECT users.id, role FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1',
-      [claims.sid],
-    );
+    const user = await findSessionUser(this.database, claims.sid);
     if (!user) return null;
     const member = {
       ...user,
@@ -132,20 +122,18 @@ export class SessionsService {
     return member;
   }
 
-  /** Ends the matching sessions, and closes their sockets on every server. */
-  async end(tx, where) {
-    const ended = await tx.session.findMany({ where, select: { id: true } });
-    if (ended.length === 0) return;
-    await tx.session.deleteMany({ where });
-    this.database.afterCommit(tx, () =>
-      this.realtime.endSessions(idsOf(ended)),
+  async endAllOf(tx, userId, { kept = 0 } = {}) {
+    this.#closeSockets(tx, await deleteSessionsOf(tx, userId, kept));
+  }
+
+  signOut({ sessionId }) {
+    return this.database.transaction(async (tx) =>
+      this.#closeSockets(tx, await deleteSession(tx, sessionId)),
     );
   }
 
-  signOut(member) {
-    return this.database.transaction((tx) =>
-      this.end(tx, { id: member.sessionId }),
-    );
+  #closeSockets(tx, ended) {
+    tx.afterCommit(() => this.realtime.endSessions(ended.map(({ id }) => id)));
   }
 
   /** Only its holder knows a session's id. So a device that signs out offline need keep nothing that could sign in. */
@@ -155,9 +143,7 @@ export class SessionsService {
     if (sessionId) await this.signOut({ sessionId });
   }
 
-  async forgetExpired() {
-    await this.sessions.deleteMany({
-      where: { expiresAt: { lt: this.clock.now() } },
-    });
+  forgetExpired() {
+    return deleteExpiredSessions(this.database, this.clock.now());
   }
 }

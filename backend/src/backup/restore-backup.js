@@ -1,13 +1,13 @@
 import { existsSync } from 'node:fs';
 import { OperatorError } from '../common/operator-error.js';
-import { inPlainTransaction } from '../database/database.js';
 import {
   appliedMigrations,
   migrate,
   refuseNewerData,
 } from '../database/migrations.js';
 import { refuseOtherCurrency } from '../database/open-database.js';
-import { SWEEP_PAUSE } from '../media/photo-sweep.service.js';
+import { Transaction } from '../database/transaction.js';
+import { SWEEP_PAUSE } from '../media/media.queries.js';
 import { dataTables, entriesOf, FORMAT, MANIFEST } from './archive.js';
 
 /** Reads the file to its end, so that damage is found before anything changes. Gives the manifest. */
@@ -78,9 +78,7 @@ export function restoreBackup(database, store, file, manifest) {
       );
     }
     await migrate(connection, manifest.migrations.length);
-    await inPlainTransaction(connection, 'BEGIN', () =>
-      load(connection, store, file),
-    );
+    await new Transaction(connection).run(() => load(connection, store, file));
     await migrate(connection);
     await connection.query('VACUUM ANALYZE');
   });

@@ -8,10 +8,10 @@ import { DAY } from '@nearlend/rules/time';
 import tar from 'tar-stream';
 import { OperatorError } from '../common/operator-error.js';
 import { removedAfter, syncPath } from '../common/synced-files.js';
-import { inPlainTransaction } from '../database/database.js';
 import { appliedMigrations } from '../database/migrations.js';
+import { Transaction } from '../database/transaction.js';
+import { SWEEP_PAUSE } from '../media/media.queries.js';
 import { namesOf } from '../media/photo-paths.js';
-import { SWEEP_PAUSE } from '../media/photo-sweep.service.js';
 import { dataTables, FORMAT, MANIFEST } from './archive.js';
 import { withLiveCopy } from './live-copy.js';
 
@@ -37,26 +37,21 @@ async function addTable(connection, table, add) {
 /** Adds one instant of every table, and gives the photos that it refers to. */
 const addSnapshot = (database, add, now) =>
   database.withConnection((connection) =>
-    inPlainTransaction(
-      connection,
-      'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
-      async () => {
-        const { rows } = await connection.query(
-          "SELECT value FROM installation WHERE name = 'currency'",
-        );
-        const manifest = {
-          format: FORMAT,
-          currency: rows[0].value,
-          migrations: await appliedMigrations(connection),
-          createdAt: now,
-        };
-        await add(MANIFEST, JSON.stringify(manifest));
-        for (const table of await dataTables(connection))
-          await addTable(connection, table, add);
-        return (await connection.query('SELECT id, restricted FROM photos'))
-          .rows;
-      },
-    ),
+    new Transaction(connection).run(async () => {
+      const { rows } = await connection.query(
+        "SELECT value FROM installation WHERE name = 'currency'",
+      );
+      const manifest = {
+        format: FORMAT,
+        currency: rows[0].value,
+        migrations: await appliedMigrations(connection),
+        createdAt: now,
+      };
+      await add(MANIFEST, JSON.stringify(manifest));
+      for (const table of await dataTables(connection))
+        await addTable(connection, table, add);
+      return (await connection.query('SELECT id, restricted FROM photos')).rows;
+    }, 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY'),
   );
 
 // A backup matters most on a disk so full that the server has paused its writes.

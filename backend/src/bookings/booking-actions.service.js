@@ -1,10 +1,11 @@
 import { amountGivenBack, decide } from '@nearlend/rules/booking-flow';
 import { REFUSALS } from '@nearlend/rules/refusals';
-import { MoneyMove } from '@nearlend/rules/vocabulary';
+import { BookingAction, MoneyMove } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { checkDatesFree } from '../availability/check-dates.js';
 import { Refusal, refuseIf } from '../common/refusal.js';
 import { MoneyMovesService } from '../payments/money-moves.service.js';
+import { findMoves } from '../payments/payments.queries.js';
+import { lockAndCheckDates, lockBooking } from './bookings.queries.js';
 import { BookingsService } from './bookings.service.js';
 import { SettlementService } from './settlement.service.js';
 import { TransitionsService } from './transitions.service.js';
@@ -29,8 +30,11 @@ export class BookingActionsService {
   }
 
   async act(member, id, action, input = {}) {
-    const needed = await this.bookings.whileHolding(member, id, (tx, held) =>
-      this.begin(tx, held, action, input),
+    const needed = await this.bookings.whileHolding(
+      member,
+      id,
+      (tx, held) => this.begin(tx, held, action, input),
+      action === BookingAction.APPROVE ? lockAndCheckDates : lockBooking,
     );
     if (needed?.kind === MoneyMove.CAPTURE)
       return this.finishApproval(member, needed);
@@ -65,11 +69,11 @@ export class BookingActionsService {
   async beginApproval(tx, booking) {
     const kind = MoneyMove.CAPTURE;
     if (booking.approvalPending)
-      return tx.pendingMove.findFirst({
-        where: { bookingId: booking.id, kind },
-      });
-    await checkDatesFree(tx, booking);
-    await this.transitions.update(tx, booking, { approvalPending: true });
+      return (await findMoves(tx, booking.id)).find(
+        (move) => move.kind === kind,
+      );
+    refuseIf(booking.isTaken && REFUSALS.DATES_UNAVAILABLE);
+    this.transitions.update(tx, booking, { approvalPending: true });
     return this.moves.intendTotal(tx, booking, kind);
   }
 

@@ -3,30 +3,10 @@ import {
   partyOf,
   UPCOMING_STATUSES,
 } from '@nearlend/rules/booking-flow';
-import { MoneyMove, PaymentState } from '@nearlend/rules/vocabulary';
+import { PaymentState } from '@nearlend/rules/vocabulary';
 import pick from 'lodash/pick.js';
 import { cardPath } from '../media/photo-paths.js';
 import { presentUser } from '../users/user.presenter.js';
-
-export const BOOKING_PARTS = {
-  borrower: true,
-  lender: true,
-  item: {
-    select: {
-      lat: true,
-      lng: true,
-      meetupPref: true,
-      bookings: {
-        where: { holding: true, notBackAt: { not: null } },
-        select: { id: true },
-      },
-    },
-  },
-  ledger: true,
-  pendingMoves: true,
-  claims: { orderBy: { filedAt: 'asc' } },
-  reviews: true,
-};
 
 const SHOWN = [
   'id',
@@ -77,28 +57,23 @@ function paymentState({ captured, refunded, released }) {
   return released > 0 ? PaymentState.RELEASED : PaymentState.AUTHORIZED;
 }
 
-const OWED = [MoneyMove.RELEASE, MoneyMove.REFUND, MoneyMove.PAYOUT];
-
-/** Read from the ledger, so it shows only money that has really moved. What is on its way is under `pending`. */
-function presentPayment({ ledger, pendingMoves, paymentIntentId }) {
-  const amountIn = (moves) => (kind) =>
-    moves.find(
-      (move) => move.kind === kind && move.paymentIntentId === paymentIntentId,
-    )?.amount ?? 0;
-  const [captured, refunded, released, paidOut] = [
-    MoneyMove.CAPTURE,
-    MoneyMove.REFUND,
-    MoneyMove.RELEASE,
-    MoneyMove.PAYOUT,
-  ].map(amountIn(ledger));
+/** Read from the ledger, so it shows only money that has really `moved`. What is on its way is under `pending`. */
+function presentPayment({ moved, pending }) {
+  const { capture = 0, refund = 0, release = 0, payout = 0 } = moved ?? {};
   return {
-    state: paymentState({ captured, refunded, released }),
-    captured,
-    refunded,
-    paidOut,
-    pending: Object.fromEntries(
-      OWED.map((kind) => [kind, amountIn(pendingMoves)(kind)]),
-    ),
+    state: paymentState({
+      captured: capture,
+      refunded: refund,
+      released: release,
+    }),
+    captured: capture,
+    refunded: refund,
+    paidOut: payout,
+    pending: {
+      release: pending?.release ?? 0,
+      refund: pending?.refund ?? 0,
+      payout: pending?.payout ?? 0,
+    },
   };
 }
 
@@ -111,16 +86,10 @@ export function presentBooking(booking, viewerId) {
     borrower: presentUser(booking.borrower),
     lender: presentUser(booking.lender),
     payment: presentPayment(booking),
-    meetup:
-      party && isUnderWay(booking)
-        ? pick(booking.item, ['lat', 'lng', 'meetupPref'])
-        : null,
+    meetup: party && isUnderWay(booking) ? booking.spot : null,
     itemNotBackYet:
-      UPCOMING_STATUSES.includes(booking.status) &&
-      booking.item.bookings.length > 0,
-    claims: booking.claims.map((claim) =>
-      pick(claim, ['id', 'filerId', 'type', 'status']),
-    ),
-    reviewed: booking.reviews.some(({ authorId }) => authorId === viewerId),
+      UPCOMING_STATUSES.includes(booking.status) && booking.itemIsLate,
+    claims: booking.claims,
+    reviewed: Boolean(booking.reviewerIds?.includes(viewerId)),
   };
 }

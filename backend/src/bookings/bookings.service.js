@@ -1,48 +1,37 @@
 import { holdsDates, partyOf } from '@nearlend/rules/booking-flow';
-import { LIMITS } from '@nearlend/rules/limits';
 import {
   BookingOrder,
   BookingSide,
   BookingStatus,
+  Party,
 } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
-import sortBy from 'lodash/sortBy.js';
-import { AUTHORIZING } from '../availability/held-dates.js';
 import { Clock } from '../common/clock.js';
 import { found, invalidFields } from '../common/refusal.js';
-import { Database, lockRow } from '../database/database.js';
-import { keyset, pageOf } from '../database/paging.js';
-import { BOOKING_PARTS, presentBooking } from './booking.presenter.js';
+import { Database } from '../database/database.js';
+import { pageOf } from '../database/paging.js';
+import { AUTHORIZING } from './authorizing.js';
+import { presentBooking } from './booking.presenter.js';
+import { findBookings, lockBooking } from './bookings.queries.js';
 import { DeadlinesService } from './deadlines.service.js';
 import { TransitionsService } from './transitions.service.js';
 
-function onSide({ id }, side) {
-  if (side === BookingSide.BORROWING) return { borrowerId: id };
-  return side === BookingSide.LENDING
-    ? { lenderId: id }
-    : { OR: [{ borrowerId: id }, { lenderId: id }] };
-}
+const STATUSES = Object.values(BookingStatus);
+
+const PARTY_ON = {
+  [BookingSide.BORROWING]: Party.BORROWER,
+  [BookingSide.LENDING]: Party.LENDER,
+};
+
+/** A list is its groups one after another, each newest first. `groupOf` a booking is one of `names`. */
+const ORDERS = {
+  [BookingOrder.NEWEST]: { names: [true, false], groupOf: holdsDates },
+  [BookingOrder.STATUS]: { names: STATUSES, groupOf: ({ status }) => status },
+};
 
 /** To anyone but its two parties, a booking does not exist. */
-const visibleTo = (member, side) => ({
-  ...onSide(member, side),
-  status: { not: AUTHORIZING },
-});
-
-/** A list is its groups one after another, each newest first. `by` is the column that tells them apart. */
-const ORDERS = {
-  [BookingOrder.NEWEST]: {
-    by: 'holding',
-    groups: [{ holding: true }, { holding: false }],
-  },
-  [BookingOrder.STATUS]: {
-    by: 'status',
-    groups: Object.values(BookingStatus).map((status) => ({
-      status,
-      holding: holdsDates({ status }),
-    })),
-  },
-};
+const isVisibleTo = (member) => (booking) =>
+  booking.status !== AUTHORIZING && partyOf(booking, member.id);
 
 /** Gives bookings to their parties, as they stand now. */
 @Injectable()
@@ -50,86 +39,54 @@ const ORDERS = {
 export class BookingsService {
   constructor(database, clock, deadlines, transitions) {
     this.database = database;
-    this.bookings = database.client.booking;
     this.clock = clock;
     this.deadlines = deadlines;
     this.transitions = transitions;
   }
 
-  async read(member, id) {
-    const [booking] = await this.deadlines.upToDate(() =>
-      this.bookings.findMany({
-        where: { id, ...visibleTo(member) },
-        include: BOOKING_PARTS,
-      }),
-    );
-    return presentBooking(found(booking), member.id);
+  async find(member, id) {
+    const booking = await this.deadlines.oneUpToDate(id, isVisibleTo(member));
+    return booking && presentBooking(booking, member.id);
   }
 
-  async list(member, query) {
-    const {
-      side,
-      cursor,
-      order = BookingOrder.NEWEST,
-      limit = LIMITS.pageSize,
-    } = query;
-    const { by, groups } = ORDERS[order];
-    const first = cursor
-      ? groups.findIndex((group) => group[by] === cursor[0])
-      : 0;
+  async read(member, id) {
+    return found(await this.find(member, id));
+  }
+
+  async list(member, { side, order = BookingOrder.NEWEST, ...query }) {
+    const { names, groupOf } = ORDERS[order];
+    const first = query.cursor ? names.indexOf(query.cursor[0]) : 0;
     if (first < 0)
       throw invalidFields({ cursor: 'This cursor is for another order.' });
 
-    const rows = await this.deadlines.upToDate(async () => {
-      const ids = [];
-      for (const group of groups.slice(first)) {
-        if (ids.length > limit) break;
-        const { orderBy, after } = keyset(
-          ['createdAt', 'id'],
-          'desc',
-          group === groups[first] && cursor?.slice(1),
-        );
-        const inGroup = await this.bookings.findMany({
-          where: { AND: [visibleTo(member, side), group, after] },
-          orderBy,
-          select: { id: true },
-          take: limit + 1 - ids.length,
-        });
-        ids.push(...inGroup.map(({ id }) => id));
-      }
-      const listed = await this.bookings.findMany({
-        where: { id: { in: ids } },
-        include: BOOKING_PARTS,
-      });
-      return sortBy(listed, ({ id }) => ids.indexOf(id));
-    });
+    const wanted = {
+      memberId: member.id,
+      parties: side ? [PARTY_ON[side]] : Object.values(Party),
+      groups: names
+        .slice(first)
+        .map((name) =>
+          STATUSES.filter((status) => groupOf({ status }) === name),
+        ),
+    };
+    const rows = await this.deadlines.upToDate((now) =>
+      findBookings(this.database, wanted, query, now),
+    );
     return pageOf(
       rows,
-      limit,
-      (row) => [row[by], row.createdAt, row.id],
+      query,
+      (row) => [groupOf(row), row.createdAt, row.id],
       (row) => presentBooking(row, member.id),
     );
   }
 
-  /**
-   * Runs `work(tx, { booking, party, now })` with the member's booking locked and up to date.
-   * `withItem` locks its item too: first, as an edit of the item does, so that the two cannot deadlock.
-   */
-  whileHolding(member, id, work, { withItem = false } = {}) {
+  /** Runs `work(tx, { booking, party, now })` with the member's booking up to date, and held by `lock`. */
+  whileHolding(member, id, work, lock = lockBooking) {
     return this.database.transaction(async (tx) => {
-      const load = async () =>
-        found(
-          await tx.booking.findFirst({ where: { id, ...visibleTo(member) } }),
-        );
-      if (withItem) await lockRow(tx, 'items', (await load()).itemId);
-      await lockRow(tx, 'bookings', id);
-      const stored = await load();
+      const stored = found(await lock(tx, id, this.clock.now()));
+      found(isVisibleTo(member)(stored));
       const now = this.clock.now();
-      return work(tx, {
-        booking: await this.transitions.takeDue(tx, stored, now),
-        party: partyOf(stored, member.id),
-        now,
-      });
+      const booking = await this.transitions.takeDue(tx, stored, now);
+      return work(tx, { booking, party: partyOf(booking, member.id), now });
     });
   }
 }

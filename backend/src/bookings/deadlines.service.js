@@ -1,8 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
-import { Database, lockRow } from '../database/database.js';
+import { Database } from '../database/database.js';
 import { MoveRetriesService } from '../payments/move-retries.service.js';
+import {
+  findBehind,
+  findBooking,
+  lockBooking,
+  lockUnlessBusy,
+} from './bookings.queries.js';
 import { SettlementService } from './settlement.service.js';
 import { TransitionsService } from './transitions.service.js';
 
@@ -27,14 +33,15 @@ export class DeadlinesService {
     this.retries = retries;
   }
 
-  /** The rows that `load` gives, once none is behind. A slow provider holds their reader up only briefly. */
+  /** The rows that `load(now)` gives, once none is behind. A slow provider holds their reader up only briefly. */
   async upToDate(load) {
-    const rows = await load();
+    const now = this.clock.now();
+    const rows = await load(now);
     const behind = rows.filter(
-      ({ deadlineAt }) => deadlineAt && deadlineAt <= this.clock.now(),
+      ({ deadlineAt }) => deadlineAt && deadlineAt <= now,
     );
     if (behind.length === 0) return rows;
-    for (const { id } of behind) await this.advance(id);
+    for (const { id } of behind) await this.#advance(id);
     await Promise.race([
       Promise.all(behind.map(({ id }) => this.settlement.startPaying(id))),
       sleep(READER_WAITS_MS, null, { ref: false }),
@@ -42,10 +49,19 @@ export class DeadlinesService {
     return this.upToDate(load);
   }
 
+  /** The same for one booking, if it exists and `isVisible`. */
+  async oneUpToDate(id, isVisible) {
+    const [current] = await this.upToDate(async (now) => {
+      const booking = await findBooking(this.database, id, now);
+      return booking && isVisible(booking) ? [booking] : [];
+    });
+    return current;
+  }
+
   /** For somebody who is no party to these bookings, and so does not wait for their money. */
   async catchUp(where) {
-    for (const { id } of await this.findBehind(where)) {
-      await this.advance(id);
+    for (const id of await this.#idsBehind(where)) {
+      await this.#advance(id);
       void this.settlement.startPaying(id);
     }
   }
@@ -55,29 +71,24 @@ export class DeadlinesService {
    * calls the provider: the money that follows is due to the payments timer at once.
    */
   async catchUpAll(signal) {
-    const behind = await this.findBehind({});
+    const behind = await this.#idsBehind({});
     if (behind.length === 0) return false;
-    for (const { id } of behind) await this.advance(id, { skipLocked: true });
+    for (const id of behind) await this.#advance(id, lockUnlessBusy);
     await this.retries.makeDue(behind);
     if (behind.length === BATCH && !signal.aborted)
       await this.catchUpAll(signal);
     return true;
   }
 
-  findBehind(where) {
-    return this.database.client.booking.findMany({
-      where: { ...where, deadlineAt: { lte: this.clock.now() } },
-      select: { id: true },
-      orderBy: { deadlineAt: 'asc' },
-      take: BATCH,
-    });
+  #idsBehind(where) {
+    return findBehind(this.database, where, this.clock.now(), BATCH);
   }
 
-  advance(id, lockOptions) {
+  #advance(id, lock = lockBooking) {
     return this.database.transaction(async (tx) => {
-      if (!(await lockRow(tx, 'bookings', id, lockOptions))) return;
-      const booking = await tx.booking.findUnique({ where: { id } });
-      await this.transitions.takeDue(tx, booking, this.clock.now());
+      const booking = await lock(tx, id);
+      if (booking)
+        await this.transitions.takeDue(tx, booking, this.clock.now());
     });
   }
 }

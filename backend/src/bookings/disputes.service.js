@@ -4,27 +4,16 @@ import { BookingStatus, QueueState, Role } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { found, Refusal } from '../common/refusal.js';
-import { Database, lockRow } from '../database/database.js';
-import { findPage } from '../database/paging.js';
-import { BOOKING_PARTS, presentBooking } from './booking.presenter.js';
+import { Database } from '../database/database.js';
+import { pageOf } from '../database/paging.js';
+import { presentBooking } from './booking.presenter.js';
+import { findDisputes, lockBooking } from './bookings.queries.js';
 import { DeadlinesService } from './deadlines.service.js';
 import { SettlementService } from './settlement.service.js';
 import { TransitionsService } from './transitions.service.js';
 
 /** To an agent, any other booking does not exist. */
-const EVER_DISPUTED = { disputedAt: { not: null } };
-
-const QUEUES = {
-  [QueueState.OPEN]: {
-    where: { ...EVER_DISPUTED, disputeClosedAt: null },
-    by: ['disputedAt', 'id'],
-    direction: 'asc',
-  },
-  [QueueState.CLOSED]: {
-    where: { disputeClosedAt: { not: null } },
-    by: ['disputeClosedAt', 'id'],
-  },
-};
+const wasEverDisputed = ({ disputedAt }) => Boolean(disputedAt);
 
 /** The agents' work on bookings whose parties disagree about the handover. */
 @Injectable()
@@ -38,7 +27,6 @@ const QUEUES = {
 export class DisputesService {
   constructor(database, clock, deadlines, transitions, settlement) {
     this.database = database;
-    this.bookings = database.client.booking;
     this.clock = clock;
     this.deadlines = deadlines;
     this.transitions = transitions;
@@ -47,29 +35,28 @@ export class DisputesService {
 
   async queue(agent, { state = QueueState.OPEN, ...page }) {
     await this.deadlines.catchUp({ status: BookingStatus.APPROVED });
-    const list = { ...QUEUES[state], include: BOOKING_PARTS };
-    return findPage(this.bookings, list, page, (booking) =>
-      presentBooking(booking, agent.id),
+    return pageOf(
+      await findDisputes(this.database, state, page, this.clock.now()),
+      page,
+      ({ disputeClosedAt, disputedAt, id }) => [
+        disputeClosedAt ?? disputedAt,
+        id,
+      ],
+      (booking) => presentBooking(booking, agent.id),
     );
   }
 
   async read(agent, id) {
-    const [booking] = await this.deadlines.upToDate(() =>
-      this.bookings.findMany({
-        where: { id, ...EVER_DISPUTED },
-        include: BOOKING_PARTS,
-      }),
-    );
+    const booking = await this.deadlines.oneUpToDate(id, wasEverDisputed);
     return presentBooking(found(booking), agent.id);
   }
 
   async settle(agent, id, { outcome, note }) {
     await this.database.transaction(async (tx) => {
-      await lockRow(tx, 'bookings', id);
+      const stored = found(await lockBooking(tx, id));
       const now = this.clock.now();
-      const stored = found(await tx.booking.findUnique({ where: { id } }));
       const booking = await this.transitions.takeDue(tx, stored, now);
-      found(booking.disputedAt);
+      found(wasEverDisputed(booking));
       if (partyOf(booking, agent.id)) throw new Refusal(REFUSALS.OWN_DISPUTE);
       const ruling = transitionBy('outcome', outcome, booking);
       if (!ruling) throw new Refusal(REFUSALS.DISPUTE_CLOSED);

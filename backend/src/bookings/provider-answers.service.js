@@ -7,11 +7,11 @@ import {
   SocketEvent,
 } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { AUTHORIZING } from '../availability/held-dates.js';
 import { Clock } from '../common/clock.js';
-import { Database } from '../database/database.js';
 import { MoneyMovesService } from '../payments/money-moves.service.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
+import { AUTHORIZING } from './authorizing.js';
+import { deleteBooking, updateBooking } from './bookings.queries.js';
 import { TransitionsService } from './transitions.service.js';
 
 const REQUEST = { event: 'requested', to: BookingStatus.REQUESTED };
@@ -21,24 +21,16 @@ const REQUEST = { event: 'requested', to: BookingStatus.REQUESTED };
  * `attended` means that the member who asked for the move is still waiting on it.
  */
 @Injectable()
-@Dependencies(
-  Clock,
-  MoneyMovesService,
-  TransitionsService,
-  RealtimeGateway,
-  Database,
-)
+@Dependencies(Clock, MoneyMovesService, TransitionsService, RealtimeGateway)
 export class ProviderAnswersService {
-  constructor(clock, moves, transitions, realtime, database) {
+  constructor(clock, moves, transitions, realtime) {
     this.clock = clock;
     this.moves = moves;
     this.transitions = transitions;
     this.realtime = realtime;
-    this.database = database;
   }
 
-  async answered(tx, move, answer, attended) {
-    const booking = await bookingOf(tx, move);
+  async answered(tx, booking, { move, answer, attended }) {
     if (move.kind === MoneyMove.CAPTURE) {
       const event = answer.declined ? 'charge_failed' : 'approved';
       return this.afterApproval(tx, booking, move, event, attended);
@@ -52,8 +44,8 @@ export class ProviderAnswersService {
     };
     // A borrower who was told that it failed must not be left with a hold.
     if (!(attended && (await this.useHold(tx, booking, card)))) {
-      await freeIfNeverMade(tx, booking);
-      await this.moves.intend(
+      freeIfNeverMade(tx, booking);
+      this.moves.intend(
         tx,
         { ...booking, ...card },
         { [MoneyMove.RELEASE]: move.amount },
@@ -61,11 +53,10 @@ export class ProviderAnswersService {
     }
   }
 
-  async missed(tx, move, attended) {
-    const booking = await bookingOf(tx, move);
+  async missed(tx, booking, { move, attended }) {
     if (move.kind === MoneyMove.CAPTURE)
       await this.afterApproval(tx, booking, move, 'approval_pending', attended);
-    else await freeIfNeverMade(tx, booking);
+    else freeIfNeverMade(tx, booking);
   }
 
   afterApproval(tx, booking, move, event, attended) {
@@ -98,10 +89,10 @@ export class ProviderAnswersService {
     return Boolean(transition);
   }
 
-  async afterPaying(tx, booking) {
+  afterPaying(tx, booking) {
     if (booking.status === AUTHORIZING) return dropIfNeverMade(tx, booking);
-    await this.transitions.update(tx, booking, {});
-    this.database.afterCommit(tx, () =>
+    this.transitions.update(tx, booking, {});
+    tx.afterCommit(() =>
       this.realtime.emit(
         [booking.borrowerId, booking.lenderId],
         SocketEvent.PAYMENT,
@@ -113,16 +104,10 @@ export class ProviderAnswersService {
   }
 }
 
-const bookingOf = (tx, move) =>
-  tx.booking.findUnique({ where: { id: move.bookingId } });
+function freeIfNeverMade(tx, { id, status }) {
+  if (status === AUTHORIZING) updateBooking(tx, id, { holding: false });
+}
 
-const neverMade = ({ id }) => ({ id, status: AUTHORIZING });
-
-const freeIfNeverMade = (tx, booking) =>
-  tx.booking.updateMany({
-    where: neverMade(booking),
-    data: { holding: false },
-  });
-
-const dropIfNeverMade = (tx, booking) =>
-  tx.booking.deleteMany({ where: neverMade(booking) });
+function dropIfNeverMade(tx, { id, status }) {
+  if (status === AUTHORIZING) deleteBooking(tx, id);
+}

@@ -2,24 +2,22 @@ import { LIMITS } from '@nearlend/rules/limits';
 import { rentalPeriodProblems } from '@nearlend/rules/periods';
 import { quote } from '@nearlend/rules/pricing';
 import { REFUSALS } from '@nearlend/rules/refusals';
-import {
-  BookingStatus,
-  ItemStatus,
-  MoneyMove,
-} from '@nearlend/rules/vocabulary';
+import { ItemStatus, MoneyMove } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import pick from 'lodash/pick.js';
-import {
-  checkDatesFree,
-  checkItemIsBack,
-} from '../availability/check-dates.js';
-import { AUTHORIZING } from '../availability/held-dates.js';
 import { Clock } from '../common/clock.js';
-import { Refusal, rejectFields } from '../common/refusal.js';
+import { Refusal, refuseIf, rejectFields } from '../common/refusal.js';
 import { Settings } from '../common/settings.js';
-import { Database, lockRow } from '../database/database.js';
+import { Database } from '../database/database.js';
 import { notDeleted } from '../items/items.service.js';
 import { MoneyMovesService } from '../payments/money-moves.service.js';
+import { AUTHORIZING } from './authorizing.js';
+import {
+  findBooking,
+  findObstacles,
+  insertBooking,
+  lockForRequest,
+} from './bookings.queries.js';
 import { BookingsService } from './bookings.service.js';
 import { DeadlinesService } from './deadlines.service.js';
 import { SettlementService } from './settlement.service.js';
@@ -55,79 +53,72 @@ export class RequestsService {
   }
 
   async request(member, id, input) {
-    const statusNow = async () =>
-      (await this.database.client.booking.findUnique({ where: { id } }))
-        ?.status;
-    const isMade = (status) => status && status !== AUTHORIZING;
+    const { authorize, earlier } = await this.database.transaction((tx) =>
+      this.#holdDates(tx, { ...input, id, borrowerId: member.id }),
+    );
+    if (authorize) return this.#holdMoney(member, authorize);
 
     // A repeat of the same Idempotency-Key may find what an earlier try left behind.
-    const earlier = await statusNow();
-    if (isMade(earlier)) return this.bookings.read(member, id);
-    if (earlier) {
-      await this.settlement.retry({ bookingId: id });
-      if (await statusNow()) throw new Refusal(REFUSALS.PAYMENTS_UNAVAILABLE);
-    }
-
-    rejectFields(rentalPeriodProblems(input, this.clock.now()));
-    await this.deadlines.catchUp({ itemId: input.itemId, holding: true });
-    const authorize = await this.database.transaction((tx) =>
-      this.holdDates(tx, member, id, input),
-    );
-
-    const { declined } = await this.settlement.attend(authorize);
-    if (declined)
-      throw new Refusal(REFUSALS.CARD_DECLINED, { message: declined });
-    if (!isMade(await statusNow()))
-      throw new Refusal(REFUSALS.PAYMENTS_UNAVAILABLE);
-    return this.bookings.read(member, id);
+    if (earlier === AUTHORIZING) await this.#clearAway(id);
+    else if (earlier) return this.bookings.read(member, id);
+    else await this.deadlines.catchUp({ itemId: input.itemId });
+    return this.request(member, id, input);
   }
 
-  async holdDates(tx, member, id, { expectedTotal, message = '', ...asked }) {
-    await lockRow(tx, 'users', member.id);
-    await lockRow(tx, 'items', asked.itemId);
-    const item = notDeleted(
-      await tx.item.findUnique({ where: { id: asked.itemId } }),
-    );
-    if (item.ownerId === member.id) throw new Refusal(REFUSALS.OWN_ITEM);
-    if (item.status !== ItemStatus.ACTIVE)
-      throw new Refusal(REFUSALS.ITEM_PAUSED);
+  /** Gives the move that must `authorize` the card, or the status of an `earlier` try, or neither if the item's bookings are behind the clock. */
+  async #holdDates(tx, { expectedTotal, message = '', ...asked }) {
     const now = this.clock.now();
-    await checkItemIsBack(tx, item.id, now);
-    await checkDatesFree(tx, { id, ...asked });
+    const [item, obstacles] = await Promise.all([
+      lockForRequest(tx, asked.borrowerId, asked.itemId),
+      findObstacles(tx, asked, now),
+    ]);
+    if (obstacles.earlier || obstacles.isBehind) return obstacles;
 
+    rejectFields(rentalPeriodProblems(asked, now));
+    refuseIf(
+      notDeleted(item).ownerId === asked.borrowerId && REFUSALS.OWN_ITEM,
+    );
+    refuseIf(item.status !== ItemStatus.ACTIVE && REFUSALS.ITEM_PAUSED);
+    refuseIf(obstacles.isNotBack && REFUSALS.ITEM_NOT_BACK);
+    // The database's exclusion constraint backs this up.
+    refuseIf(obstacles.isTaken && REFUSALS.DATES_UNAVAILABLE);
     const charges = quote(item, asked);
     if (expectedTotal !== undefined && expectedTotal !== charges.total)
       throw new Refusal(REFUSALS.PRICE_CHANGED, { total: charges.total });
-
-    const waiting = {
-      status: { in: [AUTHORIZING, BookingStatus.REQUESTED] },
-      OR: [{ deadlineAt: null }, { deadlineAt: { gt: now } }],
-    };
-    if (
-      (await tx.booking.count({
-        where: { borrowerId: member.id, holding: true, ...waiting },
-      })) >= LIMITS.unansweredRequests
-    ) {
+    if (obstacles.unanswered >= LIMITS.unansweredRequests)
       throw new Refusal(REFUSALS.TOO_MANY_UNANSWERED);
-    }
 
-    const booking = await tx.booking.create({
-      data: {
-        ...asked,
-        ...charges,
-        ...pick(item, ['title', 'coverPhotoId', 'price', 'priceUnit']),
-        id,
-        message,
-        borrowerId: member.id,
-        lenderId: item.ownerId,
-        currency: this.settings.currency,
-        status: AUTHORIZING,
-        holding: true,
-        timeline: [],
-        createdAt: now,
-        updatedAt: now,
-      },
-    });
-    return this.moves.intendTotal(tx, booking, MoneyMove.AUTHORIZE);
+    const booking = {
+      ...asked,
+      ...charges,
+      ...pick(item, ['title', 'coverPhotoId', 'price', 'priceUnit']),
+      message,
+      lenderId: item.ownerId,
+      currency: this.settings.currency,
+      status: AUTHORIZING,
+      holding: true,
+      timeline: [],
+      createdAt: now,
+      updatedAt: now,
+    };
+    insertBooking(tx, booking);
+    return {
+      authorize: this.moves.intendTotal(tx, booking, MoneyMove.AUTHORIZE),
+    };
+  }
+
+  async #holdMoney(member, authorize) {
+    const { declined } = await this.settlement.attend(authorize);
+    if (declined)
+      throw new Refusal(REFUSALS.CARD_DECLINED, { message: declined });
+    const booking = await this.bookings.find(member, authorize.bookingId);
+    refuseIf(!booking && REFUSALS.PAYMENTS_UNAVAILABLE);
+    return booking;
+  }
+
+  async #clearAway(id) {
+    await this.settlement.retry({ bookingId: id });
+    const left = await findBooking(this.database, id, this.clock.now());
+    refuseIf(left && REFUSALS.PAYMENTS_UNAVAILABLE);
   }
 }

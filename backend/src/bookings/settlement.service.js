@@ -1,10 +1,15 @@
+import { REFUSALS } from '@nearlend/rules/refusals';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { LOG } from '../common/log.js';
+import { Refusal } from '../common/refusal.js';
+import { Database } from '../database/database.js';
 import {
   decidesBooking,
   MoneyMovesService,
 } from '../payments/money-moves.service.js';
 import { MoveRetriesService } from '../payments/move-retries.service.js';
+import { findMoves } from '../payments/payments.queries.js';
+import { lockBookingOfMove } from './bookings.queries.js';
 import { ProviderAnswersService } from './provider-answers.service.js';
 
 const RETRIES_AT_ONCE = 8;
@@ -12,13 +17,15 @@ const RETRIES_AT_ONCE = 8;
 /** Brings bookings up to date with the payment provider. */
 @Injectable()
 @Dependencies(
+  Database,
   MoneyMovesService,
   MoveRetriesService,
   ProviderAnswersService,
   LOG,
 )
 export class SettlementService {
-  constructor(moves, retries, answers, log) {
+  constructor(database, moves, retries, answers, log) {
+    this.database = database;
     this.moves = moves;
     this.retries = retries;
     this.answers = answers;
@@ -26,17 +33,16 @@ export class SettlementService {
   }
 
   /** Carries out a move for the member who is waiting on it, and gives the provider's answer. */
-  async attend({ id }) {
-    const [move] = await this.moves.pending({ id });
-    return move ? this.carryOut(move, true) : {};
+  attend(move) {
+    return this.carryOut(move, true);
   }
 
   /** The first try at a booking's releases, refunds and payouts. What fails stays owed, for the timer alone. */
   async payOwed(bookingId) {
-    const untried = await this.moves.pending({ bookingId, failures: 0 });
+    const pending = await findMoves(this.database, bookingId);
     await Promise.all(
-      untried
-        .filter((move) => !decidesBooking(move))
+      pending
+        .filter((move) => move.failures === 0 && !decidesBooking(move))
         .map((move) => this.carryOut(move).catch(this.reporter(bookingId))),
     );
   }
@@ -46,11 +52,12 @@ export class SettlementService {
     return this.payOwed(bookingId).catch(this.reporter(bookingId));
   }
 
-  /** Carries out what `where` finds, and any release that follows from it. Throws if the provider fails. */
-  async retry(where) {
-    for (const move of await this.moves.pending(where)) {
+  /** Carries out a booking's moves, or the one with `id`, and any release that follows. Throws if the provider fails. */
+  async retry({ bookingId, id }) {
+    for (const move of await findMoves(this.database, bookingId)) {
+      if (id && move.id !== id) continue;
       await this.carryOut(move);
-      if (decidesBooking(move)) await this.payOwed(move.bookingId);
+      if (decidesBooking(move)) await this.payOwed(bookingId);
     }
   }
 
@@ -62,7 +69,7 @@ export class SettlementService {
       const move = await this.retries.takeNextDue();
       if (!move) break;
       foundAny = true;
-      const attempt = this.retry({ id: move.id })
+      const attempt = this.retry(move)
         .catch(this.reporter(move.bookingId))
         .finally(() => underWay.delete(attempt));
       if (underWay.add(attempt).size === RETRIES_AT_ONCE)
@@ -72,12 +79,26 @@ export class SettlementService {
     return foundAny;
   }
 
-  carryOut(move, attended = false) {
-    return this.moves.carryOut(move, {
-      answered: (tx, answer) =>
-        this.answers.answered(tx, move, answer, attended),
-      missed: (tx) => this.answers.missed(tx, move, attended),
+  /** Several callers may carry out one move: the provider acts once, and only the first records its answer. */
+  async carryOut(move, attended = false) {
+    const whilePending = (work) =>
+      this.database.transaction(async (tx) => {
+        const booking = await lockBookingOfMove(tx, move);
+        if (booking) await work(tx, booking);
+      });
+
+    const answer = await this.moves.ask(move).catch(async (error) => {
+      await whilePending(async (tx, booking) => {
+        if ((await this.retries.postpone(tx, booking, move.id)) === 1)
+          await this.answers.missed(tx, booking, { move, attended });
+      });
+      throw new Refusal(REFUSALS.PAYMENTS_UNAVAILABLE, {}, error);
     });
+    await whilePending((tx, booking) => {
+      this.moves.record(tx, move, answer);
+      return this.answers.answered(tx, booking, { move, answer, attended });
+    });
+    return answer;
   }
 
   reporter(bookingId) {

@@ -1,18 +1,18 @@
 import {
   changesFrom,
-  holdsDates,
   isUnderWay,
   nextDeadline,
 } from '@nearlend/rules/booking-flow';
+import { AgentQueue } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { outlookOf } from '../availability/outlook.js';
 import { Clock } from '../common/clock.js';
-import { forAgents } from '../notifications/for-agents.js';
 import { NoticesService } from '../notifications/notices.service.js';
 import { MoneyMovesService } from '../payments/money-moves.service.js';
-import { bookingNotices, disputeNotice } from './booking-notices.js';
-import { forNextBorrower } from './next-borrower.js';
+import { forNextBorrower, forParties } from './booking-notices.js';
+import { openChat, updateBooking } from './bookings.queries.js';
 
-const WITH_PARTIES = { borrower: true, lender: true };
+const DISPUTE_NOTICE = { event: 'dispute_opened', queue: AgentQueue.DISPUTES };
 
 /** Of a step that repeats, such as a pin moved again, only the latest is kept. */
 function withStep(timeline, step) {
@@ -50,35 +50,25 @@ export class TransitionsService {
       at: at.toISOString(),
       ...(note && { note }),
     };
-    const changed = await this.update(tx, booking, {
+    const changed = this.update(tx, booking, {
       ...changes,
       ...changesFrom(transition, booking, party, at),
       ...(opensChat && { chatId: booking.id }),
       ...(!passing && { timeline: withStep(booking.timeline, step) }),
     });
-    if (opensChat) {
-      await tx.chatSeat.createMany({
-        data: [booking.borrowerId, booking.lenderId].map((userId) => ({
-          chatId: booking.id,
-          userId,
-          activeAt: at,
-        })),
-      });
-    }
+    if (opensChat) openChat(tx, booking, at);
     // On the card that the booking had until now.
-    await this.moves.intend(
+    this.moves.intend(
       tx,
       booking,
       transition.moves?.(booking, party, at) ?? {},
     );
-    const opensDispute = !booking.disputedAt && changed.disputedAt;
-    await this.notices.raise(tx, [
-      ...bookingNotices(changed, event, party, news),
+    this.notices.raise(tx, [
+      ...forParties(changed, event, party, news),
       ...(await forNextBorrower(tx, changed, event, this.clock.now())),
-      ...(opensDispute
-        ? await forAgents(tx, changed, disputeNotice(changed))
-        : []),
     ]);
+    if (!booking.disputedAt && changed.disputedAt)
+      await this.notices.tellAgents(tx, changed, DISPUTE_NOTICE);
     return changed;
   }
 
@@ -93,18 +83,14 @@ export class TransitionsService {
     );
   }
 
-  /** Stores fields together with the two columns that follow from them. */
+  /** Stores fields together with those that follow from them, and gives the booking as it then is. */
   update(tx, booking, changes) {
-    const next = { ...booking, ...changes };
-    return tx.booking.update({
-      where: { id: booking.id },
-      data: {
-        ...changes,
-        holding: holdsDates(next),
-        deadlineAt: nextDeadline(next)?.at ?? null,
-        updatedAt: this.clock.now(),
-      },
-      include: WITH_PARTIES,
-    });
+    const all = {
+      ...changes,
+      ...outlookOf({ ...booking, ...changes }),
+      updatedAt: this.clock.now(),
+    };
+    updateBooking(tx, booking.id, all);
+    return { ...booking, ...all };
   }
 }

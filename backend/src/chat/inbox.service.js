@@ -3,10 +3,16 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { found } from '../common/refusal.js';
 import { Database } from '../database/database.js';
-import { findPage } from '../database/paging.js';
+import { pageOf } from '../database/paging.js';
 import { PhotoLinksService } from '../media/photo-links.service.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
-import { presentSeat, SEAT_DETAILS } from './chat.presenter.js';
+import { presentSeat } from './chat.presenter.js';
+import {
+  findInbox,
+  findSeat,
+  lockSeat,
+  recountUnread,
+} from './chat.queries.js';
 
 /** A member's chats, and how much of each is unread. */
 @Injectable()
@@ -14,60 +20,37 @@ import { presentSeat, SEAT_DETAILS } from './chat.presenter.js';
 export class InboxService {
   constructor(database, clock, links, realtime) {
     this.database = database;
-    this.seats = database.client.chatSeat;
+    this.clock = clock;
     this.realtime = realtime;
-    this.present = (seat) => presentSeat(seat, links, clock.now());
+    this.present = (seat) => presentSeat(seat, links);
   }
 
-  async list({ id: userId }, query) {
-    const list = {
-      where: { userId, booking: query.only && { holding: true } },
-      include: SEAT_DETAILS,
-      by: ['activeAt', 'chatId'],
-    };
-    const page = await findPage(this.seats, list, query, this.present);
-    const { rows } = await this.database.prepared(
-      'SELECT coalesce(sum(unread), 0)::int AS total FROM (SELECT unread FROM chat_seats WHERE user_id = $1 AND unread > 0 LIMIT 100) seats',
-      [userId],
+  async list({ id }, query) {
+    const now = this.clock.now();
+    const { seats, unreadTotal } = await findInbox(
+      this.database,
+      id,
+      query,
+      now,
     );
-    return { ...page, unreadTotal: rows[0].total };
+    const cursorOf = ({ activeAt, chatId }) => [activeAt, chatId];
+    return { ...pageOf(seats, query, cursorOf, this.present), unreadTotal };
   }
 
-  async one({ id: userId }, chatId) {
-    const seat = await this.seats.findFirst({
-      where: { chatId, userId },
-      include: SEAT_DETAILS,
-    });
+  async one({ id }, chatId) {
+    const seat = await findSeat(this.database, chatId, id, this.clock.now());
     return this.present(found(seat));
   }
 
   /** Up to the message at `position`, or else all of the chat. */
   async markRead({ id: userId }, { chatId, position }) {
-    const where = { chatId, userId };
-    const { booking } = await this.database.transaction(async (tx) => {
-      // Holding the seat first means that the count cannot miss a message that is being stored.
-      const [seat] = await tx.chatSeat.updateManyAndReturn({
-        where,
-        data: { unread: { increment: 0 } },
-        include: { booking: true },
-      });
-      const { unread } = found(seat);
-      const later = position
-        ? await tx.message.count({
-            where: {
-              chatId,
-              authorId: { not: userId },
-              position: { gt: position },
-            },
-          })
-        : 0;
-      if (later < unread)
-        await tx.chatSeat.updateMany({ where, data: { unread: later } });
+    const { parties } = await this.database.transaction(async (tx) => {
+      const seat = found(await lockSeat(tx, chatId, userId));
+      recountUnread(tx, chatId, userId, position);
       return seat;
     });
-    const { borrowerId, lenderId } = booking;
     const read = { chatId, userId };
-    this.realtime.emit([borrowerId, lenderId], SocketEvent.READ, read);
+    this.realtime.emit(parties, SocketEvent.READ, read);
     return read;
   }
 }

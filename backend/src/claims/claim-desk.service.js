@@ -8,28 +8,22 @@ import {
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { ClaimStatus, ClaimType, QueueState } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { lockBooking } from '../bookings/bookings.queries.js';
 import { TransitionsService } from '../bookings/transitions.service.js';
 import { Clock } from '../common/clock.js';
 import { found, Refusal } from '../common/refusal.js';
-import { Database, lockRow } from '../database/database.js';
-import { findPage } from '../database/paging.js';
+import { Database } from '../database/database.js';
 import { PhotoLinksService } from '../media/photo-links.service.js';
 import { NoticesService } from '../notifications/notices.service.js';
 import { forParties } from './claim-notices.js';
-import { CLAIM_PARTS, presentClaim } from './claim.presenter.js';
+import { presentClaim } from './claim.presenter.js';
+import {
+  appendReply,
+  findClaimRow,
+  findQueue,
+  updateClaim,
+} from './claims.queries.js';
 import { ClaimsService } from './claims.service.js';
-
-const QUEUES = {
-  [QueueState.OPEN]: {
-    where: { closedAt: null },
-    by: ['dueBy', 'id'],
-    direction: 'asc',
-  },
-  [QueueState.CLOSED]: {
-    where: { closedAt: { not: null } },
-    by: ['closedAt', 'id'],
-  },
-};
 
 /** The lender services team's work on claims. */
 @Injectable()
@@ -52,8 +46,7 @@ export class ClaimDeskService {
   }
 
   queue({ state = QueueState.OPEN, ...page }) {
-    const list = { ...QUEUES[state], include: CLAIM_PARTS };
-    return findPage(this.database.client.claim, list, page, (claim) =>
+    return findQueue(this.database, state, page, (claim) =>
       presentClaim(claim, this.links),
     );
   }
@@ -69,36 +62,35 @@ export class ClaimDeskService {
           // With time to spare again, it is escalated anew before the new deadline.
           ...(due - now > ESCALATE_BEFORE_DUE && { escalatedAt: null }),
         },
-        news: `is in review, with an answer due within ${RESPONSE_HOURS[severity]} hours of filing`,
+        event: 'claim_in_review',
+        details: { hours: RESPONSE_HOURS[severity] },
       };
     });
   }
 
   reply(agent, id, replyId, { body }) {
-    return this.work(agent, id, async (tx, claim, now) => {
-      const reply = {
+    return this.work(agent, id, (tx, claim, now) => {
+      appendReply(tx, {
         id: replyId,
         claimId: id,
-        position: claim.replies.length,
         agentId: agent.id,
         body,
         at: now,
-      };
-      await tx.claimReply.createMany({ data: reply, skipDuplicates: true });
+      });
       return {
         data: {
           status: ClaimStatus.IN_REVIEW,
           answeredAt: claim.answeredAt ?? now,
         },
-        news: 'has a reply from lender services',
+        event: 'claim_replied',
       };
     });
   }
 
   close(agent, id, { status, resolution }) {
-    return this.work(agent, id, async (tx, claim, now) => {
+    return this.work(agent, id, (tx, claim, now) => {
       const { booking, type, answeredAt } = claim;
-      await this.transitions.update(tx, booking, {
+      this.transitions.update(tx, booking, {
         openClaims: booking.openClaims - 1,
         claimClosedAt: now,
         ...(type === ClaimType.NOT_RETURNED &&
@@ -111,30 +103,24 @@ export class ClaimDeskService {
           answeredAt: answeredAt ?? now,
           closedAt: now,
         },
-        news: `was ${status}`,
+        event: 'claim_closed',
+        details: { status },
       };
     });
   }
 
-  /** `change(tx, claim, now)` gives the claim's new `data`, and the `news` for both parties. */
+  /** `change(tx, claim, now)` gives the claim's new `data`, and the `event` and `details` for both parties. */
   async work(agent, id, change) {
     await this.database.transaction(async (tx) => {
-      const { bookingId } = found(await tx.claim.findUnique({ where: { id } }));
-      await lockRow(tx, 'bookings', bookingId);
-      const claim = await tx.claim.findUnique({
-        where: { id },
-        include: CLAIM_PARTS,
-      });
-      if (partyOf(claim.booking, agent.id))
-        throw new Refusal(REFUSALS.OWN_CLAIM);
+      const { bookingId } = found(await findClaimRow(tx, id));
+      const booking = await lockBooking(tx, bookingId);
+      const claim = { ...(await findClaimRow(tx, id)), booking };
+      if (partyOf(booking, agent.id)) throw new Refusal(REFUSALS.OWN_CLAIM);
       if (!isUndecided(claim)) throw new Refusal(REFUSALS.CLAIM_CLOSED);
 
-      const { data, news } = await change(tx, claim, this.clock.now());
-      await tx.claim.update({ where: { id }, data });
-      await this.notices.raise(
-        tx,
-        forParties(claim, `The claim about “${claim.booking.title}” ${news}.`),
-      );
+      const { data, ...notice } = change(tx, claim, this.clock.now());
+      updateClaim(tx, id, data);
+      this.notices.raise(tx, forParties(booking, { ...notice, claimId: id }));
     });
     return this.claims.read(agent, id);
   }

@@ -1,8 +1,10 @@
-export const forParties = (claim, body, actorId) =>
-  [claim.booking.borrowerId, claim.booking.lenderId].map((userId) => ({
-    claimId: claim.id,
-    bookingId: claim.bookingId,
+/** The notice about a claim, for each party to its booking. It is no news to the one who filed it. */
+export const forParties = (booking, { event, claimId, details }, filerId) =>
+  [booking.borrowerId, booking.lenderId].map((userId) => ({
     userId,
-    body,
-    seen: userId === actorId,
+    event,
+    claimId,
+    bookingId: booking.id,
+    details: { title: booking.title, ...details },
+    seen: userId === filerId,
   }));

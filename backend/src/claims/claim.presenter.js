@@ -1,9 +1,5 @@
 import pick from 'lodash/pick.js';
 
-const inOrder = { orderBy: { position: 'asc' } };
-
-export const CLAIM_PARTS = { photos: inOrder, replies: inOrder, booking: true };
-
 const SHOWN = [
   'id',
   'bookingId',

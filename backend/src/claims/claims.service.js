@@ -2,26 +2,30 @@ import { partyOf } from '@nearlend/rules/booking-flow';
 import { claimRefusal, dueBy } from '@nearlend/rules/claims';
 import { ClaimStatus, ClaimType, Role } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { presentBooking } from '../bookings/booking.presenter.js';
 import {
-  BOOKING_PARTS,
-  presentBooking,
-} from '../bookings/booking.presenter.js';
+  findBooking,
+  lockBooking,
+  lockWithItem,
+} from '../bookings/bookings.queries.js';
 import { BookingsService } from '../bookings/bookings.service.js';
 import { TransitionsService } from '../bookings/transitions.service.js';
+import { Clock } from '../common/clock.js';
 import { found, refuseIf } from '../common/refusal.js';
 import { Database } from '../database/database.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { attachPhotos } from '../media/attach-photos.js';
 import { PhotoLinksService } from '../media/photo-links.service.js';
-import { forAgents } from '../notifications/for-agents.js';
 import { NoticesService } from '../notifications/notices.service.js';
 import { forParties } from './claim-notices.js';
-import { CLAIM_PARTS, presentClaim } from './claim.presenter.js';
+import { presentClaim } from './claim.presenter.js';
+import { findClaim, findClaimsBy, insertClaim } from './claims.queries.js';
 
 /** Filing and reading claims. `ClaimDeskService` is the agents' side. */
 @Injectable()
 @Dependencies(
   Database,
+  Clock,
   BookingsService,
   TransitionsService,
   ListingsService,
@@ -29,8 +33,17 @@ import { CLAIM_PARTS, presentClaim } from './claim.presenter.js';
   NoticesService,
 )
 export class ClaimsService {
-  constructor(database, bookings, transitions, listings, links, notices) {
+  constructor(
+    database,
+    clock,
+    bookings,
+    transitions,
+    listings,
+    links,
+    notices,
+  ) {
     this.database = database;
+    this.clock = clock;
     this.bookings = bookings;
     this.transitions = transitions;
     this.listings = listings;
@@ -44,9 +57,7 @@ export class ClaimsService {
       member,
       bookingId,
       async (tx, { booking, party, now }) => {
-        const ownClaims = await tx.claim.findMany({
-          where: { bookingId, filerId: member.id },
-        });
+        const ownClaims = await findClaimsBy(tx, bookingId, member.id);
         if (ownClaims.some((claim) => claim.id === id)) return;
         refuseIf(claimRefusal({ booking, party, type, ownClaims, now }));
 
@@ -56,49 +67,38 @@ export class ClaimsService {
           urls: photoUrls,
           restricted: true,
         });
-        const claim = await tx.claim.create({
-          data: {
-            id,
-            bookingId,
-            type,
-            description,
-            filerId: member.id,
-            status: ClaimStatus.OPEN,
-            filedAt: now,
-            dueBy: dueBy(now),
-            photos: {
-              create: photos.map((photo, position) => ({
-                photoId: photo.id,
-                position,
-              })),
-            },
-          },
-          include: { booking: true },
-        });
-        await this.transitions.update(tx, booking, {
+        const claim = {
+          id,
+          bookingId,
+          type,
+          description,
+          filerId: member.id,
+          status: ClaimStatus.OPEN,
+          filedAt: now,
+          dueBy: dueBy(now),
+        };
+        insertClaim(tx, claim, photos);
+        this.transitions.update(tx, booking, {
           openClaims: booking.openClaims + 1,
         });
         if (pausesItem) await this.listings.pause(tx, booking.itemId);
-        const body = `A claim was filed about “${booking.title}”.`;
-        await this.notices.raise(tx, [
-          ...forParties(claim, body, member.id),
-          ...(await forAgents(tx, booking, { claimId: id, body })),
-        ]);
+        const notice = { event: 'claim_filed', claimId: id };
+        this.notices.raise(tx, forParties(booking, notice, member.id));
+        await this.notices.tellAgents(tx, booking, notice);
       },
-      { withItem: pausesItem },
+      pausesItem ? lockWithItem : lockBooking,
     );
     return this.read(member, id);
   }
 
   async read(member, id) {
-    const include = { ...CLAIM_PARTS, booking: { include: BOOKING_PARTS } };
-    const claim = found(
-      await this.database.client.claim.findUnique({ where: { id }, include }),
-    );
-    found(member.role === Role.AGENT || partyOf(claim.booking, member.id));
+    const { database, clock } = this;
+    const claim = found(await findClaim(database, id));
+    const booking = await findBooking(database, claim.bookingId, clock.now());
+    found(member.role === Role.AGENT || partyOf(booking, member.id));
     return {
       ...presentClaim(claim, this.links),
-      booking: presentBooking(claim.booking, member.id),
+      booking: presentBooking(booking, member.id),
     };
   }
 }

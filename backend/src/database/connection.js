@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
 // Silence is counted in ticks, so a pause of our own process never counts against the database.
@@ -20,6 +21,7 @@ export class WatchedConnection extends pg.Client {
   #silentMs = 0;
   #pinging = false;
   #remote;
+  #statementNames = new Map();
 
   constructor(options) {
     super(options);
@@ -38,6 +40,14 @@ export class WatchedConnection extends pg.Client {
     this.#terms = terms;
     if (!this.#pinging) this.#silentMs = 0;
     if (changed) await this.query(terms.sql);
+  }
+
+  /** Plain SQL, planned once. The text must come from a fixed set. */
+  prepared(text, values) {
+    const names = this.#statementNames;
+    // Embedded connections share one session, so a name must never be used twice.
+    if (!names.has(text)) names.set(text, randomUUID());
+    return this.query({ name: names.get(text), text, values });
   }
 
   #tick() {

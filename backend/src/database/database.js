@@ -1,9 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { PrismaClient } from '#prisma';
 import { HOUR } from '@nearlend/rules/time';
 import { PrismaPg } from '@prisma/adapter-pg';
 import { Pool } from './pool.js';
 import { embeddedTerms, leftAsFound, postgresTerms } from './session-terms.js';
+import { Statements } from './statements.js';
+import { Transaction } from './transaction.js';
 import { WAIT_MS } from './turns.js';
 import { tidyTables, trimLog } from './upkeep.js';
 
@@ -25,57 +26,41 @@ const POSTGRES_POOL = {
   keepAliveInitialDelayMillis: 10_000,
 };
 
-export class Database {
-  #commitListeners = new WeakMap();
-  #statementNames = new WeakMap();
+export class Database extends Statements {
   #closers = [];
   #writesPaused = false;
 
   /** `connection` holds pg's options. `engine` is the embedded one, if this process runs it. */
   constructor(connection, { embedded, engine }) {
+    super();
     this.embedded = embedded;
     this.engine = engine;
     this.pool = new Pool({
       ...connection,
       ...(embedded ? EMBEDDED_POOL : POSTGRES_POOL),
       idleTimeoutMillis: 0,
+      pipeline: true,
     });
 
     this.client = new PrismaClient({
       adapter: new PrismaPg(this.pool),
       errorFormat: 'minimal',
-    });
-  }
-
-  /** Inside `work`, use only the client that it is given: the outer one would wait forever on a pool of one. */
-  async transaction(work, { timeout = WAIT_MS } = {}) {
-    const listeners = [];
-    const result = await this.client.$transaction(
-      (tx) => {
-        this.#commitListeners.set(tx, listeners);
-        return work(tx);
-      },
       // The pool decides how long to wait for a connection.
-      { maxWait: HOUR, timeout },
-    );
-    for (const listener of listeners) listener();
-    return result;
-  }
-
-  afterCommit(tx, listener) {
-    this.#commitListeners.get(tx).push(listener);
-  }
-
-  /** Plain SQL, planned once for each connection. The text must come from a fixed set. */
-  prepared(text, values) {
-    return this.withConnection((connection) => {
-      if (!this.#statementNames.has(connection))
-        this.#statementNames.set(connection, new Map());
-      const names = this.#statementNames.get(connection);
-      // Embedded connections share one session, so a name must never be used twice.
-      if (!names.has(text)) names.set(text, randomUUID());
-      return connection.query({ name: names.get(text), text, values });
+      transactionOptions: { maxWait: HOUR, timeout: WAIT_MS },
     });
+  }
+
+  /** Inside `work`, use only the `Transaction` that it is given: anything else would wait forever on a pool of one. */
+  transaction(work) {
+    return this.withConnection((connection) =>
+      new Transaction(connection).run(work),
+    );
+  }
+
+  prepared(text, values) {
+    return this.withConnection((connection) =>
+      connection.prepared(text, values),
+    );
   }
 
   async withConnection(work) {
@@ -118,28 +103,5 @@ export class Database {
     } finally {
       for (const closer of this.#closers) await closer();
     }
-  }
-}
-
-/** Holds a row until the transaction ends, and says whether it got it. `table` is never user input. */
-export async function lockRow(tx, table, id, { skipLocked = false } = {}) {
-  const wait = skipLocked ? 'SKIP LOCKED' : '';
-  const rows = await tx.$queryRawUnsafe(
-    `SELECT 1 AS held FROM ${table} WHERE id = $1::uuid FOR NO KEY UPDATE ${wait}`,
-    id,
-  );
-  return rows.length === 1;
-}
-
-/** Runs `work` on a plain connection, between `begin` and COMMIT. */
-export async function inPlainTransaction(connection, begin, work) {
-  await connection.query(begin);
-  try {
-    const result = await work();
-    await connection.query('COMMIT');
-    return result;
-  } catch (error) {
-    await connection.query('ROLLBACK');
-    throw error;
   }
 }

@@ -11,7 +11,7 @@ import { syncPath } from '../common/synced-files.js';
 import { EngineFolder } from './engine-folder.js';
 import { serveGuests } from './guest-socket.js';
 import { ReserveFile } from './reserve-file.js';
-import { STALLED_AFTER_MS } from './session-terms.js';
+import { PREFER_INDEXES, STALLED_AFTER_MS } from './session-terms.js';
 
 const REFILL_EVERY_MS = 5000;
 // Later lines of a message are indented, so no text in a query can pass for this.
@@ -32,6 +32,7 @@ const SETTINGS = [
   // The default takes no disk space until a checkpoint, when it is too late to refuse.
   'file_extend_method=write_zeros',
   'TimeZone=UTC',
+  PREFER_INDEXES,
   'max_wal_size=256MB',
   'log_line_prefix=',
 ];

@@ -15,7 +15,7 @@ const ADAPTER_KINDS = [
   'TooManyConnections',
 ];
 
-// Prisma wraps the driver's error in one way for a model's call, and in another for raw SQL.
+// Prisma wraps the driver's error in one of two ways.
 const driverCause = (error) => (error.meta?.driverAdapterError ?? error).cause;
 const codesOf = (error) => [error.code, driverCause(error)?.code];
 

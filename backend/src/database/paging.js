@@ -1,4 +1,5 @@
 import { LIMITS } from '@nearlend/rules/limits';
+import { NIL } from 'uuid';
 
 const encodeCursor = (values) =>
   Buffer.from(JSON.stringify(values)).toString('base64url');
@@ -12,14 +13,34 @@ export function decodeCursor(text) {
 }
 
 /** `rows` holds one more than the page if a next page exists. */
-export const pageOf = (rows, limit, cursorOf, present) => ({
+export const pageOf = (
+  rows,
+  { limit = LIMITS.pageSize },
+  cursorOf,
+  present,
+) => ({
   items: rows.slice(0, limit).map(present),
   nextCursor:
     rows.length > limit ? encodeCursor(cursorOf(rows[limit - 1])) : null,
 });
 
+export const byCreation = ({ createdAt, id }) => [createdAt, id];
+
+/**
+ * The end of a prepared list that is ordered by a time and an id. Its first three values are
+ * `pageValues`. The planner does not see them, so that it keeps one plan.
+ */
+export const pageSql = (time, id, direction = 'DESC') => `
+  (${time}, ${id}) ${direction === 'DESC' ? '<' : '>'} ((SELECT coalesce($1::timestamptz, '${direction === 'DESC' ? '' : '-'}infinity')), (SELECT $2::uuid))
+  ORDER BY ${time} ${direction}, ${id} ${direction} LIMIT (SELECT $3::int)`;
+
+export const pageValues = ({
+  cursor = [null, NIL],
+  limit = LIMITS.pageSize,
+}) => [...cursor.slice(-2), limit + 1];
+
 /** Prisma arguments for the rows after a cursor, in the order of two columns. */
-export function keyset([first, second], direction, cursor) {
+function keyset([first, second], direction, cursor) {
   const [past, from] = direction === 'asc' ? ['gt', 'gte'] : ['lt', 'lte'];
   return {
     orderBy: [{ [first]: direction }, { [second]: direction }],
@@ -51,5 +72,5 @@ export async function findPage(
     orderBy,
     take: limit + 1,
   });
-  return pageOf(rows, limit, (row) => by.map((column) => row[column]), present);
+  return pageOf(rows, query, (row) => by.map((column) => row[column]), present);
 }

@@ -28,7 +28,7 @@ export class FeedService {
   beforeLooking = null;
 
   constructor(database, clock, vocabulary) {
-    this.run = (text, values) => database.prepared(text, values);
+    this.database = database;
     this.clock = clock;
     this.vocabulary = vocabulary;
   }
@@ -59,8 +59,13 @@ export class FeedService {
       end: query.end,
     };
     const { rows, reading = null } = text
-      ? await findMatches(this.run, this.vocabulary, search, earlierReading)
-      : { rows: await findNearest(this.run, search) };
+      ? await findMatches(
+          this.database,
+          this.vocabulary,
+          search,
+          earlierReading,
+        )
+      : { rows: await findNearest(this.database, search) };
 
     const present = (row) => {
       const card = presentCard(row, member.id);
@@ -77,7 +82,7 @@ export class FeedService {
       row.grade,
       reading,
     ];
-    const page = pageOf(rows, limit, cursorOf, present);
+    const page = pageOf(rows, query, cursorOf, present);
     page.correctedQuery = (rows.length > 0 && reading?.corrected) || null;
     return page;
   }

@@ -1,10 +1,10 @@
-/* Picks the cheaper statement for a search. `run(text, values)` is a prepared query. */
+/* Picks the cheaper statement for a search. */
 import { kmToChord, toSpace } from '@nearlend/rules/geography';
 import { LIMITS } from '@nearlend/rules/limits';
 import { GRADES } from '../search/ranking.js';
 import { readSearch } from '../search/read-search.js';
 import { regionsWithin } from '../search/regions.js';
-import { gatherIfFew, gatherMatches, walkOutward } from './nearest-sql.js';
+import { gatherIfFew, gatherMatches, walkOutward } from './feed.queries.js';
 
 const FEW_OF_A_KIND = 600;
 const FIRST_LOOK = 1000;
@@ -13,7 +13,7 @@ const WALKING_COST = 4;
 // Gathering this many more entries costs less than a second statement would.
 const STATEMENT_COST = 100;
 
-const rowsOf = async (run, { text, values }) => (await run(text, values)).rows;
+const rowsOf = (database, { text, values }) => database.all(text, values);
 
 const isPriced = ({ maxPrice, priceUnit }) => maxPrice || priceUnit;
 const wereFew = (rows) => rows[0]?.id !== null;
@@ -24,24 +24,24 @@ export const areaOf = ({ lat, lng, radius = LIMITS.radiusKm }) => ({
 });
 
 /** Up to `search.count` rows for a search with no words, nearest first. */
-export async function findNearest(run, search) {
+export async function findNearest(database, search) {
   const { category, start, origin, reach } = search;
   if (!category && !start && !isPriced(search))
-    return rowsOf(run, walkOutward(search));
+    return rowsOf(database, walkOutward(search));
 
   const around = { ...search, regions: regionsWithin(origin, reach) };
   if (isPriced(search)) {
-    const few = await rowsOf(run, gatherIfFew(around, FEW_OF_A_KIND));
+    const few = await rowsOf(database, gatherIfFew(around, FEW_OF_A_KIND));
     if (wereFew(few)) return few;
   }
-  const rows = await rowsOf(run, walkOutward(search, FIRST_LOOK));
+  const rows = await rowsOf(database, walkOutward(search, FIRST_LOOK));
   return rows.length === search.count
     ? rows
-    : rowsOf(run, gatherMatches(around));
+    : rowsOf(database, gatherMatches(around));
 }
 
 /** Goes down the grades until it has a page. The word counts say which are worth a walk. */
-async function findByGrade(run, search, ranking, crowding) {
+async function findByGrade(database, search, ranking, crowding) {
   const { regions, itemsAround, shareOf } = crowding;
   const { graded, count } = search;
   const lowest = graded ? GRADES.lowest : GRADES.lowestFull;
@@ -66,7 +66,7 @@ async function findByGrade(run, search, ranking, crowding) {
       after,
       count: count - rows.length,
     };
-    return candidates ? rowsOf(run, write(part, ...rest)) : [];
+    return candidates ? rowsOf(database, write(part, ...rest)) : [];
   };
 
   // The counts know nothing of prices or dates, which may rule out nearly every match.
@@ -101,7 +101,7 @@ async function findByGrade(run, search, ranking, crowding) {
 }
 
 /** `read(where)` gives the ranking and the counts, as `readSearch` does. */
-export async function findByWords(run, search, read) {
+export async function findByWords(database, search, read) {
   const { origin, reach, category, text, graded } = search;
   const regions = regionsWithin(origin, reach);
   const { ranking, crowding, reading } = await read({
@@ -112,7 +112,7 @@ export async function findByWords(run, search, read) {
   });
   const rows =
     crowding.itemsAround > 0
-      ? await findByGrade(run, search, ranking, crowding)
+      ? await findByGrade(database, search, ranking, crowding)
       : [];
   return { rows, reading };
 }
@@ -121,7 +121,7 @@ export async function findByWords(run, search, read) {
  * Up to `search.count` rows that match `search.text`, and the `reading` of it for later pages.
  * If `search.graded` they come best first, and otherwise they are the full matches.
  */
-export const findMatches = (run, vocabulary, search, earlierReading) =>
-  findByWords(run, search, (where) =>
-    readSearch(run, vocabulary, where, earlierReading),
+export const findMatches = (database, vocabulary, search, earlierReading) =>
+  findByWords(database, search, (where) =>
+    readSearch(database, vocabulary, where, earlierReading),
   );

@@ -11,7 +11,7 @@ const SAMPLE = 100;
 @Dependencies(Database, Vocabulary)
 export class PriceGuideService {
   constructor(database, vocabulary) {
-    this.run = (text, values) => database.prepared(text, values);
+    this.database = database;
     this.vocabulary = vocabulary;
   }
 
@@ -32,10 +32,10 @@ export class PriceGuideService {
   }
 
   async #similarTo(title, search) {
-    if (title === undefined) return findNearest(this.run, search);
+    if (title === undefined) return findNearest(this.database, search);
     for (const kind of kindsOfTitle(title, search.category, this.vocabulary)) {
-      const { rows } = await findByWords(this.run, search, (where) =>
-        readKind(this.run, kind, where),
+      const { rows } = await findByWords(this.database, search, (where) =>
+        readKind(this.database, kind, where),
       );
       if (rows.length >= LIMITS.priceGuideItemsMin) return rows;
     }

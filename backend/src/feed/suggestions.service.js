@@ -11,19 +11,23 @@ const TITLES_READ = 50;
 @Dependencies(Database, Vocabulary)
 export class SuggestionsService {
   constructor(database, vocabulary) {
-    this.run = (text, values) => database.prepared(text, values);
+    this.database = database;
     this.vocabulary = vocabulary;
   }
 
   /** Ways to finish a search. They come from its own matches, so each finds something. */
   async complete({ q, category, ...area }) {
-    const { rows, reading } = await findMatches(this.run, this.vocabulary, {
-      ...areaOf(area),
-      count: TITLES_READ,
-      text: q,
-      graded: true,
-      category,
-    });
+    const { rows, reading } = await findMatches(
+      this.database,
+      this.vocabulary,
+      {
+        ...areaOf(area),
+        count: TITLES_READ,
+        text: q,
+        graded: true,
+        category,
+      },
+    );
     const titles = rows
       .filter(({ grade }) => grade >= GRADES.lowestFull)
       .map(({ title }) => title);

@@ -10,6 +10,14 @@ import { Clock } from '../common/clock.js';
 import { invalidFields, Refusal } from '../common/refusal.js';
 import { digest } from '../common/secrets.js';
 import { Database } from '../database/database.js';
+import {
+  deleteWritesBefore,
+  dropHold,
+  findWrite,
+  holdWrite,
+  renewHold,
+  storeAnswer,
+} from './http.queries.js';
 
 const HOLD_MS = 6000;
 const POLL_MS = 50;
@@ -38,7 +46,6 @@ const sortKeys = (key, value) =>
 export class IdempotencyInterceptor {
   constructor(database, clock) {
     this.database = database;
-    this.writes = database.client.rememberedWrite;
     this.clock = clock;
   }
 
@@ -75,54 +82,39 @@ export class IdempotencyInterceptor {
 
   /** A recall asks for the answer to an earlier call, and must not stand in for one that never came. */
   async requireArrived(id) {
-    if (!(await this.writes.findUnique({ where: { id } })))
+    if (!(await findWrite(this.database, id)))
       throw new Refusal(REFUSALS.NOTHING_TO_RECALL);
   }
 
   async once(id, fingerprint, write) {
     while (!(await this.hold(id, fingerprint))) {
-      const first = await this.writes.findUnique({ where: { id } });
+      const first = await findWrite(this.database, id);
       if (first?.answer) return replay(first, fingerprint);
       await sleep(POLL_MS);
     }
 
-    const unanswered = { id, answer: null };
-    const renew = () =>
-      this.writes.updateMany({
-        where: unanswered,
-        data: { heldUntil: this.clock.after(HOLD_MS) },
-      });
+    const renew = () => renewHold(this.database, id, this.clock.after(HOLD_MS));
     // A failed renewal only lets a repeat in early, which the shared WriteId makes safe.
     const renewal = setInterval(() => renew().catch(() => {}), HOLD_MS / 3);
     try {
       const answer = await write();
-      await this.writes.updateMany({
-        where: unanswered,
-        data: { answer: JSON.stringify(answer ?? null) },
-      });
+      await storeAnswer(this.database, id, JSON.stringify(answer ?? null));
       return answer;
     } catch (error) {
-      await this.writes.deleteMany({ where: unanswered });
+      await dropHold(this.database, id);
       throw error;
     } finally {
       clearInterval(renewal);
     }
   }
 
-  async hold(id, fingerprint) {
-    const { rowCount } = await this.database.prepared(
-      `INSERT INTO remembered_writes AS first (id, fingerprint, held_until) VALUES ($1, $2, $3)
-       ON CONFLICT (id) DO UPDATE SET fingerprint = $2, held_until = $3
-       WHERE first.answer IS NULL AND first.held_until < $4`,
-      [id, fingerprint, this.clock.after(HOLD_MS), this.clock.now()],
-    );
-    return rowCount === 1;
+  hold(id, fingerprint) {
+    const [now, until] = [this.clock.now(), this.clock.after(HOLD_MS)];
+    return holdWrite(this.database, { id, fingerprint, until, now });
   }
 
-  async forgetExpired() {
-    await this.writes.deleteMany({
-      where: { heldUntil: { lt: this.clock.after(-REMEMBER_FOR) } },
-    });
+  forgetExpired() {
+    return deleteWritesBefore(this.database, this.clock.after(-REMEMBER_FOR));
   }
 }
 

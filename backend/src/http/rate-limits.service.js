@@ -6,6 +6,7 @@ import { Refusal } from '../common/refusal.js';
 import { digest } from '../common/secrets.js';
 import { Settings } from '../common/settings.js';
 import { Database } from '../database/database.js';
+import { limiterStore } from './http.queries.js';
 
 const { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } = flexible;
 
@@ -34,9 +35,7 @@ const MAX_COUNT = 2 ** 30;
 export class RateLimitsService {
   constructor(settings, database) {
     const inDatabase = {
-      storeClient: {
-        query: ({ text, values }) => database.prepared(text, values),
-      },
+      storeClient: limiterStore(database),
       storeType: 'client',
       tableName: 'attempts',
       tableCreated: true,

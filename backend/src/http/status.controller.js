@@ -3,6 +3,7 @@ import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { Settings } from '../common/settings.js';
 import { Database } from '../database/database.js';
 import { DiskSpaceService } from './disk-space.service.js';
+import { ping } from './http.queries.js';
 import { Open } from './route-decorators.js';
 import { HealthAnswer, InstallationAnswer } from './status-answer.dto.js';
 
@@ -24,7 +25,7 @@ export class StatusController {
   @ApiOkResponse({ type: HealthAnswer })
   async health() {
     this.disk.checkHealth();
-    await this.database.prepared('SELECT 1');
+    await ping(this.database);
     return { status: 'ok' };
   }
 

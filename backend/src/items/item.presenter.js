@@ -1,4 +1,4 @@
-import { isNotBackYet, isUnderWay } from '@nearlend/rules/booking-flow';
+import { isUnderWay } from '@nearlend/rules/booking-flow';
 import { publicPoint } from '@nearlend/rules/geography';
 import { mergePeriods } from '@nearlend/rules/periods';
 import { averageRating } from '@nearlend/rules/reviews';
@@ -18,7 +18,7 @@ export const presentCard = (item, viewerId) => ({
   mine: item.ownerId === viewerId,
 });
 
-const presentPhoto = ({ photo }) => ({
+const presentPhoto = (photo) => ({
   url: fullPath(photo),
   cardUrl: cardPath(photo),
   placeholder: photo.placeholder,
@@ -26,12 +26,12 @@ const presentPhoto = ({ photo }) => ({
   height: photo.height,
 });
 
-/** `holding` is the item's bookings that hold their dates at `now`. */
-export function presentItem(item, viewerId, holding, now) {
+export function presentItem(item, viewerId) {
+  const { blockedPeriods, holds } = item;
   const card = presentCard(item, viewerId);
   const exactPin =
     card.mine ||
-    holding.some(
+    holds.some(
       (booking) => booking.borrowerId === viewerId && isUnderWay(booking),
     );
   const photos = item.photos.map(presentPhoto);
@@ -46,11 +46,11 @@ export function presentItem(item, viewerId, holding, now) {
     ...(exactPin ? { lat: item.lat, lng: item.lng } : publicPoint(item)),
     exactPin,
     status: item.status,
-    notBackYet: holding.some((booking) => isNotBackYet(booking, now)),
+    notBackYet: holds.some(({ isLate }) => isLate),
     timeZone: item.timeZone,
     // Blocked days can say when a home is empty.
-    ...(card.mine && { blockedPeriods: mergePeriods(item.blockedPeriods) }),
-    unavailablePeriods: mergePeriods([...item.blockedPeriods, ...holding]),
+    ...(card.mine && { blockedPeriods: mergePeriods(blockedPeriods) }),
+    unavailablePeriods: mergePeriods([...blockedPeriods, ...holds]),
     createdAt: item.createdAt,
   };
 }

@@ -5,6 +5,5 @@ import { ItemsService } from './items.service.js';
 @Module({
   controllers: [ItemsController],
   providers: [ItemsService],
-  exports: [ItemsService],
 })
 export class ItemsModule {}

@@ -3,41 +3,21 @@ import { mergePeriods, overlaps } from '@nearlend/rules/periods';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import isEqual from 'lodash/isEqual.js';
-import { stillHolding } from '../availability/held-dates.js';
 import { Refusal } from '../common/refusal.js';
-import { lockRow } from '../database/database.js';
 import { notDeleted } from '../items/items.service.js';
 import { photoOfUrl } from '../media/photo-paths.js';
 
-export async function checkMayPublish(tx, member) {
-  // So that a member's simultaneous publishes are counted one by one.
-  await lockRow(tx, 'users', member.id);
-  const { payoutsEnabled } = await tx.user.findUnique({
-    where: { id: member.id },
-  });
+export function checkMayPublish({ payoutsEnabled }, listed) {
   if (!payoutsEnabled) throw new Refusal(REFUSALS.PAYOUTS_REQUIRED);
-  const listed = await tx.item.count({
-    where: { ownerId: member.id, status: { not: ItemStatus.DELETED } },
-  });
   if (listed >= LIMITS.memberItems) throw new Refusal(REFUSALS.TOO_MANY_ITEMS);
 }
 
-/** Gives the item as it is before the change, and holds it until the transaction ends. */
-export async function checkMayChange(tx, { member, id, input, now }) {
-  // Requests take the same lock, so none can slip in between these checks and the write.
-  await lockRow(tx, 'items', id);
-  const { bookings, ...item } = notDeleted(
-    await tx.item.findUnique({
-      where: { id },
-      include: { bookings: { where: { holding: true } } },
-    }),
-  );
-  if (item.ownerId !== member.id) throw new Refusal(REFUSALS.NOT_YOURS);
-
-  const holding = stillHolding(bookings, now);
-  if (input.status === ItemStatus.DELETED && holding.length > 0)
+export function checkMayChange(member, item, input) {
+  const { ownerId, holds } = notDeleted(item);
+  if (ownerId !== member.id) throw new Refusal(REFUSALS.NOT_YOURS);
+  if (input.status === ItemStatus.DELETED && holds.length > 0)
     throw new Refusal(REFUSALS.ITEM_HAS_BOOKINGS);
-  const covered = holding.filter((booking) =>
+  const covered = holds.filter((booking) =>
     input.blockedPeriods?.some((period) => overlaps(period, booking)),
   );
   if (covered.length > 0) {
@@ -46,7 +26,6 @@ export async function checkMayChange(tx, { member, id, input, now }) {
       heldPeriods: mergePeriods(covered),
     });
   }
-  return item;
 }
 
 /** A publish whose key has already made `item` must ask for that very item. */
@@ -61,7 +40,7 @@ export function checkIsRepeat(
     ) &&
     isEqual(
       photoUrls.map((url) => photoOfUrl(url)?.id),
-      item.photos.map(({ photoId }) => photoId),
+      item.photos.map(({ id }) => id),
     ) &&
     isEqual(mergePeriods(blockedPeriods), mergePeriods(item.blockedPeriods));
   if (!same) throw new Refusal(REFUSALS.KEY_REUSED, { firstId: item.id });

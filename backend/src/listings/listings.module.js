@@ -1,11 +1,10 @@
 import { Module } from '@nestjs/common';
-import { ItemsModule } from '../items/items.module.js';
 import { SearchModule } from '../search/search.module.js';
 import { ListingsController } from './listings.controller.js';
 import { ListingsService } from './listings.service.js';
 
 @Module({
-  imports: [ItemsModule, SearchModule],
+  imports: [SearchModule],
   controllers: [ListingsController],
   providers: [ListingsService],
   exports: [ListingsService],

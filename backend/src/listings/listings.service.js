@@ -5,28 +5,34 @@ import { Clock } from '../common/clock.js';
 import { rejectFields } from '../common/refusal.js';
 import { Database } from '../database/database.js';
 import { requireTogether } from '../http/field-pairs.js';
-import { ItemsService } from '../items/items.service.js';
+import { presentItem } from '../items/item.presenter.js';
+import { findItem } from '../items/items.queries.js';
 import { attachPhotos } from '../media/attach-photos.js';
 import { SearchIndexService } from '../search/search-index.service.js';
+import { lockUser } from '../users/users.queries.js';
 import {
   checkIsRepeat,
   checkMayChange,
   checkMayPublish,
 } from './listing-checks.js';
-
-const coverOf = ([cover]) =>
-  cover && { coverPhotoId: cover.id, coverPlaceholder: cover.placeholder };
+import {
+  findShelf,
+  insertItem,
+  insertLists,
+  lockItem,
+  replaceLists,
+  updateItem,
+} from './listings.queries.js';
 
 /** A lender's changes to their items. */
 @Injectable()
-@Dependencies(Database, Clock, ItemsService, SearchIndexService)
+@Dependencies(Database, Clock, SearchIndexService)
 export class ListingsService {
   #pinListeners = [];
 
-  constructor(database, clock, items, index) {
+  constructor(database, clock, index) {
     this.database = database;
     this.clock = clock;
-    this.items = items;
     this.index = index;
   }
 
@@ -35,96 +41,88 @@ export class ListingsService {
     this.#pinListeners.push(listener);
   }
 
-  async publish(member, id, input) {
-    // A crash, or time, can leave a key with an item but no remembered answer.
-    const made = await this.items.load(id);
-    if (made) {
-      checkIsRepeat(made, input);
-      return this.items.present(member, made);
-    }
+  publish(member, id, input) {
+    return this.#write(member, id, async (tx) => {
+      const [user, { listed, isMade }] = await Promise.all([
+        lockUser(tx, member.id),
+        findShelf(tx, member.id, id),
+      ]);
+      const now = this.clock.now();
+      // A crash, or time, can leave a key with an item but no remembered answer.
+      if (isMade) return checkIsRepeat(await findItem(tx, id, now), input);
+      checkMayPublish(user, listed);
 
-    return this.save(member, input, {
-      check: (tx) => checkMayPublish(tx, member),
-      writeRow: (tx, fields) =>
-        tx.item.create({
-          data: {
-            ...fields,
-            id,
-            ownerId: member.id,
-            status: ItemStatus.ACTIVE,
-            createdAt: this.clock.now(),
-          },
-        }),
+      const { fields, lists } = await this.#rowsFrom(tx, member, input);
+      const item = {
+        description: '',
+        ...fields,
+        id,
+        ownerId: member.id,
+        status: ItemStatus.ACTIVE,
+        createdAt: now,
+      };
+      insertItem(tx, item);
+      insertLists(tx, id, lists);
+      this.index.add(tx, [item]);
     });
   }
 
   edit(member, id, input) {
     requireTogether(input, 'lat', 'lng');
-    return this.save(member, input, {
-      check: (tx) =>
-        checkMayChange(tx, { member, id, input, now: this.clock.now() }),
-      writeRow: async (tx, data, before) => {
-        const after = await tx.item.update({ where: { id }, data });
-        if (after.lat !== before.lat || after.lng !== before.lng)
-          for (const listener of this.#pinListeners)
-            await listener(tx, before, after);
-        return after;
-      },
+    return this.#write(member, id, async (tx) => {
+      const before = await lockItem(tx, id);
+      checkMayChange(member, await findItem(tx, id, this.clock.now()), input);
+
+      const { fields, lists } = await this.#rowsFrom(tx, member, input);
+      const after = { ...before, ...fields };
+      updateItem(tx, after);
+      replaceLists(tx, id, lists);
+      if (after.lat !== before.lat || after.lng !== before.lng)
+        for (const listener of this.#pinListeners)
+          await listener(tx, before, after);
+      await this.index.update(tx, after);
     });
   }
 
   /** Takes an active item off the feed, in the caller's transaction. */
   async pause(tx, id) {
-    const [item] = await tx.item.updateManyAndReturn({
-      where: { id, status: ItemStatus.ACTIVE },
-      data: { status: ItemStatus.PAUSED },
-    });
-    if (item) await this.index.update(tx, item);
+    const item = await lockItem(tx, id);
+    if (item.status !== ItemStatus.ACTIVE) return;
+    const paused = { ...item, status: ItemStatus.PAUSED };
+    updateItem(tx, paused);
+    await this.index.update(tx, paused);
   }
 
   remove(member, id) {
     return this.edit(member, id, { status: ItemStatus.DELETED });
   }
 
-  async save(
-    member,
-    { photoUrls = [], blockedPeriods, ...fields },
-    { check, writeRow },
-  ) {
-    rejectFields(blockedPeriodProblems(blockedPeriods ?? [], this.clock.now()));
-    const id = await this.database.transaction(async (tx) => {
-      const before = await check(tx);
+  async #write(member, id, change) {
+    await this.database.transaction(change);
+    const item = await findItem(this.database, id, this.clock.now());
+    return presentItem(item, member.id);
+  }
+
+  /** Splits the input into the item's own `fields`, and those of its `lists` that were given. */
+  async #rowsFrom(tx, member, { photoUrls, blockedPeriods, ...fields }) {
+    const lists = {};
+    if (blockedPeriods) {
+      rejectFields(blockedPeriodProblems(blockedPeriods, this.clock.now()));
+      lists.blockedPeriods = mergePeriods(blockedPeriods);
+    }
+    if (photoUrls) {
       const photos = await attachPhotos(tx, {
         ownerId: member.id,
         field: 'photoUrls',
         urls: photoUrls,
       });
-      const item = await writeRow(
-        tx,
-        { ...fields, ...coverOf(photos) },
-        before,
-      );
-      if (photos.length > 0) {
-        await replaceRows(
-          tx.itemPhoto,
-          item.id,
-          photos.map((photo, position) => ({ photoId: photo.id, position })),
-        );
-      }
-      if (blockedPeriods)
-        await replaceRows(
-          tx.blockedPeriod,
-          item.id,
-          mergePeriods(blockedPeriods),
-        );
-      await this.index.update(tx, item);
-      return item.id;
-    });
-    return this.items.present(member, await this.items.load(id));
+      lists.photos = photos.map(({ id }, position) => ({
+        photoId: id,
+        position,
+      }));
+      fields.coverPhotoId = photos[0].id;
+      fields.coverPlaceholder = photos[0].placeholder;
+    }
+    return { fields, lists };
   }
-}
-
-async function replaceRows(model, itemId, rows) {
-  await model.deleteMany({ where: { itemId } });
-  await model.createMany({ data: rows.map((row) => ({ ...row, itemId })) });
 }

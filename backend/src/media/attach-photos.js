@@ -1,22 +1,19 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { Refusal } from '../common/refusal.js';
+import { holdPhotos } from './media.queries.js';
 import { photoOfUrl } from './photo-paths.js';
 
-/**
- * The caller's own uploads behind `urls`, in order. They are held until the
- * transaction ends, so that the sweep cannot take one before it is in use.
- */
+/** The caller's own uploads behind `urls`, in order. */
 export async function attachPhotos(
   tx,
   { ownerId, field, urls, restricted = false },
 ) {
   if (urls.length === 0) return [];
   const ids = urls.map((url) => photoOfUrl(url)?.id);
-  const rows = await tx.$queryRaw`
-    SELECT id::text, placeholder FROM photos
-    WHERE id = ANY(${ids.filter(Boolean)}::uuid[]) AND owner_id = ${ownerId}::uuid AND restricted = ${restricted}
-    FOR KEY SHARE`;
-  const photos = ids.map((id) => rows.find((row) => row.id === id));
+  const own = (await holdPhotos(tx, ids.filter(Boolean))).filter(
+    (photo) => photo.ownerId === ownerId && photo.restricted === restricted,
+  );
+  const photos = ids.map((id) => own.find((photo) => photo.id === id));
   const unknownUrls = urls.filter((url, index) => !photos[index]);
   if (unknownUrls.length > 0) {
     throw new Refusal(REFUSALS.UNKNOWN_PHOTO, {

@@ -1,55 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { partyOf } from '@nearlend/rules/booking-flow';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
-import { findPage } from '../database/paging.js';
 import { NoticeSenderService } from './notice-sender.service.js';
-
-const presentNotice = ({ userId, ...notice }) => notice;
+import { presentNotice } from './notice.presenter.js';
+import {
+  countUnseen,
+  findAgents,
+  findNotices,
+  insertNotices,
+  markNoticesSeen,
+} from './notices.queries.js';
 
 @Injectable()
 @Dependencies(Database, Clock, NoticeSenderService)
 export class NoticesService {
   constructor(database, clock, sender) {
     this.database = database;
-    this.notices = database.client.notice;
     this.clock = clock;
     this.sender = sender;
   }
 
-  /** Stored with the change that they report, so that whoever is away reads them later. */
-  async raise(tx, notices) {
-    const createdAt = this.clock.now();
-    const rows = await tx.notice.createManyAndReturn({
-      data: notices.map((notice) => ({ ...notice, createdAt })),
-    });
-    this.database.afterCommit(tx, () => {
-      for (const row of rows) this.sender.send(row.userId, presentNotice(row));
+  /**
+   * Each has a `userId`, an `event` with its `details`, and perhaps the user who was its `actor`.
+   * They are stored with the change that they report, so that whoever is away reads them later.
+   */
+  raise(tx, notices) {
+    const rows = notices.map((notice) => ({
+      id: randomUUID(),
+      actorId: notice.actor?.id ?? null,
+      details: {},
+      bookingId: null,
+      claimId: null,
+      queue: null,
+      seen: false,
+      createdAt: this.clock.now(),
+      ...notice,
+    }));
+    insertNotices(tx, rows);
+    const worded = rows.map((row) => [row.userId, presentNotice(row)]);
+    tx.afterCommit(() => {
+      for (const [userId, notice] of worded) this.sender.send(userId, notice);
     });
   }
 
-  async list({ id: userId }, query) {
-    const page = await findPage(
-      this.notices,
-      { where: { userId } },
-      query,
-      presentNotice,
+  /** Agents who are a party to the booking cannot act on it, so they are left out. */
+  async tellAgents(tx, booking, notice) {
+    const agents = await findAgents(tx);
+    this.raise(
+      tx,
+      agents
+        .filter(({ id }) => !partyOf(booking, id))
+        .map(({ id }) => ({
+          ...notice,
+          details: { title: booking.title, ...notice.details },
+          bookingId: booking.id,
+          userId: id,
+        })),
     );
+  }
+
+  async list({ id }, query) {
     return {
-      ...page,
-      unseen: await this.notices.count({ where: { userId, seen: false } }),
+      ...(await findNotices(this.database, id, query, presentNotice)),
+      unseen: await countUnseen(this.database, id),
     };
   }
 
-  async markSeen({ id: userId }, { until, bookingId, ids }) {
-    await this.notices.updateMany({
-      where: {
-        userId,
-        bookingId,
-        id: ids && { in: ids },
-        seen: false,
-        createdAt: { lte: until },
-      },
-      data: { seen: true },
-    });
+  async markSeen({ id }, which) {
+    await markNoticesSeen(this.database, id, which);
   }
 }

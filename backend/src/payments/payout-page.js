@@ -1,4 +1,6 @@
+import { spanInWords } from '@nearlend/rules/counting';
 import escapeHtml from 'escape-html';
+import { LINK_LIFETIME } from './payout-setup.service.js';
 
 const page = (title, body) => `<!doctype html>
 <html lang="en">
@@ -30,5 +32,5 @@ export const DONE_PAGE = page(
 
 export const EXPIRED_PAGE = page(
   'This link has expired',
-  '<p>It works once, for 15 minutes. Go back to Nearlend for a new one.</p>',
+  `<p>It works once, for ${spanInWords(LINK_LIFETIME)}. Go back to Nearlend for a new one.</p>`,
 );

@@ -6,11 +6,11 @@ import pick from 'lodash/pick.js';
 import { BookingsService } from '../bookings/bookings.service.js';
 import { refuseIf } from '../common/refusal.js';
 import { Database } from '../database/database.js';
-import { findPage } from '../database/paging.js';
+import { byCreation, pageOf } from '../database/paging.js';
+import { findItemStatus } from '../items/items.queries.js';
 import { notDeleted } from '../items/items.service.js';
 import { presentUser } from '../users/user.presenter.js';
-
-const include = { author: true };
+import { findReviewBy, findReviews, insertReview } from './reviews.queries.js';
 
 const presentReview = (review) => ({
   ...pick(review, [
@@ -39,50 +39,33 @@ export class ReviewsService {
       member,
       bookingId,
       async (tx, { booking, party, now }) => {
-        const earlier = await tx.review.findFirst({
-          where: { bookingId, authorId: member.id },
-          include,
-        });
+        const earlier = await findReviewBy(tx, bookingId, member.id);
         if (earlier?.id === id) return presentReview(earlier);
         refuseIf(
           reviewRefusal({ booking, party, reviewed: Boolean(earlier), now }),
         );
 
-        const targetUserId = idOfParty(booking, otherParty(party));
-        const itemId = party === Party.BORROWER ? booking.itemId : null;
-        const data = {
-          ratingSum: { increment: stars },
-          ratingCount: { increment: 1 },
-        };
-        await tx.user.update({ where: { id: targetUserId }, data });
-        if (itemId) await tx.item.update({ where: { id: itemId }, data });
-        const review = {
+        await insertReview(tx, {
           id,
           bookingId,
           authorId: member.id,
-          targetUserId,
-          itemId,
+          targetUserId: idOfParty(booking, otherParty(party)),
+          itemId: party === Party.BORROWER ? booking.itemId : null,
           stars,
           comment,
           createdAt: now,
-        };
-        return presentReview(await tx.review.create({ data: review, include }));
+        });
+        return presentReview(await findReviewBy(tx, bookingId, member.id));
       },
     );
   }
 
   async listOfItem(itemId, query) {
-    const { item, review } = this.database.client;
-    notDeleted(
-      await item.findUnique({
-        where: { id: itemId },
-        select: { status: true },
-      }),
-    );
-    return findPage(
-      review,
-      { where: { itemId }, include },
+    notDeleted(await findItemStatus(this.database, itemId));
+    return pageOf(
+      await findReviews(this.database, itemId, query),
       query,
+      byCreation,
       presentReview,
     );
   }

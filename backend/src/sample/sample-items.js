@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { travel } from '@nearlend/rules/geography';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import sample from 'lodash/sample.js';
-import { entryOf, insertEntries } from '../search/index-entries.js';
+import { insertLater } from '../database/sql.js';
+import { entryOf } from '../search/index-entries.js';
+import { insertEntries } from '../search/search.queries.js';
 
 export const SAMPLE_CENTRE = { lat: 51.5074, lng: -0.1278 };
 
@@ -60,18 +62,19 @@ export const sampleItem = (
 });
 
 /** Inserts items in bulk, and adds their words to `counts`, for the caller to save. */
-export async function insertItems(tx, items, vocabulary, counts) {
-  await tx.$executeRaw`
-    WITH added AS (
-      INSERT INTO items (id, owner_id, title, category, description, price, price_unit, meetup_pref,
-                         cover_photo_id, cover_placeholder, status, created_at, lat, lng)
-      SELECT * FROM json_to_recordset(${JSON.stringify(items)}::json) AS item(
-        id uuid, "ownerId" uuid, title text, category text, description text, price int, "priceUnit" text, "meetupPref" text,
-        "coverPhotoId" uuid, "coverPlaceholder" text, status text, "createdAt" timestamptz, lat float8, lng float8)
-      RETURNING id, cover_photo_id
-    )
-    INSERT INTO item_photos (item_id, position, photo_id) SELECT id, 0, cover_photo_id FROM added`;
+export function insertItems(tx, items, vocabulary, counts) {
+  insertLater(tx, 'items', items);
+  insertLater(
+    tx,
+    'item_photos',
+    items.map(({ id, coverPhotoId }) => ({
+      itemId: id,
+      position: 0,
+      photoId: coverPhotoId,
+    })),
+  );
   const entries = items.map((item) => entryOf(item, vocabulary));
-  await insertEntries(tx, entries);
+  insertEntries(tx, entries);
   counts.add(entries, 1);
+  return tx.flush();
 }

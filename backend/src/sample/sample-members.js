@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { Role } from '@nearlend/rules/vocabulary';
+import { insertLater } from '../database/sql.js';
 import { payoutAccountFor } from '../payments/payout-setup.service.js';
 
 /** Lenders who own sample items. They have no way to sign in. */
-export async function insertSampleLenders(
-  tx,
-  ids,
-  { firstNumber = 1, createdAt },
-) {
+export function insertSampleLenders(tx, ids, { firstNumber = 1, createdAt }) {
   const users = ids.map((id, index) => ({
     id,
     authId: randomUUID(),
@@ -16,8 +13,10 @@ export async function insertSampleLenders(
     createdAt,
     ...payoutAccountFor(id),
   }));
-  await tx.account.createMany({
-    data: users.map(({ authId }) => ({ id: authId })),
-  });
-  await tx.user.createMany({ data: users });
+  insertLater(
+    tx,
+    'accounts',
+    users.map(({ authId }) => ({ id: authId })),
+  );
+  insertLater(tx, 'users', users);
 }

@@ -5,8 +5,8 @@ import sumBy from 'lodash/sumBy.js';
 import { Database } from '../database/database.js';
 import { votingWords } from './item-keys.js';
 import { categoryVote } from './keys.js';
-import { lookUpWords } from './known-words.js';
 import { readTitle } from './read-title.js';
+import { lookUpWords } from './search.queries.js';
 import { Vocabulary } from './vocabulary.js';
 
 const CATEGORIES = Object.values(Category);
@@ -33,7 +33,7 @@ function byVocabulary({ names, main }) {
 @Dependencies(Database, Vocabulary)
 export class CategorySuggestionService {
   constructor(database, vocabulary) {
-    this.run = (text, values) => database.prepared(text, values);
+    this.database = database;
     this.vocabulary = vocabulary;
   }
 
@@ -52,7 +52,7 @@ export class CategorySuggestionService {
     const words = votingWords(read);
     const keysFor = (category) =>
       words.map((word) => categoryVote(word, category));
-    const rows = await lookUpWords(this.run, {
+    const rows = await lookUpWords(this.database, {
       stems: CATEGORIES.flatMap(keysFor),
     });
     const votesFor = (category) =>

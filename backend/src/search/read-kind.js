@@ -1,8 +1,8 @@
 import { crowdingIn, crowdingStems } from './crowding.js';
 import { SUBJECT, thingWord } from './keys.js';
-import { lookUpWords } from './known-words.js';
 import { fullMatchesOnly } from './ranking.js';
 import { meaningIn, readTitle } from './read-title.js';
+import { lookUpWords } from './search.queries.js';
 import { hasWordFrom } from './term-matches.js';
 import { stemOf } from './word-forms.js';
 
@@ -19,8 +19,8 @@ export function kindsOfTitle(title, category, vocabulary) {
 }
 
 /** Like `readSearch`, for the items that are one of `kindsOfTitle`. */
-export async function readKind(run, kind, where) {
-  const rows = await lookUpWords(run, {
+export async function readKind(database, kind, where) {
+  const rows = await lookUpWords(database, {
     stems: [kind, ...crowdingStems(where)],
   });
   const condition = hasWordFrom(

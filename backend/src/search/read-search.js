@@ -1,23 +1,23 @@
 import { correctionsFor, doubtfulIn } from './corrections.js';
 import { crowdingIn, crowdingStems } from './crowding.js';
 import { BRIEF_TITLES, briefWord, MENTION } from './keys.js';
-import { lookUpWords } from './known-words.js';
 import { fullMatchesOnly, rankingOf } from './ranking.js';
 import { termsOf } from './search-terms.js';
+import { lookUpWords } from './search.queries.js';
 import { hasTermFrom, matchesOf } from './term-matches.js';
 
 /**
- * Reads a search against the words that items have. `run(text, values)` is a prepared query.
+ * Reads a search against the words that items have.
  *
  * `reading` is what it made of the words. Given back, it grades each item as
  * before, whatever has been listed since.
  */
-export async function readSearch(run, vocabulary, search, reading) {
+export async function readSearch(database, vocabulary, search, reading) {
   const { corrected = null, lookalikes = [] } = reading ?? {};
   const read = termsOf(corrected ?? search.text, vocabulary, lookalikes);
   const { terms, pairs } = read;
   const doubtful = reading ? [] : doubtfulIn(terms, vocabulary);
-  const rows = await lookUpWords(run, {
+  const rows = await lookUpWords(database, {
     stems: [
       ...crowdingStems(search),
       ...(search.graded ? BRIEF_TITLES.map(briefWord) : []),
@@ -34,7 +34,7 @@ export async function readSearch(run, vocabulary, search, reading) {
   });
 
   const corrections = correctionsFor(read, doubtful, rows, vocabulary);
-  if (corrections) return readSearch(run, vocabulary, search, corrections);
+  if (corrections) return readSearch(database, vocabulary, search, corrections);
 
   const crowding = crowdingIn(rows, search);
   const { itemCount } = crowding;

@@ -3,13 +3,13 @@ import { ItemStatus } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { LOG } from '../common/log.js';
 import { Database } from '../database/database.js';
+import { entryOf } from './index-entries.js';
+import { WordCounts } from './known-words.js';
 import {
   deleteEntries,
-  entryOf,
   insertEntries,
   lockOutdatedItems,
-} from './index-entries.js';
-import { WordCounts } from './known-words.js';
+} from './search.queries.js';
 import { Vocabulary } from './vocabulary.js';
 
 const REBUILD_BATCH = 100;
@@ -29,20 +29,20 @@ export class SearchIndexService {
 
   /** Call in the same transaction as any change to the items, with their rows locked. */
   async update(tx, ...items) {
+    const ids = items.map(({ id }) => id);
+    this.add(tx, items, await deleteEntries(tx, ids));
+  }
+
+  /** For items that have no entries, or whose entries were `removed`. */
+  add(tx, items, removed = []) {
     const entries = items
       .filter(({ status }) => status === ItemStatus.ACTIVE)
       .map((item) => entryOf(item, this.vocabulary));
     const counts = new WordCounts();
-    counts.add(
-      await deleteEntries(
-        tx,
-        items.map(({ id }) => id),
-      ),
-      -1,
-    );
+    counts.add(removed, -1);
     counts.add(entries, 1);
-    if (entries.length > 0) await insertEntries(tx, entries);
-    await counts.save(tx);
+    insertEntries(tx, entries);
+    counts.save(tx);
   }
 
   // A small installation is up to date before it serves. A larger one goes on in the background.

@@ -10,7 +10,8 @@ import {
   SUBJECT,
   TITLE,
 } from './keys.js';
-import { MOST_COMPLETIONS, usesOf } from './known-words.js';
+import { usesOf } from './known-words.js';
+import { MOST_COMPLETIONS } from './search.queries.js';
 
 const filedUnder = (rows, ...lists) =>
   rows.filter(({ stem }) => lists.some((stems) => stems.includes(stem)));

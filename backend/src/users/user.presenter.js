@@ -8,7 +8,7 @@ export const presentUser = (user) => ({
   photoUrl: user.photoId && fullPath({ id: user.photoId }),
   ratingAvg: averageRating(user),
   ratingCount: user.ratingCount,
-  createdAt: user.createdAt,
+  createdAt: new Date(user.createdAt),
 });
 
 export const presentOwnUser = (user) => ({

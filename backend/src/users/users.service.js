@@ -3,6 +3,7 @@ import { Database } from '../database/database.js';
 import { requireTogether } from '../http/field-pairs.js';
 import { attachPhotos } from '../media/attach-photos.js';
 import { presentOwnUser } from './user.presenter.js';
+import { findUser, updateUser } from './users.queries.js';
 
 @Injectable()
 @Dependencies(Database)
@@ -12,13 +13,11 @@ export class UsersService {
   }
 
   async read({ id }) {
-    return presentOwnUser(
-      await this.database.client.user.findUnique({ where: { id } }),
-    );
+    return presentOwnUser(await findUser(this.database, id));
   }
 
-  edit({ id }, { photoUrl, ...data }) {
-    requireTogether(data, 'homeLat', 'homeLng');
+  edit({ id }, { photoUrl, ...changes }) {
+    requireTogether(changes, 'homeLat', 'homeLng');
     return this.database.transaction(async (tx) => {
       if (photoUrl !== undefined) {
         const [photo] = await attachPhotos(tx, {
@@ -26,9 +25,10 @@ export class UsersService {
           field: 'photoUrl',
           urls: photoUrl ? [photoUrl] : [],
         });
-        data.photoId = photo?.id ?? null;
+        changes.photoId = photo?.id ?? null;
       }
-      return presentOwnUser(await tx.user.update({ where: { id }, data }));
+      updateUser(tx, id, changes);
+      return presentOwnUser(await findUser(tx, id));
     });
   }
 }

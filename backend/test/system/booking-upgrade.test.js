@@ -4,6 +4,7 @@ import { DAY, HOUR } from '@nearlend/rules/time';
 import { act, signIn } from '../../../testing/factories.js';
 import { mustRun } from '../../../testing/server-process.js';
 import { later, newsFor, tryAct } from '../support/booking-steps.js';
+import { expectOutlookToFollowRules } from '../support/expect-availability.js';
 import { expectBooksToBalance } from '../support/expect-books.js';
 import { temporaryFolder } from '../support/installation.js';
 import { refused, startServer } from '../support/test-server.js';
@@ -51,6 +52,18 @@ test('left alone, a booking of 0.1.0 in any state goes on to the right end', asy
     stored.map(({ title, deadlineAt }) => [title, deadlineAt?.getTime()]),
   ).toEqual(
     stored.map((each) => [each.title, nextDeadline(each)?.at.getTime()]),
+  );
+  stored
+    .filter(({ status }) => status !== 'authorizing')
+    .forEach(expectOutlookToFollowRules);
+
+  const worded = await server.db.notice.findMany({
+    where: { userId: lender.id, event: null },
+    select: { id: true, body: true },
+  });
+  expect(worded.length).toBeGreaterThan(stored.length);
+  expect(await lender.getAll('/api/notices')).toEqual(
+    expect.arrayContaining(worded.map((each) => expect.objectContaining(each))),
   );
 
   const toldNotBack = async () =>

@@ -168,14 +168,14 @@ test('with timers on both servers, each request expires once', async () => {
   await waitFor(
     async () => (await count("ledger_entries WHERE kind = 'release'")) === 6,
   );
-  expect(await count("notices WHERE body LIKE '%expired%'")).toBe(12);
+  expect(await count("notices WHERE event = 'expired'")).toBe(12);
 });
 
 test('connections that die inside transactions do not use up the pool', async () => {
   const pooled = await connectDatabase(new Settings(one.env));
   afterFile(() => pooled.close());
   const dropOwnConnection = (tx) =>
-    tx.$executeRaw`SELECT pg_terminate_backend(pg_backend_pid())`;
+    tx.prepared('SELECT pg_terminate_backend(pg_backend_pid())');
   for (let drop = 0; drop < 15; drop += 1)
     await expect(pooled.transaction(dropOwnConnection)).rejects.toThrow();
   expect(await pooled.client.user.count()).toBeGreaterThan(0);

@@ -6,7 +6,12 @@
  * that it keeps one plan for each statement.
  */
 import { Category } from '@nearlend/rules/vocabulary';
-import { gradeOf, itemFilters, kindFilters } from './filter-sql.js';
+import mapValues from 'lodash/mapValues.js';
+import {
+  isNotBackSql,
+  isTakenSql,
+} from '../availability/availability.queries.js';
+import { GRADES } from '../search/ranking.js';
 
 const NIL_ID = '00000000-0000-0000-0000-000000000000';
 const START = { distance: 0, id: NIL_ID };
@@ -18,6 +23,47 @@ function statement(write) {
 }
 
 const all = (conditions) => conditions.filter(Boolean).join(' AND ') || 'true';
+
+const kindFilters = ({ category, maxPrice, priceUnit }, value) => [
+  category && `category = ${value(category, 'text')}`,
+  maxPrice && `price <= ${value(maxPrice, 'int')}`,
+  priceUnit && `price_unit = ${value(priceUnit, 'text')}`,
+];
+
+function isFree({ start, end, now }, value) {
+  const asked = {
+    item: 'entry.item_id',
+    ...mapValues({ start, end, now }, (at) => value(at, 'timestamptz')),
+  };
+  return `NOT ${isTakenSql(asked)} AND NOT ${isNotBackSql(asked)}`;
+}
+
+// OFFSET 0 keeps each of these a lookup for one item, made only until the page is full.
+const itemFilters = (search, value) => [
+  search.start && isFree(search, value),
+  search.notOwnedBy &&
+    `NOT EXISTS (SELECT FROM items WHERE id = entry.item_id AND owner_id = ${value(search.notOwnedBy, 'uuid')} OFFSET 0)`,
+];
+
+/** An entry's grade, or null if it is no match. Unless `graded`, every full match has the same. */
+function gradeOf({ ranking, graded, floor }, value) {
+  const meets = (text) => `words @@ ${value(text, 'tsquery')}`;
+  const pointsFor = (tests) =>
+    tests
+      .map(
+        (test) => `(${meets(test.text)})::int * ${value(test.points, 'int')}`,
+      )
+      .join(' + ');
+  const stepIn = ({ tests, top, steps }) =>
+    `least(${steps}, (${pointsFor(tests)}) * ${steps} / ${value(Math.max(1, top), 'int')})`;
+  const bands = [ranking.full, floor < GRADES.lowestFull && ranking.partial]
+    .filter((band) => band && band.condition)
+    .map(
+      (band) =>
+        `WHEN ${meets(band.condition.write(''))} THEN ${band.lowest} + ${graded && band.tests.length > 0 ? stepIn(band) : 0}`,
+    );
+  return `CASE ${bands.join(' ')} END`;
+}
 
 const withCards = (page) => `
   SELECT grade, distance, card.* FROM (${page}) page, LATERAL (
@@ -140,3 +186,10 @@ export const gatherIfFew = (search, most) =>
       WHERE are_many OR id IS NOT NULL
       ORDER BY grade DESC, distance, id`,
   );
+
+// Ids are random, so the first of them are a fair sample, and the index has them in order.
+export const sampleListedPins = (database) =>
+  database.all(`
+    SELECT lat, lng FROM items
+    WHERE id = ANY (ARRAY(SELECT item_id FROM feed_entries ORDER BY item_id LIMIT 100))
+    ORDER BY id`);

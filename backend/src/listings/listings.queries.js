@@ -1,0 +1,44 @@
+import { ItemStatus } from '@nearlend/rules/vocabulary';
+import { deleteLater, insertLater, updateLater } from '../database/sql.js';
+import { ITEM_COLUMNS } from '../items/items.queries.js';
+
+/** Requests take the same lock, so none can slip in between the checks of a change and its write. */
+export const lockItem = (tx, id) =>
+  tx.first(
+    `SELECT ${ITEM_COLUMNS} FROM items WHERE id = $1 FOR NO KEY UPDATE`,
+    [id],
+  );
+
+/** How many items a member has `listed`, and whether the one with this id `isMade`. */
+export const findShelf = (tx, ownerId, id) =>
+  tx.first(
+    `SELECT count(*)::int AS listed, EXISTS (SELECT FROM items WHERE id = $2) AS "isMade"
+     FROM items WHERE owner_id = (SELECT $1::uuid) AND status <> '${ItemStatus.DELETED}'`,
+    [ownerId, id],
+  );
+
+export const insertItem = (tx, item) => insertLater(tx, 'items', [item]);
+
+export const updateItem = (tx, { id, ...fields }) =>
+  updateLater(tx, 'items', id, fields);
+
+const LIST_TABLES = {
+  photos: 'item_photos',
+  blockedPeriods: 'blocked_periods',
+};
+
+/** `lists` has the rows of an item's `photos`, its `blockedPeriods`, or both. */
+export function insertLists(tx, itemId, lists) {
+  for (const [name, rows] of Object.entries(lists))
+    insertLater(
+      tx,
+      LIST_TABLES[name],
+      rows.map((row) => ({ ...row, itemId })),
+    );
+}
+
+export function replaceLists(tx, itemId, lists) {
+  for (const name of Object.keys(lists))
+    deleteLater(tx, LIST_TABLES[name], 'itemId', itemId);
+  insertLists(tx, itemId, lists);
+}

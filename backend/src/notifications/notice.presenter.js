@@ -1,0 +1,38 @@
+import { BOOKING_WORDING } from './booking-wording.js';
+
+// Stored notices name these events, so one that has been released keeps its row.
+const WORDING = {
+  ...BOOKING_WORDING,
+  claim_filed: ({ item }) => `A claim was filed about ${item}.`,
+  claim_in_review: ({ item, hours }) =>
+    `The claim about ${item} is in review, with an answer due within ${hours} hours of filing.`,
+  claim_replied: ({ item }) =>
+    `The claim about ${item} has a reply from lender services.`,
+  claim_closed: ({ item, status }) => `The claim about ${item} was ${status}.`,
+  claim_escalated: ({ item }) =>
+    `Escalated: the claim about ${item} has no answer yet.`,
+  payment_stuck: ({ item, kind }) =>
+    `A payment (${kind}) for ${item} is stuck: the provider keeps failing.`,
+  payouts_set_up: () => 'Payouts are set up, in test mode.',
+};
+
+function wordsFor({ event, details, userId, actorId, actor }) {
+  const acted = actorId === userId;
+  const news = WORDING[event]({
+    ...details,
+    who: acted ? 'You' : actor?.displayName || `The ${details.by}`,
+    item: `“${details.title}”`,
+    acted,
+  });
+  return details.mayReview ? `${news} You can leave a review.` : news;
+}
+
+export const presentNotice = (notice) => ({
+  id: notice.id,
+  body: notice.body ?? wordsFor(notice),
+  bookingId: notice.bookingId,
+  claimId: notice.claimId,
+  queue: notice.queue,
+  seen: notice.seen,
+  createdAt: notice.createdAt,
+});
