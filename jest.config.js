@@ -10,6 +10,7 @@ const backend = {
   roots: ['<rootDir>/backend/test'],
   globalSetup: '<rootDir>/backend/test/support/make-templates.js',
   globalTeardown: '<rootDir>/backend/test/support/drop-templates.js',
+  testEnvironment: '<rootDir>/backend/test/support/environment.js',
   setupFiles: ['<rootDir>/testing/thrift.js'],
   transform: {
     'backend/src/.+\\.js$': ['@swc/jest', { ...swc, swcrc: false }],

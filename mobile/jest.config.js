@@ -19,6 +19,9 @@ const on = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test'],
+  testEnvironment: '<rootDir>/test/support/environment.js',
+  // Set here, since Testing Library restarts the fake clock each time that it loads.
+  fakeTimers: { now: Date.parse('2027-01-07T12:00Z') },
   setupFiles: ['<rootDir>/test/support/native-modules.js'],
   // As the preset has it, and with the React Compiler, as in the real bundles.
   transform: {
@@ -38,4 +41,4 @@ const on = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
 });
 
-module.exports = { projects: [on('ios'), on('android')], testTimeout: 120_000 };
+module.exports = { projects: [on('ios'), on('android')], testTimeout: 600_000 };

@@ -5,8 +5,8 @@ import FIRST from './fixtures/0.1.0-device.json';
 import SECOND from './fixtures/0.2.0-device.json';
 import { launch, phoneWith } from './support/relaunch';
 
-// The fixtures' blocked days are still ahead then.
-jest.useFakeTimers({ now: Date.parse('2027-01-07T12:00Z') });
+// The fixtures' blocked days are still ahead when the fake clock starts.
+jest.useFakeTimers();
 
 const stored = (rows, part, field) =>
   JSON.parse(JSON.parse(rows[`persist:${part}`])[field]);

@@ -1,0 +1,4 @@
+const { testEnvironment } = require('jest-expo/jest-preset');
+const withPlainGlobals = require('../../../testing/plain-globals.cjs');
+
+module.exports = withPlainGlobals(require(testEnvironment));
