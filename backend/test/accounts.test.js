@@ -101,7 +101,7 @@ describe('passwords', () => {
         await post('/api/reset-codes', { email }),
         await post('/api/sessions/reset', {
           email,
-          code: '000000',
+          code: server.codeSentTo(email) === '000000' ? '111111' : '000000',
           password: PASSWORD,
         }),
       ].map(({ status, body }) => ({ status, body }));

@@ -1,42 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, MINUTE } from '@nearlend/rules/time';
+import { DAY } from '@nearlend/rules/time';
 import {
   act,
   idempotencyKey,
-  newLender,
   newMember,
   publish,
   rental,
   requestFields,
 } from '../../testing/factories.js';
 import { tryAct } from './support/booking-steps.js';
-import { expectBooksToBalance } from './support/expect-books.js';
-import {
-  refused,
-  startServer,
-  statusesOf,
-  times,
-} from './support/test-server.js';
+import { retryPayments, withPayingPair } from './support/paying-pair.js';
+import { refused, statusesOf, times } from './support/test-server.js';
 
 let server, lender, borrower, pair;
-beforeAll(async () => {
-  server = await startServer();
-  [lender, borrower] = await Promise.all([
-    newLender(server),
-    newMember(server),
-  ]);
-  pair = { lender, borrower };
-});
-afterEach(async () => {
-  await retryPayments();
-  await expectBooksToBalance(server);
-});
-
-async function retryPayments() {
-  server.provider.recover();
-  server.clock.advance(MINUTE);
-  await server.runTimers();
-}
+withPayingPair((made) => ({ server, pair, lender, borrower } = made));
 
 const read = (booking) => borrower.get(`/api/bookings/${booking.id}`);
 
@@ -122,7 +99,7 @@ test.each(['before', 'after'])(
     expect(
       (await borrower.getAll('/api/bookings')).map(({ itemId }) => itemId),
     ).not.toContain(item.id);
-    await retryPayments();
+    await retryPayments(server);
     expect(await server.db.booking.count({ where: { itemId: item.id } })).toBe(
       0,
     );
@@ -138,7 +115,7 @@ test('a request that stalls is released by the timer, and its late answer makes 
     requestFields(server, item),
   );
   await authorize.reached;
-  await retryPayments();
+  await retryPayments(server);
   authorize.release();
   expect(await stalled).toMatchObject(refused(503));
   expect(await server.db.booking.count({ where: { itemId: item.id } })).toBe(0);
@@ -162,13 +139,13 @@ test('a capture and a refund whose answers were lost each happen once', async ()
   const { booking } = await rental(pair, 'requested');
   server.provider.failure = () => 'after';
   expect(await tryAct(lender, booking, 'approve')).toMatchObject(refused(503));
-  await retryPayments();
+  await retryPayments(server);
   server.provider.failure = () => 'after';
   expect(await act(borrower, booking, 'cancel')).toMatchObject({
     status: 'cancelled',
     payment: { refunded: 0 },
   });
-  await retryPayments();
+  await retryPayments(server);
   expect((await read(booking)).payment).toMatchObject({
     captured: 6900,
     refunded: 6900,

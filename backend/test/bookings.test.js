@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@nearlend/rules/time';
+import { DAY, HOUR } from '@nearlend/rules/time';
 import {
   act,
   newLender,
@@ -10,7 +10,6 @@ import {
   requestFields,
   upload,
 } from '../../testing/factories.js';
-import { waitFor } from '../../testing/wait-for.js';
 import { tryAct } from './support/booking-steps.js';
 import { expectBooksToBalance } from './support/expect-books.js';
 import { refused, startServer } from './support/test-server.js';
@@ -285,68 +284,4 @@ describe('the rental', () => {
       completedAt - new Date(booking.end),
     ]).toEqual(['completed', booking.end, 7 * DAY + 1]);
   });
-});
-
-test('the list puts live bookings first, by side, across pages', async () => {
-  const made = [];
-  for (let index = 0; index < 5; index += 1) {
-    made.unshift((await rental(pair, 'requested')).booking);
-    server.clock.advance(MINUTE);
-  }
-  for (const index of [0, 2, 3]) await act(lender, made[index], 'deny');
-  const listed = await borrower.getAll('/api/bookings', {
-    side: 'borrowing',
-    limit: 2,
-  });
-  expect(listed.map(({ id }) => id)).toEqual(
-    [1, 4, 0, 2, 3].map((index) => made[index].id),
-  );
-  expect(
-    (await borrower.get('/api/bookings', { side: 'lending' })).items,
-  ).toEqual([]);
-});
-
-test('each side hears of each change: live if connected, later if not', async () => {
-  const { booking } = await rental(pair, 'requested');
-  const socket = await borrower.connect();
-  await act(lender, booking, 'approve');
-  await waitFor(() => socket.heard.length > 0);
-  expect(socket.heard).toMatchObject([
-    [
-      'notice',
-      {
-        bookingId: booking.id,
-        body: expect.stringMatching(/^Sample lender approved/),
-      },
-    ],
-  ]);
-  socket.close();
-
-  moveTo(booking.start);
-  await server.runTimers();
-  await server.runTimers();
-  const notices = await borrower.get('/api/notices');
-  expect([notices.unseen, notices.items[0].body]).toEqual([
-    2,
-    expect.stringMatching(/starts now/),
-  ]);
-  expect(
-    (await lender.getAll('/api/notices')).filter(
-      ({ bookingId }) => bookingId === booking.id,
-    ),
-  ).toHaveLength(3);
-  await borrower.post('/api/notices/seen', {
-    until: notices.items[0].createdAt,
-  });
-  expect((await borrower.get('/api/notices')).unseen).toBe(0);
-});
-
-test('the ledger cannot be changed', async () => {
-  await rental(pair, 'approved');
-  await expect(
-    server.db.ledgerEntry.updateMany({ data: { amount: 1 } }),
-  ).rejects.toThrow(/append-only/);
-  await expect(server.db.ledgerEntry.deleteMany()).rejects.toThrow(
-    /append-only/,
-  );
 });

@@ -1,42 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import { MINUTE } from '@nearlend/rules/time';
-import {
-  act,
-  newLender,
-  newMember,
-  rental,
-  upload,
-} from '../../testing/factories.js';
+import { act, newMember, rental, upload } from '../../testing/factories.js';
 import { waitFor } from '../../testing/wait-for.js';
+import { heardBy, openChat } from './support/open-chat.js';
 import { startServer, times } from './support/test-server.js';
 
-let server, lender, borrower, booking, sockets;
+let server, lender, borrower, booking, sockets, say;
 beforeAll(async () => (server = await startServer()));
 beforeEach(async () => {
-  [lender, borrower] = await Promise.all([
-    newLender(server),
-    newMember(server),
-  ]);
-  ({ booking } = await rental({ lender, borrower }, 'approved'));
-  sockets = {
-    lender: await lender.connect(),
-    borrower: await borrower.connect(),
-  };
+  ({ lender, borrower, booking, sockets, say } = await openChat(server));
 });
 
-const say = (party, body, fields) =>
-  sockets[party].emitWithAck('message:send', {
-    chatId: booking.chatId,
-    clientId: randomUUID(),
-    body,
-    ...fields,
-  });
 const thread = (query) =>
   lender.getAll(`/api/chats/${booking.chatId}/messages`, query);
-const heardBy = (socket, name) =>
-  socket.heard
-    .filter(([event]) => event === name)
-    .map(([, payload]) => payload);
 
 test('a message is stored, then reaches the other party and nobody else', async () => {
   const stranger = await (await newMember(server)).connect();

@@ -26,6 +26,8 @@ beforeAll(async () => {
   server = await startServer(
     DATABASE_URL && { DATABASE_URL: `${DATABASE_URL}?options=${options}` },
   );
+  // No instant below then falls in an hour that the zone skips or repeats.
+  server.clock.moveTo('2027-01-07T12:00Z');
 });
 
 test('an instant is stored as itself, whatever zone the session starts in', async () => {

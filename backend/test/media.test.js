@@ -174,7 +174,11 @@ test('a chat photo opens only by its signed URL, and only for a while', async ()
   expect(await statusOf(path)).toBe(403);
   expect(await statusOf(path.replace('private-', ''))).toBe(404);
   expect(await statusOf(`${other.url.split('?')[0]}?${signature}`)).toBe(403);
-  expect(await statusOf(url.replace('expires=1', 'expires=2'))).toBe(403);
+  expect(
+    await statusOf(
+      url.replace(/(?<=expires=)\d/, (first) => Number(first) + 1),
+    ),
+  ).toBe(403);
   server.clock.advance(2 * HOUR);
   expect(await statusOf(url)).toBe(403);
 });

@@ -261,13 +261,8 @@ test.each(Object.entries(EVENTS))(
     const codes = [];
     for (const caller of Object.values(callers).slice(1)) {
       await caller.get('/api/me');
-      codes.push(
-        (
-          await (
-            await caller.connect()
-          ).emitWithAck(event, { chatId, ...fields })
-        ).code,
-      );
+      const socket = await caller.connect();
+      codes.push((await socket.emitWithAck(event, { chatId, ...fields })).code);
     }
     expect(codes).toEqual(['not_found', undefined, undefined, 'not_found']);
   },

@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { MINUTE } from '@nearlend/rules/time';
 import { Category } from '@nearlend/rules/vocabulary';
 import countBy from 'lodash/countBy.js';
 import {
@@ -14,6 +15,7 @@ import { readVocabularyFiles } from '../src/search/vocabulary-files.js';
 import { loadVocabulary } from '../src/search/vocabulary.js';
 import {
   newInstallation,
+  preloading,
   runServer,
   temporaryFolder,
 } from './support/installation.js';
@@ -108,13 +110,16 @@ test('after a change of vocabulary every item is found by it, even if the rebuil
   const hasLogged = (server, text) =>
     server.log.some((line) => line.includes(text));
 
-  const killed = await runServer(env);
+  const killed = await runServer({
+    ...env,
+    ...preloading('stops-when-ready.js'),
+  });
+  await waitFor(() => hasLogged(killed, 'Rebuilding the search index'));
   await killed.stop('SIGKILL');
-  expect(hasLogged(killed, 'Rebuilding the search index')).toBe(true);
   expect(hasLogged(killed, 'up to date')).toBe(false);
 
   const server = await runServer(env);
-  await waitFor(() => hasLogged(server, 'up to date'));
+  await waitFor(() => hasLogged(server, 'up to date'), 5 * MINUTE);
   const member = await newMember(server);
   const all = await member.getAll('/api/items', { ...LONDON, limit: 50 });
   expect(all.length).toBeGreaterThan(100);

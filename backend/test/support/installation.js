@@ -24,6 +24,11 @@ export function temporaryFolder() {
   return folder;
 }
 
+/** Settings that load a file of this folder into a command before it starts. */
+export const preloading = (file) => ({
+  NODE_OPTIONS: `--import=${new URL(file, import.meta.url)}`,
+});
+
 /** The built server as a real process, stopped when the file's tests are done. */
 export async function runServer(env, options) {
   const server = await new ServerProcess(env, options).start();

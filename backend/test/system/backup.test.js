@@ -47,7 +47,11 @@ async function everythingSeenBy(member) {
 
 let source, lender, file;
 beforeAll(async () => {
-  source = await runServer(await newInstallation());
+  // The slower a backup is, the more is written beside it.
+  source = await runServer({
+    ...(await newInstallation()),
+    RATE_LIMIT_SCALE: '1000',
+  });
   lender = await newLender(source, { displayName: 'Sample “lender” 🛶' });
   const { booking } = await rental(
     { lender, borrower: await newMember(source) },
@@ -84,14 +88,16 @@ test(`a backup of a running embedded server restores whole into ${postgres ? 'Po
 test('a backup made under writes is one instant, with every photo that it needs', async () => {
   const writer = await newLender(source);
   const busy = join(temporaryFolder(), 'busy.backup');
+  const write = async () =>
+    publish(writer, {
+      photoUrls: [(await upload(writer)).url],
+      lat: 0,
+      lng: 0,
+    });
+  await write();
   let writing = true;
   const writes = (async () => {
-    while (writing)
-      await publish(writer, {
-        photoUrls: [(await upload(writer)).url],
-        lat: 0,
-        lng: 0,
-      });
+    while (writing) await write();
   })();
   await mustRun(['backup', busy], source.env).finally(() => (writing = false));
   await writes;

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readdirSync, renameSync, watch } from 'node:fs';
+import { readdirSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { jest } from '@jest/globals';
@@ -15,6 +15,7 @@ import { KEEP_LOG_UNTIL } from '../../src/database/upkeep.js';
 import {
   afterFile,
   newInstallation,
+  preloading,
   runServer,
   temporaryFolder,
 } from '../support/installation.js';
@@ -126,17 +127,17 @@ describe('a running server', () => {
     const folder = temporaryFolder();
     const file = join(folder, 'backup');
     const [node, ...args] = server.commandLine.slice(0, -1);
-    const watcher = watch(server.env.DATA_DIR);
+
     const child = spawn(node, [...args, 'backup', file], {
-      env: server.env,
-      stdio: ['ignore', 'ignore', 'pipe'],
+      env: { ...server.env, ...preloading('waits-at-copy.js') },
     });
     afterFile(() => child.kill('SIGKILL'));
     let said = '';
     child.stderr.on('data', (text) => (said += text));
-    while (copies().length === 0) await once(watcher, 'change');
+    await once(child.stdout, 'data');
+    expect(copies()).toHaveLength(1);
     child.kill('SIGSTOP');
-    watcher.close();
+    child.stdin.end();
     return {
       file,
       async end(...signals) {

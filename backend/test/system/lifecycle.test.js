@@ -1,14 +1,12 @@
 import { once } from 'node:events';
 import { cp } from 'node:fs/promises';
 import { request as httpRequest } from 'node:http';
-import { setTimeout as sleep } from 'node:timers/promises';
 import {
   LONDON,
   newEmail,
   newLender,
   newMember,
   PASSWORD,
-  publish,
   rental,
   signIn,
 } from '../../../testing/factories.js';
@@ -56,7 +54,11 @@ describe('one data folder', () => {
 
   test('a copy of the live folder is an installation of its own', async () => {
     const copy = { DATA_DIR: temporaryFolder(), AGENT_PASSWORD: PASSWORD };
-    await cp(env.DATA_DIR, copy.DATA_DIR, { recursive: true });
+    // As a snapshot would be, the copy is of one instant.
+    server.child.kill('SIGSTOP');
+    await cp(env.DATA_DIR, copy.DATA_DIR, { recursive: true }).finally(() =>
+      server.child.kill('SIGCONT'),
+    );
     const email = newEmail();
     expect((await runCommand(['agent', 'add', email], copy)).code).toBe(0);
     await expect(signIn(server, email)).rejects.toMatchObject({ status: 401 });
@@ -111,15 +113,19 @@ describe('one data folder', () => {
 
   test('a shutdown lets a request under way finish', async () => {
     const member = await newLender(server);
-    await member.connect();
+    const socket = await member.connect();
     const call = httpRequest(`${server.url}/api/me`, {
       method: 'PATCH',
-      headers: { Authorization: `Bearer ${member.session.sessionToken}` },
+      headers: {
+        Authorization: `Bearer ${member.session.sessionToken}`,
+        Expect: '100-continue',
+      },
     });
+    await once(call, 'continue');
     call.write('{"displayName":');
-    await publish(member);
+
     const stopped = server.stop();
-    await sleep(300);
+    await waitFor(() => socket.disconnected);
     call.end('"Just in time"}');
     const [response] = await once(call, 'response');
     response.resume();

@@ -50,7 +50,7 @@ test('downloads that stall mid-body are cut off, and photos work again', async (
   const downloads = times(DOWNLOADS, () => member.send('GET', url));
   await waitFor(() => store.stalled === DOWNLOADS);
   store.stalling = false;
-  await waitFor(() => store.cutOff === DOWNLOADS, 15_000);
+  await waitFor(() => store.cutOff === DOWNLOADS);
 
   expect(statusesOf(await downloads)).toEqual(Array(DOWNLOADS).fill(503));
   expect(await member.get((await upload(member)).url)).toEqual(photo);

@@ -1,0 +1,12 @@
+// Preloaded into a backup. As its copy begins it says so, and does nothing more until its input ends.
+import { readSync, watch, writeSync } from 'node:fs';
+import { isMainThread } from 'node:worker_threads';
+
+if (isMainThread) {
+  const watcher = watch(process.env.DATA_DIR, (event, name) => {
+    if (!name.includes('copy')) return;
+    watcher.close();
+    writeSync(1, 'Copying');
+    readSync(0, Buffer.alloc(1));
+  });
+}
