@@ -19,6 +19,8 @@ async function openChat({ open, borrower, chat }, options) {
   return app;
 }
 
+const MOVABLE_CLOCK = { prepare: (page) => page.clock.install() };
+
 /** Moves the page's clock past each wait for an answer, until `text` shows. */
 const waitOutUntil = (app, text) =>
   expect(async () => {
@@ -65,9 +67,11 @@ test('on a slow line each Send clears the box, and the messages go in order', as
 }) => {
   const app = await openChat({ open, borrower, chat });
   app.line.delay(600);
+  const release = app.line.hold(SEND);
   await app.field('Message').pressSequentially('one\ntwo\nthree\n');
   await expect(app.field('Message')).toHaveValue('');
   await expect(bubbles(app)).toHaveText([/^three.*Sending/, /^two/, /^one/]);
+  release();
   await expect(bubbles(app)).toHaveText(['three', 'two', 'one'].map(sent));
   await chat.holds(['one', 'two', 'three']);
 });
@@ -173,10 +177,7 @@ test('messages that never arrive fail together, stay failed after a restart, and
   borrower,
   chat,
 }) => {
-  const app = await openChat(
-    { open, borrower, chat },
-    { prepare: (page) => page.clock.install() },
-  );
+  const app = await openChat({ open, borrower, chat }, MOVABLE_CLOCK);
   app.line.drop(SEND, { times: Infinity });
   await send(app, 'one');
   await send(app, 'two');
@@ -200,10 +201,7 @@ test('a stored message is never called "Not sent", even if the socket says nothi
   borrower,
   chat,
 }) => {
-  const app = await openChat(
-    { open, borrower, chat },
-    { prepare: (page) => page.clock.install() },
-  );
+  const app = await openChat({ open, borrower, chat }, MOVABLE_CLOCK);
   app.line.drop('PUSH message:new', { times: Infinity });
   app.line.loseAnswer(SEND, { times: Infinity });
   await send(app, 'ok');
@@ -241,10 +239,7 @@ test('the next member on the device neither sees nor sends what the last one lef
   );
   await send(app, 'Left behind');
   await app.tap('Back');
-  await app.goTo('Profile');
-  await app.tap('Sign out');
-  await app.tap('Sign out');
-  await expect(app.field('Email')).toBeVisible();
+  await app.signOut();
   app.line.restore();
   await app.signIn(lender.email);
   await app.goTo('Inbox');

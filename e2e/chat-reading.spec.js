@@ -7,18 +7,13 @@ import {
   quietMoment,
   READ_MESSAGES,
   send,
-  setVisibility,
   test,
 } from './support/chat.js';
 import { OFFLINE_READY, shellIsCached } from './support/helpers.js';
 
 const topOf = async (locator) => Math.round((await locator.boundingBox()).y);
 
-const scrollUpTo = (app, text) =>
-  expect(async () => {
-    await app.scrollBy(-600);
-    await expect(app.text(text)).toBeInViewport({ timeout: 150 });
-  }).toPass({ intervals: [0], timeout: 60_000 });
+const scrollUpTo = (app, text) => app.scrollTo(app.text(text), -600);
 
 /** Gives the chat a past that the borrower has already read. */
 async function alreadyRead(chat, borrower, count) {
@@ -60,6 +55,7 @@ test('a failed catch-up is shown, leaves what it missed unread, and is retried b
   app.line.restore();
   app.line.drop(READ_MESSAGES, { times: Infinity });
   await app.sees('Some messages may be missing.');
+  await app.isListening();
   await quietMoment(app);
   await chat.lenderSays('After');
   await app.sees('After');
@@ -93,12 +89,12 @@ test('a message stays unread while the app is in the background', async ({
 }) => {
   const app = await open(borrower, chat.path);
   await app.sees('No messages yet');
-  await setVisibility(app, 'hidden');
+  await app.becomes('hidden');
   await chat.lenderSays('Are you there?');
   await app.sees('Are you there?');
   await quietMoment(app);
   expect(await chat.unread()).toBe(1);
-  await setVisibility(app, 'visible');
+  await app.becomes('visible');
   await expect.poll(chat.unread).toBe(0);
 });
 
@@ -184,7 +180,8 @@ test('recent messages are readable offline, even of a chat never opened, until t
   await shellIsCached(app.page);
   await app.stored('blue gate');
   await chat.lenderSays('Ring twice');
-  await app.stored('Ring twice');
+  await app.stored('Ring twice', 'persist:threads');
+  await app.stored('lastMessage', 'persist:cache');
   await quietMoment(app);
 
   app.line.cut();

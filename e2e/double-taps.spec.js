@@ -1,6 +1,7 @@
 import { HOUR } from '@nearlend/rules/time';
 import { publish, rental } from '../testing/factories.js';
 import { expect, test } from './support/fixtures.js';
+import { dayAhead } from './support/helpers.js';
 import { doubleTap, doubleTapOnto } from './support/taps.js';
 
 test('a double tap on Approve only approves', async ({
@@ -76,11 +77,12 @@ test('quick taps on a control that stays what it is all count', async ({
   const item = await publish(lender, place);
   const app = await open(borrower, `/items/${item.id}/request`);
   await doubleTap(app.button('Next month'), 100);
-  const now = new Date();
+  // The form opens on tomorrow, which may be in the next month.
+  const first = new Date(dayAhead(1));
   await app.sees(
-    new Date(now.getUTCFullYear(), now.getUTCMonth() + 2).toLocaleDateString(
-      'en-US',
-      { month: 'long', year: 'numeric' },
-    ),
+    new Date(
+      first.getUTCFullYear(),
+      first.getUTCMonth() + 2,
+    ).toLocaleDateString('en-US', { month: 'long', year: 'numeric' }),
   );
 });

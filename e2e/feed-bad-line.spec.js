@@ -1,11 +1,6 @@
 import { Category } from '@nearlend/rules/vocabulary';
 import { newMember, publish } from '../testing/factories.js';
-import {
-  FEED_CALL,
-  leaveAndReturn,
-  moveDevice,
-  publishRow,
-} from './support/feed.js';
+import { FEED_CALL, moveDevice, publishRow } from './support/feed.js';
 import { expect, test } from './support/fixtures.js';
 import { north } from './support/helpers.js';
 
@@ -124,7 +119,7 @@ test.describe('the cached feed', () => {
     await app.page.goto('/');
     await app.stored(`${place.lat}.00297`);
 
-    await expect(app.cards).toHaveCount(1, { timeout: 3000 });
+    await expect(app.cards).toHaveCount(1);
     await app.seesNo(/^Offline$|That is everything/);
     release();
     await app.seesCards(['Seen drill', 'Newer drill']);
@@ -171,16 +166,21 @@ for (const [list, path, call, first, twentieth, last] of [
     const thing = (app, number) =>
       app.text(new RegExp(`^Thing ${number}$`)).last();
 
-    test('loads after a reconnect at the end of the list', async ({
-      open,
-      place,
-      lender,
-    }) => {
+    async function openFirstPage({ open, place, lender }) {
       await publishRow(lender, place, 25);
       const app = await open(lender, path);
       await expect(
         app.role('link', new RegExp(`Thing ${first}\\b`)),
       ).toBeVisible();
+      return app;
+    }
+
+    test('loads after a reconnect at the end of the list', async ({
+      open,
+      place,
+      lender,
+    }) => {
+      const app = await openFirstPage({ open, place, lender });
       loseServer(app);
       await app.scrollTo(app.text('Reconnect to see more.'));
       await reconnect(app);
@@ -193,11 +193,7 @@ for (const [list, path, call, first, twentieth, last] of [
       place,
       lender,
     }) => {
-      await publishRow(lender, place, 25);
-      const app = await open(lender, path);
-      await expect(
-        app.role('link', new RegExp(`Thing ${first}\\b`)),
-      ).toBeVisible();
+      const app = await openFirstPage({ open, place, lender });
       await app.page.context().setOffline(true);
       await app.sees(/^Offline$/);
       const release = app.line.hold(call);
@@ -224,11 +220,11 @@ test('a return to the app brings fresh lists, and a new position', async ({
   await app.seesCards(['By home']);
 
   await publish(lender, { title: 'Newer', ...north(place, 1) });
-  await leaveAndReturn(app);
+  await app.becomes('hidden', 'visible');
   await app.seesCards(['By home', 'Newer']);
 
   await moveDevice(app, away);
-  await leaveAndReturn(app);
+  await app.becomes('hidden', 'visible');
   await app.seesCards(['Far away']);
   await app.sees('My location');
 });

@@ -35,17 +35,13 @@ test('a long unbroken word pushes nothing off any screen, or off a toast', async
   });
   const app = await open(lender);
   await app.sees('$20');
-  await expect
-    .poll(() => app.line.delivered('GET /socket.io/'))
-    .not.toEqual([]);
+  await app.isListening();
   expect.soft(await overflowing(app), 'the feed').toEqual([]);
 
   await app.goTo('My items');
   await app.sees('Pause');
   const booking = await request(borrower, item, { message: longWord(200) });
-  await expect
-    .soft(app.button('Open'))
-    .toBeInViewport({ ratio: 1, timeout: 5000 });
+  await expect.soft(app.button('Open')).toBeInViewport({ ratio: 1 });
   expect.soft(await overflowing(app), 'the toast').toEqual([]);
 
   await lender.post(`/api/bookings/${booking.id}/approve`);

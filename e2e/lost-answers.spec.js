@@ -122,6 +122,7 @@ test('a review whose answer is lost is posted, and the other party’s rating sh
   const profile = await open(lender, '/profile');
   await profile.sees(/^New$/);
   await profile.goTo('Bookings');
+  await profile.isListening();
   const app = await open(borrower, `/bookings/${booking.id}/review`);
   await app.choose('4 stars');
   app.line.loseAnswer(/^POST .*reviews/, { thenCut: true });
@@ -217,6 +218,7 @@ test('an error does not show on the next booking opened from a toast', async ({
   await app.tap('Approve');
   await app.sees(REFUSALS.SERVER_FAULT.message);
   await app.stored(other.id);
+  await app.isListening();
   await act(borrower, other, 'cancel');
   await app.tap('Open');
   await app.sees(/^Kayak$/);

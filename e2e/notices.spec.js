@@ -1,5 +1,5 @@
 import { act, publish, request } from '../testing/factories.js';
-import { quietMoment, setVisibility } from './support/chat.js';
+import { quietMoment } from './support/chat.js';
 import { expect, test } from './support/fixtures.js';
 import { OFFLINE_READY, shellIsCached } from './support/helpers.js';
 
@@ -42,7 +42,7 @@ test('notices count as seen only once scrolled to, and all of them are marked ne
     await app.scrollBy(400);
     await expect.poll(unseenBy(lender), { timeout: 700 }).toBe(0);
     await expect(oldest).toBeInViewport({ timeout: 150 });
-  }).toPass({ intervals: [0], timeout: 60_000 });
+  }).toPass({ intervals: [0], timeout: 120_000 });
   await quietMoment(app);
   await expect(oldest).toContainText('New');
   expect(unseenBelow).toBeGreaterThan(12);
@@ -81,12 +81,12 @@ for (const [screen, show] of Object.entries({
     const app = await open(lender);
     await show(app, booking);
     await expect.poll(unseenBy(lender)).toBe(0);
-    await setVisibility(app, 'hidden');
+    await app.becomes('hidden');
     await act(borrower, booking, 'cancel');
     await app.sees(/cancelled/i);
     await quietMoment(app);
     expect(await unseenBy(lender)()).toBe(1);
-    await setVisibility(app, 'visible');
+    await app.becomes('visible');
     await expect.poll(unseenBy(lender)).toBe(0);
   });
 }

@@ -144,7 +144,7 @@ test('an open booking says that a refund is on its way, and then that it has mov
   const { booking } = await rental({ lender, borrower }, 'approved');
   const app = await open(borrower, pathOf(booking));
   await app.sees('The card has been charged.');
-  await expect.poll(() => app.line.delivered('GET /socket.io/').length).toBe(1);
+  await app.isListening();
   const moveMoney = await disguise(app.page, booking, () => ({
     payment: { ...booking.payment, pending: { refund: 6900 } },
   }));

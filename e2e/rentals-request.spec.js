@@ -124,6 +124,7 @@ for (const party of ['borrower', 'lender']) {
     await app.tap('Next month');
     const crossedOut = app.role('img', /, unavailable$/);
     await expect(crossedOut).toHaveCount(1);
+    await app.isListening();
 
     if (party === 'lender') await act(lender, booking, 'cancel');
     else {

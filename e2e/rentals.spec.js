@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { HOUR } from '@nearlend/rules/time';
 import { publish, rental } from '../testing/factories.js';
-import { expect, test } from './support/fixtures.js';
+import { bubbles, expect, sent, test } from './support/chat.js';
 import { dayAhead } from './support/helpers.js';
 
 test('the request form spells out the units, and shows a decline and a changed price without charging', async ({
@@ -78,18 +77,10 @@ test('a lender sees bookings by status, a failed capture, and can deny', async (
 
 test('news that came while the app was closed waits in the Inbox', async ({
   open,
-  lender,
   borrower,
+  chat,
 }) => {
-  const { booking } = await rental({ lender, borrower }, 'approved');
-  const socket = await lender.connect();
-  for (const body of ['Hello', 'Still there?'])
-    await socket.emitWithAck('message:send', {
-      chatId: booking.id,
-      clientId: randomUUID(),
-      body,
-    });
-  socket.close();
+  await chat.lenderSays('Hello', 'Still there?');
 
   const app = await open(borrower);
   await app.role('tab', 'Inbox, 3 unread').click();
@@ -114,6 +105,7 @@ test('a chat catches up after a dropped connection and an expired token, each me
   await app.fill({ Message: 'One' });
   await app.tap('Send');
   await expect(app.field('Message')).toHaveValue('');
+  await expect(bubbles(app)).toHaveText([sent('One')]);
 
   await app.page.context().setOffline(true);
   await expect(app.button('Send')).toBeDisabled();
@@ -134,11 +126,7 @@ test('a chat catches up after a dropped connection and an expired token, each me
   socket.close();
 
   await app.page.context().setOffline(false);
-  await expect(app.page.getByTestId('message')).toHaveText([
-    /^Three/,
-    /^Two/,
-    /^One/,
-  ]);
+  await expect(bubbles(app)).toHaveText([/^Three/, /^Two/, /^One/]);
 });
 
 test('the console marks escalated and overdue claims, and is closed to members', async ({

@@ -3,7 +3,7 @@ import { publish } from '../testing/factories.js';
 import { expect, test } from './support/fixtures.js';
 import { dayName, holdCalls, nextMonth, wholeDay } from './support/helpers.js';
 
-const ITEMS = [
+const items = () => [
   { title: 'Dear drill', price: 5000 },
   { title: 'Hourly drill', price: 300, priceUnit: 'hour' },
   {
@@ -16,7 +16,7 @@ const ITEMS = [
 ];
 
 test.beforeEach(async ({ place, lender }) => {
-  for (const [index, item] of ITEMS.entries())
+  for (const [index, item] of items().entries())
     await publish(lender, { ...item, ...travel(place, index + 1, 0) });
 });
 

@@ -1,16 +1,6 @@
 import { rental, upload } from '../testing/factories.js';
-import { expect, test } from './support/fixtures.js';
+import { expect, test } from './support/chat.js';
 import { OFFLINE_READY, shellIsCached } from './support/helpers.js';
-
-async function signOut(app) {
-  await app.goTo('Profile');
-  await app.tap('Sign out');
-  await app
-    .role('dialog', 'Sign out?')
-    .getByRole('button', { name: 'Sign out' })
-    .click();
-  await expect(app.button('Sign in')).toBeVisible();
-}
 
 const endSignIn = (member) => member.call('DELETE', '/api/sessions/current');
 const pathOf = (app) => new URL(app.page.url()).pathname;
@@ -27,7 +17,7 @@ test('the next member does not get the owner’s view of an item', async ({
   await app.follow(item.title);
   await expect(app.button('Edit')).toBeVisible();
   await app.tap('Back');
-  await signOut(app);
+  await app.signOut();
 
   await app.signIn(borrower.email);
   await app.goTo('Bookings');
@@ -93,16 +83,12 @@ test('a chat photo does not stay in the browser’s cache', async ({
   open,
   lender,
   borrower,
+  chat,
 }) => {
-  const { booking } = await rental({ lender, borrower }, 'approved');
-  const socket = await lender.connect();
-  await socket.emitWithAck('message:send', {
-    chatId: booking.chatId,
-    clientId: 'photo',
+  await chat.lenderSays({
     mediaUrl: (await upload(lender, undefined, 'chat')).url,
   });
-  socket.close();
-  const app = await open(borrower, `/bookings/${booking.id}/chat`);
+  const app = await open(borrower, chat.path);
   const photo = app.page.locator('img[src*="private-"]').first();
   await app.imageLoads(photo);
   const url = await photo.getAttribute('src');
@@ -133,7 +119,7 @@ test('signing out offline ends the server’s session on reconnect, even after a
   const app = await open(borrower, '/profile', OFFLINE_READY);
   await shellIsCached(app.page);
   app.line.cut();
-  await signOut(app);
+  await app.signOut();
   await expect.poll(() => storageOf(app)).not.toContain('Sample borrower');
   for (const token of [sessionToken, refreshToken])
     expect(await storageOf(app)).not.toContain(token);
@@ -154,9 +140,8 @@ test('a chosen sign-out never says that the sign-in has ended, and takes the oth
 }) => {
   const app = await open(borrower, '/profile');
   await app.sees('Sample borrower');
-  await expect
-    .poll(() => app.line.delivered('GET /socket.io/'))
-    .toHaveLength(1);
+  await app.isListening();
+  expect(app.line.delivered('GET /socket.io/')).toHaveLength(1);
   await app.page.evaluate(() =>
     new MutationObserver(() => {
       window.saidEnded ||= document.body.textContent.includes('has ended');
@@ -169,7 +154,7 @@ test('a chosen sign-out never says that the sign-in has ended, and takes the oth
   await expect(otherTab.getByText('Sample borrower')).toBeVisible();
 
   app.line.holdAnswers(/sessions\/(current|end)/);
-  await signOut(app);
+  await app.signOut();
   expect(await app.page.evaluate(() => window.saidEnded)).toBe(false);
   await expect(otherTab.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });

@@ -14,6 +14,13 @@ const pathOf = (item) => `/api/items/${item.id}`;
 const fieldsSent = (app) =>
   app.line.delivered(/^PATCH/).map(({ body }) => Object.keys(body).sort());
 
+async function editLadder(open, lender) {
+  const item = await publish(lender, { title: 'Ladder' });
+  const app = await open(lender, '/my-items');
+  await app.tap('Edit Ladder');
+  return { app, item };
+}
+
 test.describe('an edit', () => {
   test('made right after another, on a slow line, undoes none of it', async ({
     open,
@@ -99,9 +106,7 @@ test.describe('an edit', () => {
     open,
     lender,
   }) => {
-    await publish(lender, { title: 'Ladder' });
-    const app = await open(lender, '/my-items');
-    await app.tap('Edit Ladder');
+    const { app } = await editLadder(open, lender);
     await app.fill({ Title: 'Steps' });
     await app.sees(/^Not saved$/);
     await app.tap('Close');
@@ -118,9 +123,7 @@ test.describe('an edit', () => {
     open,
     lender,
   }) => {
-    const item = await publish(lender, { title: 'Ladder' });
-    const app = await open(lender, '/my-items');
-    await app.tap('Edit Ladder');
+    const { app, item } = await editLadder(open, lender);
     await app.addPhotos(['tall.jpg']);
     await app.fill({ Title: 'Steps' });
     app.line.holdAnswers(/^PATCH/);
@@ -147,9 +150,7 @@ test.describe('an edit', () => {
     open,
     lender,
   }) => {
-    const item = await publish(lender, { title: 'Ladder' });
-    const app = await open(lender, '/my-items');
-    await app.tap('Edit Ladder');
+    const { app, item } = await editLadder(open, lender);
     await app.fill({ Title: 'Steps' });
     const release = app.line.holdAnswers(/^PATCH/);
     await app.tap('Save');

@@ -1,8 +1,8 @@
 import { distanceKm } from '@nearlend/rules/geography';
 import { newLender, publish } from '../testing/factories.js';
 import { expect, test } from './support/fixtures.js';
-import { dayName, nextMonth, ownItems } from './support/helpers.js';
-import { fillBasics, publishForm } from './support/listing.js';
+import { nextMonth, ownItems } from './support/helpers.js';
+import { calendarDay, fillBasics, publishForm } from './support/listing.js';
 
 const SUGGESTION = 'GET /api/category-suggestion';
 
@@ -206,11 +206,8 @@ test.describe('the form', () => {
     const app = await open(lender, '/upload', { timezoneId: 'Asia/Kolkata' });
     await fillBasics(app);
     await app.tap(/^Blocked days/);
-    // The device may already be in the next month.
-    const wanted = (day) => app.role('checkbox', dayName(nextMonth(day)));
-    await expect(app.button('Next month')).toBeVisible();
-    if (!(await wanted(10).isVisible())) await app.tap('Next month');
-    for (const day of [10, 11]) await wanted(day).click();
+    for (const day of [10, 11])
+      await (await calendarDay(app, nextMonth(day))).click();
     for (
       let month = 0;
       month < 13 && (await app.button('Next month').isEnabled());

@@ -119,12 +119,7 @@ test.describe('a Publish that waits for a photo', () => {
   }) => {
     const next = await newLender(server, profileAt('Sample neighbour', place));
     const app = await publishAndClose(open, lender);
-    await app.goTo('Profile');
-    await app.tap('Sign out');
-    await app
-      .role('dialog', 'Sign out?')
-      .getByRole('button', { name: 'Sign out' })
-      .click();
+    await app.signOut();
     await app.signIn(next.email);
     await app.goTo('My items');
     app.line.restore();

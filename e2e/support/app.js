@@ -61,17 +61,26 @@ export class App {
 
   seesCards = (titles) => expect.poll(() => this.cardTitles()).toEqual(titles);
 
+  /** Resolves once the page has drawn what came into view, so that a busy machine cannot scroll past it. */
   async scrollBy(pixels) {
     await this.page.mouse.move(195, 420);
     await this.page.mouse.wheel(0, pixels);
+    await this.page.evaluate(async () => {
+      for (const next of [
+        requestAnimationFrame,
+        requestAnimationFrame,
+        requestIdleCallback,
+      ])
+        await new Promise((resolve) => next(resolve, { timeout: 1000 }));
+    });
   }
 
-  /** Scrolls down until `locator` is on the screen. */
-  scrollTo(locator) {
+  /** Scrolls down, or with a negative step up, until `locator` is on the screen. */
+  scrollTo(locator, step = 700) {
     return expect(async () => {
-      await this.scrollBy(700);
+      await this.scrollBy(step);
       await expect(locator).toBeInViewport({ timeout: 150 });
-    }).toPass({ intervals: [0], timeout: 60_000 });
+    }).toPass({ intervals: [0], timeout: 120_000 });
   }
 
   /** `files` are names of test photos, or `{ name, mimeType, buffer }`. */
@@ -92,6 +101,15 @@ export class App {
   async signIn(email, password = PASSWORD) {
     await this.fill({ Email: email, Password: password });
     await this.tap('Sign in');
+  }
+
+  async signOut() {
+    await this.goTo('Profile');
+    await this.tap('Sign out');
+    await this.role('dialog', 'Sign out?')
+      .getByRole('button', { name: 'Sign out' })
+      .click();
+    await expect(this.button('Sign in')).toBeVisible();
   }
 
   async signUp(email, name) {
@@ -121,12 +139,31 @@ export class App {
     await this.choose(card);
   }
 
-  /** Resolves once the device's storage holds `text`, so that a reload will find it. */
-  stored = (text) =>
+  /** Resolves once the device's storage, or one `row` of it, holds `text`, so that a reload will find it. */
+  stored = (text, row) =>
     this.page.waitForFunction(
-      (wanted) => JSON.stringify(localStorage).includes(wanted),
-      text,
+      ([wanted, key]) =>
+        (key ? localStorage[key] : JSON.stringify(localStorage))?.includes(
+          wanted,
+        ),
+      [text, row],
     );
+
+  /** Resolves once the server can reach the app. News from before then brings no toast. */
+  isListening = () =>
+    expect.poll(() => this.line.sockets.size).toBeGreaterThan(0);
+
+  /** Each state is 'hidden' or 'visible'. A headless page is never hidden by itself. */
+  becomes = (...states) =>
+    this.page.evaluate((values) => {
+      for (const value of values) {
+        Object.defineProperty(document, 'visibilityState', {
+          value,
+          configurable: true,
+        });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }
+    }, states);
 
   keptPhotoCount() {
     return this.page.evaluate(async () => {

@@ -51,17 +51,8 @@ export async function send(app, body) {
   await app.tap('Send');
 }
 
-/** `state` is 'hidden' or 'visible'. A headless page is never hidden by itself. */
-export const setVisibility = (app, state) =>
-  app.page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', {
-      value,
-      configurable: true,
-    });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, state);
-
-/** Long enough for a call that should not be made to have reached the server. */
-export const quietMoment = (app) => app.page.waitForTimeout(1200);
+/** Long enough for a call that should not be made to have reached the server. The page times it, so its own timers come first. */
+export const quietMoment = (app) =>
+  app.page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 1200)));
 
 export { expect };

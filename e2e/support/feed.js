@@ -19,14 +19,3 @@ export const moveDevice = (app, point, accuracy) =>
     .setGeolocation(
       point && { latitude: point.lat, longitude: point.lng, accuracy },
     );
-
-export const leaveAndReturn = (app) =>
-  app.page.evaluate(() => {
-    for (const value of ['hidden', 'visible']) {
-      Object.defineProperty(document, 'visibilityState', {
-        value,
-        configurable: true,
-      });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }
-  });

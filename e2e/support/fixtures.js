@@ -1,4 +1,6 @@
 import { rm } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY, MINUTE } from '@nearlend/rules/time';
 import { test as base, expect } from '@playwright/test';
 import { signInBrowser } from '../../testing/browser.js';
 import { copyEmptyInstallation } from '../../testing/empty-installation.js';
@@ -38,6 +40,16 @@ let placesUsed = 0;
 // Playwright reads a fixture's needs from its first parameter, so an empty one must be written out.
 /* eslint-disable no-empty-pattern */
 export const test = base.extend({
+  /** Tests work out days from today's date, so none starts in the last minutes of a day. */
+  sameDay: [
+    async ({}, use) => {
+      const untilMidnight = DAY - (Date.now() % DAY);
+      if (untilMidnight < 3 * MINUTE) await sleep(untilMidnight + 1000);
+      await use();
+    },
+    { auto: true },
+  ],
+
   sharedServer: [({}, use) => withServer(use), { scope: 'worker' }],
   /** For one test alone, with nothing that others have left. */
   ownServer: ({}, use) => withServer(use),

@@ -24,6 +24,8 @@ export class Line {
   #delivered = [];
   #open = new Set();
   isCut = false;
+  /** The sockets that the server has accepted, and that are still open. */
+  sockets = new Set();
 
   /** Takes `ms` each way, until the returned function is called. */
   delay(ms, pattern = EVERYTHING) {

@@ -6,6 +6,7 @@ import { Leg } from './line.js';
 
 // Socket.IO's frames: 42 is an event and 43 an acknowledgement, and the number after pairs them.
 const FRAME = /^4([23])(\d*)(\[.*)$/s;
+const ACCEPTED = '40';
 
 // Chromium silently repeats a call whose connection closes before any answer, so this one breaks off midway.
 const BROKEN_ANSWER = 'HTTP/1.1 502 Bad Gateway\r\nContent-Length: 1\r\n\r\n';
@@ -66,6 +67,11 @@ function joinSockets(line, app, server) {
     asked.set(id, call);
     return line.carries(call, Leg.OUT);
   };
+  server.on(
+    'message',
+    (frame) => String(frame).startsWith(ACCEPTED) && line.sockets.add(server),
+  );
+  server.on('close', () => line.sockets.delete(server));
   relayFrames(app, server, crossesAs('EMIT'));
   relayFrames(server, app, crossesAs('PUSH'));
 }
