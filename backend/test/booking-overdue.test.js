@@ -2,27 +2,20 @@ import { DAY, HOUR } from '@nearlend/rules/time';
 import {
   act,
   LONDON,
-  newLender,
-  newMember,
   period,
   rental,
   request,
   requestFields,
 } from '../../testing/factories.js';
 import { later, newsFor, readAs, tryAct } from './support/booking-steps.js';
+import { startWithCast } from './support/cast.js';
 import { expectBooksToBalance } from './support/expect-books.js';
-import { refused, startServer } from './support/test-server.js';
+import { refused } from './support/test-server.js';
 
 let server, agent, pair, lender, borrower, neighbour;
 beforeAll(async () => {
-  server = await startServer();
-  [agent, lender, borrower, neighbour] = await Promise.all([
-    server.newAgent(),
-    newLender(server),
-    newMember(server),
-    newMember(server),
-  ]);
-  pair = { lender, borrower };
+  ({ server, agent, pair, lender, borrower, neighbour } =
+    await startWithCast());
 });
 afterEach(() => expectBooksToBalance(server));
 

@@ -10,7 +10,7 @@ import {
   requestFields,
   upload,
 } from '../../testing/factories.js';
-import { tryAct } from './support/booking-steps.js';
+import { later, tryAct } from './support/booking-steps.js';
 import { expectBooksToBalance } from './support/expect-books.js';
 import { refused, startServer } from './support/test-server.js';
 
@@ -30,7 +30,7 @@ const tryRequest = (item, options, member = borrower) =>
 const read = (booking) => borrower.get(`/api/bookings/${booking.id}`);
 const stored = ({ id }) => server.db.booking.findUnique({ where: { id } });
 const moveTo = (instant, offset = 0) =>
-  server.clock.moveTo(new Date(instant).getTime() + offset);
+  server.clock.moveTo(later(instant, offset));
 
 describe('requesting', () => {
   test('authorizes the computed total', async () => {

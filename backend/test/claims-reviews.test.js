@@ -8,6 +8,7 @@ import {
   request,
   upload,
 } from '../../testing/factories.js';
+import { later } from './support/booking-steps.js';
 import {
   refused,
   startServer,
@@ -28,8 +29,7 @@ beforeEach(async () => {
   pair = { lender, borrower };
 });
 
-const after = (instant, offset) =>
-  new Date(new Date(instant).getTime() + offset).toISOString();
+const after = (instant, offset) => later(instant, offset).toISOString();
 
 describe('claims', () => {
   const file = (member, booking, type = 'damaged', fields) =>

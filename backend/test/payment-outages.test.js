@@ -1,8 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@nearlend/rules/time';
 import {
   act,
-  newLender,
-  newMember,
   publish,
   rental,
   request,
@@ -11,19 +9,14 @@ import {
 import { waitFor } from '../../testing/wait-for.js';
 import { TimersService } from '../src/jobs/timers.service.js';
 import { newsFor, readAs, tryAct } from './support/booking-steps.js';
+import { startWithCast } from './support/cast.js';
 import { expectBooksToBalance } from './support/expect-books.js';
-import { refused, startServer } from './support/test-server.js';
+import { refused } from './support/test-server.js';
 
 let server, agent, pair, lender, borrower, neighbour, calls;
 beforeAll(async () => {
-  server = await startServer();
-  [agent, lender, borrower, neighbour] = await Promise.all([
-    server.newAgent(),
-    newLender(server),
-    newMember(server),
-    newMember(server),
-  ]);
-  pair = { lender, borrower };
+  ({ server, agent, pair, lender, borrower, neighbour } =
+    await startWithCast());
 });
 afterEach(async () => {
   server.provider.recover();

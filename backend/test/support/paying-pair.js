@@ -1,7 +1,6 @@
 import { MINUTE } from '@nearlend/rules/time';
-import { newLender, newMember } from '../../../testing/factories.js';
+import { startWithCast } from './cast.js';
 import { expectBooksToBalance } from './expect-books.js';
-import { startServer } from './test-server.js';
 
 /** Mends the provider, and lets the timers finish what it missed. */
 export async function retryPayments(server) {
@@ -10,16 +9,13 @@ export async function retryPayments(server) {
   await server.runTimers();
 }
 
-/** Hands `use` the file's `{ server, lender, borrower, pair }`. After each test, a retry must leave the books balanced. */
+/** Hands `use` the file's server and members. After each test, a retry must leave the books balanced. */
 export function withPayingPair(use) {
   let server;
   beforeAll(async () => {
-    server = await startServer();
-    const pair = {
-      lender: await newLender(server),
-      borrower: await newMember(server),
-    };
-    use({ server, pair, ...pair });
+    const cast = await startWithCast();
+    ({ server } = cast);
+    use(cast);
   });
   afterEach(async () => {
     await retryPayments(server);
