@@ -17,12 +17,13 @@ const TOOL_ENV = {
 export const launch = (
   command,
   args,
-  { cwd = '.', env, stdio = 'inherit' } = {},
+  { cwd = '.', env, stdio = 'inherit', detached = false } = {},
 ) =>
   spawn(command, args, {
     cwd: join(ROOT, cwd),
     env: { ...process.env, ...TOOL_ENV, ...env },
     stdio,
+    detached,
   });
 
 /** Runs a tool to its end, and exits if it fails. With `quiet`, its output shows only then. */
