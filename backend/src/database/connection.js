@@ -42,6 +42,14 @@ export class WatchedConnection extends pg.Client {
     if (changed) await this.query(terms.sql);
   }
 
+  /** Statements that are sent in one go share one write to the socket. */
+  query(...args) {
+    const { stream } = this.connection;
+    stream.cork();
+    queueMicrotask(() => stream.uncork());
+    return super.query(...args);
+  }
+
   /** Plain SQL, planned once. The text must come from a fixed set. */
   prepared(text, values) {
     const names = this.#statementNames;
