@@ -11,7 +11,8 @@ const FOR_BREVITY = 1;
 
 const STEPS = { partial: 16, full: 6 };
 // These bound the items that a long search has to grade, and the work for each.
-export const MOST_DECIDING = 4;
+const RAREST_DECIDING = 4;
+export const MOST_DECIDING = 8;
 const SHARERS = { always: 2000, share: 0.1 };
 const MOST_TESTS = 24;
 // As if each word had been seen this often more, so that the rarest do not outweigh all others.
@@ -130,14 +131,20 @@ function sharableIn(terms) {
   ).sort((a, b) => b.weight - a.weight);
 }
 
-/** How many of them do. Words that a large part of all items have tell nothing. */
-function decidingCount(sharable, itemCount) {
+/** The places of those that do: the rarest, and the thing asked for. Words that a large part of all items have tell nothing. */
+function decidingIn(terms, itemCount) {
   const most = Math.max(SHARERS.always, SHARERS.share * itemCount);
   let sharers = 0;
-  const { length } = sharable.filter(
-    ({ shared }) => (sharers += shared?.count ?? 0) <= most,
-  );
-  return clamp(length, 1, MOST_DECIDING);
+  const decides = ({ shared, isMain }, rank) => {
+    const count = shared?.count ?? 0;
+    sharers += count;
+    if (rank === 0 || (isMain && count <= most)) return true;
+    return rank < RAREST_DECIDING && sharers <= most;
+  };
+  return sharableIn(terms)
+    .filter(decides)
+    .slice(0, MOST_DECIDING)
+    .map((term) => terms.indexOf(term));
 }
 
 /** A ranking with one grade, for the items that meet all of `parts`. */
@@ -164,11 +171,10 @@ export function rankingOf({ terms: matches, pairs, brief }, itemCount, given) {
     points: FOR_PAIR * sum(of.map((at) => weights[at])),
   }));
   const full = fullBand(terms, forPairs);
-  const sharable = sharableIn(terms);
-  const deciding = given?.deciding ?? decidingCount(sharable, itemCount);
+  const deciding = given?.deciding ?? decidingIn(terms, itemCount);
   const partial = partialBand(
     terms,
-    sharable.filter(({ isMain }, rank) => isMain || rank < deciding),
+    terms.filter((term, at) => deciding.includes(at)),
     forPairs,
     brief,
   );

@@ -45,7 +45,7 @@ export async function readSearch(database, vocabulary, search, reading) {
           .filter(({ needed }) => needed)
           .map((term) => hasTermFrom(MENTION, term, rows, itemCount)),
       );
-  const { weights = [], deciding = 0 } = ranking;
+  const { weights = [], deciding = [] } = ranking;
   return {
     crowding,
     ranking,

@@ -49,7 +49,10 @@ const reading = nullable(
       }),
       { max: MOST_DOUBTFUL * MOST_GUESSES, error: OUT_OF_RANGE },
     ),
-    deciding: integer(0, MOST_DECIDING, OUT_OF_RANGE),
+    deciding: listOf(integer(0, LONGEST_READING, OUT_OF_RANGE), {
+      max: MOST_DECIDING,
+      error: OUT_OF_RANGE,
+    }),
     weights: listOf(integer(0, MAX_WEIGHT, OUT_OF_RANGE), {
       max: LONGEST_READING,
       error: OUT_OF_RANGE,
