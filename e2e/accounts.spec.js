@@ -56,16 +56,21 @@ test('calls that meet an expired token share one refresh', async ({
 }) => {
   const app = await open(borrower);
   await app.sees('No items within');
+  await app.isListening();
+  await app.page.waitForLoadState('networkidle');
+  // Until it is answered, every call has only the expired token.
+  const refresh = app.line.hold('POST /api/sessions/refresh');
   await server.clock.moveTo(Date.now() + HOUR);
   const answers = [];
   app.page.on('response', (response) =>
     answers.push(`${response.status()} ${new URL(response.url()).pathname}`),
   );
-  await app.page.reload();
+  await app.becomes('hidden', 'visible');
+  await expect
+    .poll(() => answers.filter((answer) => answer.startsWith('401')).length)
+    .toBeGreaterThanOrEqual(5);
+  refresh();
   await expect.poll(() => answers).toContain('200 /api/items');
-  expect(
-    answers.filter((answer) => answer.startsWith('401')).length,
-  ).toBeGreaterThanOrEqual(5);
   expect(answers.filter((answer) => answer.endsWith('/refresh'))).toEqual([
     '200 /api/sessions/refresh',
   ]);
