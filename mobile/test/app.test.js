@@ -11,6 +11,7 @@ import {
   press,
   pressText,
   sees,
+  seesButton,
   settle,
   startApp,
 } from './support/signed-in-app';
@@ -42,7 +43,7 @@ test('signing in keeps the tokens in secure storage, and loads the feed from the
     baseURL: 'http://computer.test:4000/api',
     headers: { Authorization: 'Bearer first' },
   });
-  sees('My location · 25 km');
+  seesButton('My location · 25 km');
 });
 
 test('the pin picker has a map, except in an Android build with no key', async () => {

@@ -9,6 +9,7 @@ import {
   press,
   pressText,
   sees,
+  seesButton,
   seesNo,
   startApp,
   wait,
@@ -139,7 +140,7 @@ describe('the feed’s position', () => {
     await startApp();
     await leaveAndReturn();
     expect(phone.settingsDialogs).toBe(0);
-    await pressText('Home area · 25 km');
+    await press('Home area · 25 km');
     await pressText('My location');
     sees(/^Your position is not available/);
     expect(phone.settingsDialogs).toBe(Number(ANDROID));
@@ -165,12 +166,12 @@ describe('the feed’s position', () => {
     expect(
       calls.findLast(({ route }) => route === 'GET /items').params,
     ).toMatchObject(phone.at);
-    sees('My location · 25 km');
+    seesButton('My location · 25 km');
 
     phone.neverAnswers = true;
     await leaveAndReturn();
     await wait(4000);
-    sees('Last place · 25 km');
+    seesButton('Last place · 25 km');
     sees('Sample kayak');
   });
 

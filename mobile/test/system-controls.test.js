@@ -117,7 +117,7 @@ describe('a screen reader', () => {
 
   test('reaches only the topmost sheet or overlay', async () => {
     await startApp();
-    await pressText('My location · 25 km');
+    await press('My location · 25 km');
     expect(['Nearby', 'Done'].map(reaches)).toEqual([false, true]);
     await press('Done');
     expect(reaches('Nearby')).toBe(true);
@@ -138,7 +138,7 @@ describe('a screen reader', () => {
     await startApp();
     act(() => void store.dispatch(toastShown('Link copied')));
     expect(says(/^Link copied/)).toBe(true);
-    await pressText('Home area · 25 km');
+    await press('Home area · 25 km');
     await pressText('My location');
     expect(says(/^Your position is not available/)).toBe(true);
   });

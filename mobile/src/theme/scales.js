@@ -8,22 +8,30 @@ export const RADIUS = {
 
 /** The smallest target for a thumb. */
 export const TOUCH = 44;
+export const FIELD_HEIGHT = 56;
 export const GUTTER = 16;
 
 export const WIDTH = { readable: 640, wide: 1200 };
 
 export const TAB_BAR = { height: 70, margin: 15 };
 
-/** Size, weight and line height. */
+const font = (fontSize, fontWeight, lineHeight) => ({
+  fontFamily: 'System',
+  letterSpacing: 0,
+  fontSize,
+  fontWeight,
+  lineHeight,
+});
+
 export const TYPE = {
-  title: [28, '700', 34],
-  headline: [22, '800', 28],
-  price: [20, '800', 26],
-  heading: [18, '700', 24],
-  strong: [16, '700', 22],
-  body: [16, '400', 23],
-  label: [14, '700', 20],
-  small: [14, '400', 20],
-  caption: [12, '400', 17],
-  tag: [11, '700', 15],
+  title: font(28, '700', 34),
+  headline: font(22, '800', 28),
+  price: font(20, '800', 26),
+  heading: font(18, '700', 24),
+  strong: font(16, '700', 22),
+  body: font(16, '400', 23),
+  label: font(14, '700', 20),
+  small: font(14, '400', 20),
+  caption: font(12, '400', 17),
+  tag: font(11, '700', 15),
 };

@@ -7,14 +7,8 @@ import {
 import { DARK, LIGHT } from './palettes';
 import { TYPE } from './scales';
 
-const SYSTEM_FONT = { fontFamily: 'System', letterSpacing: 0 };
-
-const fonts = Object.fromEntries(
-  Object.entries(TYPE).map(([name, [fontSize, fontWeight, lineHeight]]) => [
-    name,
-    { ...SYSTEM_FONT, fontSize, fontWeight, lineHeight },
-  ]),
-);
+// Paper's buttons and chips read `labelLarge`, and its text inputs `bodyLarge`.
+const fonts = { ...TYPE, labelLarge: TYPE.label, bodyLarge: TYPE.body };
 
 const themeOf = (paper, navigation, palette) => ({
   ...paper,

@@ -42,6 +42,8 @@ export async function fire(element, ...event) {
 export const press = (label) => fire(screen.getByLabelText(label), 'press');
 export const pressText = (text) => fire(screen.getByText(text), 'press');
 export const sees = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+export const seesButton = (name) =>
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 export const seesNo = (text) => expect(screen.queryByText(text)).toBeNull();
 
 /** Draws the whole app for a member who has just signed in. Gives the list of calls made. */

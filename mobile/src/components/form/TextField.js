@@ -1,55 +1,30 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { TextInput, View } from 'react-native';
-import { useColors } from '../../theme';
+import { stylesHook } from '../../theme';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Field } from './Field';
-import { useFieldBox } from './field-box';
+import { TextBox } from './TextBox';
 
-/** `beside` sits next to the box, and `children` under it. */
-export function TextField({
-  ref,
-  name,
-  label,
-  aside,
-  optional,
-  error,
-  hint,
-  prefix,
-  suffix,
-  beside,
-  children,
-  ...input
-}) {
-  const styles = useFieldBox();
-  const colors = useColors();
+/** A `Field` with a `TextBox` in it. `beside` sits next to the box, and `children` under it. */
+export function TextField({ prefix, beside, children, ...props }) {
+  const { name, label, aside, optional, error, hint, ...input } = props;
+  const styles = useStyles();
   const [focused, setFocused] = useState(false);
 
   return (
-    <Field {...{ name, focused, label, aside, optional, error, hint }}>
+    <Field {...{ name, label, aside, optional, error, hint, focused }}>
       <Row wrap align="stretch">
-        <View
-          style={[
-            styles.box,
-            { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-            focused && styles.focused,
-            error && styles.wrong,
-          ]}
-        >
-          {prefix && <Text quiet>{prefix}</Text>}
-          <TextInput
-            ref={ref}
-            aria-label={label}
-            aria-invalid={Boolean(error)}
-            placeholderTextColor={colors.onSurfaceVariant}
-            style={[styles.input, input.multiline && styles.lines]}
-            onFocus={() => setFocused(true)}
-            onBlur={() => setFocused(false)}
-            {...input}
-          />
-          {suffix}
-        </View>
+        <TextBox
+          aria-label={label}
+          wrong={Boolean(error)}
+          prefix={prefix && <Text quiet>{prefix}</Text>}
+          style={styles.box}
+          contentStyle={input.multiline && styles.lines}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          {...input}
+        />
         {beside}
       </Row>
       {children}
@@ -74,3 +49,8 @@ export function FormText({ form, name, ...props }) {
     />
   );
 }
+
+const useStyles = stylesHook(() => ({
+  box: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  lines: { minHeight: 106 },
+}));

@@ -1,27 +1,18 @@
-import { raised, RADIUS, stylesHook } from '../../theme';
+import { FIELD_HEIGHT, RADIUS, raised, stylesHook } from '../../theme';
 
+/** The look of a `TextBox`, for fields that are not typed in. */
 export const useFieldBox = stylesHook((colors) => ({
   box: {
     ...raised(colors, RADIUS.field),
     borderColor: colors.outline,
-    minHeight: 56,
+    minHeight: FIELD_HEIGHT,
     paddingHorizontal: 14,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
   },
-  focused: { borderColor: colors.primary },
   wrong: { borderColor: colors.error },
 
-  input: {
-    flex: 1,
-    alignSelf: 'stretch',
-    minWidth: 0,
-    paddingVertical: 12,
-    fontSize: 16,
-    color: colors.onSurface,
-  },
-  lines: { minHeight: 104, textAlignVertical: 'top' },
   button: {
     flexDirection: 'column',
     alignItems: 'stretch',

@@ -5,7 +5,7 @@ import { Text } from '../ui/Text';
 import { Price } from './Price';
 
 export const PriceWithFees = ({ of }) => (
-  <Stack gap={0} style={{ flex: 1.4 }}>
+  <Stack gap={0}>
     <Price of={of} tone="onSurface" />
     <Text type="caption" quiet>
       {useMoney().short(chargesFor(of.price).total)} with fees and insurance

@@ -1,15 +1,10 @@
-import { raised, RADIUS, stylesHook } from '../../theme';
+/* The button on Feed and the box on Search look like one pill. */
 
 export const SEARCH_PROMPT = 'Search drills, kayaks, tents…';
 
-export const useSearchPill = stylesHook((colors) => ({
-  pill: {
-    ...raised(colors, RADIUS.pill),
-    minHeight: 52,
-    paddingLeft: 18,
-    paddingRight: 4,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-  },
-}));
+export const SEARCH_PILL = {
+  minHeight: 52,
+  paddingLeft: 18,
+  paddingRight: 4,
+  gap: 10,
+};

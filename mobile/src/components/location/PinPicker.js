@@ -6,9 +6,9 @@ import { centred, covering } from '../../theme';
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Icon } from '../ui/Icon';
 import { Overlay } from '../ui/Overlay';
-import { Row } from '../ui/Stack';
 import { Problem, Text } from '../ui/Text';
 import { PlaceMap } from './PlaceMap';
 
@@ -37,12 +37,11 @@ export function PinPicker({ title, note, start, rough, onPick, onClose }) {
   const footer = (
     <>
       <Problem centre>{problem}</Problem>
-      <Row>
+      <ButtonRow gap={8}>
         <Button
           label="Use my position"
           icon="navigate"
           kind="soft"
-          grow
           onPress={goToDevice}
         />
         {home && (
@@ -50,18 +49,17 @@ export function PinPicker({ title, note, start, rough, onPick, onClose }) {
             label="Home area"
             icon="home"
             kind="soft"
-            grow
             onPress={() => goTo(home)}
           />
         )}
-      </Row>
+      </ButtonRow>
       <Text type="small" quiet centre>
         {note}
       </Text>
-      <Row gap={12}>
-        <Button label="Cancel" kind="plain" large grow onPress={onClose} />
-        <Button label="Confirm" grow={2} onPress={confirm} />
-      </Row>
+      <ButtonRow shares={[1, 2]}>
+        <Button label="Cancel" kind="plain" large onPress={onClose} />
+        <Button label="Confirm" onPress={confirm} />
+      </ButtonRow>
     </>
   );
 

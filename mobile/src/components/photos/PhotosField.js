@@ -5,6 +5,7 @@ import { PhotoSource } from '../../services/photos/pick-photos';
 import { WIDTH } from '../../theme';
 import { Field } from '../form/Field';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Photo } from '../ui/Photo';
 import { Sheet } from '../ui/Sheet';
 import { Row } from '../ui/Stack';
@@ -32,12 +33,11 @@ function PhotoSheet({ list, index, hasCover, onClose }) {
           style={{ height: 220 }}
         />
       )}
-      <Row>
+      <ButtonRow gap={8}>
         <Button
           label="Move earlier"
           icon="arrow-back"
           kind="plain"
-          grow
           disabled={index === 0}
           onPress={moveTo(index - 1)}
         />
@@ -45,18 +45,16 @@ function PhotoSheet({ list, index, hasCover, onClose }) {
           label="Move later"
           icon="arrow-forward"
           kind="plain"
-          grow
           disabled={index === list.photos.length - 1}
           onPress={moveTo(index + 1)}
         />
-      </Row>
-      <Row>
+      </ButtonRow>
+      <ButtonRow gap={8}>
         {hasCover && (
           <Button
             label="Make cover"
             icon="star"
             kind="soft"
-            grow
             disabled={index === 0}
             onPress={moveTo(0)}
           />
@@ -65,10 +63,9 @@ function PhotoSheet({ list, index, hasCover, onClose }) {
           label="Remove"
           icon="trash"
           kind="danger"
-          grow
           onPress={andClose(() => list.remove(key))}
         />
-      </Row>
+      </ButtonRow>
     </Sheet>
   );
 }

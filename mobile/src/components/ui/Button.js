@@ -1,13 +1,27 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import {
+  Button as PaperButton,
+  IconButton as PaperIconButton,
+} from 'react-native-paper';
 import { RECONNECT_TO_CONTINUE } from '../../api/events';
 import { useAction } from '../../hooks/useAction';
-import { centred, covering, RADIUS, stylesHook, TOUCH } from '../../theme';
+import { useTap } from '../../hooks/useTap';
+import {
+  covering,
+  RADIUS,
+  stylesHook,
+  TOUCH,
+  TYPE,
+  useColors,
+} from '../../theme';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
-import { Touch } from './Touch';
 
 const AWAITS_ANSWER = 'Reconnect to see if this went through';
+
+// Paper's label is one line, so large text may grow it only until it fills a small phone.
+const LETTERS_IN_A_LINE = 30;
 
 const TONES = {
   main: 'onFill',
@@ -19,47 +33,67 @@ const TONES = {
   bare: 'onSurface',
 };
 
+// Paper's Button has no prop for the busy state.
+const sayBusy = (isBusy) =>
+  Platform.OS === 'web'
+    ? { touchableRef: (element) => element?.setAttribute('aria-busy', isBusy) }
+    : { accessibilityHint: isBusy ? 'Busy' : undefined };
+
 /** `onPress` may be async. Mark a button that changes anything on the server with `writes`. */
 export function Button({
   label,
   name = label,
   icon,
   kind = 'main',
-  large = kind === 'main',
-  grow,
+  large,
   note,
   ...action
 }) {
   const styles = useStyles();
   const { press, isBusy, isDisabled, needsConnection } = useAction(action);
+  const tap = useTap(name, press);
+  const isMain = kind === 'main';
+  const isLarge = large ?? isMain;
   const tone = TONES[kind];
-  const offlineNote = isBusy
-    ? AWAITS_ANSWER
-    : kind === 'main' && RECONNECT_TO_CONTINUE;
+  const color = useColors()[tone];
+  const offlineNote = isBusy ? AWAITS_ANSWER : isMain && RECONNECT_TO_CONTINUE;
   const shownNote = (needsConnection && offlineNote) || note;
+  const drawIcon = () => (
+    <View style={isBusy && styles.hidden}>
+      <Icon name={icon} size={18} tone={tone} />
+    </View>
+  );
+
   return (
-    <View style={[styles.holder, grow && { flex: Number(grow) }]}>
-      <View
-        style={[
-          kind === 'main' && !isDisabled && styles.glow,
-          isDisabled && styles.disabled,
-        ]}
-      >
-        <Touch
-          aria-label={name}
-          aria-busy={isBusy}
+    <View style={styles.holder}>
+      <View style={isDisabled ? styles.disabled : isMain && styles.glow}>
+        <PaperButton
+          mode="contained"
+          compact
+          icon={icon && drawIcon}
+          textColor={color}
+          accessibilityLabel={name}
+          {...sayBusy(isBusy)}
+          maxFontSizeMultiplier={Math.max(1, LETTERS_IN_A_LINE / label.length)}
           disabled={isDisabled}
-          onPress={press}
-          style={[styles.button, large && styles.large, styles[kind]]}
+          onPress={tap}
+          style={[styles.button, styles[kind]]}
+          contentStyle={[
+            styles.content,
+            icon && styles.withIcon,
+            isLarge && styles.large,
+            kind === 'plain' && styles.outlined,
+          ]}
+          labelStyle={[
+            styles.label,
+            isLarge && styles.largeLabel,
+            isBusy && styles.hidden,
+            { color },
+          ]}
         >
-          <View style={[styles.content, isBusy && styles.hidden]}>
-            {icon && <Icon name={icon} size={18} tone={tone} />}
-            <Text type={large ? 'strong' : 'label'} tone={tone} centre>
-              {label}
-            </Text>
-          </View>
-          {isBusy && <Spinner tone={tone} style={covering} />}
-        </Touch>
+          {label}
+        </PaperButton>
+        {isBusy && <Spinner aria-hidden tone={tone} style={styles.spinner} />}
       </View>
       {Boolean(shownNote) && (
         <Text type="caption" quiet centre>
@@ -73,44 +107,51 @@ export function Button({
 export function IconButton({ name, icon, kind = 'bare', style, ...action }) {
   const styles = useStyles();
   const { press, isBusy, isDisabled } = useAction(action);
+  const tap = useTap(name, press);
+  const tone = TONES[kind];
   return (
-    <Touch
-      aria-label={name}
+    <PaperIconButton
+      icon={() =>
+        isBusy ? (
+          <Spinner tone={tone} />
+        ) : (
+          <Icon name={icon} size={22} tone={tone} />
+        )
+      }
+      accessibilityLabel={name}
+      // It is a full target already, and must not reach over its neighbours.
+      hitSlop={0}
       disabled={isDisabled}
-      onPress={press}
+      onPress={tap}
       style={[styles.round, styles[kind], isDisabled && styles.disabled, style]}
-    >
-      {isBusy ? (
-        <Spinner tone={TONES[kind]} />
-      ) : (
-        <Icon name={icon} size={22} tone={TONES[kind]} />
-      )}
-    </Touch>
+      contentStyle={styles.circle}
+    />
   );
 }
 
 const useStyles = stylesHook((colors) => ({
-  holder: { gap: 4, flexShrink: 1 },
-  button: {
-    ...centred,
-    minHeight: TOUCH,
-    paddingHorizontal: 14,
-    paddingVertical: 8,
+  holder: { gap: 4, maxWidth: '100%' },
+  button: { borderRadius: RADIUS.button },
+  content: { minHeight: TOUCH, paddingHorizontal: 14, gap: 8 },
+  withIcon: { paddingLeft: 6 },
+  large: { minHeight: 52 },
+  outlined: {
+    borderWidth: 1,
+    borderColor: colors.outline,
     borderRadius: RADIUS.button,
   },
-  large: { minHeight: 52 },
-  round: { ...centred, width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2 },
-  content: { ...centred, flexDirection: 'row', gap: 8, maxWidth: '100%' },
+  label: { flexShrink: 1, marginHorizontal: 0, marginVertical: 8 },
+  largeLabel: TYPE.strong,
+  spinner: { ...covering, pointerEvents: 'none' },
+  round: { width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, margin: 0 },
+  circle: { borderRadius: TOUCH / 2 },
   hidden: { opacity: 0 },
   disabled: { opacity: 0.45 },
   glow: { borderRadius: RADIUS.button, boxShadow: `0 4px 14px ${colors.glow}` },
   main: { backgroundColor: colors.fill },
-  plain: {
-    backgroundColor: colors.surface,
-    borderWidth: 1,
-    borderColor: colors.outline,
-  },
+  plain: { backgroundColor: colors.surface },
   soft: { backgroundColor: colors.primaryContainer },
   danger: { backgroundColor: colors.errorContainer },
+  link: { backgroundColor: 'transparent' },
   scrim: { backgroundColor: colors.scrim },
 }));

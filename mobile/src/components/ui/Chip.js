@@ -1,33 +1,45 @@
 import { ScrollView, View } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
 import { GUTTER, raised, RADIUS, stylesHook, TOUCH } from '../../theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
 import { Touch } from './Touch';
 
-/** Drawn 36 high inside a full-size target. A chip that is a choice takes `role`. */
-export function Chip({ label, name, icon, selected = false, role, ...touch }) {
+/**
+ * A chip that is a choice takes `role`. Paper's Chip is 36 high and cannot say that it
+ * is checked, so a full-size target around it takes the taps and speaks for it.
+ */
+export function Chip({ label, icon, selected = false, role, ...touch }) {
   const styles = useStyles();
+  const drawIcon = () => (
+    <Icon name={icon} size={14} tone={selected ? 'onFill' : 'primary'} />
+  );
   return (
     <Touch
       role={role}
-      aria-label={name}
+      aria-label={label}
       aria-checked={role && selected}
       style={styles.target}
       {...touch}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
-        {icon && (
-          <Icon name={icon} size={14} tone={selected ? 'onFill' : 'primary'} />
-        )}
-        <Text
-          type="label"
-          tone={selected ? 'onFill' : 'onSurface'}
-          numberOfLines={1}
-          style={styles.label}
-        >
-          {label}
-        </Text>
-      </View>
+      <PaperChip
+        mode="outlined"
+        icon={icon && drawIcon}
+        aria-hidden
+        accessibilityRole="none"
+        pointerEvents="none"
+        style={[
+          styles.chip,
+          icon && styles.withIcon,
+          selected && styles.selected,
+        ]}
+        textStyle={[
+          styles.label,
+          icon && styles.afterIcon,
+          selected && styles.selectedLabel,
+        ]}
+      >
+        {label}
+      </PaperChip>
     </Touch>
   );
 }
@@ -59,16 +71,19 @@ const useStyles = stylesHook((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
-  chip: {
-    ...raised(colors, RADIUS.pill),
-    minHeight: 36,
-    paddingHorizontal: 14,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-  },
+  chip: raised(colors, RADIUS.pill),
+  withIcon: { paddingLeft: 6 },
   selected: { backgroundColor: colors.fill, borderColor: colors.fill },
-  label: { fontWeight: '600' },
+  label: {
+    flexShrink: 1,
+    marginVertical: 7,
+    marginLeft: 14,
+    marginRight: 14,
+    fontWeight: '600',
+    color: colors.onSurface,
+  },
+  afterIcon: { marginLeft: 6 },
+  selectedLabel: { color: colors.onFill },
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },

@@ -4,17 +4,10 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { Dialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { countTap } from '../../services/double-taps';
-import {
-  column,
-  covering,
-  GUTTER,
-  raised,
-  RADIUS,
-  stylesHook,
-  WIDTH,
-} from '../../theme';
+import { GUTTER, raised, RADIUS, stylesHook, WIDTH } from '../../theme';
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
 import { Row } from './Stack';
@@ -23,38 +16,34 @@ import { Heading } from './Text';
 /** A bottom sheet on a phone, and a centred dialog in a wide window. */
 export function Sheet({ title, onClose, children }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const wide = useWindowDimensions().width > WIDTH.readable;
+  // Paper stops a dialog at the home bar, and a sheet goes on under it.
+  const docked = [
+    styles.docked,
+    { marginBottom: -bottom, paddingBottom: bottom },
+  ];
+
   return (
     <Overlay name={title} onClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.frame, wide && styles.centre]}
-      >
-        <View
-          style={styles.backdrop}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={(event) =>
-            countTap('backdrop', event) && onClose()
-          }
-        />
-        <View
-          style={[
-            styles.sheet,
-            !wide && styles.docked,
-            { marginTop: insets.top + GUTTER, paddingBottom: insets.bottom },
-          ]}
-        >
-          <Row style={styles.header}>
-            <Heading grow>{title}</Heading>
-            <IconButton name="Close" icon="close" onPress={onClose} />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <Dialog
+            visible
+            onDismiss={(event) => countTap('backdrop', event) && onClose()}
+            style={[styles.sheet, wide ? styles.centred : docked]}
           >
-            {children}
-          </ScrollView>
+            <Row style={styles.header}>
+              <Heading grow>{title}</Heading>
+              <IconButton name="Close" icon="close" onPress={onClose} />
+            </Row>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          </Dialog>
         </View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -62,16 +51,19 @@ export function Sheet({ title, onClose, children }) {
 }
 
 const useStyles = stylesHook((colors) => ({
-  frame: { flex: 1, justifyContent: 'flex-end' },
-  centre: { justifyContent: 'center' },
-  backdrop: { ...covering, backgroundColor: colors.backdrop },
-  sheet: { ...raised(colors, RADIUS.feedCard), ...column(460), flexShrink: 1 },
+  fill: { flex: 1 },
+  sheet: {
+    ...raised(colors, RADIUS.feedCard),
+    flexShrink: 1,
+    marginHorizontal: 0,
+  },
+  centred: { width: 460, alignSelf: 'center', marginTop: GUTTER },
   docked: {
-    maxWidth: WIDTH.readable,
+    marginTop: 'auto',
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
     borderBottomWidth: 0,
   },
-  header: { paddingLeft: GUTTER, paddingRight: 6, paddingTop: 8 },
+  header: { marginTop: 8, paddingLeft: GUTTER, paddingRight: 6 },
   content: { padding: GUTTER, paddingTop: 8, gap: 16 },
 }));

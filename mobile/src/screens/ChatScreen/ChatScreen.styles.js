@@ -1,4 +1,4 @@
-import { column, GUTTER, raised, stylesHook, WIDTH } from '../../theme';
+import { column, GUTTER, raised, stylesHook, TOUCH, WIDTH } from '../../theme';
 
 export const useStyles = stylesHook((colors) => ({
   thread: {
@@ -25,13 +25,9 @@ export const useStyles = stylesHook((colors) => ({
   earlier: { margin: GUTTER },
   missing: { justifyContent: 'center', paddingLeft: GUTTER },
   marker: { position: 'absolute', bottom: 12, alignSelf: 'center' },
-  box: {
-    flex: 1,
-    minHeight: 44,
-    borderRadius: 22,
-    backgroundColor: colors.background,
-  },
-  input: { maxHeight: 120, paddingVertical: 11 },
+  box: { flex: 1, backgroundColor: colors.background },
+  outline: { borderRadius: TOUCH / 2 },
+  input: { minHeight: TOUCH, maxHeight: 120 },
   send: { marginLeft: 6 },
   attachment: { width: 72 },
 }));

@@ -5,10 +5,7 @@ import { CardList } from '../../components/items/CardList';
 import { CategoryChips } from '../../components/items/CategoryChips';
 import { NoPlace } from '../../components/items/NoPlace';
 import { EndOfNearby, WidenButton } from '../../components/items/WidenRadius';
-import {
-  SEARCH_PROMPT,
-  useSearchPill,
-} from '../../components/items/search-pill';
+import { SEARCH_PROMPT } from '../../components/items/search-pill';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { AreaChip } from '../../components/location/AreaChip';
@@ -28,7 +25,6 @@ import { useFeed } from './hooks/useFeed';
 
 export function FeedScreen({ navigation }) {
   const styles = useStyles();
-  const { pill } = useSearchPill();
   const { origin, radius } = useSelector(selectArea);
   const [category, setCategory] = useState();
   const feed = useFeed(category);
@@ -52,7 +48,7 @@ export function FeedScreen({ navigation }) {
       <Touch
         aria-label="Search"
         onPress={() => navigation.navigate('Search', { category })}
-        style={[pill, styles.search]}
+        style={styles.search}
       >
         <Icon name="search" tone="onSurfaceVariant" />
         <Text quiet numberOfLines={1}>

@@ -7,6 +7,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
 import { Button, IconButton } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Loaded } from '../../components/ui/Loaded';
 import { Card, Row } from '../../components/ui/Stack';
@@ -65,25 +66,23 @@ export function ItemDetailScreen({
 
   const paused = item.status === ItemStatus.PAUSED;
   const footer = (
-    <Row gap={12}>
+    <ButtonRow shares={[1.4, 1]} align="center">
       <PriceWithFees of={item} />
       {item.mine ? (
         <Button
           label="Edit"
-          grow
           onPress={() => navigation.navigate('EditItem', { id })}
         />
       ) : (
         <Button
           label="Request"
-          grow
           writes
           disabled={paused || item.notBackYet}
           note={item.notBackYet && NOT_BACK_YET}
           onPress={() => navigation.navigate('RequestForm', { id, ...dates })}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 
   return (

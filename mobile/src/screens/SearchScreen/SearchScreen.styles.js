@@ -1,4 +1,5 @@
-import { GUTTER, stylesHook } from '../../theme';
+import { SEARCH_PILL } from '../../components/items/search-pill';
+import { GUTTER, RADIUS, stylesHook } from '../../theme';
 
 export const useStyles = stylesHook((colors) => ({
   bar: {
@@ -7,7 +8,9 @@ export const useStyles = stylesHook((colors) => ({
     paddingTop: 12,
     paddingBottom: 8,
   },
-  pill: { flex: 1, borderColor: colors.primary },
+  pill: { ...SEARCH_PILL, flex: 1 },
+  pillOutline: { borderRadius: RADIUS.pill, borderColor: colors.primary },
+  pillInput: { minHeight: SEARCH_PILL.minHeight },
   note: { margin: 6 },
   partialHeading: { marginHorizontal: 6, marginTop: 16, marginBottom: 4 },
 }));

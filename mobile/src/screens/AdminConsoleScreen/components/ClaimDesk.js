@@ -11,9 +11,10 @@ import { Field } from '../../../components/form/Field';
 import { FormText } from '../../../components/form/TextField';
 import { Scroll } from '../../../components/layout/Scroll';
 import { Button } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { Loaded } from '../../../components/ui/Loaded';
 import { Segments } from '../../../components/ui/Segments';
-import { Card, Row } from '../../../components/ui/Stack';
+import { Card } from '../../../components/ui/Stack';
 import { Problem } from '../../../components/ui/Text';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useFailure } from '../../../hooks/useFailure';
@@ -107,20 +108,19 @@ function AgentTools({ claim }) {
         hint="An outcome is final."
       />
       <Problem>{outcome.failure?.message}</Problem>
-      <Row gap={12} align="flex-start">
+      <ButtonRow>
         {OUTCOMES.map((each) => (
           <Button
             key={each.status}
             label={capitalized(each.verb)}
             kind={each.danger ? 'danger' : 'main'}
             large
-            grow
             writes
             disabled={closing.isSuccess}
             onPress={close(each)}
           />
         ))}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

@@ -2,9 +2,9 @@ import { MESSAGE_FIELDS } from '@nearlend/rules/fields';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { PhotoPurpose } from '@nearlend/rules/vocabulary';
 import { useState } from 'react';
-import { Platform, TextInput, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { useFieldBox } from '../../../components/form/field-box';
+import { TextBox } from '../../../components/form/TextBox';
 import { PhotoTile } from '../../../components/photos/PhotoTile';
 import { IconButton } from '../../../components/ui/Button';
 import { Row } from '../../../components/ui/Stack';
@@ -16,7 +16,6 @@ import { useScreenPhotos } from '../../../hooks/usePhotoList';
 import { sendMessage } from '../../../services/chat/outbox';
 import { PhotoSource } from '../../../services/photos/pick-photos';
 import { PhotoState } from '../../../store/photos';
-import { useColors } from '../../../theme';
 import { useStyles } from '../ChatScreen.styles';
 
 /** Send moves what is in the box to the outbox, so the next message can start at once. */
@@ -24,8 +23,6 @@ export function Composer({ chatId, readOnly }) {
   const dispatch = useDispatch();
   const online = useOnline();
   const styles = useStyles();
-  const field = useFieldBox();
-  const colors = useColors();
   const [text, setText] = useState('');
   const [failure, setFailure] = useFailure(text);
   const list = useScreenPhotos({ purpose: PhotoPurpose.CHAT, max: 1 });
@@ -81,23 +78,22 @@ export function Composer({ chatId, readOnly }) {
           icon="camera-outline"
           onPress={() => void list.pick(PhotoSource.CAMERA)}
         />
-        <View style={[field.box, styles.box]}>
-          <TextInput
-            aria-label="Message"
-            placeholder="Message"
-            placeholderTextColor={colors.onSurfaceVariant}
-            multiline
-            rows={
-              Platform.OS === 'web'
-                ? Math.min(4, text.split('\n').length)
-                : undefined
-            }
-            value={text}
-            onChangeText={setText}
-            onKeyPress={onKeyPress}
-            style={[field.input, styles.input]}
-          />
-        </View>
+        <TextBox
+          aria-label="Message"
+          placeholder="Message"
+          multiline
+          rows={
+            Platform.OS === 'web'
+              ? Math.min(4, text.split('\n').length)
+              : undefined
+          }
+          value={text}
+          onChangeText={setText}
+          onKeyPress={onKeyPress}
+          style={styles.box}
+          outlineStyle={styles.outline}
+          contentStyle={styles.input}
+        />
         <IconButton
           name="Send"
           icon="arrow-up"

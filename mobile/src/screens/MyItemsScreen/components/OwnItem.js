@@ -6,6 +6,7 @@ import { isSignedOut } from '../../../api/http';
 import { listingCalls } from '../../../api/listings';
 import { Price } from '../../../components/items/Price';
 import { Button } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { Thumbnail } from '../../../components/ui/Photo';
 import { Card, Row, Stack } from '../../../components/ui/Stack';
 import { Tag } from '../../../components/ui/Tag';
@@ -65,13 +66,7 @@ export function OwnItem({ item }) {
   }
 
   const button = (label, props) => (
-    <Button
-      label={label}
-      name={`${label} ${title}`}
-      kind="soft"
-      grow
-      {...props}
-    />
+    <Button label={label} name={`${label} ${title}`} kind="soft" {...props} />
   );
   return (
     <Card style={styles.row}>
@@ -90,7 +85,7 @@ export function OwnItem({ item }) {
           </Stack>
         </Row>
       </Touch>
-      <Row align="flex-start">
+      <ButtonRow gap={8}>
         {button('Edit', {
           onPress: () => navigation.navigate('EditItem', { id }),
         })}
@@ -99,7 +94,7 @@ export function OwnItem({ item }) {
           onPress: active ? pause : resume,
         })}
         {button('Delete', { writes: true, kind: 'danger', onPress: remove })}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

@@ -5,10 +5,10 @@ import { DayCalendar } from '../../../components/form/DayCalendar';
 import { TextField } from '../../../components/form/TextField';
 import { AreaChip } from '../../../components/location/AreaChip';
 import { Button } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { Chip, ChipRow } from '../../../components/ui/Chip';
 import { Segments } from '../../../components/ui/Segments';
 import { Sheet } from '../../../components/ui/Sheet';
-import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { useMoney } from '../../../hooks/useMoney';
 import { daysOfPeriods, periodOfDays, startOfDay } from '../../../utils/days';
@@ -18,10 +18,10 @@ import { SortChip } from './SortChip';
 const UNITS = [{ value: undefined, label: 'Any' }, ...choicesOf(PriceUnit)];
 
 const ClearOrApply = ({ onClear, onApply }) => (
-  <Row gap={12}>
-    <Button label="Clear" kind="plain" large grow onPress={onClear} />
-    <Button label="Apply" grow={2} onPress={onApply} />
-  </Row>
+  <ButtonRow shares={[1, 2]}>
+    <Button label="Clear" kind="plain" large onPress={onClear} />
+    <Button label="Apply" onPress={onApply} />
+  </ButtonRow>
 );
 
 function MaxPrice({ filters, apply }) {

@@ -1,46 +1,49 @@
 import { LIMITS } from '@nearlend/rules/limits';
-import { TextInput, View } from 'react-native';
-import { useFieldBox } from '../../../components/form/field-box';
+import { TextBox } from '../../../components/form/TextBox';
 import {
+  SEARCH_PILL,
   SEARCH_PROMPT,
-  useSearchPill,
 } from '../../../components/items/search-pill';
 import { IconButton } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
 import { Spinner } from '../../../components/ui/Spinner';
-import { useColors } from '../../../theme';
 import { useStyles } from '../SearchScreen.styles';
 
 export function SearchBox({ text, busy, onChange, onSubmit }) {
+  const styles = useStyles();
   return (
-    <View style={[useSearchPill().pill, useStyles().pill]}>
-      {busy ? (
-        <Spinner size={20} />
-      ) : (
-        <Icon name="search" tone="onSurfaceVariant" />
-      )}
-      <TextInput
-        role="searchbox"
-        aria-label="Search"
-        autoFocus
-        autoCorrect={false}
-        autoCapitalize="none"
-        returnKeyType="search"
-        maxLength={LIMITS.searchText}
-        placeholder={SEARCH_PROMPT}
-        placeholderTextColor={useColors().onSurfaceVariant}
-        value={text}
-        onChangeText={onChange}
-        onSubmitEditing={onSubmit}
-        style={useFieldBox().input}
-      />
-      {text !== '' && (
-        <IconButton
-          name="Clear the search"
-          icon="close-circle"
-          onPress={() => onChange('')}
-        />
-      )}
-    </View>
+    <TextBox
+      role="searchbox"
+      aria-label="Search"
+      autoFocus
+      autoCorrect={false}
+      autoCapitalize="none"
+      returnKeyType="search"
+      maxLength={LIMITS.searchText}
+      placeholder={SEARCH_PROMPT}
+      value={text}
+      onChangeText={onChange}
+      onSubmitEditing={onSubmit}
+      prefix={
+        busy ? (
+          <Spinner size={20} />
+        ) : (
+          <Icon name="search" tone="onSurfaceVariant" />
+        )
+      }
+      suffix={
+        text !== '' && (
+          <IconButton
+            name="Clear the search"
+            icon="close-circle"
+            onPress={() => onChange('')}
+          />
+        )
+      }
+      gap={SEARCH_PILL.gap}
+      style={styles.pill}
+      outlineStyle={styles.pillOutline}
+      contentStyle={styles.pillInput}
+    />
   );
 }

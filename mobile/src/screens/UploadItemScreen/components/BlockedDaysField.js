@@ -5,8 +5,8 @@ import { api } from '../../../api';
 import { ButtonField } from '../../../components/form/ButtonField';
 import { DayCalendar } from '../../../components/form/DayCalendar';
 import { Button } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { Sheet } from '../../../components/ui/Sheet';
-import { Row } from '../../../components/ui/Stack';
 import { Problem, Text } from '../../../components/ui/Text';
 import { heldDaysOf } from '../../../services/listing/blocked-days';
 
@@ -60,16 +60,15 @@ export function BlockedDaysField({ listing: { draft, item, change }, error }) {
             takenAs="booked"
             onDay={toggle}
           />
-          <Row gap={12}>
+          <ButtonRow shares={[1, 2]}>
             <Button
               label="Clear all"
               kind="plain"
               large
-              grow
               onPress={() => change({ blockedDays: [] })}
             />
-            <Button label="Done" grow={2} onPress={() => setOpen(null)} />
-          </Row>
+            <Button label="Done" onPress={() => setOpen(null)} />
+          </ButtonRow>
         </Sheet>
       )}
     </>

@@ -1,5 +1,5 @@
 import { Button } from '../../../components/ui/Button';
-import { Row } from '../../../components/ui/Stack';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { Problem } from '../../../components/ui/Text';
 import { describeRun } from '../../../services/listing/run-words';
 
@@ -39,16 +39,15 @@ export function ListingFooter({ listing, publisher, onPreview }) {
         {note.text}
       </Problem>
       <Problem centre>{publisher.problem}</Problem>
-      <Row gap={10} align="flex-start">
-        <Button kind="plain" large grow {...aside} />
+      <ButtonRow gap={10} shares={[1, 2]}>
+        <Button kind="plain" large {...aside} />
         <Button
           label={item ? 'Save' : 'Publish'}
-          grow={2}
           writes
           busy={isPublishing}
           onPress={publisher.publish}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

@@ -7,8 +7,9 @@ import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { Scroll } from '../../../components/layout/Scroll';
 import { Button } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { Overlay } from '../../../components/ui/Overlay';
-import { Row, Stack } from '../../../components/ui/Stack';
+import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { PhotoState } from '../../../store/photos';
 import { selectUser } from '../../../store/session';
@@ -37,10 +38,10 @@ export function Preview({
     owner,
   };
   const footer = (
-    <Row gap={12}>
+    <ButtonRow shares={[1.4, 1]} align="center">
       <PriceWithFees of={shown} />
-      <Button label="Keep editing" grow onPress={onClose} />
-    </Row>
+      <Button label="Keep editing" onPress={onClose} />
+    </ButtonRow>
   );
 
   return (
