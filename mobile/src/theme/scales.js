@@ -10,6 +10,8 @@ export const RADIUS = {
 export const TOUCH = 44;
 export const FIELD_HEIGHT = 56;
 export const GUTTER = 16;
+/** The rows of a list have half a gap around them each, which also spaces the columns of a grid. */
+export const HALF_GAP = 6;
 
 export const WIDTH = { readable: 640, wide: 1200 };
 

@@ -1,16 +1,18 @@
 import { describeUnits, FEE_PERCENT } from '@nearlend/rules/pricing';
 import { useMoney } from '../../hooks/useMoney';
+import { stylesHook } from '../../theme';
 import { Card, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 export function AmountLine({ label, cents, strong, tone }) {
+  const styles = useStyles();
   const type = strong ? 'strong' : 'small';
   return (
     <Row spread align="flex-start" gap={12}>
       <Text type={type} quiet={!strong}>
         {label}
       </Text>
-      <Text type={type} tone={tone} style={{ flexShrink: 0 }}>
+      <Text type={type} tone={tone} style={styles.amount}>
         {useMoney().exact(cents)}
       </Text>
     </Row>
@@ -42,3 +44,7 @@ export function Charges({ of, children }) {
     </Card>
   );
 }
+
+const useStyles = stylesHook(() => ({
+  amount: { flexShrink: 0 },
+}));

@@ -1,7 +1,6 @@
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
 import { useScroll } from '../layout/Scroll';
-import { Row } from '../ui/Stack';
+import { Row, Stack } from '../ui/Stack';
 import { Problem, Text } from '../ui/Text';
 
 /** A label, a control, and its error or hint. The page can scroll to it by `name`, and keeps it in view while it is `focused`. */
@@ -28,7 +27,7 @@ export function Field({
   }, [focused, scroll]);
 
   return (
-    <View ref={frame} collapsable={false} style={{ gap: 8 }}>
+    <Stack ref={frame} collapsable={false}>
       <Row spread wrap>
         <Text type="label">
           {label}
@@ -52,6 +51,6 @@ export function Field({
           {hint}
         </Text>
       )}
-    </View>
+    </Stack>
   );
 }

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { NO_ANSWER } from '../../api/http';
 import { useLatest } from '../../hooks/useLatest';
 import { useOnline } from '../../hooks/useOnline';
-import { column } from '../../theme';
+import { column, stylesHook } from '../../theme';
 import { Screen } from '../layout/Screen';
 import { Scroll } from '../layout/Scroll';
 import { Button, IconButton } from '../ui/Button';
@@ -13,17 +13,20 @@ import { FormText } from './TextField';
 
 /* The parts that the signed-out screens share. */
 
-export const SignInPage = ({ header, children }) => (
-  <Screen header={header}>
-    <Scroll
-      gap={16}
-      padding={24}
-      style={[column(440), !header && { justifyContent: 'center' }]}
-    >
-      {children}
-    </Scroll>
-  </Screen>
-);
+export function SignInPage({ header, children }) {
+  const styles = useStyles();
+  return (
+    <Screen header={header}>
+      <Scroll
+        gap={16}
+        padding={24}
+        style={[styles.page, !header && styles.centred]}
+      >
+        {children}
+      </Scroll>
+    </Screen>
+  );
+}
 
 export const EmailField = (props) => (
   <FormText
@@ -38,6 +41,7 @@ export const EmailField = (props) => (
 );
 
 export function PasswordField({ isNew, ...props }) {
+  const styles = useStyles();
   const [shown, setShown] = useState(false);
   return (
     <FormText
@@ -52,7 +56,7 @@ export function PasswordField({ isNew, ...props }) {
         <IconButton
           name={shown ? 'Hide password' : 'Show password'}
           icon={shown ? 'eye-off-outline' : 'eye-outline'}
-          style={{ marginRight: -8 }}
+          style={styles.eye}
           onPress={() => setShown(!shown)}
         />
       }
@@ -107,3 +111,9 @@ export const CodeHelp = ({ flow, changeLabel }) =>
       <Button label={changeLabel} kind="link" onPress={flow.startOver} />
     </Stack>
   );
+
+const useStyles = stylesHook(() => ({
+  page: column(440),
+  centred: { justifyContent: 'center' },
+  eye: { marginRight: -8 },
+}));

@@ -1,13 +1,12 @@
 import { useCallback } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useOpenItem } from '../../hooks/useOpenItem';
-import { WIDTH } from '../../theme';
-import { HALF_GAP, PagedList } from '../ui/PagedList';
+import { HALF_GAP, stylesHook, WIDTH } from '../../theme';
+import { PagedList } from '../ui/PagedList';
 import { Row } from '../ui/Stack';
 import { CardSkeleton, ItemCard } from './ItemCard';
 
 const NARROWEST_CARD = 330;
-const CELL = { margin: HALF_GAP, marginVertical: 8, flexGrow: 1 };
 
 const typeOf = (row) => (row.heading ? 'heading' : 'card');
 
@@ -24,12 +23,13 @@ function useColumns() {
 }
 
 export function CardSkeletons() {
+  const { cell } = useStyles();
   const columns = useColumns();
   return (
     <Row wrap gap={0} role="progressbar" aria-label="Loading items">
       {Array.from({ length: 3 * columns }, (_, index) => (
         <View key={index} style={{ width: `${100 / columns}%` }}>
-          <CardSkeleton style={CELL} />
+          <CardSkeleton style={cell} />
         </View>
       ))}
     </Row>
@@ -41,6 +41,7 @@ export function CardSkeletons() {
  * it starts from the top. An entry `{ id, heading }` draws that element across the grid.
  */
 export function CardList({ about, dates, onOpen, ...list }) {
+  const { cell } = useStyles();
   const openItem = useOpenItem(dates);
   const open = useCallback(
     (card) => {
@@ -51,8 +52,8 @@ export function CardList({ about, dates, onOpen, ...list }) {
   );
   const renderItem = useCallback(
     ({ item }) =>
-      item.heading ?? <ItemCard card={item} onOpen={open} style={CELL} />,
-    [open],
+      item.heading ?? <ItemCard card={item} onOpen={open} style={cell} />,
+    [cell, open],
   );
   return (
     <PagedList
@@ -67,3 +68,7 @@ export function CardList({ about, dates, onOpen, ...list }) {
     />
   );
 }
+
+const useStyles = stylesHook(() => ({
+  cell: { margin: HALF_GAP, marginVertical: 8, flexGrow: 1 },
+}));

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { raised, RADIUS, stylesHook } from '../../theme';
+import { RADIUS, raised, stylesHook } from '../../theme';
 import { formatDistance } from '../../utils/format';
 import { Icon } from '../ui/Icon';
 import { Photo } from '../ui/Photo';
@@ -65,8 +65,8 @@ export function CardSkeleton({ style }) {
     <View style={[styles.card, style]}>
       <View style={[styles.photo, styles.blank]} />
       <Stack gap={12} style={styles.words}>
-        <View style={[styles.blank, styles.line, { width: '60%' }]} />
-        <View style={[styles.blank, styles.line, { width: '35%' }]} />
+        <View style={[styles.blank, styles.line]} />
+        <View style={[styles.blank, styles.line, styles.shortLine]} />
       </Stack>
     </View>
   );
@@ -79,5 +79,6 @@ const useStyles = stylesHook((colors) => ({
   category: { textTransform: 'uppercase', letterSpacing: 1, fontSize: 12 },
   yours: { position: 'absolute', top: 12, left: 12 },
   blank: { backgroundColor: colors.surfaceVariant },
-  line: { height: 18, borderRadius: 6 },
+  line: { width: '60%', height: 18, borderRadius: 6 },
+  shortLine: { width: '35%' },
 }));

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { GUTTER } from '../../theme';
+import { GUTTER, stylesHook } from '../../theme';
 import { capitalized, formatDistance } from '../../utils/format';
 import { PlaceRow } from '../location/PlaceRow';
 import { Carousel } from '../photos/Carousel';
@@ -58,6 +58,7 @@ function Facts({ item }) {
 
 /** An item as borrowers see it, on Item detail and in the lender's preview. A bare card draws its top part. */
 export function ItemPresentation({ item, distanceKm, notice, children }) {
+  const styles = useStyles();
   const [viewing, setViewing] = useState(null);
   const photos = item.photos ?? [
     { cardUrl: item.cardUrl, placeholder: item.placeholder },
@@ -74,10 +75,10 @@ export function ItemPresentation({ item, distanceKm, notice, children }) {
           photos={photos}
           title={item.title}
           onOpen={setViewing}
-          style={{ height: 320 }}
+          style={styles.photos}
         />
       )}
-      <Stack gap={12} style={{ paddingHorizontal: GUTTER }}>
+      <Stack gap={12} style={styles.words}>
         <Stack gap={4}>
           <Heading level={1} type="title" selectable>
             {item.title}
@@ -107,3 +108,8 @@ export function ItemPresentation({ item, distanceKm, notice, children }) {
     </Stack>
   );
 }
+
+const useStyles = stylesHook(() => ({
+  photos: { height: 320 },
+  words: { paddingHorizontal: GUTTER },
+}));

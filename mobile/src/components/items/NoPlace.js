@@ -5,12 +5,11 @@ import { NO_POSITION, useLocate } from '../../hooks/useLocate';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { selectArea } from '../../store/browsing';
 import { toastShown } from '../../store/toast';
-import { GUTTER } from '../../theme';
+import { GUTTER, HALF_GAP } from '../../theme';
 import { Scroll } from '../layout/Scroll';
 import { HomePicker } from '../location/HomePicker';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { HALF_GAP } from '../ui/PagedList';
 import { CardSkeletons } from './CardList';
 
 /** Stands in for a list of nearby items while there is nowhere to measure from. */

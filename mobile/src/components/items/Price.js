@@ -1,11 +1,13 @@
 import { useMoney } from '../../hooks/useMoney';
+import { stylesHook } from '../../theme';
 import { Text } from '../ui/Text';
 
 export function Price({ of, type = 'price', tone = 'primary' }) {
+  const styles = useStyles();
   const money = useMoney();
   if (!money) return null;
   return (
-    <Text type={type} tone={tone} style={{ flexShrink: 0 }}>
+    <Text type={type} tone={tone} style={styles.price}>
       {money.short(of.price)}
       <Text type="small" quiet>
         /{of.priceUnit}
@@ -13,3 +15,7 @@ export function Price({ of, type = 'price', tone = 'primary' }) {
     </Text>
   );
 }
+
+const useStyles = stylesHook(() => ({
+  price: { flexShrink: 0 },
+}));

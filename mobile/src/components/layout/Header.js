@@ -1,16 +1,17 @@
 import { View } from 'react-native';
-import { GUTTER, stylesHook } from '../../theme';
+import { GUTTER, stylesHook, TOUCH } from '../../theme';
 import { IconButton } from '../ui/Button';
 import { Row } from '../ui/Stack';
 import { Heading, Text } from '../ui/Text';
 
 export function TabHeader({ title, children }) {
+  const styles = useStyles();
   return (
-    <Row wrap spread gap={0} style={useStyles().tab}>
+    <Row wrap spread gap={0} style={styles.tab}>
       <Heading level={1} type="title">
         {title}
       </Heading>
-      <Row gap={2} style={{ flexShrink: 1 }}>
+      <Row gap={2} style={styles.shrinks}>
         {children}
       </Row>
     </Row>
@@ -31,7 +32,7 @@ export function Header({ title, subtitle, modal, onBack, children }) {
           />
         )}
       </View>
-      <View style={styles.titles}>
+      <View style={styles.shrinks}>
         <Heading level={1} centre numberOfLines={1}>
           {title}
         </Heading>
@@ -54,7 +55,7 @@ const useStyles = stylesHook(() => ({
     paddingBottom: 8,
   },
   bar: { minHeight: 56, paddingHorizontal: 6 },
-  titles: { flexShrink: 1 },
-  side: { flex: 1, minWidth: 44 },
+  shrinks: { flexShrink: 1 },
+  side: { flex: 1, minWidth: TOUCH },
   end: { alignItems: 'flex-end' },
 }));

@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER } from '../../theme';
+import { GUTTER, stylesHook } from '../../theme';
 import { useSideRoom } from '../ui/content-width';
 
 const MARGIN = 16;
@@ -26,6 +26,7 @@ export function Scroll({
   style,
   children,
 }) {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const sideRoom = useSideRoom();
   const scroller = useRef(null);
@@ -80,7 +81,7 @@ export function Scroll({
         ref={scroller}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
-        contentContainerStyle={{ flexGrow: 1, paddingHorizontal: sideRoom }}
+        contentContainerStyle={[styles.fills, { paddingHorizontal: sideRoom }]}
         onScroll={({ nativeEvent }) =>
           (viewport.current.top = nativeEvent.contentOffset.y)
         }
@@ -93,8 +94,8 @@ export function Scroll({
           ref={content}
           collapsable={false}
           style={[
+            styles.fills,
             {
-              flexGrow: 1,
               gap,
               padding,
               paddingBottom: GUTTER + Math.max(bottom, bottomRoom),
@@ -108,3 +109,7 @@ export function Scroll({
     </ScrollContext.Provider>
   );
 }
+
+const useStyles = stylesHook(() => ({
+  fills: { flexGrow: 1 },
+}));

@@ -115,12 +115,14 @@ export default function LeafletMap({ focus, onMove, area, home, fix }) {
       ref={element}
       role="application"
       aria-label="Map. The arrow keys move it."
-      style={{
-        position: 'absolute',
-        inset: 0,
-        zIndex: 0,
-        background: colors.water,
-      }}
+      style={mapCss(colors)}
     />
   );
 }
+
+const mapCss = (colors) => ({
+  position: 'absolute',
+  inset: 0,
+  zIndex: 0,
+  background: colors.water,
+});

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { usePinChoice } from '../../hooks/usePinChoice';
 import { selectFix, selectHome } from '../../store/browsing';
-import { centred, covering } from '../../theme';
+import { centred, covering, stylesHook } from '../../theme';
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
@@ -13,16 +13,10 @@ import { Problem, Text } from '../ui/Text';
 import { PlaceMap } from './PlaceMap';
 
 const PIN_SIZE = 44;
-// Raised by its own height, so that the tip marks the centre.
-const PIN_LAYER = {
-  ...covering,
-  ...centred,
-  paddingBottom: PIN_SIZE,
-  pointerEvents: 'none',
-};
 
 /** Full screen. The map moves under a fixed pin. For a `rough` place, any position of the device will do. */
 export function PinPicker({ title, note, start, rough, onPick, onClose }) {
+  const styles = useStyles();
   const home = useSelector(selectHome);
   const fix = useSelector(selectFix);
   const { focus, point, problem, goTo, goToDevice, onMove, undoMoves, refuse } =
@@ -81,7 +75,7 @@ export function PinPicker({ title, note, start, rough, onPick, onClose }) {
               : 'Use your position instead.',
           }}
         />
-        <View style={PIN_LAYER}>
+        <View style={styles.pinLayer}>
           <Icon
             name="location"
             size={PIN_SIZE}
@@ -92,3 +86,13 @@ export function PinPicker({ title, note, start, rough, onPick, onClose }) {
     </Overlay>
   );
 }
+
+const useStyles = stylesHook(() => ({
+  // Raised by its own height, so that the tip marks the centre.
+  pinLayer: {
+    ...covering,
+    ...centred,
+    paddingBottom: PIN_SIZE,
+    pointerEvents: 'none',
+  },
+}));

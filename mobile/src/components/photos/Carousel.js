@@ -76,7 +76,7 @@ export function Carousel({ photos, title, start = 0, fit, onOpen, style }) {
           name="Previous photo"
           icon="chevron-back"
           kind="scrim"
-          style={[styles.arrow, { left: 8 }]}
+          style={[styles.arrow, styles.previous]}
           onPress={() => step(-1)}
         />
       )}
@@ -85,7 +85,7 @@ export function Carousel({ photos, title, start = 0, fit, onOpen, style }) {
           name="Next photo"
           icon="chevron-forward"
           kind="scrim"
-          style={[styles.arrow, { right: 8 }]}
+          style={[styles.arrow, styles.next]}
           onPress={() => step(1)}
         />
       )}
@@ -105,4 +105,6 @@ const useStyles = stylesHook((colors) => ({
   clear: { backgroundColor: 'transparent' },
   arrow: { position: 'absolute', top: '50%', marginTop: -TOUCH / 2 },
   counter: { position: 'absolute', right: 12, bottom: 12 },
+  previous: { left: 8 },
+  next: { right: 8 },
 }));

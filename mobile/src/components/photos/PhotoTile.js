@@ -23,7 +23,7 @@ const Caption = ({ icon, size = 22, label, tone }) => (
       type="caption"
       tone={tone}
       maxFontSizeMultiplier={1.4}
-      style={{ fontWeight: '700' }}
+      style={useStyles().caption}
     >
       {label}
     </Text>
@@ -158,4 +158,5 @@ const useStyles = stylesHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.onScrim,
   },
+  caption: { fontWeight: '700' },
 }));

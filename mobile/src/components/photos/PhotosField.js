@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { usePhotoDrops } from '../../hooks/usePhotoDrops';
 import { PhotoSource } from '../../services/photos/pick-photos';
-import { WIDTH } from '../../theme';
+import { stylesHook, WIDTH } from '../../theme';
 import { Field } from '../form/Field';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -12,9 +12,8 @@ import { Row } from '../ui/Stack';
 import { Problem } from '../ui/Text';
 import { AddTile, PhotoTile } from './PhotoTile';
 
-const GRID = { margin: -4 };
-
 function PhotoSheet({ list, index, hasCover, onClose }) {
+  const styles = useStyles();
   const { key, previewUri, url, problem } = list.photos[index];
   const andClose = (change) => () => {
     change();
@@ -26,12 +25,7 @@ function PhotoSheet({ list, index, hasCover, onClose }) {
       {problem ? (
         <Problem>{problem}</Problem>
       ) : (
-        <Photo
-          uri={previewUri}
-          path={url}
-          fit="contain"
-          style={{ height: 220 }}
-        />
+        <Photo uri={previewUri} path={url} fit="contain" style={styles.large} />
       )}
       <ButtonRow gap={8}>
         <Button
@@ -72,10 +66,11 @@ function PhotoSheet({ list, index, hasCover, onClose }) {
 
 /** `list` comes from `usePhotoList`. With `hasCover`, the first photo is the cover. */
 export function PhotosField({ list, hasCover, ...field }) {
+  const styles = useStyles();
   const { photos, max, notice } = list;
   const width = useWindowDimensions().width < WIDTH.readable ? '25%' : '20%';
   // Earlier tiles lie on top, since their remove button reaches over the next one.
-  const cell = (index) => ({ width, padding: 4, zIndex: max - index });
+  const cell = (index) => [styles.cell, { width, zIndex: max - index }];
   const dragging = usePhotoDrops(list.add);
   const [openKey, setOpenKey] = useState(null);
   const openIndex = photos.findIndex(({ key }) => key === openKey);
@@ -93,7 +88,7 @@ export function PhotosField({ list, hasCover, ...field }) {
       hint={hint}
       {...field}
     >
-      <Row wrap gap={0} style={GRID}>
+      <Row wrap gap={0} style={styles.grid}>
         {photos.map((photo, index) => (
           <View key={photo.key} style={cell(index)}>
             <PhotoTile
@@ -147,3 +142,9 @@ export function PhotosField({ list, hasCover, ...field }) {
     </Field>
   );
 }
+
+const useStyles = stylesHook(() => ({
+  grid: { margin: -4 },
+  cell: { padding: 4 },
+  large: { height: 220 },
+}));

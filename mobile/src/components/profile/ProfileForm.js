@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { PhotoSource } from '../../services/photos/pick-photos';
 import { PhotoState } from '../../store/photos';
+import { stylesHook } from '../../theme';
 import { ButtonField } from '../form/ButtonField';
 import { FormScreen } from '../form/FormScreen';
 import { FormText } from '../form/TextField';
@@ -12,6 +13,7 @@ import { Problem } from '../ui/Text';
 import { PayoutCard } from './PayoutCard';
 
 function PhotoChooser({ list, photo, onRemove }) {
+  const styles = useStyles();
   const usable = photo?.state !== PhotoState.UNUSABLE;
   return (
     <Stack align="center" gap={12}>
@@ -20,7 +22,7 @@ function PhotoChooser({ list, photo, onRemove }) {
         uri={usable ? photo?.previewUri : undefined}
         size={110}
       />
-      <Row wrap style={{ justifyContent: 'center' }}>
+      <Row wrap style={styles.buttons}>
         <Button
           label="Gallery"
           name="Choose a photo from the gallery"
@@ -102,3 +104,7 @@ export function ProfileForm({
     </FormScreen>
   );
 }
+
+const useStyles = stylesHook(() => ({
+  buttons: { justifyContent: 'center' },
+}));

@@ -1,27 +1,28 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
-import { column } from '../../theme';
+import { column, GUTTER, stylesHook } from '../../theme';
 import { Button } from './Button';
 import { IconDisc } from './Icon';
 import { Stack } from './Stack';
 import { Heading, Text } from './Text';
 
-const FRAME = { ...column(380), paddingHorizontal: 16, paddingVertical: 48 };
-
 /** `children` are its actions. */
-export const EmptyState = ({ icon, title, body, children }) => (
-  <Stack gap={20} style={FRAME}>
-    <Stack gap={10} align="center">
-      <IconDisc name={icon} size={100} />
-      <Heading type="headline" centre style={{ marginTop: 12 }}>
-        {title}
-      </Heading>
-      <Text quiet centre>
-        {body}
-      </Text>
+export function EmptyState({ icon, title, body, children }) {
+  const styles = useStyles();
+  return (
+    <Stack gap={20} style={styles.frame}>
+      <Stack gap={10} align="center">
+        <IconDisc name={icon} size={100} />
+        <Heading type="headline" centre style={styles.title}>
+          {title}
+        </Heading>
+        <Text quiet centre>
+          {body}
+        </Text>
+      </Stack>
+      <Stack gap={8}>{children}</Stack>
     </Stack>
-    <Stack gap={8}>{children}</Stack>
-  </Stack>
-);
+  );
+}
 
 // By status, the answers that another try would only repeat.
 const FINAL = {
@@ -44,3 +45,8 @@ export function FailedState({ query }) {
     </EmptyState>
   );
 }
+
+const useStyles = stylesHook(() => ({
+  frame: { ...column(380), paddingHorizontal: GUTTER, paddingVertical: 48 },
+  title: { marginTop: 12 },
+}));

@@ -1,10 +1,8 @@
-import { TOUCH } from '../../theme';
+import { stylesHook, TOUCH } from '../../theme';
 import { Icon, IconDisc } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touch } from './Touch';
-
-const TARGET = { minHeight: TOUCH, justifyContent: 'center', borderRadius: 8 };
 
 /** An icon, a title and a line of detail. With `onPress` it leads somewhere. */
 export function InfoRow({
@@ -16,6 +14,7 @@ export function InfoRow({
   style,
   ...props
 }) {
+  const styles = useStyles();
   const content = (
     <Row gap={12}>
       <IconDisc name={icon} />
@@ -34,7 +33,7 @@ export function InfoRow({
     </Row>
   );
   return onPress ? (
-    <Touch onPress={onPress} style={[TARGET, style]} {...props}>
+    <Touch onPress={onPress} style={[styles.target, style]} {...props}>
       {content}
     </Touch>
   ) : (
@@ -43,6 +42,7 @@ export function InfoRow({
 }
 
 export function RadioRow({ chosen, disabled, end, ...row }) {
+  const styles = useStyles();
   const mark = (
     <Icon
       name={chosen ? 'radio-button-on' : 'radio-button-off'}
@@ -56,8 +56,13 @@ export function RadioRow({ chosen, disabled, end, ...row }) {
       aria-checked={chosen}
       disabled={disabled}
       end={end || mark}
-      style={disabled && { opacity: 0.6 }}
+      style={disabled && styles.disabled}
       {...row}
     />
   );
 }
+
+const useStyles = stylesHook(() => ({
+  target: { minHeight: TOUCH, justifyContent: 'center', borderRadius: 8 },
+  disabled: { opacity: 0.6 },
+}));

@@ -5,7 +5,7 @@ import { useNextPage } from '../../hooks/useNextPage';
 import { useOnline } from '../../hooks/useOnline';
 import { useResume } from '../../hooks/useResume';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
-import { GUTTER, useColors } from '../../theme';
+import { GUTTER, HALF_GAP, stylesHook, useColors } from '../../theme';
 import { Button, IconButton } from './Button';
 import { FailedState } from './EmptyState';
 import { Waiting } from './Loaded';
@@ -13,9 +13,6 @@ import { Spinner } from './Spinner';
 import { Stack } from './Stack';
 import { Problem, Text } from './Text';
 import { useSideRoom } from './content-width';
-
-// Rows are padded by half a gap each, which also spaces the columns of a grid.
-export const HALF_GAP = 6;
 
 const idOf = (entry) => entry.id;
 
@@ -32,11 +29,12 @@ export const RefreshButton = ({ onPress }) =>
   );
 
 export function NextPage({ query }) {
+  const styles = useStyles();
   const online = useOnline();
-  if (query.isFetching) return <Spinner style={{ margin: 24 }} />;
+  if (query.isFetching) return <Spinner style={styles.nextLoading} />;
   if (!query.isFetchNextPageError) return null;
   return (
-    <Stack align="center" style={{ margin: 16 }}>
+    <Stack align="center" style={styles.nextFailed}>
       <Text quiet centre>
         {online
           ? 'The next page could not be loaded.'
@@ -61,6 +59,7 @@ export function PagedList({
   onRefresh = reloadList,
   ...list
 }) {
+  const styles = useStyles();
   const colors = useColors();
   const online = useOnline();
   const sideRoom = useSideRoom();
@@ -110,7 +109,7 @@ export function PagedList({
       ListHeaderComponent={
         <>
           {header}
-          <Problem centre style={{ margin: HALF_GAP }}>
+          <Problem centre style={styles.stale}>
             {stale && `This may be out of date. ${query.error.message}`}
           </Problem>
         </>
@@ -129,3 +128,9 @@ export function PagedList({
     />
   );
 }
+
+const useStyles = stylesHook(() => ({
+  nextLoading: { margin: 24 },
+  nextFailed: { margin: GUTTER },
+  stale: { margin: HALF_GAP },
+}));

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { mediaUri } from '../../api/http';
 import { useImageRetry } from '../../hooks/useImageRetry';
-import { useColors } from '../../theme';
+import { RADIUS, stylesHook } from '../../theme';
 import { IconDisc } from './Icon';
 
 /** `path` is a photo on the server, and `uri` one on the device. Without `alt` it is decoration. */
@@ -13,7 +13,7 @@ export function Photo({
   fit = 'cover',
   style,
 }) {
-  const backgroundColor = useColors().surfaceVariant;
+  const styles = useStyles();
   // A signed URL changes while its photo does not.
   const cacheKey = uri?.split('?')[0];
   const { attempt, onError, onLoad } = useImageRetry(uri);
@@ -29,13 +29,16 @@ export function Photo({
       contentFit={fit}
       accessibilityLabel={alt}
       accessible={Boolean(alt)}
-      style={[fit === 'cover' && { backgroundColor }, style]}
+      style={[fit === 'cover' && styles.ground, style]}
     />
   );
 }
 
 export const Thumbnail = ({ size = 64, ...photo }) => (
-  <Photo {...photo} style={{ width: size, height: size, borderRadius: 12 }} />
+  <Photo
+    {...photo}
+    style={[useStyles().thumbnail, { width: size, height: size }]}
+  />
 );
 
 export function Avatar({ user, uri, size = 48 }) {
@@ -49,3 +52,8 @@ export function Avatar({ user, uri, size = 48 }) {
     />
   );
 }
+
+const useStyles = stylesHook((colors) => ({
+  ground: { backgroundColor: colors.surfaceVariant },
+  thumbnail: { borderRadius: RADIUS.button },
+}));

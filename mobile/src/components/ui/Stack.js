@@ -1,26 +1,27 @@
 import { View } from 'react-native';
-import { GUTTER, raised, RADIUS, stylesHook } from '../../theme';
+import { GUTTER, RADIUS, raised, stylesHook } from '../../theme';
 import { Touch } from './Touch';
 
-export const Stack = ({ gap = 8, align, grow, style, ...props }) => (
-  <View
-    style={[{ gap, alignItems: align }, grow && { flex: 1 }, style]}
-    {...props}
-  />
-);
+export function Stack({ gap = 8, align, grow, style, ...props }) {
+  const styles = useStyles();
+  return (
+    <View
+      style={[{ gap, alignItems: align }, grow && styles.grow, style]}
+      {...props}
+    />
+  );
+}
 
-export const Row = ({ align = 'center', wrap, spread, style, ...props }) => (
-  <Stack
-    align={align}
-    style={[
-      { flexDirection: 'row' },
-      wrap && { flexWrap: 'wrap' },
-      spread && { justifyContent: 'space-between' },
-      style,
-    ]}
-    {...props}
-  />
-);
+export function Row({ align = 'center', wrap, spread, style, ...props }) {
+  const styles = useStyles();
+  return (
+    <Stack
+      align={align}
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+      {...props}
+    />
+  );
+}
 
 export function Card({ gap = 12, style, ...props }) {
   const Frame = props.onPress ? Touch : View;
@@ -29,4 +30,8 @@ export function Card({ gap = 12, style, ...props }) {
 
 const useStyles = stylesHook((colors) => ({
   card: { ...raised(colors, RADIUS.card), padding: GUTTER },
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
 }));

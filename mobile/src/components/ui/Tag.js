@@ -1,9 +1,6 @@
 import { View } from 'react-native';
-import { useColors } from '../../theme';
+import { stylesHook, useColors } from '../../theme';
 import { Text } from './Text';
-
-const SHAPE = { paddingHorizontal: 8, paddingVertical: 3, borderRadius: 6 };
-const CAPITALS = { textTransform: 'uppercase', letterSpacing: 0.3 };
 
 const GROUNDS = {
   onSurfaceVariant: 'surfaceVariant',
@@ -13,12 +10,18 @@ const GROUNDS = {
 
 /** `tone`: primary is waiting, success going well, warning needs you, error refused, and the default over. */
 export function Tag({ label, tone = 'onSurfaceVariant', style }) {
+  const styles = useStyles();
   const backgroundColor = useColors()[GROUNDS[tone] ?? `${tone}Container`];
   return (
-    <View style={[SHAPE, { backgroundColor }, style]}>
-      <Text type="tag" tone={tone} style={CAPITALS}>
+    <View style={[styles.tag, { backgroundColor }, style]}>
+      <Text type="tag" tone={tone} style={styles.capitals}>
         {label}
       </Text>
     </View>
   );
 }
+
+const useStyles = stylesHook(() => ({
+  tag: { paddingHorizontal: 8, paddingVertical: 3, borderRadius: 6 },
+  capitals: { textTransform: 'uppercase', letterSpacing: 0.3 },
+}));

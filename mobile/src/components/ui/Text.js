@@ -2,10 +2,8 @@ import { Children, useState } from 'react';
 import { Platform } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useColors } from '../../theme';
+import { stylesHook, useColors } from '../../theme';
 
-// Browsers would otherwise widen a text to its longest word, whatever that pushes out.
-const FITS = { minWidth: 0, maxWidth: '100%' };
 const LIVE_ROLES = ['alert', 'status'];
 
 const wordsOf = (children) =>
@@ -35,6 +33,7 @@ export function Text({
   style,
   ...props
 }) {
+  const styles = useStyles();
   const color = useColors()[quiet ? 'onSurfaceVariant' : tone];
   const live = props['aria-live'] || LIVE_ROLES.includes(props.role);
   const Words = live && Platform.OS !== 'web' ? LiveText : PaperText;
@@ -42,10 +41,11 @@ export function Text({
     <Words
       variant={type}
       style={[
-        { color, flexShrink: 1 },
-        Platform.OS === 'web' && FITS,
-        centre && { textAlign: 'center' },
-        grow && { flex: 1 },
+        styles.text,
+        Platform.OS === 'web' && styles.fits,
+        centre && styles.centre,
+        grow && styles.grow,
+        { color },
         style,
       ]}
       {...props}
@@ -64,3 +64,11 @@ export const Problem = ({ children, ...props }) =>
       {children}
     </Text>
   ) : null;
+
+const useStyles = stylesHook(() => ({
+  text: { flexShrink: 1 },
+  // Browsers would otherwise widen a text to its longest word, whatever that pushes out.
+  fits: { minWidth: 0, maxWidth: '100%' },
+  centre: { textAlign: 'center' },
+  grow: { flex: 1 },
+}));

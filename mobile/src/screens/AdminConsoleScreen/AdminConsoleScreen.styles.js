@@ -1,9 +1,9 @@
-import { column, GUTTER, stylesHook, WIDTH } from '../../theme';
+import { column, GUTTER, HALF_GAP, stylesHook, WIDTH } from '../../theme';
 
 export const useStyles = stylesHook((colors) => ({
   panes: column(WIDTH.wide),
   queue: { width: 380 },
   choices: { marginHorizontal: GUTTER, marginTop: GUTTER },
-  entry: { margin: 6 },
+  entry: { margin: HALF_GAP },
   openEntry: { borderColor: colors.primary },
 }));

@@ -7,7 +7,6 @@ import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import {
-  HALF_GAP,
   PagedList,
   RefreshButton,
   reloadList,
@@ -15,8 +14,8 @@ import {
 } from '../../components/ui/PagedList';
 import { Segments } from '../../components/ui/Segments';
 import { Heading } from '../../components/ui/Text';
-import { GUTTER } from '../../theme';
 import { capitalized, choicesOf } from '../../utils/format';
+import { useStyles } from './BookingsScreen.styles';
 
 const EMPTY = {
   [BookingSide.BORROWING]: {
@@ -42,6 +41,7 @@ const groupByStatus = (bookings) =>
   });
 
 export function BookingsScreen({ navigation, route }) {
+  const styles = useStyles();
   const side =
     route.params?.side === BookingSide.LENDING
       ? BookingSide.LENDING
@@ -53,14 +53,14 @@ export function BookingsScreen({ navigation, route }) {
 
   const renderItem = ({ item }) =>
     item.heading ? (
-      <Heading type="label" quiet style={{ margin: HALF_GAP, marginTop: 12 }}>
+      <Heading type="label" quiet style={styles.heading}>
         {item.heading}
       </Heading>
     ) : (
       <BookingSummary
         booking={item}
         role="link"
-        style={{ margin: HALF_GAP }}
+        style={styles.booking}
         onPress={() => navigation.navigate('BookingDetail', { id: item.id })}
       />
     );
@@ -74,7 +74,7 @@ export function BookingsScreen({ navigation, route }) {
         name="Side"
         choices={choicesOf(BookingSide)}
         value={side}
-        style={{ marginHorizontal: GUTTER }}
+        style={styles.sides}
         onChange={(chosen) => navigation.setParams({ side: chosen })}
       />
     </>

@@ -1,6 +1,5 @@
 import { SEARCH_PILL } from '../../components/items/search-pill';
-import { HALF_GAP } from '../../components/ui/PagedList';
-import { GUTTER, RADIUS, raised, stylesHook } from '../../theme';
+import { GUTTER, HALF_GAP, RADIUS, raised, stylesHook } from '../../theme';
 
 export const useStyles = stylesHook((colors) => ({
   search: {

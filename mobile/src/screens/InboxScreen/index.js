@@ -6,7 +6,6 @@ import { nameOf } from '../../components/profile/MemberRow';
 import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import {
-  HALF_GAP,
   PagedList,
   RefreshButton,
   reloadList,
@@ -15,17 +14,15 @@ import { Thumbnail } from '../../components/ui/Photo';
 import { Card, Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { formatDay } from '../../utils/format';
+import { useStyles } from './InboxScreen.styles';
 
 function Thread({
   chat: { id, cardUrl, title, otherParty, lastMessage, unreadCount, activeAt },
   onPress,
 }) {
+  const styles = useStyles();
   return (
-    <Card
-      role="link"
-      onPress={onPress}
-      style={{ margin: HALF_GAP, padding: 12 }}
-    >
+    <Card role="link" onPress={onPress} style={styles.thread}>
       <Row gap={12}>
         <Thumbnail path={cardUrl} />
         <Stack gap={0} grow>

@@ -1,5 +1,4 @@
-import { HALF_GAP } from '../../components/ui/PagedList';
-import { stylesHook } from '../../theme';
+import { HALF_GAP, stylesHook } from '../../theme';
 
 export const useStyles = stylesHook(() => ({
   row: { margin: HALF_GAP, padding: 12 },

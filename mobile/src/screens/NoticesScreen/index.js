@@ -3,16 +3,18 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { IconButton } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { HALF_GAP, PagedList, useEntries } from '../../components/ui/PagedList';
+import { PagedList, useEntries } from '../../components/ui/PagedList';
 import { Card, Row } from '../../components/ui/Stack';
 import { Tag } from '../../components/ui/Tag';
 import { Problem, Text } from '../../components/ui/Text';
 import { useFailure } from '../../hooks/useFailure';
 import { screenOfNotice } from '../../services/notifications';
 import { formatMoment } from '../../utils/format';
+import { useStyles } from './NoticesScreen.styles';
 import { useSeenOnSight } from './hooks/useSeenOnSight';
 
 export function NoticesScreen({ navigation }) {
+  const styles = useStyles();
   const query = chatCalls.useNoticesInfiniteQuery();
   const [markSeen] = chatCalls.useMarkNoticesSeenMutation();
   const notices = useEntries(query.currentData);
@@ -39,7 +41,7 @@ export function NoticesScreen({ navigation }) {
     return (
       <Card
         gap={4}
-        style={{ margin: HALF_GAP }}
+        style={styles.notice}
         {...(screen && {
           role: 'link',
           onPress: () => navigation.navigate(...screen),

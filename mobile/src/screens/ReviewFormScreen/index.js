@@ -16,8 +16,10 @@ import { useBooking } from '../../hooks/useBooking';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { toastShown } from '../../store/toast';
+import { useStyles } from './ReviewFormScreen.styles';
 
 function Stars({ form, label }) {
+  const styles = useStyles();
   const { field, fieldState } = useController({
     control: form.control,
     name: 'stars',
@@ -32,7 +34,7 @@ function Stars({ form, label }) {
             aria-label={countOf(stars, 'star')}
             aria-checked={stars === field.value}
             onPress={() => field.onChange(stars)}
-            style={{ padding: 8, borderRadius: 26 }}
+            style={styles.star}
           >
             <Icon
               name={stars <= field.value ? 'star' : 'star-outline'}

@@ -1,5 +1,5 @@
 import { SEARCH_PILL } from '../../components/items/search-pill';
-import { GUTTER, RADIUS, stylesHook } from '../../theme';
+import { GUTTER, HALF_GAP, RADIUS, stylesHook } from '../../theme';
 
 export const useStyles = stylesHook((colors) => ({
   bar: {
@@ -11,6 +11,11 @@ export const useStyles = stylesHook((colors) => ({
   pill: { ...SEARCH_PILL, flex: 1 },
   pillOutline: { borderRadius: RADIUS.pill, borderColor: colors.primary },
   pillInput: { minHeight: SEARCH_PILL.minHeight },
-  note: { margin: 6 },
-  partialHeading: { marginHorizontal: 6, marginTop: 16, marginBottom: 4 },
+  note: { margin: HALF_GAP },
+  partialHeading: {
+    marginHorizontal: HALF_GAP,
+    marginTop: 16,
+    marginBottom: 4,
+  },
+  recent: { marginHorizontal: HALF_GAP },
 }));

@@ -1,4 +1,4 @@
-import { centred, raised, RADIUS, stylesHook } from '../../theme';
+import { centred, GUTTER, RADIUS, raised, stylesHook } from '../../theme';
 
 export const useStyles = stylesHook((colors) => ({
   state: { marginRight: 10 },
@@ -18,4 +18,6 @@ export const useStyles = stylesHook((colors) => ({
   },
   wrongTile: { borderColor: colors.error },
   units: { flexGrow: 1 },
+  previewCard: { paddingHorizontal: GUTTER },
+  previewOpened: { marginTop: GUTTER },
 }));

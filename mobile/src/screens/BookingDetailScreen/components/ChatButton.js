@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { chatCalls } from '../../../api/chats';
 import { ChatTags } from '../../../components/chat/ChatTags';
 import { Button } from '../../../components/ui/Button';
-import { stylesHook } from '../../../theme';
+import { useStyles } from '../BookingDetailScreen.styles';
 
 export function ChatButton({ booking: { chatId } }) {
   const styles = useStyles();
@@ -22,12 +22,8 @@ export function ChatButton({ booking: { chatId } }) {
       <ChatTags
         chatId={chatId}
         unreadCount={chat?.unreadCount}
-        style={styles.tags}
+        style={styles.chatTags}
       />
     </View>
   );
 }
-
-const useStyles = stylesHook(() => ({
-  tags: { position: 'absolute', top: -6, right: 10, pointerEvents: 'none' },
-}));

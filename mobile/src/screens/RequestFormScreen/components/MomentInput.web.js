@@ -8,7 +8,7 @@ const asText = (moment) => lightFormat(moment, "yyyy-MM-dd'T'HH:mm");
 
 export function MomentInput({ label, value, earliest, wrong, onChange }) {
   const styles = useFieldBox();
-  const { dark, colors } = useTheme();
+  const theme = useTheme();
   // While a part is being retyped the input holds no date, and must not be reset under the cursor.
   const [incomplete, setIncomplete] = useState(null);
 
@@ -28,17 +28,19 @@ export function MomentInput({ label, value, earliest, wrong, onChange }) {
         max="2999-12-31T23:59"
         onChange={change}
         onBlur={() => setIncomplete(null)}
-        style={{
-          flex: 1,
-          minWidth: 0,
-          height: 54,
-          border: 0,
-          background: 'none',
-          font: '16px -apple-system, Segoe UI, Roboto, sans-serif',
-          color: colors.onSurface,
-          colorScheme: dark ? 'dark' : 'light',
-        }}
+        style={inputCss(theme)}
       />
     </View>
   );
 }
+
+const inputCss = ({ dark, colors }) => ({
+  flex: 1,
+  minWidth: 0,
+  height: 54,
+  border: 0,
+  background: 'none',
+  font: '16px -apple-system, Segoe UI, Roboto, sans-serif',
+  color: colors.onSurface,
+  colorScheme: dark ? 'dark' : 'light',
+});

@@ -9,10 +9,12 @@ import { Card, Row } from '../../../components/ui/Stack';
 import { Problem, Text } from '../../../components/ui/Text';
 import { dayOf, daysOfPeriods, periodOfDays } from '../../../utils/days';
 import { formatPeriod } from '../../../utils/format';
+import { useStyles } from '../RequestFormScreen.styles';
 import { isTaken, periodFrom } from '../rental-period';
 import { MomentInput } from './MomentInput';
 
 export function PeriodFields({ item, choice, problems, now }) {
+  const styles = useStyles();
   const { period, setStart, setEnd, tapDay } = choice;
   const { start, end } = period;
   const { priceUnit, unavailablePeriods, timeZone } = item;
@@ -31,7 +33,7 @@ export function PeriodFields({ item, choice, problems, now }) {
 
   return (
     <>
-      <Card gap={4} style={{ paddingVertical: 8 }}>
+      <Card gap={4} style={styles.calendar}>
         <DayCalendar
           showing={dayOf(start, timeZone)}
           timeZone={timeZone}

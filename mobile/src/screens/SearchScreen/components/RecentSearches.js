@@ -4,13 +4,15 @@ import { Chip, ChipWrap } from '../../../components/ui/Chip';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { searchesCleared } from '../../../store/browsing';
+import { useStyles } from '../SearchScreen.styles';
 
 export function RecentSearches({ onPick }) {
+  const styles = useStyles();
   const dispatch = useDispatch();
   const searches = useSelector((state) => state.browsing.recentSearches);
   if (searches.length === 0) return null;
   return (
-    <Stack gap={0} style={{ marginHorizontal: 6 }}>
+    <Stack gap={0} style={styles.recent}>
       <Row spread>
         <Text type="label" quiet>
           Recent searches

@@ -13,7 +13,7 @@ import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { PhotoState } from '../../../store/photos';
 import { selectUser } from '../../../store/session';
-import { GUTTER } from '../../../theme';
+import { useStyles } from '../UploadItemScreen.styles';
 
 /** The draft, drawn by the same components as the feed and Item detail. */
 export function Preview({
@@ -21,6 +21,7 @@ export function Preview({
   photos,
   onClose,
 }) {
+  const styles = useStyles();
   const owner = useSelector(selectUser);
   const slides = photos
     .filter(({ state }) => state !== PhotoState.UNUSABLE)
@@ -51,12 +52,12 @@ export function Preview({
         footer={footer}
       >
         <Scroll padding={0} gap={8}>
-          <Stack style={{ paddingHorizontal: GUTTER }}>
+          <Stack style={styles.previewCard}>
             <Text type="label" quiet>
               In the feed
             </Text>
             <ItemCard card={shown} />
-            <Text type="label" quiet style={{ marginTop: 16 }}>
+            <Text type="label" quiet style={styles.previewOpened}>
               When opened
             </Text>
           </Stack>
