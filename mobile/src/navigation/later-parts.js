@@ -4,6 +4,9 @@
  * files share before anything else.
  */
 
+export { AreaChooser } from '../components/location/AreaChooser';
+export { HomePicker } from '../components/location/HomePicker';
+export { ConfirmSheet } from '../components/ui/ConfirmSheet';
 export { AdminConsoleScreen } from '../screens/AdminConsoleScreen';
 export { BookingDetailScreen } from '../screens/BookingDetailScreen';
 export { BookingsScreen } from '../screens/BookingsScreen';

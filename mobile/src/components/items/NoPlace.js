@@ -7,9 +7,9 @@ import { selectArea } from '../../store/browsing';
 import { toastShown } from '../../store/toast';
 import { GUTTER, HALF_GAP } from '../../theme';
 import { Scroll } from '../layout/Scroll';
-import { HomePicker } from '../location/HomePicker';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { LaterOverlay } from '../ui/lazily';
 import { CardSkeletons } from './CardList';
 
 /** Stands in for a list of nearby items while there is nowhere to measure from. */
@@ -55,7 +55,8 @@ export function NoPlace() {
         </EmptyState>
       )}
       {picking && (
-        <HomePicker
+        <LaterOverlay
+          part="HomePicker"
           start={picked}
           onPick={saveHome}
           onClose={() => setPicking(false)}

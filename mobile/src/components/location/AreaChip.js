@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectArea } from '../../store/browsing';
 import { Chip } from '../ui/Chip';
-import { AreaChooser } from './AreaChooser';
+import { LaterOverlay } from '../ui/lazily';
 import { PLACES } from './places';
 
 const NOWHERE = { label: 'Choose a place', icon: 'location' };
@@ -19,7 +19,9 @@ export function AreaChip() {
         label={where ? `${label} · ${radius} km` : label}
         onPress={() => setOpen(true)}
       />
-      {open && <AreaChooser onClose={() => setOpen(false)} />}
+      {open && (
+        <LaterOverlay part="AreaChooser" onClose={() => setOpen(false)} />
+      )}
     </>
   );
 }

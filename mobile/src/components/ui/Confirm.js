@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ConfirmContext } from '../../hooks/useConfirm';
-import { ConfirmSheet } from './ConfirmSheet';
+import { LaterOverlay } from './lazily';
 
 export function ConfirmProvider({ children }) {
   const [asked, setAsked] = useState(null);
@@ -13,7 +13,9 @@ export function ConfirmProvider({ children }) {
   return (
     <ConfirmContext.Provider value={setAsked}>
       {children}
-      {asked && <ConfirmSheet question={asked} onAnswer={answer} />}
+      {asked && (
+        <LaterOverlay part="ConfirmSheet" question={asked} onAnswer={answer} />
+      )}
     </ConfirmContext.Provider>
   );
 }
