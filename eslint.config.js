@@ -118,6 +118,18 @@ const NO_COLOURS = {
   message: 'Colours live in theme/.',
 };
 
+const FIXED_VALUES = [
+  'Literal',
+  'UnaryExpression[argument.type="Literal"]',
+  'Identifier[name=/^[A-Z_]+$/]',
+  'MemberExpression[computed=false][object.name=/^[A-Z_]+$/]',
+];
+const NO_STATIC_INLINE_STYLES = {
+  selector: `JSXAttribute[name.name=/style$/i] Property > :matches(${FIXED_VALUES}).value`,
+  message:
+    'A fixed style lives in a sheet. Only what is computed stays inline.',
+};
+
 export default [
   {
     ignores: ['dist', 'data', '*/generated', 'test-results', '**/.expo'],
@@ -254,7 +266,7 @@ export default [
   },
   {
     files: ['mobile/src/**', 'mobile/App.js', 'mobile/index.js'],
-    rules: onHermes({ syntax: [NO_COLOURS] }),
+    rules: onHermes({ syntax: [NO_COLOURS, NO_STATIC_INLINE_STYLES] }),
   },
   { files: ['mobile/src/theme/**'], rules: onHermes() },
   {

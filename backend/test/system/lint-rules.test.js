@@ -74,3 +74,21 @@ test.each([
     ).toEqual(wrong.map(importOf));
   },
 );
+
+test('ESLint refuses a fixed inline style, and allows a computed one', async () => {
+  const fixed = [
+    '<View style={{ margin: 8 }} />',
+    '<View style={{ margin: -8 }} />',
+    '<View style={{ margin: GUTTER }} />',
+    '<View style={{ top, borderRadius: RADIUS.card }} />',
+    '<View contentStyle={[styles.row, wide && { flex: 1 }]} />',
+  ];
+  const computed = '<View style={[styles.row, { top: top + 12, width }]} />';
+  expect(
+    await refusedIn(
+      'mobile/src/screens/FeedScreen/sample.js',
+      'A fixed style',
+      [...fixed, computed],
+    ),
+  ).toEqual(fixed);
+});

@@ -1,6 +1,7 @@
 import { LIMITS } from '@nearlend/rules/limits';
 import { useDispatch, useSelector } from 'react-redux';
 import { areaChosen, selectArea } from '../../store/browsing';
+import { stylesHook } from '../../theme';
 import { Button } from '../ui/Button';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -21,10 +22,12 @@ export function WidenButton({ kind }) {
 }
 
 export const EndOfNearby = () => (
-  <Stack align="center" gap={12} style={{ padding: 20 }}>
+  <Stack align="center" gap={12} style={useStyles().end}>
     <Text quiet centre>
       That is everything within {useSelector(selectArea).radius} km.
     </Text>
     <WidenButton kind="soft" />
   </Stack>
 );
+
+const useStyles = stylesHook(() => ({ end: { padding: 20 } }));
