@@ -12,6 +12,8 @@ import { laterParts } from './src/navigation/later';
 import { watchConnection } from './src/services/connection/watch-connection';
 import { persistor, store } from './src/store';
 import { Themed } from './src/theme/Themed';
+// Other modules run at their first use. This one must have read the stored clock offset by then.
+import './src/utils/server-time';
 
 watchConnection(store);
 
