@@ -11,6 +11,7 @@ import { Navigation } from './src/navigation';
 import { laterParts } from './src/navigation/later';
 import { watchConnection } from './src/services/connection/watch-connection';
 import { persistor, store } from './src/store';
+import { askForFirstFeed } from './src/store/saved-feed';
 import { Themed } from './src/theme/Themed';
 // Other modules run at their first use. This one must have read the stored clock offset by then.
 import './src/utils/server-time';
@@ -20,7 +21,10 @@ watchConnection(store);
 export default function App() {
   return (
     <Provider store={store}>
-      <PersistGate persistor={persistor}>
+      <PersistGate
+        persistor={persistor}
+        onBeforeLift={() => store.dispatch(askForFirstFeed())}
+      >
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <Themed>
             <LaterParts.Provider value={laterParts}>

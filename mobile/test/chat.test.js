@@ -34,7 +34,6 @@ jest.mock('@react-native-community/netinfo', () => {
 
 jest.useFakeTimers();
 
-// NetInfo's first report makes the app ask for this before any test has begun.
 const HEALTH = { 'GET /health': { status: 'ok' } };
 serve(HEALTH);
 

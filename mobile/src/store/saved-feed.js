@@ -1,6 +1,8 @@
 import { distanceKm } from '@nearlend/rules/geography';
 import { QueryStatus } from '@reduxjs/toolkit/query';
+import { itemCalls } from '../api/items';
 import { selectArea } from './browsing';
+import { selectUser } from './session';
 
 // Within this, a card's distance is as good as the public point that it is measured to.
 const DISTANCES_HOLD_KM = 0.5;
@@ -9,6 +11,14 @@ const selectFeeds = (state) =>
   Object.values(state.api.queries).filter(
     ({ endpointName }) => endpointName === 'feed',
   );
+
+/** Asks for the feed that the app starts on, so that the answer comes while the screen is being drawn. */
+export const askForFirstFeed = () => (dispatch, getState) => {
+  const { origin, radius } = selectArea(getState());
+  if (!origin || !selectUser(getState())) return;
+  const options = { subscribe: false, forceRefetch: true };
+  dispatch(itemCalls.endpoints.feed.initiate({ ...origin, radius }, options));
+};
 
 /** Whether the feed has nothing to show yet, not even a failure or that it has no place. */
 export function selectFeedIsAwaited(state) {

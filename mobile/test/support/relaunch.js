@@ -87,6 +87,7 @@ export async function launch(routes = {}) {
   const app = {
     screen,
     settle,
+    calls,
     press: (label) => fire(label, 'press'),
     type: (label, text) => fire(label, 'changeText', text),
     sees: (text) => expect(screen.queryAllByText(text)).not.toHaveLength(0),

@@ -7,18 +7,18 @@ NetInfo.configure({
   reachabilityShouldRun: () => false,
 });
 
-// NetInfo also reports each change of signal strength, which breaks no connection.
+// NetInfo also reports the state at the start and each change of signal strength, which break no connection.
 const networkOf = ({ type, isConnected, details }) =>
   [type, isConnected, details?.ipAddress].join();
-
-export const onNetworkEvent = (listener) => NetInfo.addEventListener(listener);
 
 /** Calls `listener` when the device leaves one network for another, until the returned function is called. */
 export function onNetworkChange(listener) {
   let current;
-  return onNetworkEvent((state) => {
+  return NetInfo.addEventListener((state) => {
     const previous = current;
     current = networkOf(state);
     if (previous && previous !== current) listener();
   });
 }
+
+export const onNetworkEvent = onNetworkChange;

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { NO_RENDER } from '../../../api';
 import { itemCalls } from '../../../api/items';
@@ -32,12 +32,15 @@ export function useFeed(category) {
     () => origin && { ...origin, radius, category },
     [category, origin, radius],
   );
-  const feed = itemCalls.useFeedInfiniteQuery(wanted ?? skipToken);
+  // The first was asked for as the app started.
+  const [first] = useState(wanted);
+  const options = { refetchOnMountOrArgChange: wanted !== first };
+  const feed = itemCalls.useFeedInfiniteQuery(wanted ?? skipToken, options);
   // The app starts on "All", and the cache drops a list that nothing holds.
-  itemCalls.useFeedInfiniteQuery(
-    origin ? { ...origin, radius } : skipToken,
-    NO_RENDER,
-  );
+  itemCalls.useFeedInfiniteQuery(origin ? { ...origin, radius } : skipToken, {
+    ...options,
+    ...NO_RENDER,
+  });
 
   const standIn = useStandIn(wanted, Boolean(wanted) && !feed.currentData);
   if (!standIn) return feed;
