@@ -1,17 +1,13 @@
 import { BookingSide } from '@nearlend/rules/vocabulary';
-import { api, BY_CURSOR, KEPT, post } from '.';
+import { api, BOOKED_CARDS, BY_CURSOR, itemTag, KEPT, post } from '.';
 import { readBookings } from './booking-pages';
 
 const bookingTag = (id) => ({ type: 'Booking', id });
-const itemTag = (id) => ({ type: 'Item', id });
 
 export const bookingTags = (id) => ['Bookings', 'Chats', bookingTag(id)];
 
 /** What a booking changes about its item: the free dates, and whether it is back or paused. */
-export const bookedItemTags = ({ itemId }) => [
-  itemTag(itemId),
-  { type: 'Cards', id: 'booked' },
-];
+export const bookedItemTags = ({ itemId }) => [itemTag(itemId), BOOKED_CARDS];
 
 /** The answer is the booking as it now stands, so its old buttons go without waiting for a reload. */
 async function showAnswer({ id }, { dispatch, queryFulfilled }) {
@@ -70,12 +66,12 @@ export const bookingCalls = api.injectEndpoints({
   }),
 });
 
+const LIST_SELECTORS = Object.values(BookingSide).map((side) =>
+  bookingCalls.endpoints.bookings.select(side),
+);
+
 /** The copy of a booking in either side's list. */
 export const selectListedBooking = (state, id) =>
-  Object.values(BookingSide)
-    .flatMap(
-      (side) =>
-        bookingCalls.endpoints.bookings.select(side)(state).data?.pages ?? [],
-    )
+  LIST_SELECTORS.flatMap((select) => select(state).data?.pages ?? [])
     .flatMap((page) => page.items)
     .find((booking) => booking.id === id);

@@ -1,4 +1,4 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
 
 export const RECONNECT_TO_CONTINUE = 'Reconnect to continue';
 
@@ -16,3 +16,5 @@ export const sessionExpired = createAction('session/expired');
 
 /** The member chose to leave. Nothing of theirs stays on the device. */
 export const signedOut = createAction('session/signedOut');
+
+export const endsSignIn = isAnyOf(signedOut, sessionExpired);

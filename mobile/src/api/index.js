@@ -43,11 +43,17 @@ export const pagedList = (build, request, options) =>
   });
 
 /** Calls that share a `key` have one effect between them. Without one, each call gets its own. */
-export const post = (url, data, key) => ({
-  method: 'POST',
+const writeBy = (method) => (url, data, key) => ({
+  method,
   url,
   data,
   headers: key && { 'Idempotency-Key': key },
 });
 
-export const patch = (url, data) => ({ method: 'PATCH', url, data });
+export const post = writeBy('POST');
+export const patch = writeBy('PATCH');
+
+export const itemTag = (id) => ({ type: 'Item', id });
+
+/** For lists that change with their items' bookings. */
+export const BOOKED_CARDS = { type: 'Cards', id: 'booked' };

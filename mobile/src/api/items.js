@@ -1,7 +1,7 @@
-import { api, KEPT, pagedList } from '.';
+import { api, itemTag, KEPT, pagedList } from '.';
 
 const providesTags = ['Cards'];
-const itemTag = (result, error, id) => [{ type: 'Item', id }];
+const ofItem = (result, error, id) => [itemTag(id)];
 
 export const itemCalls = api.injectEndpoints({
   endpoints: (build) => ({
@@ -11,13 +11,13 @@ export const itemCalls = api.injectEndpoints({
     }),
     item: build.query({
       query: (id) => ({ url: `/items/${encodeURIComponent(id)}` }),
-      providesTags: itemTag,
+      providesTags: ofItem,
       ...KEPT,
     }),
     reviews: pagedList(
       build,
       (id) => ({ url: `/items/${id}/reviews`, params: { limit: 5 } }),
-      { providesTags: itemTag, ...KEPT },
+      { providesTags: ofItem, ...KEPT },
     ),
     mapStart: build.query({ query: () => ({ url: '/map-start' }) }),
     lenderItems: build.query({

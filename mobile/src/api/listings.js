@@ -1,16 +1,15 @@
-import { api, KEPT, pagedList, patch, post } from '.';
+import { api, BOOKED_CARDS, itemTag, KEPT, pagedList, patch, post } from '.';
 import { itemCalls } from './items';
 
 const afterChange = {
-  invalidatesTags: (item) =>
-    item ? ['Cards', { type: 'Item', id: item.id }] : [],
+  invalidatesTags: (item) => (item ? ['Cards', itemTag(item.id)] : []),
 };
 
 /** A lender's own items. */
 export const listingCalls = api.injectEndpoints({
   endpoints: (build) => ({
     ownItems: pagedList(build, () => ({ url: '/me/items' }), {
-      providesTags: ['Cards', { type: 'Cards', id: 'booked' }],
+      providesTags: ['Cards', BOOKED_CARDS],
       ...KEPT,
     }),
     publishItem: build.mutation({
@@ -18,10 +17,7 @@ export const listingCalls = api.injectEndpoints({
       ...afterChange,
     }),
     changeItem: build.mutation({
-      query: ({ id, key, ...fields }) => ({
-        ...patch(`/items/${id}`, fields),
-        headers: key && { 'Idempotency-Key': key },
-      }),
+      query: ({ id, key, ...fields }) => patch(`/items/${id}`, fields, key),
       ...afterChange,
     }),
     deleteItem: build.mutation({

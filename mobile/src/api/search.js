@@ -1,6 +1,6 @@
 import { LIMITS } from '@nearlend/rules/limits';
 import { SearchOrder } from '@nearlend/rules/search';
-import { api, pagedList } from '.';
+import { api, BOOKED_CARDS, pagedList } from '.';
 
 const nearby = (params) => ({ url: '/items', params });
 
@@ -35,7 +35,7 @@ export const searchCalls = api.injectEndpoints({
   endpoints: (build) => ({
     search: pagedList(build, nearby, {
       providesTags: (pages, error, { start }) => [
-        start ? { type: 'Cards', id: 'booked' } : 'Cards',
+        start ? BOOKED_CARDS : 'Cards',
       ],
     }),
     loosenings: build.query({ queryFn: findLoosenings }),

@@ -1,14 +1,10 @@
 import { useSyncExternalStore } from 'react';
-import {
-  onShieldChange,
-  SHIELD_RADIUS,
-  shieldedSpot,
-} from '../services/double-taps';
+import { shield, SHIELD_RADIUS } from '../services/double-taps';
 import { TapCatcher } from './TapCatcher';
 
 /** Unseen, and in front of everything. See `services/double-taps.js`. */
 export function TapShield() {
-  const spot = useSyncExternalStore(onShieldChange, shieldedSpot);
+  const spot = useSyncExternalStore(shield.subscribe, shield.get);
   if (!spot) return null;
   const box = {
     position: 'absolute',

@@ -1,3 +1,5 @@
+import { watched } from '../utils/watched';
+
 /*
  * The second tap of a double tap must not hit what the first one brought up. So
  * when the thing under the finger is replaced, a shield covers that spot for the
@@ -10,22 +12,10 @@ export const SHIELD_RADIUS = 24;
 
 let lastTap = null;
 let expiry;
-let shield = null;
 let raised = 0;
-const listeners = new Set();
-
-function setShield(next) {
-  shield = next;
-  for (const listener of listeners) listener();
-}
 
 /** The shielded spot as `{ x, y, key }`, or null. */
-export const shieldedSpot = () => shield;
-
-export function onShieldChange(listener) {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
+export const shield = watched(null);
 
 function spotOf({ pageX: x, pageY: y }) {
   return x || y ? { x, y } : null;
@@ -48,9 +38,9 @@ export function countTap(control, event) {
   clearTimeout(expiry);
   expiry = setTimeout(() => {
     lastTap = null;
-    setShield(null);
+    shield.set(null);
   }, DOUBLE_TAP_MS);
-  setShield(null);
+  shield.set(null);
   return true;
 }
 
@@ -58,7 +48,7 @@ export function countTap(control, event) {
 export function raiseShield() {
   if (!lastTap) return;
   lastTap.replaced = true;
-  if (lastTap.spot) setShield({ ...lastTap.spot, key: ++raised });
+  if (lastTap.spot) shield.set({ ...lastTap.spot, key: ++raised });
 }
 
 /** `control` has gone, or now does something else. */

@@ -1,7 +1,7 @@
 import { distanceKm } from '@nearlend/rules/geography';
 import { LIMITS } from '@nearlend/rules/limits';
-import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { sessionExpired, signedOut } from '../api/events';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { endsSignIn } from '../api/events';
 import { itemCalls } from '../api/items';
 import { selectUser } from './session';
 
@@ -85,7 +85,7 @@ export const browsingSlice = createSlice({
             state.lastFeedOrigin = { lat, lng };
         },
       )
-      .addMatcher(isAnyOf(signedOut, sessionExpired), () => initialState),
+      .addMatcher(endsSignIn, () => initialState),
 });
 
 export const {

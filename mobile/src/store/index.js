@@ -1,12 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {
-  configureStore,
-  createListenerMiddleware,
-  isAnyOf,
-} from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { api } from '../api';
-import { sessionExpired, signedOut } from '../api/events';
+import { endsSignIn } from '../api/events';
 import { browsingSlice } from './browsing';
 import { connectionSlice } from './connection';
 import { deviceSlice } from './device';
@@ -30,7 +26,7 @@ const kept = (key, reducer, options) =>
 export function createStore() {
   const listeners = createListenerMiddleware();
   listeners.startListening({
-    matcher: isAnyOf(signedOut, sessionExpired),
+    matcher: endsSignIn,
     effect(action, { dispatch, getOriginalState }) {
       if (getOriginalState().session.user) dispatch(api.util.resetApiState());
     },

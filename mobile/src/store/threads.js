@@ -1,7 +1,7 @@
 import { LIMITS } from '@nearlend/rules/limits';
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import { createTransform } from 'redux-persist';
-import { sessionExpired, signedOut } from '../api/events';
+import { endsSignIn } from '../api/events';
 
 export const RECENT_MESSAGES = LIMITS.pageSizeMax;
 // Android's storage holds about 2 MB a row, and a character can take 3 bytes.
@@ -38,7 +38,7 @@ export const threadsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(signedOut, sessionExpired), () => initialState),
+    builder.addMatcher(endsSignIn, () => initialState),
 });
 
 export const { messagesArrived, openChatsListed, chatWatched } =

@@ -1,5 +1,5 @@
-import { createSlice, isAnyOf, nanoid } from '@reduxjs/toolkit';
-import { sessionExpired, signedOut } from '../api/events';
+import { createSlice, nanoid } from '@reduxjs/toolkit';
+import { endsSignIn } from '../api/events';
 
 export const toastSlice = createSlice({
   name: 'toast',
@@ -12,8 +12,7 @@ export const toastSlice = createSlice({
     },
     toastDismissed: () => null,
   },
-  extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(signedOut, sessionExpired), () => null),
+  extraReducers: (builder) => builder.addMatcher(endsSignIn, () => null),
 });
 
 export const { toastShown, toastDismissed } = toastSlice.actions;

@@ -1,24 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { watched } from './watched';
 
 const KEY = 'clock-offset';
 
 // How far the server's clock is ahead of the device's.
-let offset = 0;
+const offset = watched(0);
 let heard = false;
-const listeners = new Set();
 
 /** The server's time, in milliseconds. Deadlines go by it, and a phone's clock can be hours off. */
-export const serverNow = () => Date.now() + offset;
+export const serverNow = () => Date.now() + offset.get();
 
-export function onClockCorrected(listener) {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
-
-function correctTo(corrected) {
-  offset = corrected;
-  for (const listener of listeners) listener();
-}
+export const onClockCorrected = offset.subscribe;
 
 /**
  * The server read its clock at some point between `sentAt` and now. The offset
@@ -29,16 +21,16 @@ export function learnServerTime(stamp, sentAt) {
   if (Number.isNaN(serverTime)) return;
   const corrected = Math.max(
     serverTime - Date.now(),
-    Math.min(offset, serverTime - sentAt),
+    Math.min(offset.get(), serverTime - sentAt),
   );
-  if (heard && corrected === offset) return;
+  if (heard && corrected === offset.get()) return;
   heard = true;
-  correctTo(corrected);
+  offset.set(corrected);
   // If storage fails, here or below, the next answer corrects the clock anyway.
-  AsyncStorage.setItem(KEY, String(offset)).catch(() => {});
+  AsyncStorage.setItem(KEY, String(corrected)).catch(() => {});
 }
 
 AsyncStorage.getItem(KEY).then(
-  (kept) => heard || correctTo(Number(kept)),
+  (kept) => heard || offset.set(Number(kept)),
   () => {},
 );

@@ -1,5 +1,5 @@
-import { addListener, isAnyOf } from '@reduxjs/toolkit';
-import { sessionExpired, signedOut } from '../../api/events';
+import { addListener } from '@reduxjs/toolkit';
+import { endsSignIn, signedOut } from '../../api/events';
 import { onTokensCleared } from '../../api/token-storage';
 import { selectUser, signOutNoted } from '../../store/session';
 import { forgetCachedPhotos } from '../connection/offline-shell';
@@ -20,7 +20,7 @@ export function clearUpAfterSignIns(dispatch) {
     onTokensCleared((tokens) => leave(dispatch, tokens)),
     dispatch(
       addListener({
-        matcher: isAnyOf(signedOut, sessionExpired),
+        matcher: endsSignIn,
         async effect(action, { getOriginalState }) {
           if (!selectUser(getOriginalState())) return;
           forgetLink();
