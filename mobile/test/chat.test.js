@@ -8,7 +8,7 @@ import {
   StyleSheet,
 } from 'react-native';
 import { navigator } from '../src/services/navigator';
-import { serve, USER } from './support/fake-server';
+import { USER } from './support/fake-server';
 import { FakeWebSocket } from './support/fake-websocket';
 import {
   fire,
@@ -35,7 +35,6 @@ jest.mock('@react-native-community/netinfo', () => {
 jest.useFakeTimers();
 
 const HEALTH = { 'GET /health': { status: 'ok' } };
-serve(HEALTH);
 
 const isIos = Platform.OS === 'ios';
 
