@@ -15,6 +15,7 @@ const WHOLE_SET = /vector-icons\/(Ionicons|MaterialCommunityIcons)$/;
 const AS_IMPORT = {
   // Metro takes an inlined import for a `require`, and would bundle both.
   '@reduxjs/toolkit': true,
+  immer: true,
   // One module in place of 59.
   axios: false,
 };

@@ -2,22 +2,17 @@ import { distanceKm, publicPoint } from '@nearlend/rules/geography';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { api } from '../api';
-import { itemCalls } from '../api/items';
-import { listingCalls } from '../api/listings';
-import { searchCalls } from '../api/search';
+// A stored answer can be revised only once its endpoint is defined, whether or not its screen has opened.
+import '../api/items';
+import '../api/listings';
 
 /* The cache holds an item many times over: as a card in lists, and whole. */
 
-// A stored answer can be revised only once its endpoint is defined, which naming it here sees to.
-const { feed, item, lenderItems } = itemCalls.endpoints;
-const CARD_LISTS = [feed, searchCalls.endpoints.search, lenderItems];
-const HOLDERS = [...CARD_LISTS, listingCalls.endpoints.ownItems, item];
+const CARD_LISTS = ['feed', 'search', 'lenderItems'];
+const HOLDERS = [...CARD_LISTS, 'ownItems', 'item'];
 
-const isOneOf = (endpoints) => (endpointName) =>
-  endpoints.some(({ name }) => name === endpointName);
-
-export const holdsItems = isOneOf(HOLDERS);
-export const holdsCards = isOneOf(CARD_LISTS);
+export const holdsItems = (endpointName) => HOLDERS.includes(endpointName);
+export const holdsCards = (endpointName) => CARD_LISTS.includes(endpointName);
 
 /** An answer is pages of items, one page, or one item. */
 export const itemsOf = (data) =>
@@ -32,7 +27,7 @@ const selectHolders = (state) =>
 export function selectListedItem(state, id, origin) {
   let listed;
   for (const { data, originalArgs: from } of selectHolders(state)) {
-    const copy = itemsOf(data).find((each) => each.id === id);
+    const copy = itemsOf(data).find((item) => item.id === id);
     if (!copy) continue;
     if (from?.lat === origin?.lat && from?.lng === origin?.lng) return copy;
     listed = { ...copy, distanceKm: undefined };
