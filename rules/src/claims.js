@@ -17,6 +17,9 @@ export const RESPONSE_HOURS = Object.freeze({
   [ClaimSeverity.LOW]: 48,
 });
 
+/** What a claim counts as until an agent sets its severity. */
+export const ASSUMED_SEVERITY = ClaimSeverity.MEDIUM;
+
 const UNDECIDED_STATUSES = [ClaimStatus.OPEN, ClaimStatus.IN_REVIEW];
 export const isUndecided = (claim) => UNDECIDED_STATUSES.includes(claim.status);
 
@@ -28,7 +31,7 @@ const CLAIMABLE = [
 
 export const dueBy = (filedAt, severity) =>
   new Date(
-    millis(filedAt) + RESPONSE_HOURS[severity ?? ClaimSeverity.MEDIUM] * HOUR,
+    millis(filedAt) + RESPONSE_HOURS[severity ?? ASSUMED_SEVERITY] * HOUR,
   );
 
 export const isOverdue = (claim, now) =>

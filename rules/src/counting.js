@@ -15,3 +15,6 @@ export function spanInWords(span) {
     ? countOf(span / HOUR, 'hour')
     : countOf(span / MINUTE, 'minute');
 }
+
+export const percentInWords = (percent) =>
+  percent === 50 ? 'half' : `${percent}%`;

@@ -70,8 +70,10 @@ const splitBy =
     return { refund, payout, keep: total - refund - payout };
   };
 
+export const LATE_CANCEL_PERCENT = Object.freeze({ refund: 50, earn: 50 });
+
 export const fullRefund = splitBy({ refund: 100, earn: 0 });
-export const lateCancelSplit = splitBy({ refund: 50, earn: 50 });
+export const lateCancelSplit = splitBy(LATE_CANCEL_PERCENT);
 export const completedSplit = splitBy({ refund: 0, earn: 100 });
 
 export const LATE_CANCEL_HOURS = 24;

@@ -1,4 +1,5 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
+import { LIMITS } from '@nearlend/rules/limits';
 import { mergePeriods } from '@nearlend/rules/periods';
 import { DAY, millis, MINUTE } from '@nearlend/rules/time';
 import { isValid } from 'date-fns/isValid';
@@ -28,8 +29,11 @@ const utcDay = (time) => new Date(time).toISOString().slice(0, 10);
 export const daysAfter = (day, count) => utcDay(millis(day) + count * DAY);
 export const dayOf = (instant, zone) =>
   utcDay(millis(instant) + offsetAt(instant, zone));
+/** How far calendars reach: to the last day on which a rental may start at any hour. */
+export const DAYS_AHEAD = LIMITS.rentalAhead / DAY - 1;
+
 export const today = (zone) => dayOf(serverNow(), zone);
-export const aYearAhead = (zone) => daysAfter(today(zone), 365);
+export const aYearAhead = (zone) => daysAfter(today(zone), DAYS_AHEAD);
 
 /** A day's first instant. Where clocks change at midnight, a day has no midnight, or two. */
 export function startOfDay(day, zone) {

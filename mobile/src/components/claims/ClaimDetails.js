@@ -1,4 +1,5 @@
 import { partyOf } from '@nearlend/rules/booking-flow';
+import { ASSUMED_SEVERITY } from '@nearlend/rules/claims';
 import { useSeenNotices } from '../../hooks/useSeenNotices';
 import { capitalized, formatMoment } from '../../utils/format';
 import { PhotoStrip } from '../photos/PhotoStrip';
@@ -47,7 +48,7 @@ export function ClaimDetails({ claim }) {
           detail={
             claim.severity
               ? capitalized(claim.severity)
-              : 'Medium, until an agent sets it'
+              : `${capitalized(ASSUMED_SEVERITY)}, until an agent sets it`
           }
         />
         <InfoRow

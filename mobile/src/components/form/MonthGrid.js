@@ -1,8 +1,9 @@
 import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
+import { useNow } from '../../hooks/useNow';
 import { centred, stylesHook, TOUCH } from '../../theme';
-import { aYearAhead, startOfDay, today } from '../../utils/days';
+import { dayOf, DAYS_AHEAD, daysAfter, startOfDay } from '../../utils/days';
 import { LOCALE } from '../../utils/format';
 import { IconButton } from '../ui/Button';
 import { Row } from '../ui/Stack';
@@ -131,7 +132,8 @@ function Day({ date: { dateString: day, day: number }, state }) {
 }
 
 export default function MonthGrid({ showing, timeZone, ...days }) {
-  const [first, last] = [today(timeZone), aYearAhead(timeZone)];
+  const first = dayOf(useNow(), timeZone);
+  const last = daysAfter(first, DAYS_AHEAD);
   return (
     <Days.Provider value={{ ...days, first, last }}>
       <Calendar

@@ -1,3 +1,4 @@
+import { LIMITS } from '@nearlend/rules/limits';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { NO_ANSWER } from '../../api/http';
@@ -47,7 +48,7 @@ export function PasswordField({ isNew, ...props }) {
     <FormText
       name="password"
       label="Password"
-      hint={isNew && 'At least 8 characters.'}
+      hint={isNew && `At least ${LIMITS.passwordMin} characters.`}
       secureTextEntry={!shown}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCapitalize="none"

@@ -1,6 +1,10 @@
+import { LIMITS } from '@nearlend/rules/limits';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
+
+/** Each number of stars that a review can give. */
+export const STARS = Array.from({ length: LIMITS.stars }, (_, at) => at + 1);
 
 const ratingInWords = ({ ratingAvg, ratingCount }) =>
   ratingCount === 0 ? 'New' : `${ratingAvg.toFixed(1)} (${ratingCount})`;

@@ -1,3 +1,5 @@
+import { spanInWords } from '@nearlend/rules/counting';
+import { LIMITS } from '@nearlend/rules/limits';
 import { AgentQueue } from '@nearlend/rules/vocabulary';
 import { ClaimDesk } from './components/ClaimDesk';
 import { DisputeDesk } from './components/DisputeDesk';
@@ -27,7 +29,6 @@ export const QUEUES = {
     Entry: PaymentEntry,
     icon: 'card-outline',
     prompt: 'Stuck payments',
-    about:
-      'One that has failed for half an hour is listed until it goes through. It is tried again by itself, so look for the cause at the provider.',
+    about: `One that has failed for ${spanInWords(LIMITS.paymentStuckAfter)} is listed until it goes through. It is tried again by itself, so look for the cause at the provider.`,
   },
 };

@@ -3,7 +3,12 @@ import {
   NO_SHOW_ANSWER_HOURS,
   otherParty,
 } from '@nearlend/rules/booking-flow';
-import { LATE_CANCEL_HOURS, noShowSplit } from '@nearlend/rules/pricing';
+import { percentInWords } from '@nearlend/rules/counting';
+import {
+  LATE_CANCEL_HOURS,
+  LATE_CANCEL_PERCENT,
+  noShowSplit,
+} from '@nearlend/rules/pricing';
 import {
   BookingAction,
   BookingStatus,
@@ -24,7 +29,7 @@ function cancelTerms({ booking, transition, refund, money }) {
     return `The lender has confirmed handing the item over. ${AGENTS_DECIDE}`;
   const late =
     refund < booking.total
-      ? ` The start is ${LATE_CANCEL_HOURS} hours away or less, so the refund is half.`
+      ? ` The start is ${LATE_CANCEL_HOURS} hours away or less, so the refund is ${percentInWords(LATE_CANCEL_PERCENT.refund)}.`
       : '';
   return refundInWords(booking, refund, money) + late;
 }

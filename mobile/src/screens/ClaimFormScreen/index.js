@@ -1,9 +1,17 @@
 import { idOfParty } from '@nearlend/rules/booking-flow';
-import { claimRefusal, notReturnedOpensAt } from '@nearlend/rules/claims';
+import {
+  claimRefusal,
+  notReturnedOpensAt,
+  RESPONSE_HOURS,
+} from '@nearlend/rules/claims';
 import { CLAIM_FIELDS } from '@nearlend/rules/fields';
 import { LIMITS } from '@nearlend/rules/limits';
 import { REFUSALS } from '@nearlend/rules/refusals';
-import { ClaimType, PhotoPurpose } from '@nearlend/rules/vocabulary';
+import {
+  ClaimSeverity,
+  ClaimType,
+  PhotoPurpose,
+} from '@nearlend/rules/vocabulary';
 import { useController } from 'react-hook-form';
 import { claimCalls } from '../../api/claims';
 import { CLAIM_TYPE_NAMES } from '../../components/claims/ClaimTags';
@@ -96,7 +104,9 @@ function ClaimForm({ booking, header, navigation }) {
       submit={{ label: 'Send claim', onPress: submit }}
     >
       <Text quiet>
-        Lender services will answer about “{booking.title}” within 2 to 48
+        Lender services will answer about “{booking.title}” within{' '}
+        {RESPONSE_HOURS[ClaimSeverity.HIGH]} to{' '}
+        {RESPONSE_HOURS[ClaimSeverity.LOW]}
         hours.
       </Text>
       <TypeChoice form={form} booking={booking} />

@@ -3,6 +3,8 @@ import {
   PHONE_SIGN_IN_FIELDS,
   phoneIn,
 } from '@nearlend/rules/account-fields';
+import { spanInWords } from '@nearlend/rules/counting';
+import { LIMITS } from '@nearlend/rules/limits';
 import { useLocales } from 'expo-localization';
 import { useWatch } from 'react-hook-form';
 import { accountCalls } from '../../api/accounts';
@@ -50,7 +52,7 @@ export function PhoneSignInScreen({ navigation }) {
       {sent && (
         <CodeField
           form={form}
-          hint={`We sent it to ${formatPhone(sent.phone)}. It works for 10 minutes.`}
+          hint={`We sent it to ${formatPhone(sent.phone)}. It works for ${spanInWords(LIMITS.codeLifetime)}.`}
           onSubmitEditing={submit}
         />
       )}

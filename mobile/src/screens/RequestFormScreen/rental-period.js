@@ -9,7 +9,7 @@ import { max } from 'date-fns/max';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 import { startOfHour } from 'date-fns/startOfHour';
-import { dayOf, isDay } from '../../utils/days';
+import { dayOf, DAYS_AHEAD, isDay } from '../../utils/days';
 
 /*
  * A choice is `{ start, end, endIsLatest, awaitsLastDay }`. It has an `end` only
@@ -48,7 +48,11 @@ function firstFreeStart(item, now) {
     ? soonestStart(now)
     : setHours(addDays(startOfHour(now), 1), USUAL_START_HOUR);
   const step = isHourly(item) ? addHours : addDays;
-  for (let start = first; start - now < 365 * DAY; start = step(start, 1))
+  for (
+    let start = first;
+    start - now < DAYS_AHEAD * DAY;
+    start = step(start, 1)
+  )
     if (!isTaken(item, periodOf({ start }, item))) return start;
   return first;
 }

@@ -10,6 +10,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { FormText } from '../../components/form/TextField';
 import { LoadedScreen } from '../../components/layout/LoadedScreen';
 import { Icon } from '../../components/ui/Icon';
+import { STARS } from '../../components/ui/Rating';
 import { Row } from '../../components/ui/Stack';
 import { Touch } from '../../components/ui/Touch';
 import { useBooking } from '../../hooks/useBooking';
@@ -27,7 +28,7 @@ function Stars({ form, label }) {
   return (
     <Field label={label} error={fieldState.error?.message}>
       <Row gap={0} role="radiogroup" aria-label="Stars">
-        {[1, 2, 3, 4, 5].map((stars) => (
+        {STARS.map((stars) => (
           <Touch
             key={stars}
             role="radio"

@@ -5,6 +5,7 @@ import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
 import { useEntries } from '../../../components/ui/PagedList';
 import { Avatar } from '../../../components/ui/Photo';
+import { STARS } from '../../../components/ui/Rating';
 import { Card, Row, Stack } from '../../../components/ui/Stack';
 import { Heading, Problem, Text } from '../../../components/ui/Text';
 import { useNextPage } from '../../../hooks/useNextPage';
@@ -21,7 +22,7 @@ const Review = ({ review: { author, stars, comment, createdAt } }) => (
         </Text>
       </Stack>
       <Row gap={1} accessible role="img" aria-label={countOf(stars, 'star')}>
-        {[1, 2, 3, 4, 5].map((star) => (
+        {STARS.map((star) => (
           <Icon
             key={star}
             name={star <= stars ? 'star' : 'star-outline'}

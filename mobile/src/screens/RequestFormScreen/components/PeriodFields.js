@@ -2,6 +2,7 @@ import { LIMITS } from '@nearlend/rules/limits';
 import { overlaps } from '@nearlend/rules/periods';
 import { describeUnits, UNIT_LENGTH, unitsIn } from '@nearlend/rules/pricing';
 import { REFUSALS } from '@nearlend/rules/refusals';
+import { DAY } from '@nearlend/rules/time';
 import { DayCalendar } from '../../../components/form/DayCalendar';
 import { Field } from '../../../components/form/Field';
 import { IconButton } from '../../../components/ui/Button';
@@ -12,6 +13,8 @@ import { formatPeriod } from '../../../utils/format';
 import { useStyles } from '../RequestFormScreen.styles';
 import { isTaken, periodFrom } from '../rental-period';
 import { MomentInput } from './MomentInput';
+
+const MOST_DAYS_TOUCHED = LIMITS.rentalMax / DAY + 1;
 
 export function PeriodFields({ item, choice, problems, now }) {
   const styles = useStyles();
@@ -26,7 +29,7 @@ export function PeriodFields({ item, choice, problems, now }) {
 
   const chosen = problems?.end
     ? [dayOf(start, timeZone)]
-    : daysOfPeriods([period], timeZone).slice(0, 32);
+    : daysOfPeriods([period], timeZone).slice(0, MOST_DAYS_TOUCHED);
   const takenThen = unavailablePeriods.filter((taken) =>
     chosen.some((day) => overlaps(taken, periodOfDays(day, day, timeZone))),
   );

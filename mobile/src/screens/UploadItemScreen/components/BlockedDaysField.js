@@ -1,4 +1,5 @@
-import { countOf } from '@nearlend/rules/counting';
+import { countOf, spanInWords } from '@nearlend/rules/counting';
+import { LIMITS } from '@nearlend/rules/limits';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { api } from '../../../api';
@@ -48,7 +49,8 @@ export function BlockedDaysField({ listing: { draft, item, change }, error }) {
       {open && (
         <Sheet title="Blocked days" onClose={() => setOpen(null)}>
           <Text type="small" quiet>
-            Tap the days when nobody can borrow it, up to a year ahead.
+            Tap the days when nobody can borrow it, up to{' '}
+            {spanInWords(LIMITS.blockAhead)} ahead.
             {held.length > 0 && ' Crossed-out days are requested or booked.'}
           </Text>
           <Problem>{error}</Problem>
