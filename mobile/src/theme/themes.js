@@ -1,17 +1,15 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-// By the package's name these two would bring every Paper component into the bundle.
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-} from 'react-native-paper/lib/module/styles/themes';
+import { DefaultTheme as paper } from 'react-native-paper';
 import { DARK, LIGHT } from './palettes';
 import { TYPE } from './scales';
 
 // Paper's buttons and chips read `labelLarge`, and its text inputs `bodyLarge`.
 const fonts = { ...TYPE, labelLarge: TYPE.label, bodyLarge: TYPE.body };
 
-const themeOf = (paper, navigation, palette) => ({
+// A palette sets every role of Paper's that the app shows, so one base serves both.
+const themeOf = (navigation, palette) => ({
   ...paper,
+  dark: navigation.dark,
   colors: { ...paper.colors, ...palette },
   fonts: { ...paper.fonts, ...fonts },
   navigation: {
@@ -25,6 +23,6 @@ const themeOf = (paper, navigation, palette) => ({
 });
 
 export const THEMES = {
-  dark: themeOf(MD3DarkTheme, DarkTheme, DARK),
-  light: themeOf(MD3LightTheme, DefaultTheme, LIGHT),
+  dark: themeOf(DarkTheme, DARK),
+  light: themeOf(DefaultTheme, LIGHT),
 };

@@ -36,3 +36,6 @@ export const choicesOf = (vocabulary) =>
     value,
     label: capitalized(value),
   }));
+
+/** An account made through the API may have no name yet. */
+export const nameOf = (user) => user.displayName || 'A neighbour';

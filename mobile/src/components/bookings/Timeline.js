@@ -54,7 +54,7 @@ export const Timeline = ({ booking: { timeline, party } }) => (
           tone="primary"
         />
         <Stack gap={0} grow>
-          <Text type="label">{inWords({ event, by }, party)} </Text>
+          <Text type="label">{inWords({ event, by }, party)}</Text>
           {Boolean(note) && (
             <Text type="small" selectable>
               {note}

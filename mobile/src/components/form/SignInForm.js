@@ -99,19 +99,27 @@ export function SubmitRow({ form, label, onPress }) {
   );
 }
 
-/** What to do when a code has not come. `flow` is from `useCodeFlow`. */
-export const CodeHelp = ({ flow, changeLabel }) =>
-  flow.sent && (
-    <Stack gap={0}>
-      <Button
-        label="Get another code"
-        kind="link"
-        writes
-        onPress={flow.resend}
-      />
-      <Button label={changeLabel} kind="link" onPress={flow.startOver} />
-    </Stack>
-  );
+/** Asks for a code, or sends it and offers help if it has not come. `flow` is from `useCodeFlow`. */
+export const CodeButtons = ({ flow, enterLabel, changeLabel }) => (
+  <>
+    <SubmitRow
+      form={flow.form}
+      label={flow.sent ? enterLabel : 'Send code'}
+      onPress={flow.submit}
+    />
+    {flow.sent && (
+      <Stack gap={0}>
+        <Button
+          label="Get another code"
+          kind="link"
+          writes
+          onPress={flow.resend}
+        />
+        <Button label={changeLabel} kind="link" onPress={flow.startOver} />
+      </Stack>
+    )}
+  </>
+);
 
 const useStyles = stylesHook(() => ({
   page: column(440),

@@ -3,12 +3,10 @@ import { useSelector } from 'react-redux';
 import { usePinChoice } from '../../hooks/usePinChoice';
 import { selectFix, selectHome } from '../../store/browsing';
 import { centred, covering, stylesHook } from '../../theme';
-import { Header } from '../layout/Header';
-import { Screen } from '../layout/Screen';
+import { OverlayScreen } from '../layout/OverlayScreen';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Icon } from '../ui/Icon';
-import { Overlay } from '../ui/Overlay';
 import { Problem, Text } from '../ui/Text';
 import { PlaceMap } from './PlaceMap';
 
@@ -58,32 +56,27 @@ export function PinPicker({ title, note, start, rough, onPick, onClose }) {
   );
 
   return (
-    <Overlay name={title} onClose={onClose}>
-      <Screen
-        header={<Header title={title} modal onBack={onClose} />}
-        footer={footer}
-      >
-        <PlaceMap
-          focus={focus}
-          home={home}
-          fix={fix}
-          onMove={onMove}
-          onBlank={undoMoves}
-          withoutMap={{
-            body: point
-              ? `Chosen: ${point.lat.toFixed(4)}, ${point.lng.toFixed(4)}`
-              : 'Use your position instead.',
-          }}
+    <OverlayScreen title={title} onClose={onClose} footer={footer}>
+      <PlaceMap
+        focus={focus}
+        home={home}
+        fix={fix}
+        onMove={onMove}
+        onBlank={undoMoves}
+        withoutMap={{
+          body: point
+            ? `Chosen: ${point.lat.toFixed(4)}, ${point.lng.toFixed(4)}`
+            : 'Use your position instead.',
+        }}
+      />
+      <View style={styles.pinLayer}>
+        <Icon
+          name="location"
+          size={PIN_SIZE}
+          tone={point ? 'primary' : 'onSurfaceVariant'}
         />
-        <View style={styles.pinLayer}>
-          <Icon
-            name="location"
-            size={PIN_SIZE}
-            tone={point ? 'primary' : 'onSurfaceVariant'}
-          />
-        </View>
-      </Screen>
-    </Overlay>
+      </View>
+    </OverlayScreen>
   );
 }
 

@@ -2,11 +2,9 @@ import { useMemo, useState } from 'react';
 import { Linking } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectFix, selectHome } from '../../store/browsing';
-import { Header } from '../layout/Header';
-import { Screen } from '../layout/Screen';
+import { OverlayScreen } from '../layout/OverlayScreen';
 import { Button } from '../ui/Button';
 import { InfoRow } from '../ui/InfoRow';
-import { Overlay } from '../ui/Overlay';
 import { Problem, Text } from '../ui/Text';
 import { PlaceMap } from './PlaceMap';
 
@@ -47,29 +45,28 @@ export function PlaceRow({ lat, lng, exact, title, detail }) {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Overlay name={title} onClose={close}>
-          <Screen
-            header={<Header title={title} modal onBack={close} />}
-            footer={
-              <Text type="small" quiet centre selectable>
-                {exact ? coordinates : detail}
-              </Text>
-            }
-          >
-            <PlaceMap
-              focus={area}
-              area={area}
-              home={home}
-              fix={fix}
-              withoutMap={{
-                body: exact
-                  ? `The spot is at ${coordinates}.`
-                  : `The area is around ${coordinates}.`,
-                children: <MapsAppButton lat={lat} lng={lng} />,
-              }}
-            />
-          </Screen>
-        </Overlay>
+        <OverlayScreen
+          title={title}
+          onClose={close}
+          footer={
+            <Text type="small" quiet centre selectable>
+              {exact ? coordinates : detail}
+            </Text>
+          }
+        >
+          <PlaceMap
+            focus={area}
+            area={area}
+            home={home}
+            fix={fix}
+            withoutMap={{
+              body: exact
+                ? `The spot is at ${coordinates}.`
+                : `The area is around ${coordinates}.`,
+              children: <MapsAppButton lat={lat} lng={lng} />,
+            }}
+          />
+        </OverlayScreen>
       )}
     </>
   );

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { usePhotoDrops } from '../../hooks/usePhotoDrops';
-import { PhotoSource } from '../../services/photos/pick-photos';
 import { stylesHook, WIDTH } from '../../theme';
 import { Field } from '../form/Field';
 import { Button } from '../ui/Button';
@@ -11,6 +10,7 @@ import { Sheet } from '../ui/Sheet';
 import { Row } from '../ui/Stack';
 import { Problem } from '../ui/Text';
 import { AddTile, PhotoTile } from './PhotoTile';
+import { fromCamera, fromGallery } from './photo-sources';
 
 function PhotoSheet({ list, index, hasCover, onClose }) {
   const styles = useStyles();
@@ -104,21 +104,10 @@ export function PhotosField({ list, hasCover, ...field }) {
         {photos.length < max && (
           <>
             <View style={cell(max)}>
-              <AddTile
-                icon="images-outline"
-                label="Gallery"
-                name="Add photos from the gallery"
-                lit={dragging}
-                onPress={() => list.pick(PhotoSource.GALLERY)}
-              />
+              <AddTile {...fromGallery(list, 'Add photos')} lit={dragging} />
             </View>
             <View style={cell(max)}>
-              <AddTile
-                icon="camera-outline"
-                label="Camera"
-                name="Take a photo with the camera"
-                onPress={() => list.pick(PhotoSource.CAMERA)}
-              />
+              <AddTile {...fromCamera(list)} />
             </View>
           </>
         )}

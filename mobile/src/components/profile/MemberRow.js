@@ -1,10 +1,8 @@
+import { nameOf } from '../../utils/format';
 import { Avatar } from '../ui/Photo';
 import { Rating } from '../ui/Rating';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-
-/** An account made through the API may have no name yet. */
-export const nameOf = (user) => user.displayName || 'A neighbour';
 
 export const MemberRow = ({ user, caption }) => (
   <Row gap={12}>

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { PhotoSource } from '../../services/photos/pick-photos';
 import { PhotoState } from '../../store/photos';
 import { stylesHook } from '../../theme';
 import { ButtonField } from '../form/ButtonField';
 import { FormScreen } from '../form/FormScreen';
 import { FormText } from '../form/TextField';
 import { HomePicker } from '../location/HomePicker';
+import { fromCamera, fromGallery } from '../photos/photo-sources';
 import { Button } from '../ui/Button';
 import { Avatar } from '../ui/Photo';
 import { Row, Stack } from '../ui/Stack';
@@ -23,20 +23,8 @@ function PhotoChooser({ list, photo, onRemove }) {
         size={110}
       />
       <Row wrap style={styles.buttons}>
-        <Button
-          label="Gallery"
-          name="Choose a photo from the gallery"
-          icon="images-outline"
-          kind="soft"
-          onPress={() => void list.pick(PhotoSource.GALLERY)}
-        />
-        <Button
-          label="Camera"
-          name="Take a photo with the camera"
-          icon="camera-outline"
-          kind="soft"
-          onPress={() => void list.pick(PhotoSource.CAMERA)}
-        />
+        <Button {...fromGallery(list, 'Choose a photo')} kind="soft" />
+        <Button {...fromCamera(list)} kind="soft" />
         {photo?.state === PhotoState.FAILED && (
           <Button
             label="Retry"

@@ -2,7 +2,6 @@ import { chatCalls } from '../../api/chats';
 import { ChatTags } from '../../components/chat/ChatTags';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { nameOf } from '../../components/profile/MemberRow';
 import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import {
@@ -13,7 +12,7 @@ import {
 import { Thumbnail } from '../../components/ui/Photo';
 import { Card, Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { formatDay } from '../../utils/format';
+import { formatDay, nameOf } from '../../utils/format';
 import { useStyles } from './InboxScreen.styles';
 
 function Thread({

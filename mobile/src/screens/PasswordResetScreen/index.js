@@ -4,12 +4,11 @@ import {
 } from '@nearlend/rules/account-fields';
 import { accountCalls } from '../../api/accounts';
 import {
+  CodeButtons,
   CodeField,
-  CodeHelp,
   EmailField,
   PasswordField,
   SignInPage,
-  SubmitRow,
 } from '../../components/form/SignInForm';
 import { Header } from '../../components/layout/Header';
 import { useCodeFlow } from '../../hooks/useCodeFlow';
@@ -47,12 +46,11 @@ export function PasswordResetScreen({ navigation, route }) {
           onSubmitEditing={submit}
         />
       )}
-      <SubmitRow
-        form={form}
-        label={sent ? 'Set password and sign in' : 'Send code'}
-        onPress={submit}
+      <CodeButtons
+        flow={flow}
+        enterLabel="Set password and sign in"
+        changeLabel="Use another address"
       />
-      <CodeHelp flow={flow} changeLabel="Use another address" />
     </SignInPage>
   );
 }

@@ -9,10 +9,9 @@ import { useLocales } from 'expo-localization';
 import { useWatch } from 'react-hook-form';
 import { accountCalls } from '../../api/accounts';
 import {
+  CodeButtons,
   CodeField,
-  CodeHelp,
   SignInPage,
-  SubmitRow,
 } from '../../components/form/SignInForm';
 import { FormText } from '../../components/form/TextField';
 import { Header } from '../../components/layout/Header';
@@ -56,12 +55,11 @@ export function PhoneSignInScreen({ navigation }) {
           onSubmitEditing={submit}
         />
       )}
-      <SubmitRow
-        form={form}
-        label={sent ? 'Sign in' : 'Send code'}
-        onPress={submit}
+      <CodeButtons
+        flow={flow}
+        enterLabel="Sign in"
+        changeLabel="Use another number"
       />
-      <CodeHelp flow={flow} changeLabel="Use another number" />
     </SignInPage>
   );
 }

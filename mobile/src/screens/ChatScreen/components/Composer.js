@@ -6,6 +6,10 @@ import { Platform, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { TextBox } from '../../../components/form/TextBox';
 import { PhotoTile } from '../../../components/photos/PhotoTile';
+import {
+  fromCamera,
+  fromGallery,
+} from '../../../components/photos/photo-sources';
 import { IconButton } from '../../../components/ui/Button';
 import { Row } from '../../../components/ui/Stack';
 import { Problem, Text } from '../../../components/ui/Text';
@@ -14,7 +18,6 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useOnline } from '../../../hooks/useOnline';
 import { useScreenPhotos } from '../../../hooks/usePhotoList';
 import { sendMessage } from '../../../services/chat/outbox';
-import { PhotoSource } from '../../../services/photos/pick-photos';
 import { PhotoState } from '../../../store/photos';
 import { useStyles } from '../ChatScreen.styles';
 
@@ -68,16 +71,8 @@ export function Composer({ chatId, readOnly }) {
         </View>
       )}
       <Row gap={2} align="flex-end">
-        <IconButton
-          name="Add a photo from the gallery"
-          icon="images-outline"
-          onPress={() => void list.pick(PhotoSource.GALLERY)}
-        />
-        <IconButton
-          name="Take a photo with the camera"
-          icon="camera-outline"
-          onPress={() => void list.pick(PhotoSource.CAMERA)}
-        />
+        <IconButton {...fromGallery(list, 'Add a photo')} />
+        <IconButton {...fromCamera(list)} />
         <TextBox
           aria-label="Message"
           placeholder="Message"

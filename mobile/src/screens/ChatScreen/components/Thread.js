@@ -1,3 +1,4 @@
+import { countOf } from '@nearlend/rules/counting';
 import { addListener } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { FlatList, Platform, View } from 'react-native';
@@ -82,7 +83,7 @@ export function Thread({ chatId, thread: { rows, messages, earlier } }) {
       {unreadBelow > 0 && (
         <View style={styles.marker}>
           <Button
-            label={`${unreadBelow} new ${unreadBelow === 1 ? 'message' : 'messages'}`}
+            label={countOf(unreadBelow, 'new message')}
             icon="arrow-down"
             large={false}
             onPress={() => scrollTo(0)}

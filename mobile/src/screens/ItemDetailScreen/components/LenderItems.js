@@ -1,11 +1,11 @@
 import { itemCalls } from '../../../api/items';
 import { Price } from '../../../components/items/Price';
-import { nameOf } from '../../../components/profile/MemberRow';
 import { Thumbnail } from '../../../components/ui/Photo';
 import { Card, Row, Stack } from '../../../components/ui/Stack';
 import { Heading, Text } from '../../../components/ui/Text';
 import { Touch } from '../../../components/ui/Touch';
 import { useOpenItem } from '../../../hooks/useOpenItem';
+import { nameOf } from '../../../utils/format';
 
 export function LenderItems({ item, dates }) {
   const open = useOpenItem(dates);

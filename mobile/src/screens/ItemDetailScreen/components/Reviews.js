@@ -1,6 +1,5 @@
 import { countOf } from '@nearlend/rules/counting';
 import { itemCalls } from '../../../api/items';
-import { nameOf } from '../../../components/profile/MemberRow';
 import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
 import { useEntries } from '../../../components/ui/PagedList';
@@ -9,7 +8,7 @@ import { STARS } from '../../../components/ui/Rating';
 import { Card, Row, Stack } from '../../../components/ui/Stack';
 import { Heading, Problem, Text } from '../../../components/ui/Text';
 import { useNextPage } from '../../../hooks/useNextPage';
-import { formatDay } from '../../../utils/format';
+import { formatDay, nameOf } from '../../../utils/format';
 
 const Review = ({ review: { author, stars, comment, createdAt } }) => (
   <Stack gap={6}>

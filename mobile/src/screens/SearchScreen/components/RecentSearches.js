@@ -1,10 +1,11 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/ui/Button';
-import { Chip, ChipWrap } from '../../../components/ui/Chip';
+import { ChipWrap } from '../../../components/ui/Chip';
 import { Row, Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { searchesCleared } from '../../../store/browsing';
 import { useStyles } from '../SearchScreen.styles';
+import { SearchChips } from './SearchChips';
 
 export function RecentSearches({ onPick }) {
   const styles = useStyles();
@@ -25,14 +26,7 @@ export function RecentSearches({ onPick }) {
         />
       </Row>
       <ChipWrap>
-        {searches.map((text) => (
-          <Chip
-            key={text}
-            icon="time-outline"
-            label={text}
-            onPress={() => onPick(text)}
-          />
-        ))}
+        <SearchChips searches={searches} icon="time-outline" onPick={onPick} />
       </ChipWrap>
     </Stack>
   );

@@ -1,5 +1,6 @@
 import { searchCalls } from '../../../api/search';
-import { Chip, ChipRow } from '../../../components/ui/Chip';
+import { ChipRow } from '../../../components/ui/Chip';
+import { SearchChips } from './SearchChips';
 
 /** The last suggestions stay up while the next are on their way, so that the rows below do not jump. */
 export function Suggestions({
@@ -18,14 +19,7 @@ export function Suggestions({
   return (
     suggestions.length > 0 && (
       <ChipRow role="group" aria-label="Suggestions">
-        {suggestions.map((text) => (
-          <Chip
-            key={text}
-            icon="search"
-            label={text}
-            onPress={() => onPick(text)}
-          />
-        ))}
+        <SearchChips searches={suggestions} icon="search" onPick={onPick} />
       </ChipRow>
     )
   );

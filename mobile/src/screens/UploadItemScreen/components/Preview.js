@@ -3,12 +3,10 @@ import { useSelector } from 'react-redux';
 import { ItemCard } from '../../../components/items/ItemCard';
 import { ItemPresentation } from '../../../components/items/ItemPresentation';
 import { PriceWithFees } from '../../../components/items/PriceWithFees';
-import { Header } from '../../../components/layout/Header';
-import { Screen } from '../../../components/layout/Screen';
+import { OverlayScreen } from '../../../components/layout/OverlayScreen';
 import { Scroll } from '../../../components/layout/Scroll';
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
-import { Overlay } from '../../../components/ui/Overlay';
 import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { PhotoState } from '../../../store/photos';
@@ -46,24 +44,19 @@ export function Preview({
   );
 
   return (
-    <Overlay name="Preview" onClose={onClose}>
-      <Screen
-        header={<Header title="Preview" modal onBack={onClose} />}
-        footer={footer}
-      >
-        <Scroll padding={0} gap={8}>
-          <Stack style={styles.previewCard}>
-            <Text type="label" quiet>
-              In the feed
-            </Text>
-            <ItemCard card={shown} />
-            <Text type="label" quiet style={styles.previewOpened}>
-              When opened
-            </Text>
-          </Stack>
-          <ItemPresentation item={shown} />
-        </Scroll>
-      </Screen>
-    </Overlay>
+    <OverlayScreen title="Preview" onClose={onClose} footer={footer}>
+      <Scroll padding={0} gap={8}>
+        <Stack style={styles.previewCard}>
+          <Text type="label" quiet>
+            In the feed
+          </Text>
+          <ItemCard card={shown} />
+          <Text type="label" quiet style={styles.previewOpened}>
+            When opened
+          </Text>
+        </Stack>
+        <ItemPresentation item={shown} />
+      </Scroll>
+    </OverlayScreen>
   );
 }
