@@ -7,6 +7,8 @@ import {
 } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+import { toastDismissed } from '../../store/toast';
 import { GUTTER, stylesHook } from '../../theme';
 import { useSideRoom } from '../ui/content-width';
 
@@ -27,6 +29,7 @@ export function Scroll({
   children,
 }) {
   const styles = useStyles();
+  const dispatch = useDispatch();
   const { bottom } = useSafeAreaInsets();
   const sideRoom = useSideRoom();
   const scroller = useRef(null);
@@ -69,10 +72,13 @@ export function Scroll({
             .filter(Boolean)
             .map(locate),
         );
-        if (places.length > 0) show(places.sort((a, b) => a.top - b.top)[0]);
+        if (places.length === 0) return;
+        // The field may come to rest just above the footer, where a toast would cover it.
+        dispatch(toastDismissed());
+        show(places.sort((a, b) => a.top - b.top)[0]);
       },
     };
-  }, []);
+  }, [dispatch]);
   useImperativeHandle(ref, () => control, [control]);
 
   return (

@@ -27,7 +27,7 @@ export default function LeafletMap({ focus, onMove, area, home, fix }) {
   const { mapTileUrl, mapAttribution } = useSelector(selectInstallation);
   const element = useRef(null);
   const [map, setMap] = useState(null);
-  const latest = useLatest({ onMove, colors });
+  const latest = useLatest({ onMove });
 
   useEffect(() => {
     // Zooming must leave the pin where it is.
@@ -46,14 +46,10 @@ export default function LeafletMap({ focus, onMove, area, home, fix }) {
       doubleClickZoom: zoomAround,
       touchZoom: zoomAround,
     });
-    const leaving = new AbortController();
     made.attributionControl.setPrefix(false);
     L.control.scale({ imperial: false }).addTo(made);
     if (mapTileUrl)
       L.tileLayer(mapTileUrl, { attribution: mapAttribution }).addTo(made);
-    // Offline there are no outlines, and the marks and rings still work.
-    else
-      addOutlines(made, latest.current.colors, leaving.signal).catch(() => {});
     made.on('click', ({ latlng }) => made.panTo(latlng, { animate: false }));
     // Leaflet notices only when the whole window changes size.
     const resizes = new ResizeObserver(() => made.invalidateSize());
@@ -61,10 +57,17 @@ export default function LeafletMap({ focus, onMove, area, home, fix }) {
     setMap(made);
     return () => {
       resizes.disconnect();
-      leaving.abort();
       made.stop().remove();
     };
   }, [latest, mapAttribution, mapTileUrl]);
+
+  useEffect(() => {
+    if (!map || mapTileUrl) return undefined;
+    const leaving = new AbortController();
+    // Offline there are no outlines, and the marks and rings still work.
+    addOutlines(map, colors, leaving.signal).catch(() => {});
+    return () => leaving.abort();
+  }, [colors, map, mapTileUrl]);
 
   useEffect(() => {
     if (!map) return undefined;

@@ -49,14 +49,13 @@ function drawTowns(map, layer, towns, color) {
   }
 }
 
-/** With no tile server, the map is coasts, borders and town names, which ship with the app. */
+/** With no tile server, the map is coasts, borders and town names, which ship with the app. They stay until `signal` aborts. */
 export async function addOutlines(map, colors, signal) {
   const { countries, towns } = await (
     await fetch('/outlines.json', { signal })
   ).json();
-  map.createPane('land').style.zIndex = 200;
-  L.geoJSON(countries, {
-    pane: 'land',
+  const land = L.geoJSON(countries, {
+    pane: 'tilePane',
     interactive: false,
     style: {
       color: colors.outline,
@@ -65,11 +64,15 @@ export async function addOutlines(map, colors, signal) {
       fillOpacity: 1,
     },
   }).addTo(map);
-  const names = L.layerGroup().addTo(map);
+  const names = L.layerGroup([], {
+    attribution: 'Natural Earth · GeoNames (CC BY)',
+  }).addTo(map);
   const redraw = () => drawTowns(map, names, towns, colors.onSurfaceVariant);
   map.on('moveend', redraw);
   redraw();
-  map.attributionControl.addAttribution('Natural Earth · GeoNames (CC BY)');
+  signal.addEventListener('abort', () =>
+    map.off('moveend', redraw).removeLayer(land).removeLayer(names),
+  );
 }
 
 /** Outlines say little at street level, so distances are drawn around a known point. */

@@ -53,8 +53,8 @@ export function Actions({ booking, now }) {
     offered.some(({ action, transition }) => action === wanted && transition);
   const contested = awaitsNoShowAnswer(booking) || isDisputed(booking);
   const buttons = (...wanted) =>
-    offered
-      .filter(({ action }) => wanted.includes(action))
+    wanted
+      .flatMap((each) => offered.filter(({ action }) => action === each))
       .map((offer) => (
         <Button
           key={offer.action}
