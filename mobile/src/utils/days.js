@@ -33,7 +33,6 @@ export const dayOf = (instant, zone) =>
 export const DAYS_AHEAD = LIMITS.rentalAhead / DAY - 1;
 
 export const today = (zone) => dayOf(serverNow(), zone);
-export const aYearAhead = (zone) => daysAfter(today(zone), DAYS_AHEAD);
 
 /** A day's first instant. Where clocks change at midnight, a day has no midnight, or two. */
 export function startOfDay(day, zone) {

@@ -28,7 +28,7 @@ export const RefreshButton = ({ onPress }) =>
     <IconButton name="Refresh" icon="refresh" onPress={onPress} />
   );
 
-export function NextPage({ query }) {
+function NextPage({ query }) {
   const styles = useStyles();
   const online = useOnline();
   if (query.isFetching) return <Spinner style={styles.nextLoading} />;
