@@ -20,6 +20,7 @@ export function NoticesScreen({ navigation }) {
   const notices = useEntries(query.currentData);
   const { newIds, listProps } = useSeenOnSight(notices);
   const unseen = query.currentData?.pages[0].unseen;
+  const until = notices?.[0]?.createdAt;
   const [failure, setFailure] = useFailure(unseen);
 
   const header = (
@@ -29,9 +30,7 @@ export function NoticesScreen({ navigation }) {
         icon="checkmark-done"
         writes
         disabled={!unseen}
-        onPress={() =>
-          markSeen({ until: notices[0].createdAt }).unwrap().catch(setFailure)
-        }
+        onPress={() => markSeen({ until }).unwrap().catch(setFailure)}
       />
     </Header>
   );
