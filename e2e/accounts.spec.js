@@ -43,7 +43,8 @@ test('a slow sign-in shows a spinner, gives up after 15 s and can be tried again
   const app = await open(server);
   await app.page.route('**/api/sessions', () => {}, { times: 1 });
   await app.signIn(borrower.email);
-  await expect(app.button('Sign in').getByRole('progressbar')).toBeVisible();
+  await expect(app.button('Sign in')).toHaveAttribute('aria-busy', 'true');
+  await expect(app.role('progressbar', 'Loading')).toBeVisible();
   await expect(app.text('took too long')).toBeVisible({ timeout: 25_000 });
   await app.tap('Try again');
   await app.sees(/^Nearby$/);

@@ -93,7 +93,7 @@ export function Button({
         >
           {label}
         </PaperButton>
-        {isBusy && <Spinner aria-hidden tone={tone} style={styles.spinner} />}
+        {isBusy && <Spinner tone={tone} style={styles.spinner} />}
       </View>
       {Boolean(shownNote) && (
         <Text type="caption" quiet centre>
