@@ -15,6 +15,20 @@ const ES_MODULES = [
   'libphonenumber-js',
 ];
 
+// As the preset has it, and as in the real bundles: with the React Compiler, which leaves packages alone.
+const babelFor = (caller) => [
+  'babel-jest',
+  {
+    caller: {
+      name: 'metro',
+      bundler: 'jest',
+      supportsReactCompiler: true,
+      ...caller,
+    },
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  },
+];
+
 const on = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -23,20 +37,9 @@ const on = (platform) => ({
   // Set here, since Testing Library restarts the fake clock each time that it loads.
   fakeTimers: { now: Date.parse('2027-01-07T12:00Z') },
   setupFiles: ['<rootDir>/test/support/native-modules.js'],
-  // As the preset has it, and with the React Compiler, as in the real bundles.
   transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        caller: {
-          name: 'metro',
-          bundler: 'jest',
-          platform,
-          supportsReactCompiler: true,
-        },
-        plugins: ['@babel/plugin-transform-dynamic-import'],
-      },
-    ],
+    '/node_modules/.+\\.[jt]sx?$': babelFor({ platform, isNodeModule: true }),
+    '\\.[jt]sx?$': babelFor({ platform }),
   },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
 });
