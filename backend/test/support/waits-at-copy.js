@@ -1,5 +1,6 @@
 // Preloaded into a backup. As its copy begins it says so, and does nothing more until its input ends.
-import { readSync, watch, writeSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { watch, writeSync } from 'node:fs';
 import { isMainThread } from 'node:worker_threads';
 
 if (isMainThread) {
@@ -7,6 +8,7 @@ if (isMainThread) {
     if (!name.includes('copy')) return;
     watcher.close();
     writeSync(1, 'Copying');
-    readSync(0, Buffer.alloc(1));
+    // Node cannot wait for its own input without going on with other work.
+    spawnSync('cat', { stdio: 'inherit' });
   });
 }
