@@ -6,13 +6,16 @@ export async function tryFirstListing(server) {
   const neighbour = await newMember(server);
   const [card] = (await neighbour.get('/api/items', { ...LONDON, q: 'first' }))
     .items;
-  const script = String(await neighbour.get('/items/any')).match(
-    /src="([^"]+\.js)"/,
-  )[1];
+  const page = String(await neighbour.get('/items/any'));
+  const scripts = await Promise.all(
+    Array.from(page.matchAll(/src="([^"]+\.js)"/g), ([, path]) =>
+      neighbour.get(path),
+    ),
+  );
   return {
     found: card.title,
     hasPhoto: (await neighbour.get(card.cardUrl)).length > 0,
-    hasWebApp: (await neighbour.get(script)).length > 100_000,
+    hasWebApp: Buffer.concat(scripts).length > 100_000,
   };
 }
 
