@@ -101,6 +101,7 @@ test('a sign-in that ends elsewhere leads to Welcome, and keeps the draft for th
   };
   const openForm = async () => {
     await app.sees(/^Nearby$/);
+    await app.stored('displayName', 'persist:session');
     await app.page.goto('/upload');
   };
   await endSignIns(lender);

@@ -69,7 +69,7 @@ test('a toast makes way for the problem that a form scrolls to', async ({
 }) => {
   const item = await publish(lender);
   const app = await open(lender, '/upload');
-  await app.stored('unreadTotal');
+  await app.isListening();
   // Otherwise the toast would soon go by itself.
   await app.page.evaluate(() => {
     const { setTimeout: later } = window;

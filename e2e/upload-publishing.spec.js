@@ -226,6 +226,11 @@ test('after a move, a new listing starts at the new home', async ({
   const app = await startKayak(open, lender);
   await movePin(app);
   await publishForm(app, lender);
+  // A restart that still found the draft would finish publishing it, and close the form.
+  await expect(app.page).toHaveURL(/my-items/);
+  await app.page.waitForFunction(
+    () => !localStorage['persist:drafts'].includes('Kayak'),
+  );
   const home = { ...place, lat: place.lat + 0.125 };
   await lender.patch('/api/me', profileAt('Sample lender', home));
   await app.page.goto('/upload');

@@ -15,16 +15,12 @@ import {
 } from '../../testing/factories.js';
 import { makeRightCall } from './support/right-calls.js';
 import { documentedRoutes } from './support/routes.js';
-import { startServer } from './support/test-server.js';
+import { startServer, times } from './support/test-server.js';
 
 let server, callers;
 beforeAll(async () => {
   server = await startServer();
-  const [stranger, borrower, lender] = await Promise.all([
-    newLender(server),
-    newLender(server),
-    newLender(server),
-  ]);
+  const [stranger, borrower, lender] = await times(3, () => newLender(server));
   callers = {
     signedOut: server.visitor,
     stranger,

@@ -8,7 +8,7 @@ import {
   StyleSheet,
 } from 'react-native';
 import { navigator } from '../src/services/navigator';
-import { USER } from './support/fake-server';
+import { activeRental, USER } from './support/fake-server';
 import { FakeWebSocket } from './support/fake-websocket';
 import {
   fire,
@@ -112,16 +112,7 @@ beforeEach(async () => {
     ...HEALTH,
     [`GET /chats/${chatId}`]: { unreadCount: 1, lastMessage: stored[0] },
     [`GET /chats/${chatId}/messages`]: () => ({ items: [...stored] }),
-    [`GET /bookings/${chatId}`]: {
-      id: chatId,
-      chatId,
-      title: 'Sample kayak',
-      status: 'active',
-      party: 'lender',
-      borrower: { displayName: 'Sample borrower' },
-      start: '2020-01-01T00:00:00Z',
-      end: '2999-01-01T00:00:00Z',
-    },
+    [`GET /bookings/${chatId}`]: activeRental(chatId),
   };
   await startApp({ routes });
   await joinNetwork(HOME_WIFI);

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { SESSION, USER } from './support/fake-server';
+import { activeRental, SESSION, USER } from './support/fake-server';
 import { phone } from './support/photo-modules';
 import { launch, newPhone } from './support/relaunch';
 
@@ -13,17 +13,7 @@ const HUGE = { name: 'huge.jpg', width: 8160, height: 6120 };
 const UNAVAILABLE = { code: 'photos_unavailable', message: 'Not right now.' };
 const RENTAL_ROUTES = {
   'GET /chats/rental': { unreadCount: 0 },
-  'GET /bookings/rental': {
-    id: 'rental',
-    chatId: 'rental',
-    title: 'Sample kayak',
-    status: 'active',
-    party: 'lender',
-    borrower: { displayName: 'Sample borrower' },
-    start: '2020-01-01T00:00:00Z',
-    end: '2999-01-01T00:00:00Z',
-    claims: [],
-  },
+  'GET /bookings/rental': activeRental('rental'),
 };
 
 const uploadsOf = (app) =>

@@ -33,3 +33,15 @@ export const SESSION = {
   refreshToken: 'refresh',
   user: USER,
 };
+
+export const activeRental = (id) => ({
+  id,
+  chatId: id,
+  title: 'Sample kayak',
+  status: 'active',
+  party: 'lender',
+  borrower: { displayName: 'Sample borrower' },
+  start: '2020-01-01T00:00:00Z',
+  end: '2999-01-01T00:00:00Z',
+  claims: [],
+});
