@@ -132,6 +132,7 @@ test('8. Early not-returned claim', async ({
   await server.clock.moveTo(after(booking.end, 2 * HOUR));
   const app = await open(lender, `/bookings/${booking.id}`);
   await app.tap('File a claim');
+  await app.sees('within 2 to 48 hours.');
   await expect(app.role('radio', /Not returned Possible from/)).toBeDisabled();
   await expect(app.role('radio', /Damaged/)).toBeEnabled();
 });

@@ -106,8 +106,7 @@ function ClaimForm({ booking, header, navigation }) {
       <Text quiet>
         Lender services will answer about “{booking.title}” within{' '}
         {RESPONSE_HOURS[ClaimSeverity.HIGH]} to{' '}
-        {RESPONSE_HOURS[ClaimSeverity.LOW]}
-        hours.
+        {RESPONSE_HOURS[ClaimSeverity.LOW]} hours.
       </Text>
       <TypeChoice form={form} booking={booking} />
       <FormText form={form} name="description" label="Description" multiline />
