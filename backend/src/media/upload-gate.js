@@ -40,7 +40,7 @@ export class UploadGate {
     await new Promise((letIn) =>
       inTurn(async () => {
         letIn();
-        await Promise.race([ended, sleep(SLOW_AFTER_MS)]);
+        await Promise.race([ended, sleep(SLOW_AFTER_MS, null, { ref: false })]);
         // A slow or dead line is no load, and must not keep out the same member's next try.
         if (request.complete) await ended;
       }),

@@ -1,4 +1,3 @@
-import clamp from 'lodash/clamp.js';
 import sum from 'lodash/sum.js';
 import sumBy from 'lodash/sumBy.js';
 import { allOf, anyOf, narrowestOf } from './conditions.js';
@@ -131,14 +130,17 @@ function sharableIn(terms) {
   ).sort((a, b) => b.weight - a.weight);
 }
 
-/** The places of those that do: the rarest, and the thing asked for. Words that a large part of all items have tell nothing. */
+/**
+ * The places of those that do: the rarest, and the thing asked for. Other words that a
+ * large part of all items have tell nothing, and nor does a kind as broad as "tools".
+ */
 function decidingIn(terms, itemCount) {
   const most = Math.max(SHARERS.always, SHARERS.share * itemCount);
   let sharers = 0;
-  const decides = ({ shared, isMain }, rank) => {
+  const decides = ({ shared, isMain, isBroad }, rank) => {
     const count = shared?.count ?? 0;
     sharers += count;
-    if (rank === 0 || (isMain && count <= most)) return true;
+    if (rank === 0 || (isMain && !(isBroad && count > most))) return true;
     return rank < RAREST_DECIDING && sharers <= most;
   };
   return sharableIn(terms)

@@ -56,7 +56,7 @@ function inContext(name, _, names) {
   return fitting.length > 0 ? { ...name, things: fitting } : name;
 }
 
-const depthOf = ({ things }) => things[0].lineage.length;
+export const depthOf = ({ things }) => things[0].lineage.length;
 
 // "Car roof box" is a roof box. A name says more than a model, and a model more than its maker.
 const mainNameOf = ({ names }) =>

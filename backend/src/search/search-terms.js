@@ -2,7 +2,7 @@ import { wordsLike } from './common-words.js';
 import { neighboursIn } from './item-keys.js';
 import { filingOf, pairWord, thingWord, unqualifiedWord } from './keys.js';
 import { isNumber } from './measures.js';
-import { readTitle } from './read-title.js';
+import { depthOf, readTitle } from './read-title.js';
 import { rolesIn } from './search-roles.js';
 import { doersOf, doingOf, stemOf } from './word-forms.js';
 
@@ -96,6 +96,7 @@ function wordTerm(each, search, vocabulary, lookalikes) {
     isWhole,
     isUnfinished: !isWhole && (!after || typed.length > 3),
     isMain,
+    isBroad: isMain && depthOf(main) === 1,
     worth: isAside ? WORTH.aside : isName ? WORTH.name : WORTH.word,
   };
 }

@@ -66,6 +66,7 @@ function matchOf(term, rows, itemCount) {
     needed: term.needed,
     telling: term.telling,
     isMain: term.isMain,
+    isBroad: term.isBroad,
     isWord: term.isWord,
     worth: term.worth,
     anywhere,

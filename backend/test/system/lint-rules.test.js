@@ -92,3 +92,21 @@ test('ESLint refuses a fixed inline style, and allows a computed one', async () 
     ),
   ).toEqual(fixed);
 });
+
+test('on the server, ESLint refuses an import that runs the wrong way, and a statement in a service', async () => {
+  const wrong = [
+    "import '../bookings/authorizing.js'",
+    "database.all('SELECT 1')",
+    'database.client.item.count()',
+  ];
+  const right = ["import '../common/clock.js'", 'database.transaction(String)'];
+  const refusedFor = (reason) =>
+    refusedIn('backend/src/items/sample.service.js', reason, [
+      ...wrong,
+      ...right,
+    ]);
+  const refused = await Promise.all(
+    ['Imports run one way', 'queries file'].map(refusedFor),
+  );
+  expect(refused.flat()).toEqual(wrong);
+});

@@ -1,33 +1,25 @@
-import { hasKey } from '../../src/search/conditions.js';
+import { filingOf } from '../../src/search/keys.js';
 import { rankingOf } from '../../src/search/ranking.js';
+import { termsOf } from '../../src/search/search-terms.js';
+import { matchesOf } from '../../src/search/term-matches.js';
+import { loadVocabulary } from '../../src/search/vocabulary.js';
 
-/** What a partial match of "makita drill" must have, given how many items have "drill". */
-function sharedWhen(drills, itemCount) {
-  const termOf = (word, count, isMain) => {
-    const has = hasKey(word, count);
-    return {
-      isMain,
-      needed: true,
-      telling: true,
-      worth: 1,
-      anywhere: has,
-      hinted: has,
-      shared: has,
-    };
-  };
-  const terms = [termOf('makita', 30, false), termOf('drill', drills, true)];
-  const { partial } = rankingOf({ terms, pairs: [], brief: [] }, itemCount);
-  return partial.condition.write('');
-}
+const vocabulary = loadVocabulary();
 
 test.each([
-  [2000, 3000, "('makita'|'drill')"],
-  [2001, 3000, "'makita'"],
-  [10_000, 100_000, "('makita'|'drill')"],
-  [10_001, 100_000, "'makita'"],
+  ['drill', 2900, 3000, "('zorvex'|'drill')"],
+  ['tools', 2000, 3000, "('zorvex'|'tools')"],
+  ['tools', 2001, 3000, "'zorvex'"],
+  ['tools', 10_000, 100_000, "('zorvex'|'tools')"],
+  ['tools', 10_001, 100_000, "'zorvex'"],
 ])(
-  'with the thing asked for in %i of %i items, a partial match needs %s',
-  (drills, itemCount, shared) => {
-    expect(sharedWhen(drills, itemCount)).toBe(shared);
+  'with "%s" in %i of %i items, a partial match of a brand of it needs %s',
+  (thing, count, itemCount, shared) => {
+    const rows = Object.entries({ zorvex: 30, [thing]: count }).map(
+      ([word, mentions]) => ({ word, stem: filingOf(word), mentions }),
+    );
+    const read = termsOf(`zorvex ${thing}`, vocabulary, []);
+    const { partial } = rankingOf(matchesOf(read, rows, itemCount), itemCount);
+    expect(partial.condition.write('')).toBe(shared);
   },
 );
