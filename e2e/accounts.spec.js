@@ -58,7 +58,6 @@ test('calls that meet an expired token share one refresh', async ({
   const app = await open(borrower);
   await app.sees('No items within');
   await app.isListening();
-  await app.page.waitForLoadState('networkidle');
   // Until it is answered, every call has only the expired token.
   const refresh = app.line.hold('POST /api/sessions/refresh');
   await server.clock.moveTo(Date.now() + HOUR);
@@ -66,12 +65,15 @@ test('calls that meet an expired token share one refresh', async ({
   app.page.on('response', (response) =>
     answers.push(`${response.status()} ${new URL(response.url()).pathname}`),
   );
-  await app.becomes('hidden', 'visible');
-  await expect
-    .poll(() => answers.filter((answer) => answer.startsWith('401')).length)
-    .toBeGreaterThanOrEqual(5);
+  const both = (status) =>
+    expect.arrayContaining([`${status} /api/items`, `${status} /api/me`]);
+  // A resume repeats no call that is still under way from the start.
+  await expect(async () => {
+    await app.becomes('hidden', 'visible');
+    expect(answers).toEqual(both(401));
+  }).toPass({ timeout: 15_000 });
   refresh();
-  await expect.poll(() => answers).toContain('200 /api/items');
+  await expect.poll(() => answers).toEqual(both(200));
   expect(answers.filter((answer) => answer.endsWith('/refresh'))).toEqual([
     '200 /api/sessions/refresh',
   ]);
