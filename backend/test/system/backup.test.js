@@ -34,6 +34,7 @@ async function everythingSeenBy(member) {
       q: 'a power tool',
     }),
     bookings,
+    notices: await member.getAll('/api/notices'),
     messages: await member.getAll(`/api/chats/${bookings[0].chatId}/messages`),
     claim: await member.get(`/api/claims/${bookings[0].claims[0].id}`),
   };
@@ -175,6 +176,9 @@ test.each(['0.1.0', '0.2.0'])(
       messages: [{ body: 'Sample message' }],
       claim: { type: 'damaged', photoUrls: [expect.any(String)] },
     });
+    expect(seen.notices.map(({ body }) => body)).toContainEqual(
+      expect.stringMatching(/^Sample borrower requested “Cordless drill”/),
+    );
     expect(photos.every((bytes) => bytes.length > 100)).toBe(true);
   },
 );
