@@ -8,7 +8,7 @@ export const RADIUS = {
 
 /** The smallest target for a thumb. */
 export const TOUCH = 44;
-export const FIELD_HEIGHT = 56;
+export const TEXT_BOX_HEIGHT = 56;
 export const GUTTER = 16;
 /** The rows of a list have half a gap around them each, which also spaces the columns of a grid. */
 export const HALF_GAP = 6;

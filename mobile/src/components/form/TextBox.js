@@ -1,6 +1,6 @@
 import { TextInput as NativeInput } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { FIELD_HEIGHT, RADIUS, stylesHook } from '../../theme';
+import { RADIUS, stylesHook, TEXT_BOX_HEIGHT } from '../../theme';
 import { Row } from '../ui/Stack';
 
 const ANY_TEXT_SIZE = 0;
@@ -48,7 +48,7 @@ const useStyles = stylesHook((colors) => ({
     alignSelf: 'stretch',
     minWidth: 0,
     height: 'auto',
-    minHeight: FIELD_HEIGHT,
+    minHeight: TEXT_BOX_HEIGHT,
     paddingTop: 12,
     paddingBottom: 12,
     paddingHorizontal: 0,

@@ -1,11 +1,11 @@
-import { FIELD_HEIGHT, RADIUS, raised, stylesHook } from '../../theme';
+import { RADIUS, raised, stylesHook, TEXT_BOX_HEIGHT } from '../../theme';
 
 /** The look of a `TextBox`, for fields that are not typed in. */
 export const useFieldBox = stylesHook((colors) => ({
   box: {
     ...raised(colors, RADIUS.field),
     borderColor: colors.outline,
-    minHeight: FIELD_HEIGHT,
+    minHeight: TEXT_BOX_HEIGHT,
     paddingHorizontal: 14,
     flexDirection: 'row',
     alignItems: 'center',
