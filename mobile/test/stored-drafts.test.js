@@ -3,13 +3,10 @@ import { writeIdOf } from '@nearlend/rules/write-ids';
 import FIRST_WITH_EDIT from './fixtures/0.1.0-device-with-edit.json';
 import FIRST from './fixtures/0.1.0-device.json';
 import SECOND from './fixtures/0.2.0-device.json';
-import { launch, phoneWith } from './support/relaunch';
+import { launch, phoneWith, stored } from './support/relaunch';
 
 // The fixtures' blocked days are still ahead when the fake clock starts.
 jest.useFakeTimers();
-
-const stored = (rows, part, field) =>
-  JSON.parse(JSON.parse(rows[`persist:${part}`])[field]);
 
 /** `published` is what the server has made of the new listing's request id. */
 async function launchOver(

@@ -1,5 +1,5 @@
 import STORED from './fixtures/0.2.0-device-with-chat.json';
-import { launch, phoneWith } from './support/relaunch';
+import { launch, phoneWith, stored } from './support/relaunch';
 
 jest.useFakeTimers();
 
@@ -7,7 +7,7 @@ test('the recent and unsent messages stored by 0.2.0 open whole', async () => {
   const { rows, booking } = STORED;
   phoneWith(rows);
   const app = await launch({
-    'GET /me': JSON.parse(JSON.parse(rows['persist:session']).user),
+    'GET /me': stored(rows, 'session', 'user'),
     [`GET /bookings/${booking.id}`]: booking,
     [`GET /chats/${booking.id}/messages`]: () => new Promise(() => {}),
   });

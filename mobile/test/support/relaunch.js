@@ -23,6 +23,9 @@ export function newPhone() {
   phone.reset();
 }
 
+export const stored = (rows, part, field) =>
+  JSON.parse(JSON.parse(rows[`persist:${part}`])[field]);
+
 /** A signed-in phone whose storage holds `rows`. */
 export function phoneWith(rows) {
   newPhone();
