@@ -24,3 +24,11 @@ export const UNBALANCED_BOOKINGS = `
 export const STRAY_HOLDS = `
   SELECT id FROM local_intents intent
   WHERE state <> 'released' AND NOT EXISTS (SELECT FROM bookings WHERE payment_intent_id = intent.id)`;
+
+/** Lenders whose sums of earnings differ from the ledger's payouts. */
+export const WRONG_EARNINGS = `
+  SELECT lender_id FROM (
+    SELECT lender_id, amount AS by_month, amount AS by_item FROM ledger_entries JOIN bookings ON bookings.id = booking_id WHERE kind = 'payout'
+    UNION ALL SELECT lender_id, -paid, 0 FROM earned_by_month
+    UNION ALL SELECT lender_id, 0, -paid FROM earned_by_item
+  ) sums GROUP BY lender_id HAVING sum(by_month) <> 0 OR sum(by_item) <> 0`;

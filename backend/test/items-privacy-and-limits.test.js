@@ -129,6 +129,8 @@ test('a member can have as many items as the limit, and not one more, even at on
   const first = await publish(busy);
   const { id, ...row } = await server.db.item.findUnique({
     where: { id: first.id },
+    // Prisma reads a null list as an empty one.
+    omit: { handoverDays: true },
   });
   await server.db.item.createMany({
     data: Array(LIMITS.memberItems - 2).fill({ ...row, status: 'paused' }),

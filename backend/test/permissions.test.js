@@ -98,6 +98,11 @@ const ROUTES = {
   'PATCH /api/me': { expect: members(200) },
   'POST /api/me/payout-link': { expect: members(201) },
   'GET /api/me/items': { expect: members(200) },
+  'PATCH /api/me/items': {
+    body: async () => ({ ids: [await item()], status: 'paused' }),
+    expect: ownerOnly,
+  },
+  'GET /api/me/earnings': { expect: members(200) },
   'POST /api/media': { body: () => photoForm(), expect: members(201) },
   'GET /api/items': { query: '?lat=0&lng=0', expect: members(200) },
   'GET /api/price-guide': {

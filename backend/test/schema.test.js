@@ -4,6 +4,8 @@ import { startServer } from './support/test-server.js';
 const SCHEMA_DIR = new URL('../prisma/schema/', import.meta.url);
 const PLAIN_SQL_TABLES = [
   'attempts',
+  'earned_by_item',
+  'earned_by_month',
   'feed_entries',
   'feed_spots',
   'known_words',
@@ -25,11 +27,13 @@ function modelledColumns() {
     .join('\n');
   return [...source.matchAll(/^model \w+ {([^}]+)@@map\("(\w+)"\)/gm)].flatMap(
     ([, body, table]) =>
-      [...body.matchAll(/^ +(\w+) +(\w+)(\??)(.*)$/gm)]
+      [...body.matchAll(/^ +(\w+) +(\w+)(\?|\[\]|)(.*)$/gm)]
         .filter(([, , type]) => type in SQL_TYPES)
-        .map(([, field, type, optional, rest]) => {
+        .map(([, field, type, mark, rest]) => {
           const column = /@map\("(\w+)"\)/.exec(rest)?.[1] ?? field;
-          return `${table}.${column} ${rest.includes('@db.Uuid') ? 'uuid' : SQL_TYPES[type]}${optional}`;
+          const sqlType = rest.includes('@db.Uuid') ? 'uuid' : SQL_TYPES[type];
+          // Prisma lets any list be null.
+          return `${table}.${column} ${mark === '[]' ? `_${sqlType}?` : sqlType + mark}`;
         }),
   );
 }

@@ -51,6 +51,11 @@ test.each([
   ['The feed', () => borrower.get('/api/items', LONDON)],
   ['An item', () => borrower.get(`/api/items/${item.id}`)],
   ['My items', () => lender.get('/api/me/items')],
+  [
+    'A search of My items',
+    () => lender.get('/api/me/items', { q: 'drill', status: 'out' }),
+  ],
+  ['Earnings', () => lender.get('/api/me/earnings')],
   ['A lender’s items', () => borrower.get(`/api/users/${lender.id}/items`)],
   ['The inbox', () => lender.get('/api/chats')],
   ['Open chats', () => lender.get('/api/chats', { only: 'open' })],

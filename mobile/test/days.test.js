@@ -1,13 +1,7 @@
+import { dayOf, periodOfDays, periodsOfDays } from '@nearlend/rules/days';
 import { DAY } from '@nearlend/rules/time';
 import fc from 'fast-check';
-import {
-  dayOf,
-  daysOfPeriods,
-  isDay,
-  periodOfDays,
-  periodsOfDays,
-  today,
-} from '../src/utils/days';
+import { daysOfPeriods, isDay, today } from '../src/utils/days';
 
 const NOW = Date.parse('2027-01-07T20:00Z');
 jest.useFakeTimers({ now: NOW });

@@ -1,3 +1,4 @@
+import { periodsOfDays } from '@nearlend/rules/days';
 import { DAY } from '@nearlend/rules/time';
 import fc from 'fast-check';
 import {
@@ -5,7 +6,6 @@ import {
   fieldsForDays,
 } from '../src/services/listing/blocked-days';
 import { mergeLists } from '../src/services/listing/merge-lists';
-import { periodsOfDays } from '../src/utils/days';
 
 const NOW = Date.parse('2027-08-20T12:00Z');
 jest.useFakeTimers({ now: NOW });

@@ -1,3 +1,4 @@
+import { daysAfter } from '@nearlend/rules/days';
 import { rentalPeriodProblems } from '@nearlend/rules/periods';
 import { DAY } from '@nearlend/rules/time';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -7,7 +8,6 @@ import {
   periodOf,
   withDayTapped,
 } from '../src/screens/RequestFormScreen/rental-period';
-import { daysAfter } from '../src/utils/days';
 
 const at = (day, hour) => new Date(2027, 0, day, hour);
 const NOW = at(7, 15).getTime();

@@ -21,6 +21,7 @@ import {
   ClaimStatus,
   ClaimType,
   PriceUnit,
+  Wear,
 } from './vocabulary.js';
 
 export const latitude = number(-90, 90, 'Give a latitude from -90 to 90.');
@@ -49,6 +50,20 @@ const period = refine(record({ start: instant, end: instant }), (value) =>
   value.end > value.start ? { value } : { error: END_BEFORE_START },
 );
 
+const periods = listOf(period, {
+  max: LIMITS.blockedPeriods,
+  error: `Give a list of at most ${LIMITS.blockedPeriods} periods.`,
+});
+
+const weekdays = refine(
+  listOf(integer(1, 7, 'Give weekdays from 1 for Monday to 7 for Sunday.'), {
+    min: 1,
+    max: 7,
+    error: 'Choose 1 to 7 days of the week.',
+  }),
+  (days) => ({ value: [...new Set(days)].sort() }),
+);
+
 const NOT_A_ZONE = {
   error: 'Give a time zone by its name, such as Europe/London.',
 };
@@ -70,6 +85,8 @@ export const PROFILE_FIELDS = {
   homeLng: nullable(longitude),
 };
 
+export const AWAY_FIELDS = { awayPeriods: periods };
+
 export const ITEM_FIELDS = {
   photoUrls: listOf(photoUrl, {
     min: 1,
@@ -84,13 +101,20 @@ export const ITEM_FIELDS = {
   lng: longitude,
   description: optional(prose('a description', { max: LIMITS.description })),
   meetupPref: optional(line('a meetup time', { max: LIMITS.meetupPref })),
-  blockedPeriods: optional(
-    listOf(period, {
-      max: LIMITS.blockedPeriods,
-      error: `Give a list of at most ${LIMITS.blockedPeriods} periods.`,
-    }),
-  ),
+  blockedPeriods: optional(periods),
   timeZone: optional(nullable(timeZone)),
+  handoverDays: optional(nullable(weekdays)),
+  condition: optional(nullable(oneOf('a condition', Wear))),
+  worth: optional(
+    nullable(
+      integer(
+        1,
+        LIMITS.worthMax,
+        `Give a value in whole cents, from 1 to ${LIMITS.worthMax}.`,
+      ),
+    ),
+  ),
+  pickupNote: optional(prose('a pickup note', { max: LIMITS.pickupNote })),
 };
 
 export const REQUEST_FIELDS = {

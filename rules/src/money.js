@@ -81,11 +81,14 @@ const NO_CENTS = /(\d)[.,:/][-–—]{1,2}$/;
 const AMOUNT =
   /^(\d*|[1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:([.,])(\d{0,2}))?$/;
 
-/** Reads a price as people type it: `{ value }` in cents, or `{ error }`. */
-export function parsePrice(typed, { currency, locale }) {
+/** Reads a price as people type it: `{ value }` in cents, or `{ error }`. Another kind of amount has its own `noun` and `most`. */
+export function parsePrice(
+  typed,
+  { currency, locale, noun = 'price', most = LIMITS.priceMax },
+) {
   const bare = plain(typed).replace(signOf({ currency, locale }), '');
   const amount = bare.replace(NO_CENTS, '$1');
-  if (amount === '') return { error: 'Enter a price.' };
+  if (amount === '') return { error: `Enter a ${noun}.` };
 
   const [matched, whole, groupMark, decimalMark, fraction = ''] =
     AMOUNT.exec(amount) ?? [];
@@ -93,7 +96,7 @@ export function parsePrice(typed, { currency, locale }) {
     !matched ||
     (decimalMark && (decimalMark === groupMark || amount !== bare))
   ) {
-    return { error: 'Enter a price such as 12.50.' };
+    return { error: `Enter a ${noun} such as 12.50.` };
   }
   const digits = whole.replace(/\D/g, '');
   const mayBeDecimal = /^\d+[.,]\d{3}$/.test(bare);
@@ -104,10 +107,10 @@ export function parsePrice(typed, { currency, locale }) {
   }
 
   const value = Number(digits) * 100 + Number(fraction.padEnd(2, '0'));
-  if (value < 1) return { error: 'The price must be more than zero.' };
-  if (value > LIMITS.priceMax) {
+  if (value < 1) return { error: `The ${noun} must be more than zero.` };
+  if (value > most) {
     return {
-      error: `The price can be at most ${formatMoney(LIMITS.priceMax, { currency, locale })}.`,
+      error: `The ${noun} can be at most ${formatMoney(most, { currency, locale })}.`,
     };
   }
   return { value };

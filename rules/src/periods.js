@@ -59,9 +59,10 @@ export function rentalPeriodProblems({ start, end }, now) {
   return null;
 }
 
-export const blockedPeriodProblems = (periods, now) =>
+/** `field` holds the periods: an item's blocked ones, or a member's away. */
+export const reachProblems = (field, periods, now) =>
   periods.some(({ end }) => millis(end) - millis(now) > LIMITS.blockAhead)
     ? {
-        blockedPeriods: `Block days up to ${spanInWords(LIMITS.blockAhead)} ahead.`,
+        [field]: `Choose days up to ${spanInWords(LIMITS.blockAhead)} ahead.`,
       }
     : null;

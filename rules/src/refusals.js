@@ -63,6 +63,7 @@ const TABLE = {
   ],
   own_item: [409, 'You cannot request your own item.'],
   dates_unavailable: [409, 'Dates unavailable'],
+  wrong_weekday: [409, 'This item is not handed over on that day of the week.'],
   price_changed: [
     409,
     'The price has changed. Nothing was charged. Check the new total.',

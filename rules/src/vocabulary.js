@@ -13,6 +13,9 @@ export const Category = enumOf(
 );
 export const PriceUnit = enumOf('hour', 'day', 'month');
 export const ItemStatus = enumOf('active', 'paused', 'deleted');
+export const Wear = enumOf('new', 'like_new', 'good', 'fair', 'worn');
+/** What My items can be narrowed to. */
+export const ShelfFilter = enumOf('active', 'paused', 'requested', 'out');
 export const Role = enumOf('member', 'agent');
 export const PhotoPurpose = enumOf('item', 'profile', 'chat', 'claim');
 export const Party = enumOf('borrower', 'lender');

@@ -14,6 +14,9 @@ model Booking {
   coverPhotoId       String    @map("cover_photo_id") @db.Uuid
   price              Int
   priceUnit          String    @map("price_unit")
+  condition          String?
+  worth              Int?
+  timeZone           String?   @map("time_zone")
   units              Int
   subtotal           Int
   serviceFee         Int       @map("service_fee")

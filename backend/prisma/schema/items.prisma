@@ -16,6 +16,10 @@ model Item {
   meetupPref       String   @default("") @map("meetup_pref")
   description      String   @default("")
   timeZone         String?  @map("time_zone")
+  handoverDays     Int[]    @map("handover_days")
+  condition        String?
+  worth            Int?
+  pickupNote       String   @default("") @map("pickup_note")
 
   owner          User            @relation(fields: [ownerId], references: [id])
   photos         ItemPhoto[]

@@ -27,6 +27,7 @@ model User {
   payoutsEnabled  Boolean  @default(false) @map("payouts_enabled")
   ratingSum       Int      @default(0) @map("rating_sum")
   ratingCount     Int      @default(0) @map("rating_count")
+  awayPeriods     Json     @default("[]") @map("away_periods")
   role            String
   createdAt       DateTime @map("created_at") @db.Timestamptz(6)
 

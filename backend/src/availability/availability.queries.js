@@ -2,6 +2,7 @@
  * The one answer to "are these dates free?", as parts for the statements of the feed,
  * items and bookings. Each argument is SQL. OFFSET 0 keeps a test a lookup for one item.
  */
+import { handoverWeekdaysOf } from '@nearlend/rules/handover-days';
 import { columns, nestedRows } from '../database/sql.js';
 
 /** The row of `bookings` by this name holds its dates. */
@@ -22,6 +23,34 @@ export function isTakenSql({ item, start, end, now, except }) {
     OR EXISTS (SELECT ${holdsOn(item, now)} AND ${overlaps} AND ${isOther} OFFSET 0))`;
 }
 
+/** The member is away for some of the period. That bars a new request, and leaves earlier ones be. */
+export const isAwaySql = ({ owner, start, end }) =>
+  `EXISTS (SELECT FROM users, jsonb_to_recordset(away_periods) away(start timestamptz, "end" timestamptz)
+    WHERE users.id = ${owner} AND away.start < ${end} AND away."end" > ${start} OFFSET 0)`;
+
+/** The row of `items` by this name allows the weekdays that `weekdaysByZone` names for its zone. */
+export const handsOverSql = (item, weekdaysByZone) =>
+  `(${item}.handover_days IS NULL OR ${item}.time_zone IS NULL
+    OR to_jsonb(${item}.handover_days) @> (${weekdaysByZone} -> lower(${item}.time_zone)))`;
+
+// Steps from each zone to the next, so the cost follows the zones and not the items.
+const HANDOVER_ZONES = `
+  WITH RECURSIVE zones(zone) AS (
+    SELECT '' UNION ALL
+    SELECT (SELECT min(lower(time_zone)) FROM items WHERE handover_days IS NOT NULL AND lower(time_zone) > zone)
+    FROM zones WHERE zone IS NOT NULL)
+  SELECT zone FROM zones WHERE zone <> ''`;
+
+/** For `handsOverSql`. A database's list of zones may differ from ours, so it is never asked for a weekday. */
+export async function findWeekdaysByZone(database, period) {
+  const zones = await database.all(HANDOVER_ZONES);
+  return JSON.stringify(
+    Object.fromEntries(
+      zones.map(({ zone }) => [zone, handoverWeekdaysOf(period, zone)]),
+    ),
+  );
+}
+
 /** Nobody knows when an item that is not back will be free. */
 export const isNotBackSql = ({ item, now }) =>
   `EXISTS (SELECT ${holdsOn(item, now)} AND ${isLate(now)} OFFSET 0)`;
@@ -29,4 +58,4 @@ export const isNotBackSql = ({ item, now }) =>
 /** Two columns: the item's `blockedPeriods`, and the `holds` of its bookings. */
 export const calendarSql = ({ item, now }) => `
   ${nestedRows(`SELECT ${columns('period', ['start', 'end'])} ${blocksOn(item)}`)} AS "blockedPeriods",
-  ${nestedRows(`SELECT ${columns('period', ['start', 'end', 'borrowerId', 'status'])}, ${isLate(now)} AS "isLate" ${holdsOn(item, now)}`)} AS holds`;
+  ${nestedRows(`SELECT ${columns('period', ['id', 'start', 'end', 'borrowerId', 'status'])}, ${isLate(now)} AS "isLate" ${holdsOn(item, now)}`)} AS holds`;

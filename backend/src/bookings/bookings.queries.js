@@ -4,6 +4,7 @@ import { BookingStatus, QueueState } from '@nearlend/rules/vocabulary';
 import memoize from 'lodash/memoize.js';
 import {
   holdsDatesSql,
+  isAwaySql,
   isNotBackSql,
   isTakenSql,
 } from '../availability/availability.queries.js';
@@ -31,7 +32,7 @@ const amountsIn = (table) => `
 /** All that `presentBooking` takes. */
 const withParts = (now) => `
   SELECT ${COLUMNS}, ${userSql('booking.borrower_id')} AS borrower, ${userSql('booking.lender_id')} AS lender,
-    CASE WHEN holding THEN ${nestedRow('SELECT lat, lng, meetup_pref AS "meetupPref" FROM items WHERE id = booking.item_id')} END AS spot,
+    CASE WHEN holding THEN ${nestedRow('SELECT lat, lng, meetup_pref AS "meetupPref", pickup_note AS "pickupNote" FROM items WHERE id = booking.item_id')} END AS spot,
     holding AND ${isNotBackSql({ item: 'booking.item_id', now })} AS "itemIsLate",
     ${amountsIn('ledger_entries')} AS moved, ${amountsIn('pending_moves')} AS pending,
     ${nestedRows('SELECT id, filer_id AS "filerId", type, status FROM claims WHERE booking_id = booking.id ORDER BY filed_at')} AS claims,
@@ -132,7 +133,8 @@ export const lockForRequest = (tx, borrowerId, itemId) =>
 const ASKED = { item: '$3', start: '$4', end: '$5', now: '$6' };
 const OBSTACLES = `
   SELECT (SELECT status FROM bookings WHERE id = $1) AS earlier,
-    ${isTakenSql(ASKED)} AS "isTaken", ${isNotBackSql(ASKED)} AS "isNotBack",
+    ${isTakenSql(ASKED)} OR ${isAwaySql({ ...ASKED, owner: '(SELECT owner_id FROM items WHERE id = $3)' })} AS "isTaken",
+    ${isNotBackSql(ASKED)} AS "isNotBack",
     EXISTS (SELECT FROM bookings WHERE item_id = $3 AND holding AND (deadline_at <= $6) IS TRUE) AS "isBehind",
     (SELECT count(*)::int FROM bookings own
      WHERE borrower_id = (SELECT $2::uuid) AND status IN (${literals([AUTHORIZING, BookingStatus.REQUESTED])})

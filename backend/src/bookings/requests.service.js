@@ -1,3 +1,4 @@
+import { handoverProblems } from '@nearlend/rules/handover-days';
 import { LIMITS } from '@nearlend/rules/limits';
 import { rentalPeriodProblems } from '@nearlend/rules/periods';
 import { quote } from '@nearlend/rules/pricing';
@@ -21,6 +22,24 @@ import {
 import { BookingsService } from './bookings.service.js';
 import { DeadlinesService } from './deadlines.service.js';
 import { SettlementService } from './settlement.service.js';
+
+/** What a booking keeps of its item, whatever becomes of that. */
+const AS_REQUESTED = [
+  'title',
+  'coverPhotoId',
+  'price',
+  'priceUnit',
+  'condition',
+  'worth',
+  'timeZone',
+];
+
+function checkWeekdays(item, period) {
+  const fields = handoverProblems(item, period);
+  if (!fields) return;
+  const message = fields.start ?? fields.end;
+  throw new Refusal(REFUSALS.WRONG_WEEKDAY, { message, fields });
+}
 
 /** Turns a borrower's request into a booking: hold the dates, then hold the money. */
 @Injectable()
@@ -82,6 +101,7 @@ export class RequestsService {
     refuseIf(obstacles.isNotBack && REFUSALS.ITEM_NOT_BACK);
     // The database's exclusion constraint backs this up.
     refuseIf(obstacles.isTaken && REFUSALS.DATES_UNAVAILABLE);
+    checkWeekdays(item, asked);
     const charges = quote(item, asked);
     if (expectedTotal !== undefined && expectedTotal !== charges.total)
       throw new Refusal(REFUSALS.PRICE_CHANGED, { total: charges.total });
@@ -91,7 +111,7 @@ export class RequestsService {
     const booking = {
       ...asked,
       ...charges,
-      ...pick(item, ['title', 'coverPhotoId', 'price', 'priceUnit']),
+      ...pick(item, AS_REQUESTED),
       message,
       lenderId: item.ownerId,
       currency: this.settings.currency,

@@ -95,7 +95,7 @@ export class SettlementService {
       throw new Refusal(REFUSALS.PAYMENTS_UNAVAILABLE, {}, error);
     });
     await whilePending((tx, booking) => {
-      this.moves.record(tx, move, answer);
+      this.moves.record(tx, booking, move, answer);
       return this.answers.answered(tx, booking, { move, answer, attended });
     });
     return answer;

@@ -19,7 +19,12 @@ import { PhotoLinksService } from '../media/photo-links.service.js';
 import { NoticesService } from '../notifications/notices.service.js';
 import { forParties } from './claim-notices.js';
 import { presentClaim } from './claim.presenter.js';
-import { findClaim, findClaimsBy, insertClaim } from './claims.queries.js';
+import {
+  findClaim,
+  findClaimsBy,
+  findPresentWorth,
+  insertClaim,
+} from './claims.queries.js';
 
 /** Filing and reading claims. `ClaimDeskService` is the agents' side. */
 @Injectable()
@@ -95,10 +100,16 @@ export class ClaimsService {
     const { database, clock } = this;
     const claim = found(await findClaim(database, id));
     const booking = await findBooking(database, claim.bookingId, clock.now());
-    found(member.role === Role.AGENT || partyOf(booking, member.id));
+    const party = partyOf(booking, member.id);
+    found(party || member.role === Role.AGENT);
     return {
       ...presentClaim(claim, this.links),
       booking: presentBooking(booking, member.id),
+      condition: booking.condition,
+      worth: party ? null : booking.worth,
+      presentWorth: party
+        ? null
+        : await findPresentWorth(database, booking.itemId),
     };
   }
 }

@@ -8,6 +8,8 @@
 import { Category } from '@nearlend/rules/vocabulary';
 import mapValues from 'lodash/mapValues.js';
 import {
+  handsOverSql,
+  isAwaySql,
   isNotBackSql,
   isTakenSql,
 } from '../availability/availability.queries.js';
@@ -30,12 +32,14 @@ const kindFilters = ({ category, maxPrice, priceUnit }, value) => [
   priceUnit && `price_unit = ${value(priceUnit, 'text')}`,
 ];
 
-function isFree({ start, end, now }, value) {
+function isFree({ start, end, now, weekdaysByZone }, value) {
   const asked = {
     item: 'entry.item_id',
     ...mapValues({ start, end, now }, (at) => value(at, 'timestamptz')),
   };
-  return `NOT ${isTakenSql(asked)} AND NOT ${isNotBackSql(asked)}`;
+  return `NOT ${isTakenSql(asked)} AND NOT ${isNotBackSql(asked)} AND EXISTS (
+    SELECT FROM items WHERE id = entry.item_id AND ${handsOverSql('items', value(weekdaysByZone, 'jsonb'))}
+      AND NOT ${isAwaySql({ ...asked, owner: 'items.owner_id' })} OFFSET 0)`;
 }
 
 // OFFSET 0 keeps each of these a lookup for one item, made only until the page is full.

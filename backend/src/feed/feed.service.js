@@ -3,6 +3,7 @@ import { LIMITS } from '@nearlend/rules/limits';
 import { END_BEFORE_START } from '@nearlend/rules/periods';
 import { Match, SearchOrder } from '@nearlend/rules/search';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { findWeekdaysByZone } from '../availability/availability.queries.js';
 import { Clock } from '../common/clock.js';
 import { invalidFields } from '../common/refusal.js';
 import { Database } from '../database/database.js';
@@ -57,6 +58,8 @@ export class FeedService {
       priceUnit: query.priceUnit,
       start: query.start,
       end: query.end,
+      weekdaysByZone:
+        query.start && (await findWeekdaysByZone(this.database, query)),
     };
     const { rows, reading = null } = text
       ? await findMatches(

@@ -1,4 +1,4 @@
-import { isUnderWay } from '@nearlend/rules/booking-flow';
+import { holdsDates, isUnderWay } from '@nearlend/rules/booking-flow';
 import { publicPoint } from '@nearlend/rules/geography';
 import { mergePeriods } from '@nearlend/rules/periods';
 import { averageRating } from '@nearlend/rules/reviews';
@@ -26,8 +26,20 @@ const presentPhoto = (photo) => ({
   height: photo.height,
 });
 
+const presentHolds = (holds) =>
+  holds
+    .filter(holdsDates)
+    .map(({ id, status, start, end, isLate }) => ({
+      id,
+      status,
+      start: new Date(start),
+      end: new Date(end),
+      notBackYet: isLate,
+    }))
+    .sort((a, b) => a.start - b.start);
+
 export function presentItem(item, viewerId) {
-  const { blockedPeriods, holds } = item;
+  const { blockedPeriods, awayPeriods, holds } = item;
   const card = presentCard(item, viewerId);
   const exactPin =
     card.mine ||
@@ -45,12 +57,23 @@ export function presentItem(item, viewerId) {
     photos,
     ...(exactPin ? { lat: item.lat, lng: item.lng } : publicPoint(item)),
     exactPin,
+    pickupNote: exactPin ? item.pickupNote : null,
+    condition: item.condition,
+    worth: card.mine ? item.worth : null,
     status: item.status,
     notBackYet: holds.some(({ isLate }) => isLate),
     timeZone: item.timeZone,
+    handoverDays: item.handoverDays,
     // Blocked days can say when a home is empty.
-    ...(card.mine && { blockedPeriods: mergePeriods(blockedPeriods) }),
-    unavailablePeriods: mergePeriods([...blockedPeriods, ...holds]),
+    ...(card.mine && {
+      blockedPeriods: mergePeriods(blockedPeriods),
+      bookings: presentHolds(holds),
+    }),
+    unavailablePeriods: mergePeriods([
+      ...blockedPeriods,
+      ...awayPeriods,
+      ...holds,
+    ]),
     createdAt: item.createdAt,
   };
 }

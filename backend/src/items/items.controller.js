@@ -7,6 +7,7 @@ import {
   ItemPageAnswer,
   LenderCardPageAnswer,
 } from './dto/item-answer.dto.js';
+import { OwnItemsQuery } from './dto/item.dto.js';
 import { ItemsService } from './items.service.js';
 
 @Controller('api')
@@ -25,9 +26,12 @@ export class ItemsController {
   }
 
   @Get('me/items')
-  @ApiOperation({ summary: 'Your items, newest first' })
+  @ApiOperation({
+    summary:
+      'Your items, newest first. With q, those whose title holds each word',
+  })
   @ApiOkResponse({ type: ItemPageAnswer })
-  @Bind(Member(), CheckedQuery(PageQuery))
+  @Bind(Member(), CheckedQuery(OwnItemsQuery))
   listOwn(member, query) {
     return this.items.listOwn(member, query);
   }

@@ -1,8 +1,16 @@
 import { Prisma } from '#prisma';
-import { ItemStatus } from '@nearlend/rules/vocabulary';
-import { calendarSql } from '../availability/availability.queries.js';
+import {
+  BookingStatus,
+  ItemStatus,
+  ShelfFilter,
+} from '@nearlend/rules/vocabulary';
+import memoize from 'lodash/memoize.js';
+import {
+  calendarSql,
+  holdsDatesSql,
+} from '../availability/availability.queries.js';
 import { pageSql, pageValues } from '../database/paging.js';
-import { columns, nestedRows } from '../database/sql.js';
+import { columns, literals, nestedRows } from '../database/sql.js';
 import { userSql } from '../users/users.queries.js';
 
 export const ITEM_COLUMNS = columns('items', Prisma.ItemScalarFieldEnum);
@@ -13,21 +21,53 @@ const PHOTOS = `
 
 const withParts = (now) => `
   SELECT ${ITEM_COLUMNS}, ${userSql('items.owner_id')} AS owner, ${nestedRows(PHOTOS)} AS photos,
+    (SELECT away_periods FROM users WHERE id = items.owner_id) AS "awayPeriods",
     ${calendarSql({ item: 'items.id', now })}
   FROM items`;
 
 const NEWEST = pageSql('created_at', 'id');
 const ONE = `${withParts('$2')} WHERE id = $1`;
-const OWN = `${withParts('$5')} WHERE owner_id = (SELECT $4::uuid) AND status <> '${ItemStatus.DELETED}' AND ${NEWEST}`;
 const ACTIVE = `SELECT ${ITEM_COLUMNS} FROM items WHERE owner_id = (SELECT $4::uuid) AND status = '${ItemStatus.ACTIVE}' AND ${NEWEST}`;
+
+const withBookingThatIs = (...statuses) => `id = ANY (ARRAY(
+  SELECT item_id FROM bookings WHERE lender_id = (SELECT $4::uuid) AND status IN (${literals(statuses)})
+    AND ${holdsDatesSql('bookings', '$5')}))`;
+
+const SHELVES = {
+  [ShelfFilter.ACTIVE]: `status = '${ItemStatus.ACTIVE}'`,
+  [ShelfFilter.PAUSED]: `status = '${ItemStatus.PAUSED}'`,
+  [ShelfFilter.REQUESTED]: withBookingThatIs(BookingStatus.REQUESTED),
+  [ShelfFilter.OUT]: withBookingThatIs(
+    BookingStatus.ACTIVE,
+    BookingStatus.RETURN_PENDING,
+  ),
+};
+
+// Without case, accents, or the curly apostrophe that phones type.
+const folded = (text) =>
+  `lower(regexp_replace(normalize(${text}, NFKD), '[\\u0300-\\u036f\\u2019'']', '', 'g'))`;
+const HAS_EACH_WORD = `${folded('title')} LIKE ALL (ARRAY(
+  SELECT '%' || regexp_replace(${folded('word')}, '[%_\\\\]', '\\\\\\&', 'g') || '%' FROM unnest($6::text[]) word))`;
+
+const ownSql = memoize(
+  (shelf, hasWords) => `${withParts('$5')}
+    WHERE owner_id = (SELECT $4::uuid) AND status <> '${ItemStatus.DELETED}'
+      AND ${SHELVES[shelf] ?? true} AND ${hasWords ? HAS_EACH_WORD : true} AND ${NEWEST}`,
+  (...key) => String(key),
+);
 
 export const findItem = (database, id, now) => database.first(ONE, [id, now]);
 
 export const findItemStatus = (database, id) =>
   database.first('SELECT status FROM items WHERE id = $1', [id]);
 
-export const findOwnItems = (database, ownerId, query, now) =>
-  database.all(OWN, [...pageValues(query), ownerId, now]);
+export const findOwnItems = (database, ownerId, { status, q, ...page }, now) =>
+  database.all(ownSql(status, Boolean(q)), [
+    ...pageValues(page),
+    ownerId,
+    now,
+    ...(q ? [q.split(/\s+/)] : []),
+  ]);
 
 export const findActiveItems = (database, ownerId, query) =>
   database.all(ACTIVE, [...pageValues(query), ownerId]);

@@ -1,15 +1,29 @@
+import { limitsHandover } from '@nearlend/rules/handover-days';
 import { LIMITS } from '@nearlend/rules/limits';
 import { mergePeriods, overlaps } from '@nearlend/rules/periods';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import isEqual from 'lodash/isEqual.js';
-import { Refusal } from '../common/refusal.js';
+import { found, invalidFields, Refusal } from '../common/refusal.js';
 import { notDeleted } from '../items/items.service.js';
 import { photoOfUrl } from '../media/photo-paths.js';
 
 export function checkMayPublish({ payoutsEnabled }, listed) {
   if (!payoutsEnabled) throw new Refusal(REFUSALS.PAYOUTS_REQUIRED);
   if (listed >= LIMITS.memberItems) throw new Refusal(REFUSALS.TOO_MANY_ITEMS);
+}
+
+export function checkHasZone(item) {
+  if (limitsHandover(item) && !item.timeZone)
+    throw invalidFields({
+      handoverDays: 'These days need the item’s time zone, which is not known.',
+    });
+}
+
+export function checkOwnsAll(member, ids, items) {
+  found(items.length === new Set(ids).size);
+  if (items.some(({ ownerId }) => ownerId !== member.id))
+    throw new Refusal(REFUSALS.NOT_YOURS);
 }
 
 export function checkMayChange(member, item, input) {
@@ -36,7 +50,7 @@ export function checkIsRepeat(
   const same =
     item.status !== ItemStatus.DELETED &&
     Object.entries(fields).every(
-      ([name, value]) => value === undefined || value === item[name],
+      ([name, value]) => value === undefined || isEqual(value, item[name]),
     ) &&
     isEqual(
       photoUrls.map((url) => photoOfUrl(url)?.id),

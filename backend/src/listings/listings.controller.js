@@ -11,8 +11,11 @@ import {
   WriteId,
 } from '../http/route-decorators.js';
 import { Delete, Patch, Post } from '../http/write-routes.js';
-import { ItemAnswer } from '../items/dto/item-answer.dto.js';
-import { ItemChangesDto, NewItemDto } from './dto/listing.dto.js';
+import {
+  ItemAnswer,
+  ItemStatusesAnswer,
+} from '../items/dto/item-answer.dto.js';
+import { ItemChangesDto, NewItemDto, StatusesDto } from './dto/listing.dto.js';
 import { ListingsService } from './listings.service.js';
 
 @Controller('api')
@@ -36,6 +39,16 @@ export class ListingsController {
   @Bind(Member(), PathId(), CheckedBody(ItemChangesDto))
   edit(member, { id }, body) {
     return this.listings.edit(member, id, body);
+  }
+
+  @Patch('me/items')
+  @ApiOperation({
+    summary: 'Pause or resume several of your items, all or none',
+  })
+  @ApiOkResponse({ type: ItemStatusesAnswer })
+  @Bind(Member(), CheckedBody(StatusesDto))
+  setStatuses(member, body) {
+    return this.listings.setStatuses(member, body);
   }
 
   @Delete('items/:id')

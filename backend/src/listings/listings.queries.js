@@ -9,6 +9,12 @@ export const lockItem = (tx, id) =>
     [id],
   );
 
+export const lockItems = (tx, ids) =>
+  tx.all(
+    `SELECT ${ITEM_COLUMNS} FROM items WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE`,
+    [ids],
+  );
+
 /** How many items a member has `listed`, and whether the one with this id `isMade`. */
 export const findShelf = (tx, ownerId, id) =>
   tx.first(
@@ -21,6 +27,13 @@ export const insertItem = (tx, item) => insertLater(tx, 'items', [item]);
 
 export const updateItem = (tx, { id, ...fields }) =>
   updateLater(tx, 'items', id, fields);
+
+export const updateStatuses = (tx, ids, status) =>
+  tx.later({
+    table: 'items',
+    text: 'UPDATE items SET status = $2 WHERE id = ANY ($1)',
+    values: [ids, status],
+  });
 
 const LIST_TABLES = {
   photos: 'item_photos',

@@ -1,4 +1,4 @@
-import { blockedPeriodProblems, mergePeriods } from '@nearlend/rules/periods';
+import { mergePeriods, reachProblems } from '@nearlend/rules/periods';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
@@ -11,18 +11,24 @@ import { attachPhotos } from '../media/attach-photos.js';
 import { SearchIndexService } from '../search/search-index.service.js';
 import { lockUser } from '../users/users.queries.js';
 import {
+  checkHasZone,
   checkIsRepeat,
   checkMayChange,
   checkMayPublish,
+  checkOwnsAll,
 } from './listing-checks.js';
 import {
   findShelf,
   insertItem,
   insertLists,
   lockItem,
+  lockItems,
   replaceLists,
   updateItem,
+  updateStatuses,
 } from './listings.queries.js';
+
+const isDeleted = ({ status }) => status === ItemStatus.DELETED;
 
 /** A lender's changes to their items. */
 @Injectable()
@@ -61,6 +67,7 @@ export class ListingsService {
         status: ItemStatus.ACTIVE,
         createdAt: now,
       };
+      checkHasZone(item);
       insertItem(tx, item);
       insertLists(tx, id, lists);
       this.index.add(tx, [item]);
@@ -75,6 +82,7 @@ export class ListingsService {
 
       const { fields, lists } = await this.#rowsFrom(tx, member, input);
       const after = { ...before, ...fields };
+      checkHasZone(after);
       updateItem(tx, after);
       replaceLists(tx, id, lists);
       if (after.lat !== before.lat || after.lng !== before.lng)
@@ -84,13 +92,36 @@ export class ListingsService {
     });
   }
 
+  setStatuses(member, { ids, status }) {
+    return this.database.transaction(async (tx) => {
+      const items = await lockItems(tx, ids);
+      checkOwnsAll(member, ids, items);
+      await this.#setStatus(tx, items, status);
+      return {
+        items: items.map((item) => ({
+          id: item.id,
+          status: isDeleted(item) ? item.status : status,
+        })),
+      };
+    });
+  }
+
   /** Takes an active item off the feed, in the caller's transaction. */
   async pause(tx, id) {
-    const item = await lockItem(tx, id);
-    if (item.status !== ItemStatus.ACTIVE) return;
-    const paused = { ...item, status: ItemStatus.PAUSED };
-    updateItem(tx, paused);
-    await this.index.update(tx, paused);
+    await this.#setStatus(tx, [await lockItem(tx, id)], ItemStatus.PAUSED);
+  }
+
+  async #setStatus(tx, items, status) {
+    const changed = items
+      .filter((item) => item.status !== status && !isDeleted(item))
+      .map((item) => ({ ...item, status }));
+    if (changed.length === 0) return;
+    updateStatuses(
+      tx,
+      changed.map(({ id }) => id),
+      status,
+    );
+    await this.index.update(tx, ...changed);
   }
 
   remove(member, id) {
@@ -107,7 +138,9 @@ export class ListingsService {
   async #rowsFrom(tx, member, { photoUrls, blockedPeriods, ...fields }) {
     const lists = {};
     if (blockedPeriods) {
-      rejectFields(blockedPeriodProblems(blockedPeriods, this.clock.now()));
+      rejectFields(
+        reachProblems('blockedPeriods', blockedPeriods, this.clock.now()),
+      );
       lists.blockedPeriods = mergePeriods(blockedPeriods);
     }
     if (photoUrls) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MoneyMove } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
+import { addToEarnings } from './earnings.queries.js';
 import { ONE_TRY_MS } from './move-retries.service.js';
 import {
   callProvider,
@@ -71,20 +72,17 @@ export class MoneyMovesService {
     }
   }
 
-  record(tx, move, { declined, intentId }) {
+  record(tx, booking, move, { declined, intentId }) {
     deleteMove(tx, move.id);
-    if (!declined) this.#enter(tx, move, intentId);
+    if (declined) return;
+    const entry = this.#enter(tx, move, intentId);
+    addToEarnings(tx, booking, entry);
   }
 
   #enter(tx, { id, bookingId, kind, amount }, paymentIntentId) {
     const createdAt = this.clock.now();
-    appendToLedger(tx, {
-      id,
-      bookingId,
-      kind,
-      amount,
-      paymentIntentId,
-      createdAt,
-    });
+    const entry = { id, bookingId, kind, amount, paymentIntentId, createdAt };
+    appendToLedger(tx, entry);
+    return entry;
   }
 }

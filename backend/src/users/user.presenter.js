@@ -18,5 +18,6 @@ export const presentOwnUser = (user) => ({
   homeLng: user.homeLng,
   payoutAccountId: user.payoutAccountId,
   payoutsEnabled: user.payoutsEnabled,
+  awayPeriods: user.awayPeriods,
   role: user.role,
 });

@@ -22,7 +22,9 @@ export class UsersController {
   }
 
   @Patch()
-  @ApiOperation({ summary: 'Change the name, photo or home area' })
+  @ApiOperation({
+    summary: 'Change the name, photo, home area or away periods',
+  })
   @ApiOkResponse({ type: ProfileAnswer })
   @Bind(Member(), CheckedBody(ProfileDto))
   edit(member, body) {

@@ -1,4 +1,7 @@
+import { mergePeriods, reachProblems } from '@nearlend/rules/periods';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock.js';
+import { rejectFields } from '../common/refusal.js';
 import { Database } from '../database/database.js';
 import { requireTogether } from '../http/field-pairs.js';
 import { attachPhotos } from '../media/attach-photos.js';
@@ -6,9 +9,10 @@ import { presentOwnUser } from './user.presenter.js';
 import { findUser, updateUser } from './users.queries.js';
 
 @Injectable()
-@Dependencies(Database)
+@Dependencies(Database, Clock)
 export class UsersService {
-  constructor(database) {
+  constructor(database, clock) {
+    this.clock = clock;
     this.database = database;
   }
 
@@ -16,8 +20,12 @@ export class UsersService {
     return presentOwnUser(await findUser(this.database, id));
   }
 
-  edit({ id }, { photoUrl, ...changes }) {
+  edit({ id }, { photoUrl, awayPeriods, ...changes }) {
     requireTogether(changes, 'homeLat', 'homeLng');
+    if (awayPeriods) {
+      rejectFields(reachProblems('awayPeriods', awayPeriods, this.clock.now()));
+      changes.awayPeriods = mergePeriods(awayPeriods);
+    }
     return this.database.transaction(async (tx) => {
       if (photoUrl !== undefined) {
         const [photo] = await attachPhotos(tx, {

@@ -1,6 +1,7 @@
 import {
   STRAY_HOLDS,
   UNBALANCED_BOOKINGS,
+  WRONG_EARNINGS,
 } from '../../../testing/money-checks.js';
 import { waitFor } from '../../../testing/wait-for.js';
 
@@ -10,6 +11,6 @@ export async function expectBooksToBalance({ database, db }) {
     expect(await db.pendingMove.findMany()).toEqual([]);
     return true;
   });
-  expect((await database.pool.query(UNBALANCED_BOOKINGS)).rows).toEqual([]);
-  expect((await database.pool.query(STRAY_HOLDS)).rows).toEqual([]);
+  for (const check of [UNBALANCED_BOOKINGS, STRAY_HOLDS, WRONG_EARNINGS])
+    expect((await database.pool.query(check)).rows).toEqual([]);
 }

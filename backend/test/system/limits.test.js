@@ -34,14 +34,17 @@ beforeAll(async () => {
   member = await signIn(server, email);
 });
 
+const ENTRIES = {
+  string: 'x',
+  integer: 1,
+  object: { start: '2020-01-01T00:00Z', end: '2020-01-02T00:00Z' },
+};
+
 /** The values just inside and just outside a field's upper limit, if it has one. */
 function sidesOf({ maxLength, maximum, maxItems, items }) {
   if (maxLength) return ['🛶'.repeat(maxLength), '🛶'.repeat(maxLength + 1)];
   if (maximum) return [maximum, maximum + 1];
-  const entry =
-    items?.type === 'string'
-      ? 'x'
-      : { start: '2020-01-01T00:00Z', end: '2020-01-02T00:00Z' };
+  const entry = ENTRIES[items?.type];
   return (
     maxItems && [Array(maxItems).fill(entry), Array(maxItems + 1).fill(entry)]
   );

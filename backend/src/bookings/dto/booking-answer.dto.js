@@ -67,6 +67,7 @@ const PaymentAnswer = answerOf('Payment', 'The money that has really moved', {
 const MeetupAnswer = answerOf('Meetup', 'The exact pin, and when to meet', {
   ...POINT,
   meetupPref: textOf(ITEM_FIELDS.meetupPref),
+  pickupNote: textOf(ITEM_FIELDS.pickupNote),
 });
 
 export const ClaimOutlineAnswer = answerOf(

@@ -3,6 +3,7 @@ import { ESCALATE_BEFORE_DUE } from '@nearlend/rules/claims';
 import { spanInWords } from '@nearlend/rules/counting';
 import {
   CLAIM_FIELDS,
+  ITEM_FIELDS,
   OUTCOME_FIELDS,
   REPLY_FIELDS,
   SEVERITY_FIELDS,
@@ -22,6 +23,7 @@ import {
   textOf,
   time,
 } from '../../http/answers.js';
+import { condition } from '../../items/dto/item-answer.dto.js';
 import { signedPhotoUrl } from '../../media/dto/media-answer.dto.js';
 
 const ReplyAnswer = answerOf('ClaimReply', 'An agent’s word to both parties', {
@@ -62,4 +64,13 @@ export const QueuedClaimPageAnswer = pageAnswerOf(QueuedClaimAnswer);
 export const ClaimAnswer = answerOf('Claim', 'The claim, with its booking', {
   ...QueuedClaimAnswer.fields,
   booking: BookingAnswer,
+  condition: described(condition, 'The item’s, when it was requested'),
+  worth: described(
+    ITEM_FIELDS.worth,
+    'For agents: the item’s replacement value when it was requested, in cents',
+  ),
+  presentWorth: described(
+    ITEM_FIELDS.worth,
+    'For agents: the same as the lender gives it now',
+  ),
 });

@@ -8,7 +8,7 @@ import {
   priceUnit,
 } from '@nearlend/rules/fields';
 import { LIMITS } from '@nearlend/rules/limits';
-import { ItemStatus } from '@nearlend/rules/vocabulary';
+import { BookingStatus, ItemStatus, Wear } from '@nearlend/rules/vocabulary';
 import {
   answerOf,
   arrayOf,
@@ -16,6 +16,7 @@ import {
   choiceOf,
   described,
   orAbsent,
+  orNull,
   pageAnswerOf,
   PeriodAnswer,
   textOf,
@@ -56,6 +57,28 @@ const LenderCardAnswer = answerOf(
 
 export const LenderCardPageAnswer = pageAnswerOf(LenderCardAnswer);
 
+const HoldAnswer = answerOf('ItemBooking', 'A booking, as its item lists it', {
+  id: uuid,
+  status: choiceOf(BookingStatus),
+  ...PeriodAnswer.fields,
+  notBackYet: boolean,
+});
+
+export const ItemStatusesAnswer = answerOf(
+  'ItemStatuses',
+  'How each item now stands. A deleted one stays deleted',
+  {
+    items: arrayOf(
+      answerOf('ItemStatus', 'An item’s status', {
+        id: uuid,
+        status: choiceOf(ItemStatus),
+      }),
+    ),
+  },
+);
+
+export const condition = orNull(choiceOf(Wear));
+
 const PHOTO_COUNT = { minItems: 1, maxItems: LIMITS.itemPhotos };
 
 export const ItemAnswer = answerOf(
@@ -77,6 +100,15 @@ export const ItemAnswer = answerOf(
       boolean,
       'True for the owner, and for a borrower whose booking is under way. Others get the public point, the centre of the pin’s grid square',
     ),
+    pickupNote: orNull(
+      textOf(ITEM_FIELDS.pickupNote),
+      'Null without `exactPin`',
+    ),
+    condition,
+    worth: described(
+      ITEM_FIELDS.worth,
+      'What a replacement would cost, in cents. Null for all but the owner',
+    ),
     status: choiceOf(ItemStatus),
     notBackYet: described(
       boolean,
@@ -86,13 +118,21 @@ export const ItemAnswer = answerOf(
       ITEM_FIELDS.timeZone,
       'The IANA zone in which its days are drawn',
     ),
+    handoverDays: described(
+      ITEM_FIELDS.handoverDays,
+      'The weekdays on which a rental may start and end in `timeZone`, with Monday as 1. Null allows any',
+    ),
+    bookings: orAbsent(
+      arrayOf(HoldAnswer),
+      'For the owner only: those that hold their dates, earliest first',
+    ),
     blockedPeriods: orAbsent(
       arrayOf(PeriodAnswer, { maxItems: LIMITS.blockedPeriods }),
       'For the owner only',
     ),
     unavailablePeriods: described(
       arrayOf(PeriodAnswer),
-      'Blocked and booked periods, merged and in order',
+      'Blocked, away and booked periods, merged and in order',
     ),
     createdAt: time,
   },

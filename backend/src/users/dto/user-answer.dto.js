@@ -3,11 +3,13 @@ import { PROFILE_FIELDS, REVIEW_FIELDS } from '@nearlend/rules/fields';
 import { Role } from '@nearlend/rules/vocabulary';
 import {
   answerOf,
+  arrayOf,
   boolean,
   choiceOf,
   count,
   described,
   orNull,
+  PeriodAnswer,
   string,
   textOf,
   time,
@@ -44,6 +46,10 @@ export const ProfileAnswer = answerOf(
     homeLng: PROFILE_FIELDS.homeLng,
     payoutAccountId: orNull(string, 'Their id at the payment provider'),
     payoutsEnabled: described(boolean, 'Publishing needs it'),
+    awayPeriods: described(
+      arrayOf(PeriodAnswer),
+      'No new rental of their items can overlap one. Merged and in order',
+    ),
     role: choiceOf(Role),
   },
 );

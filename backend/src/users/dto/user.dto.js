@@ -1,5 +1,7 @@
 import { allOptional } from '@nearlend/rules/checks';
-import { PROFILE_FIELDS } from '@nearlend/rules/fields';
+import { AWAY_FIELDS, PROFILE_FIELDS } from '@nearlend/rules/fields';
 import { dtoOf } from '../../http/dto.js';
 
-export class ProfileDto extends dtoOf(allOptional(PROFILE_FIELDS)) {}
+export class ProfileDto extends dtoOf(
+  allOptional({ ...PROFILE_FIELDS, ...AWAY_FIELDS }),
+) {}

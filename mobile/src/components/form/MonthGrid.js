@@ -1,9 +1,10 @@
+import { dayOf, daysAfter, startOfDay } from '@nearlend/rules/days';
 import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import { useNow } from '../../hooks/useNow';
 import { centred, stylesHook, TOUCH } from '../../theme';
-import { dayOf, DAYS_AHEAD, daysAfter, startOfDay } from '../../utils/days';
+import { DAYS_AHEAD } from '../../utils/days';
 import { LOCALE } from '../../utils/format';
 import { IconButton } from '../ui/Button';
 import { Row } from '../ui/Stack';

@@ -1,3 +1,4 @@
+import { dayOf } from '@nearlend/rules/days';
 import { LIMITS } from '@nearlend/rules/limits';
 import { overlaps, rentalPeriodProblems } from '@nearlend/rules/periods';
 import { UNIT_LENGTH } from '@nearlend/rules/pricing';
@@ -9,7 +10,7 @@ import { max } from 'date-fns/max';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 import { startOfHour } from 'date-fns/startOfHour';
-import { dayOf, DAYS_AHEAD, isDay } from '../../utils/days';
+import { DAYS_AHEAD, isDay } from '../../utils/days';
 
 /*
  * A choice is `{ start, end, endIsLatest, awaitsLastDay }`. It has an `end` only

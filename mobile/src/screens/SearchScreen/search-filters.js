@@ -1,7 +1,8 @@
 import { checkFields } from '@nearlend/rules/checks';
+import { periodOfDays } from '@nearlend/rules/days';
 import { category, price, priceUnit, searchText } from '@nearlend/rules/fields';
 import { SearchOrder, searchOrder } from '@nearlend/rules/search';
-import { isDay, periodOfDays } from '../../utils/days';
+import { isDay } from '../../utils/days';
 
 /** A search's filters from its route params, which in a browser come from the address. What cannot be read is left out. */
 export function filtersOf(params = {}) {

@@ -1,12 +1,7 @@
+import { dayOf, periodsOfDays, startOfDay } from '@nearlend/rules/days';
 import { mergePeriods, subtractPeriods } from '@nearlend/rules/periods';
 import { millis } from '@nearlend/rules/time';
-import {
-  dayOf,
-  daysOfPeriods,
-  deviceZone,
-  periodsOfDays,
-  startOfDay,
-} from '../../utils/days';
+import { daysOfPeriods, deviceZone } from '../../utils/days';
 import { formatDay } from '../../utils/format';
 import { serverNow } from '../../utils/server-time';
 

@@ -1,3 +1,4 @@
+import { dayOf, periodOfDays } from '@nearlend/rules/days';
 import { LIMITS } from '@nearlend/rules/limits';
 import { overlaps } from '@nearlend/rules/periods';
 import { describeUnits, UNIT_LENGTH, unitsIn } from '@nearlend/rules/pricing';
@@ -8,7 +9,7 @@ import { Field } from '../../../components/form/Field';
 import { IconButton } from '../../../components/ui/Button';
 import { Card, Row } from '../../../components/ui/Stack';
 import { Problem, Text } from '../../../components/ui/Text';
-import { dayOf, daysOfPeriods, periodOfDays } from '../../../utils/days';
+import { daysOfPeriods } from '../../../utils/days';
 import { formatPeriod } from '../../../utils/format';
 import { useStyles } from '../RequestFormScreen.styles';
 import { isTaken, periodFrom } from '../rental-period';

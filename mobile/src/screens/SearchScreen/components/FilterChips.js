@@ -1,3 +1,4 @@
+import { periodOfDays, startOfDay } from '@nearlend/rules/days';
 import { priceAsTyped } from '@nearlend/rules/money';
 import { PriceUnit } from '@nearlend/rules/vocabulary';
 import { useState } from 'react';
@@ -11,7 +12,7 @@ import { Segments } from '../../../components/ui/Segments';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useMoney } from '../../../hooks/useMoney';
-import { daysOfPeriods, periodOfDays, startOfDay } from '../../../utils/days';
+import { daysOfPeriods } from '../../../utils/days';
 import { choicesOf, formatDay } from '../../../utils/format';
 import { SortChip } from './SortChip';
 
