@@ -45,7 +45,7 @@ const APP_LAYERS = [
   ]),
   ...oneWay('mobile/src/screens', [namesIn('mobile/src/screens')]),
   ...oneWay('mobile/src/components', [
-    ['bookings', 'chat', 'claims', 'items'],
+    ['bookings', 'chat', 'claims', 'items', 'listing'],
     'profile',
     ['location', 'photos'],
     'form',

@@ -41,7 +41,7 @@ test('2. Upload without payouts', async ({ open, borrower }) => {
   await expect(app.field('Title')).toHaveValue('Cordless drill');
   await app.uploaded(1);
   await app.tap('Publish');
-  await expect(app.button('Pause Cordless drill')).toBeVisible();
+  await expect(app.menuOf('Cordless drill')).toBeVisible();
 });
 
 test('3. Total calculation', async ({ open, lender, borrower }) => {

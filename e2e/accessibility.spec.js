@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
-import { rental } from '../testing/factories.js';
+import { publish, rental } from '../testing/factories.js';
 import { expect, test } from './support/fixtures.js';
+import { nextMonth } from './support/helpers.js';
+import { calendarDay } from './support/listing.js';
 
 const CONTROLS =
   '[role=button], button, [role=radio], [role=tab], [role=link], [role=checkbox]';
@@ -47,7 +49,10 @@ for (const appearance of ['dark', 'light']) {
       [`/items/${item.id}`]: /^Mon$/,
       [`/items/${item.id}/edit`]: 'You earn',
       [`/items/${item.id}/request`]: /^Mon$/,
-      '/my-items': /^active$/,
+      '/my-items': /^Next booking/,
+      '/away': /^Mon$/,
+      '/earnings': 'By item',
+      '/list-several': 'A photo of each thing',
       '/bookings?side=lending': 'To Sample borrower',
       [`/bookings/${booking.id}`]: 'Timeline',
       '/inbox': 'No messages yet',
@@ -73,6 +78,67 @@ for (const appearance of ['dark', 'light']) {
     const welcome = await open(server, '/', { prepare });
     await welcome.sees('Forgot your password?');
     expect(await problemsOn(welcome)).toEqual([]);
+  });
+}
+
+for (const appearance of ['dark', 'light']) {
+  test(`so do the lender’s tools while in use, in the ${appearance} theme`, async ({
+    open,
+    lender,
+    borrower,
+  }) => {
+    await rental({ lender, borrower }, 'requested', {
+      item: { pickupNote: 'Side gate' },
+    });
+    const weekends = await publish(lender, {
+      title: 'Trailer',
+      handoverDays: [6, 7],
+      timeZone: 'UTC',
+    });
+    const app = await open(lender, '/list-several', { appearance });
+    async function check(what) {
+      // Colours are judged once a sheet has faded in.
+      await expect(async () =>
+        expect(await problemsOn(app), what).toEqual([]),
+      ).toPass({ timeout: 15_000 });
+    }
+
+    await app.addPhotos(['small.png', 'tall.jpg', 'clear.png']);
+    await app.tap('Join item 2 to the one above');
+    await app.choose('Choose days');
+    await app.tap('Publish all');
+    await app.sees('Enter a title.');
+    await check('a batch');
+    await app.tap('Close');
+    await app.goTo('My items');
+    await app.sees('Request waiting');
+    await check('drafts and states');
+    await app.tap('Select');
+    await app.role('checkbox', 'Trailer').click();
+    await check('selecting');
+    await app.tap('Pause');
+    await app.tap('Paused: Trailer');
+    await check('a menu');
+    await app.tap('Edit');
+    await app.tap(/^More details/);
+    await check('details');
+    await app.tap(/^Blocked days/);
+    await (await calendarDay(app, nextMonth(5))).click();
+    await check('blocked days');
+    await app.tap('Done');
+    await app.tap(/^Photo 1/);
+    await check('a photo');
+    await app.tap('Rotate or crop');
+    await app.tap('Zoom in');
+    await check('cropping');
+    for (const path of [
+      `/items/${weekends.id}`,
+      `/items/${weekends.id}/request`,
+    ]) {
+      await app.page.goto(path);
+      await app.sees(/^Mon$/);
+      await check(path);
+    }
   });
 }
 

@@ -36,10 +36,12 @@ test('a double tap leaves an item paused, and a question open', async ({
 }) => {
   await publish(lender);
   const app = await open(lender, '/my-items');
-  await doubleTapOnto(app.button(/^Pause/), app.button(/^Resume/));
-  await doubleTap(app.button(/^Delete/), 200);
+  await doubleTapOnto(app.menuOf('Cordless drill'), app.button('Pause'));
+  await doubleTapOnto(app.button('Pause'), app.button(/^Paused: /));
+  await app.tap(/^Paused: /);
+  await doubleTap(app.button('Delete'), 200);
   await app.tap('Keep it');
-  await expect(app.button(/^Resume/)).toBeVisible();
+  await expect(app.button(/^Paused: /)).toBeVisible();
   expect(app.line.delivered(/^(PATCH|DELETE)/)).toHaveLength(1);
 });
 

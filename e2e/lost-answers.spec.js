@@ -103,14 +103,14 @@ test('an approval, a pause and a delete each show after a lost answer', async ({
   await app.tap('Back');
   await app.goTo('My items');
   app.line.loseAnswer(/^PATCH/);
-  await app.tap('Pause Kayak');
-  await expect(app.button('Resume Kayak')).toBeVisible();
+  await app.onItem('Kayak', 'Pause');
+  await expect(app.button('Paused: Kayak')).toBeVisible();
 
   app.line.loseAnswer(/^DELETE/, { thenCut: true });
-  await app.tap('Delete Kayak');
+  await app.onItem('Kayak', 'Delete');
   await app.tap('Delete');
   await reconnect(app);
-  await expect(app.button('Resume Kayak')).toHaveCount(0);
+  await expect(app.button('Paused: Kayak')).toHaveCount(0);
 });
 
 test('a review whose answer is lost is posted, and the other party’s rating shows it', async ({

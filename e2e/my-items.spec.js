@@ -18,17 +18,17 @@ test.describe('My items', () => {
     await expect(app.cards).toContainText('Yours');
     await feedShows(['Ladder']);
 
-    await app.tap('Edit Ladder');
+    await app.onItem('Ladder', 'Edit');
     await app.uploaded(1);
     await app.fill({ Title: 'Steps' });
     await app.tap('Save');
     await feedShows(['Steps']);
-    await app.tap('Pause Steps');
-    await app.sees(/^paused$/);
+    await app.onItem('Steps', 'Pause');
+    await app.sees(/^Paused$/);
     await feedShows([]);
-    await app.tap('Resume Steps');
+    await app.onItem('Steps', 'Resume');
     await feedShows(['Steps']);
-    await app.tap('Delete Steps');
+    await app.onItem('Steps', 'Delete');
     await app.tap('Delete');
     await app.sees('Lend your first item');
     await feedShows([]);
@@ -42,8 +42,8 @@ test.describe('My items', () => {
     await request(borrower, await publish(lender, { title: 'Oldest' }));
     for (let index = 0; index < 24; index += 1) await publish(lender);
     const app = await open(lender, '/my-items');
-    await app.scrollTo(app.button('Delete Oldest'));
-    await app.tap('Delete Oldest');
+    await app.scrollTo(app.menuOf('Oldest'));
+    await app.onItem('Oldest', 'Delete');
     await app.tap('Delete');
     await app.sees('This item has bookings under way');
   });
@@ -57,7 +57,7 @@ test.describe('My items', () => {
     const app = await open(lender, '/my-items', {
       viewport: { width: 390, height: 310 },
     });
-    await app.tap('Delete Booked');
+    await app.onItem('Booked', 'Delete');
     await app.tap('Delete');
     const isOnTop = (element) => {
       const { x, y, width, height } = element.getBoundingClientRect();
@@ -69,7 +69,7 @@ test.describe('My items', () => {
       .poll(() => app.text('has bookings under way').evaluate(isOnTop))
       .toBe(true);
     await app.tap('Pause it');
-    await expect(app.button('Resume Booked')).toBeVisible();
+    await expect(app.button('Paused: Booked')).toBeVisible();
   });
 
   test('Pause and Delete show what happened, whatever the line does', async ({
@@ -79,14 +79,15 @@ test.describe('My items', () => {
     await publish(lender, { title: 'Kayak' });
     const app = await open(lender, '/my-items');
     app.line.drop(/^PATCH/, { times: 2 });
-    await app.tap('Pause Kayak');
+    await app.onItem('Kayak', 'Pause');
     await app.sees('did not go through');
-    await app.sees(/^active$/);
+    await app.sees('Available');
 
     app.line.loseAnswer(/^(PATCH|DELETE)/, { times: Infinity });
-    await doubleTap(app.button('Pause Kayak'));
-    await app.sees(/^paused$/);
-    await app.tap('Delete Kayak');
+    await app.menuOf('Kayak').click();
+    await doubleTap(app.button('Pause'));
+    await app.sees(/^Paused$/);
+    await app.onItem('Kayak', 'Delete');
     await app.tap('Delete');
     await app.sees('Lend your first item');
   });

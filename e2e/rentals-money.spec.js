@@ -175,7 +175,7 @@ test('the lender and the next borrower see that an item is not back, and a claim
   await server.clock.moveTo(Date.parse(booking.end) + 2 * DAY);
 
   const app = await open(lender, '/my-items');
-  await expect(app.button(/^Pause/)).toBeVisible();
+  await expect(app.button(/^Not back yet: /)).toBeVisible();
   await app.goTo('Bookings');
   await app.choose('Lending');
   await expect(
@@ -194,7 +194,7 @@ test('the lender and the next borrower see that an item is not back, and a claim
   await app.tap('Back');
   await app.tap('Back');
   await app.goTo('My items');
-  await expect(app.button(/^Resume/)).toBeVisible();
+  await expect(app.button(/^Paused: /)).toBeVisible();
 });
 
 test('a status group never loads above what has been read', async ({

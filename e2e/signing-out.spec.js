@@ -45,7 +45,7 @@ test('a sign-in that ends takes its screen, its open question and its cached pho
   await shellIsCached(app.page);
   await app.page.reload();
   await expect.poll(hasPhoto).toBe(true);
-  await app.tap(/^Delete/);
+  await app.onItem('Cordless drill', 'Delete');
   await app.sees('Delete this item?');
 
   await endSignIn(lender);

@@ -63,7 +63,7 @@ test.describe('the draft', () => {
   }) => {
     await publish(lender, { title: 'Listed saw' });
     const app = await open(lender, '/my-items');
-    await app.tap('Edit Listed saw');
+    await app.onItem('Listed saw', 'Edit');
     await app.fill({ Title: 'Abandoned edit' });
     await app.tap('Close');
     await app.tap('Discard');
@@ -72,7 +72,7 @@ test.describe('the draft', () => {
 
     await fillBasics(app, 'New draft');
     await app.tap('Close');
-    await app.tap('Edit Listed saw');
+    await app.onItem('Listed saw', 'Edit');
     await expect(app.field('Title')).toHaveValue('Listed saw');
     await app.tap('Close');
     await app.tap(/^Continue your draft New draft/);

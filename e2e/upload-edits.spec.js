@@ -17,7 +17,7 @@ const fieldsSent = (app) =>
 async function editLadder(open, lender) {
   const item = await publish(lender, { title: 'Ladder' });
   const app = await open(lender, '/my-items');
-  await app.tap('Edit Ladder');
+  await app.onItem('Ladder', 'Edit');
   return { app, item };
 }
 
@@ -34,7 +34,7 @@ test.describe('an edit', () => {
       photoUrls,
     });
     const app = await open(lender, '/my-items');
-    await app.tap('Edit Ladder');
+    await app.onItem('Ladder', 'Edit');
     await app.fill({ Title: 'Steps', Price: '9' });
     await app.tap(/^Photo 2/);
     await app.tap('Make cover');
@@ -42,7 +42,8 @@ test.describe('an edit', () => {
 
     app.line.delay(1500, /^GET .*items/);
     await saveEdit(app);
-    await app.tap(/^Edit (Ladder|Steps)/);
+    await app.tap(/^Actions for (Ladder|Steps)/);
+    await app.tap('Edit');
     await app.fill({ 'Preferred meetup time': 'Fridays' });
     await saveEdit(app);
 

@@ -140,7 +140,7 @@ test.describe('a Publish that waits for a photo', () => {
     await app.page.reload();
     await expect(app.button(/^Publishing… Kayak/)).toBeVisible();
     app.line.restore();
-    await expect(app.button('Edit Kayak')).toBeVisible();
+    await expect(app.menuOf('Kayak')).toBeVisible();
     expect(await titlesOf(lender)).toEqual(['Kayak']);
   });
 
@@ -246,12 +246,12 @@ test('a new item is in sight at once, however far My items was scrolled', async 
   await publish(lender, { title: 'Oldest' });
   for (let index = 0; index < 9; index += 1) await publish(lender);
   const app = await open(lender, '/my-items');
-  await app.scrollTo(app.button('Edit Oldest'));
+  await app.scrollTo(app.menuOf('Oldest'));
   await app.tap('Upload item');
   await fillBasics(app, 'Kayak');
   app.line.hold('GET /api/me/items');
   await publishForm(app, lender);
-  await expect(app.button('Edit Kayak')).toBeInViewport();
+  await expect(app.menuOf('Kayak')).toBeInViewport();
 });
 
 test('a meetup chip leaves what was typed exactly as it is', async ({

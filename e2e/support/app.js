@@ -34,6 +34,14 @@ export class App {
   follow = (text) =>
     this.page.getByRole('link').filter({ hasText: text }).first().click();
 
+  menuOf = (title) => this.button(`Actions for ${title}`);
+
+  /** Takes an action from an item's menu in My items. */
+  async onItem(title, action) {
+    await this.menuOf(title).click();
+    await this.tap(action);
+  }
+
   sees = (text) => expect(this.text(text).first()).toBeVisible();
   seesNo = (text) => expect(this.text(text)).toHaveCount(0);
 

@@ -35,3 +35,17 @@ export async function calendarDay(app, day) {
   if (!(await cell.isVisible())) await app.tap('Next month');
   return cell;
 }
+
+/** Types a title and a price for each row, moving on with the keyboard alone. */
+export async function typeRows(app, rows, first = 1) {
+  await app.field(`Title of item ${first}`).click();
+  for (const text of rows.flat()) {
+    await app.page.keyboard.insertText(text);
+    await app.page.keyboard.press('Enter');
+  }
+}
+
+export const rowsUploaded = (app, count) =>
+  expect(app.button(/^Item \d+: \d photos?$/)).toHaveCount(count, {
+    timeout: 60_000,
+  });

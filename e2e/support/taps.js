@@ -32,7 +32,7 @@ export async function doubleTapOnto(control, successor) {
   const { x, y, width, height } = await control.boundingBox();
   const tap = () => page.mouse.click(x + width / 2, y + height / 2);
 
-  await page.clock.pauseAt(Date.now() + 5000);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await tap();
   for (let passed = 0; passed < 500; passed += STEP_MS) {
     if (!(await successor.isVisible())) await page.waitForTimeout(300);
@@ -41,4 +41,13 @@ export async function doubleTapOnto(control, successor) {
   await successor.waitFor();
   await tap();
   await page.clock.resume();
+}
+
+/** Counts the taps that a member makes from now on. The page's own clicks and the keyboard are not among them. */
+export async function countTaps({ page }) {
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('pointerdown', () => (window.taps += 1), true);
+  });
+  return () => page.evaluate(() => window.taps);
 }

@@ -130,6 +130,14 @@ describe('when the system ends the app behind the camera', () => {
     expect(app.has('Photo 1, cover, uploaded')).toBe(Platform.OS === 'android');
   });
 
+  test('a batch’s photo becomes its next row', async () => {
+    let app = await launch();
+    await visit(app, 'ListSeveral');
+    await shootAndBeEnded(app);
+    app = await launch();
+    expect(app.has('Item 1: 1 photo')).toBe(Platform.OS === 'android');
+  });
+
   test('another member never gets the photo', async () => {
     let app = await launch();
     await app.openUpload();
@@ -170,7 +178,7 @@ describe('a draft’s kept files', () => {
     expect(uploadsOf(app)).toMatchObject([{ width: 1200, height: 1600 }]);
     expect(phone.reads).toBe(1);
 
-    await app.openUpload();
+    await app.openDraft();
     await app.press('Discard draft');
     await app.press('Discard');
     expect(keptFiles()).toEqual([]);
@@ -189,7 +197,7 @@ describe('automatic retries', () => {
     await launch();
     const app = await launch();
     expect(phone.reads).toBe(2);
-    await app.openUpload();
+    await app.openDraft();
     app.sees(/^Photo 1: Nearlend closed while reading this photo/);
 
     keptFiles()[0].endsApp = false;

@@ -48,6 +48,18 @@ async function openPinPicker(user) {
 }
 
 describe('a pin', () => {
+  test.each([
+    ['an exact fix', {}, /^Pinned/],
+    ['a rough one', { satelliteMetres: 2000 }, /^Your position is only approx/],
+  ])('is offered in one tap with no home area: %s', async (_, state, text) => {
+    Object.assign(phone, state);
+    await startApp({ user: NO_HOME });
+    await press('My items');
+    await press('Upload item');
+    await press('It is here, where I am');
+    sees(text);
+  });
+
   test('takes a fix from the satellites, and not the feed’s rough one', async () => {
     await openPinPicker(NO_HOME);
     await press('Confirm');

@@ -1,9 +1,11 @@
 import { daysAfter } from '@nearlend/rules/days';
+import { EVERY_DAY, handoverProblems } from '@nearlend/rules/handover-days';
 import { rentalPeriodProblems } from '@nearlend/rules/periods';
 import { DAY } from '@nearlend/rules/time';
 import { lightFormat } from 'date-fns/lightFormat';
 import fc from 'fast-check';
 import {
+  endAfterStep,
   firstChoice,
   periodOf,
   withDayTapped,
@@ -80,5 +82,43 @@ test('no taps within a month give a period that cannot be requested, in any item
       },
     ),
     { seed: 3 },
+  );
+});
+
+test.each([
+  [[6, 7], DAILY, '9 10:00 to 10 10:00'],
+  [[6], DAILY, '9 10:00 to 9 18:00'],
+  [[6, 7], HOURLY, '9 10:00 to 9 11:00'],
+  [[6], { ...DAILY, priceUnit: 'month' }, '9 10:00 to 6 10:00'],
+])(
+  'with handover on %j, the form opens on such days (%#)',
+  (handoverDays, plain, expected) => {
+    const item = { ...plain, handoverDays };
+    expect(inWords(firstChoice(item, {}, NOW), item)).toBe(expected);
+  },
+);
+
+test('whatever the weekdays, the first period and each step from it are allowed', () => {
+  fc.assert(
+    fc.property(
+      fc.subarray([...EVERY_DAY], { minLength: 1 }),
+      fc.constantFrom('hour', 'day', 'month'),
+      fc.constantFrom('Europe/London', 'Pacific/Auckland', 'America/Santiago'),
+      fc.integer({ min: 0, max: 365 }),
+      fc.array(fc.constantFrom(-1, 1, 1), { maxLength: 20 }),
+      (handoverDays, priceUnit, timeZone, ahead, steps) => {
+        const item = { ...DAILY, handoverDays, priceUnit, timeZone };
+        const now = NOW + ahead * DAY;
+        const period = periodOf(firstChoice(item, {}, now), item);
+        const problems = () =>
+          rentalPeriodProblems(period, now) ?? handoverProblems(item, period);
+        expect(problems()).toBeNull();
+        for (const step of steps) {
+          period.end = endAfterStep(period, item, step) ?? period.end;
+          expect(problems()).toBeNull();
+        }
+      },
+    ),
+    { seed: 14, numRuns: 300 },
   );
 });

@@ -1,3 +1,4 @@
+import { overlaps } from './periods.js';
 import { DAY, HOUR, millis } from './time.js';
 import { BookingStatus as Status, Party } from './vocabulary.js';
 
@@ -44,6 +45,17 @@ export const awaitsNoShowAnswer = (booking) =>
   booking.status === Status.APPROVED &&
   Boolean(booking.noShowAt) &&
   !booking.disputedAt;
+
+/** The booking waits for a word from `party`: on a request, a declined card or a no-show. */
+export function awaitsAnswerOf(booking, party) {
+  if (awaitsNoShowAnswer(booking)) return party !== booking.noShowBy;
+  if (booking.status !== Status.REQUESTED || booking.approvalPending)
+    return false;
+  return party === (booking.chargeFailedAt ? Party.BORROWER : Party.LENDER);
+}
+
+export const clashesWithAway = (booking, awayPeriods) =>
+  holdsDates(booking) && awayPeriods.some((away) => overlaps(away, booking));
 
 export const noShowAnswerDue = (booking) =>
   millis(booking.noShowAt) + NO_SHOW_ANSWER_HOURS * HOUR;

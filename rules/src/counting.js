@@ -18,3 +18,7 @@ export function spanInWords(span) {
 
 export const percentInWords = (percent) =>
   percent === 50 ? 'half' : `${percent}%`;
+
+/** "a", "a and b", or "a, b and c". */
+export const listInWords = (words) =>
+  [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');

@@ -1,3 +1,4 @@
+import { listInWords } from './counting.js';
 import { outerDaysOf, weekdayOf } from './days.js';
 
 /* An item's `handoverDays` are the weekdays on which a rental may start and end. Null allows any. */
@@ -28,9 +29,7 @@ export const isHandoverDay = (item, day) =>
 export function handoverDaysInWords(weekdays) {
   if (String(weekdays) === String(WEEKEND)) return 'weekends';
   if (String(weekdays) === String(WORKING_DAYS)) return 'weekdays';
-  const names = weekdays.map((weekday) => `${weekdayName(weekday)}s`);
-  const last = names.pop();
-  return names.length > 0 ? `${names.join(', ')} and ${last}` : last;
+  return listInWords(weekdays.map((weekday) => `${weekdayName(weekday)}s`));
 }
 
 /** The two weekdays that an item in this zone must allow, for a rental of this period. */

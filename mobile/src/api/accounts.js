@@ -1,4 +1,4 @@
-import { api, patch, post } from '.';
+import { api, BOOKED_CARDS, patch, post } from '.';
 import { writeTokens } from './token-storage';
 
 const postTo =
@@ -31,7 +31,8 @@ export const accountCalls = api.injectEndpoints({
     me: build.query({ query: () => ({ url: '/me' }), providesTags: ['Me'] }),
     saveProfile: build.mutation({
       query: (fields) => patch('/me', fields),
-      invalidatesTags: (user) => (user ? ['Me'] : []),
+      invalidatesTags: (user, error, { awayPeriods }) =>
+        user ? ['Me', ...(awayPeriods ? ['Item', BOOKED_CARDS] : [])] : [],
     }),
     createPayoutLink: build.mutation({ query: () => post('/me/payout-link') }),
   }),

@@ -58,7 +58,7 @@ export async function baseQuery(config, store) {
   return callerFor(store)(config);
 }
 
-const untilServerAnswers = ({ dispatch }) =>
+export const untilServerAnswers = ({ dispatch }) =>
   new Promise((resolve) => {
     function effect(action, listener) {
       listener.unsubscribe();

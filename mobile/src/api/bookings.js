@@ -1,5 +1,13 @@
 import { BookingSide } from '@nearlend/rules/vocabulary';
-import { api, BOOKED_CARDS, BY_CURSOR, itemTag, KEPT, post } from '.';
+import {
+  api,
+  BOOKED_CARDS,
+  BY_CURSOR,
+  itemTag,
+  KEPT,
+  pagedList,
+  post,
+} from '.';
 import { readBookings } from './booking-pages';
 
 const bookingTag = (id) => ({ type: 'Booking', id });
@@ -32,6 +40,10 @@ export const bookingCalls = api.injectEndpoints({
     booking: build.query({
       query: (id) => ({ url: `/bookings/${encodeURIComponent(id)}` }),
       providesTags: (booking, error, id) => [bookingTag(id)],
+      ...KEPT,
+    }),
+    earnings: pagedList(build, () => ({ url: '/me/earnings' }), {
+      providesTags: ['Bookings'],
       ...KEPT,
     }),
     // A refusal also reloads the item, since its price or its free dates may be why.

@@ -12,6 +12,13 @@ export const listingCalls = api.injectEndpoints({
       providesTags: ['Cards', BOOKED_CARDS],
       ...KEPT,
     }),
+    foundOwnItems: pagedList(
+      build,
+      (params) => ({ url: '/me/items', params }),
+      {
+        providesTags: ['Cards', BOOKED_CARDS],
+      },
+    ),
     publishItem: build.mutation({
       query: ({ key, fields }) => post('/items', fields, key),
       ...afterChange,
@@ -19,6 +26,10 @@ export const listingCalls = api.injectEndpoints({
     changeItem: build.mutation({
       query: ({ id, key, ...fields }) => patch(`/items/${id}`, fields, key),
       ...afterChange,
+    }),
+    setStatuses: build.mutation({
+      query: (fields) => patch('/me/items', fields),
+      invalidatesTags: (answer) => (answer ? ['Cards'] : []),
     }),
     deleteItem: build.mutation({
       query: (id) => ({ method: 'DELETE', url: `/items/${id}` }),

@@ -1,6 +1,10 @@
 import { LIMITS } from '@nearlend/rules/limits';
 import { SearchOrder } from '@nearlend/rules/search';
+import pLimit from 'p-limit';
 import { api, BOOKED_CARDS, pagedList } from '.';
+
+// Each row of a batch asks for itself.
+const suggestInTurn = pLimit(4);
 
 const nearby = (params) => ({ url: '/items', params });
 
@@ -44,7 +48,8 @@ export const searchCalls = api.injectEndpoints({
       providesTags: ['Cards'],
     }),
     categorySuggestion: build.query({
-      query: (title) => ({ url: '/category-suggestion', params: { title } }),
+      queryFn: (title, _api, _options, send) =>
+        suggestInTurn(send, { url: '/category-suggestion', params: { title } }),
     }),
     priceGuide: build.query({
       query: (params) => ({ url: '/price-guide', params }),

@@ -106,6 +106,13 @@ export function usePhotoList({ keys, onChange, purpose, max }) {
       const others = keys.filter((other) => other !== key);
       setKeys([...others.slice(0, index), key, ...others.slice(index)]);
     },
+    replace(key, file) {
+      if (!latestRef.current.keys.includes(key)) return;
+      const [next] = dispatch(addPhotos([file], purpose));
+      setKeys(
+        latestRef.current.keys.map((each) => (each === key ? next : each)),
+      );
+    },
     /** Empties the list, and gives its keys to a caller that will discard them. */
     handOver() {
       const given = latestRef.current.keys;

@@ -11,7 +11,8 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
   const { bottom } = useTabBarRoom();
 
   const tab = (route, index) => {
-    const { title, icon, activeIcon, unread } = descriptors[route.key].options;
+    const { title, icon, activeIcon, count, counted, opensWith } =
+      descriptors[route.key].options;
     const active = index === state.index;
     const tone = active ? 'primary' : 'onSurfaceVariant';
     function press() {
@@ -20,14 +21,14 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
         target: route.key,
         canPreventDefault: true,
       });
-      navigation.navigate(route.name, route.params);
+      navigation.navigate(route.name, opensWith ?? route.params);
     }
     return (
       <Touch
         key={route.key}
         role="tab"
         aria-selected={active}
-        aria-label={unread ? `${title}, ${unread} unread` : title}
+        aria-label={count ? `${title}, ${count} ${counted}` : title}
         onPress={press}
         style={styles.tab}
       >
@@ -40,9 +41,9 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
         >
           {title}
         </Text>
-        {unread > 0 && (
+        {count > 0 && (
           <Badge size={18} style={styles.badge}>
-            {unread > 99 ? '99+' : unread}
+            {count > 99 ? '99+' : count}
           </Badge>
         )}
       </Touch>

@@ -1,15 +1,16 @@
-import { BookingSide, SocketEvent } from '@nearlend/rules/vocabulary';
+import { SocketEvent } from '@nearlend/rules/vocabulary';
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { api, NO_RENDER } from '../api';
 import { accountCalls } from '../api/accounts';
-import { bookingCalls, bookingTags } from '../api/bookings';
+import { bookingTags } from '../api/bookings';
 import { chatCalls } from '../api/chats';
 import { useSocketEvent } from '../hooks/useSocketEvent';
 import { runOutbox } from '../services/chat/outbox';
 import { openSocket } from '../services/connection/socket';
 import { notify } from '../services/notifications';
 import { messageArrived } from '../store/threads';
+import { useAnswersDue } from './hooks/useAnswersDue';
 import { useBookingNews } from './hooks/useBookingNews';
 import { useOpenChats } from './hooks/useOpenChats';
 import { useSocketTried } from './hooks/useSocketTried';
@@ -18,8 +19,7 @@ import { useUnfinishedWork } from './hooks/useUnfinishedWork';
 /** Holds what the tab bar counts, and what must be there offline. */
 function KeptFresh() {
   accountCalls.useMeQuery(undefined, { refetchOnFocus: true, ...NO_RENDER });
-  bookingCalls.useBookingsInfiniteQuery(BookingSide.BORROWING, NO_RENDER);
-  bookingCalls.useBookingsInfiniteQuery(BookingSide.LENDING, NO_RENDER);
+  useAnswersDue();
   chatCalls.useNoticesInfiniteQuery(undefined, NO_RENDER);
   useOpenChats();
   return null;

@@ -23,11 +23,14 @@ const PAGES = laterScreens(Stack, {
   ClaimStatus: { title: 'Claim' },
   Notices: { title: 'Updates' },
   EditProfile: { title: 'Edit profile' },
+  Earnings: { title: 'Earnings' },
   AdminConsole: { title: 'Admin console' },
 });
 
 const FORMS = laterScreens(Stack, {
   UploadItem: { title: 'Upload item' },
+  ListSeveral: { title: 'List several' },
+  Away: { title: 'Away' },
   EditItem: { title: 'Edit item' },
   RequestForm: { title: 'Request' },
   ClaimForm: { title: 'File a claim' },

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSyncExternalStore } from 'react';
 import { useSelector } from 'react-redux';
 import { selectUnreadCount } from '../api/chats';
 import { FeedScreen } from '../screens/FeedScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 import { frameScreen } from './ScreenFrame';
+import { answersDue } from './answers-due';
 import { laterScreen, useLaterPartsAfterFeed } from './later';
 
 const Tab = createBottomTabNavigator();
@@ -15,6 +17,7 @@ const ProfileScreen = laterScreen('Profile');
 
 export function Tabs() {
   const unread = useSelector(selectUnreadCount);
+  const due = useSyncExternalStore(answersDue.subscribe, answersDue.get);
   useLaterPartsAfterFeed();
   return (
     <Tab.Navigator
@@ -47,6 +50,9 @@ export function Tabs() {
           title: 'Bookings',
           icon: 'calendar-outline',
           activeIcon: 'calendar',
+          count: due?.count,
+          counted: 'to answer',
+          opensWith: due && { side: due.side },
         }}
       />
       <Tab.Screen
@@ -56,7 +62,8 @@ export function Tabs() {
           title: 'Inbox',
           icon: 'chatbubbles-outline',
           activeIcon: 'chatbubbles',
-          unread,
+          count: unread,
+          counted: 'unread',
         }}
       />
       <Tab.Screen

@@ -1,14 +1,22 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { signedOut } from '../api/events';
+import { BATCH_REDUCERS, leaveBatch } from './batch';
 
 const NEW = 'new';
 
-/** A draft belongs to one account, and to either a new listing or one item's edit. */
-export const draftName = (userId, itemId = NEW) => `${userId}/${itemId}`;
+/* A draft belongs to one account, and to either one item's edit or a new listing. */
+
+export const editName = (userId, itemId) => `${userId}/${itemId}`;
+
+/** A member's first new listing has no `slot`, and each further one has its own. */
+export const newListingName = (userId, slot) =>
+  [userId, NEW, ...(slot ? [slot] : [])].join('/');
 
 export function partsOfName(name) {
-  const [userId, itemId] = name.split('/');
-  return { userId, itemId: itemId === NEW ? undefined : itemId };
+  const [userId, subject, ...slot] = name.split('/');
+  return subject === NEW
+    ? { userId, slot: slot.join('/') || undefined }
+    : { userId, itemId: subject };
 }
 
 /** What the server may have received of a draft. */
@@ -28,7 +36,8 @@ function endRun(state, name, changes) {
   return state.progress[name];
 }
 
-function remove(state, name) {
+function remove(state, name, { isPublished } = {}) {
+  leaveBatch(state.batches[partsOfName(name).userId], name, isPublished);
   delete state.byName[name];
   delete state.progress[name];
 }
@@ -41,8 +50,15 @@ function remove(state, name) {
  */
 export const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: { byName: {}, progress: {}, lastPins: {} },
+  initialState: {
+    byName: {},
+    progress: {},
+    lastPins: {},
+    lastMeetups: {},
+    batches: {},
+  },
   reducers: {
+    ...BATCH_REDUCERS,
     /** A change also ends a run, so that nothing goes out that the member has not asked to send. */
     draftChanged(state, { payload: { name, draft, itemTitle } }) {
       if (!state.byName[name]) state.progress[name] = { sent: Sent.NOTHING };
@@ -71,11 +87,15 @@ export const draftsSlice = createSlice({
       state.byName[name].requestId = requestId;
       state.progress[name] = { sent: Sent.NOTHING, publishedAs };
     },
-    draftFinished: (state, { payload: name }) => remove(state, name),
+    draftFinished: (state, { payload: name }) =>
+      remove(state, name, { isPublished: true }),
     draftRemoved: (state, { payload: name }) => remove(state, name),
     /** `home` is the member's home area at the time. */
     pinUsed(state, { payload: { userId, pin, home } }) {
       state.lastPins[userId] = { ...pin, home };
+    },
+    meetupUsed(state, { payload: { userId, meetupPref } }) {
+      state.lastMeetups[userId] = meetupPref;
     },
   },
   extraReducers: (builder) =>
@@ -92,6 +112,11 @@ export const {
   draftFinished,
   draftRemoved,
   pinUsed,
+  meetupUsed,
+  rowsAdded,
+  sharedChanged,
+  batchStarted,
+  batchEnded,
 } = draftsSlice.actions;
 
 export const selectStoredDraft = (state, name) => state.drafts.byName[name];

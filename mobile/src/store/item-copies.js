@@ -9,7 +9,7 @@ import '../api/listings';
 /* The cache holds an item many times over: as a card in lists, and whole. */
 
 const CARD_LISTS = ['feed', 'search', 'lenderItems'];
-const HOLDERS = [...CARD_LISTS, 'ownItems', 'item'];
+const HOLDERS = [...CARD_LISTS, 'ownItems', 'foundOwnItems', 'item'];
 
 export const holdsItems = (endpointName) => HOLDERS.includes(endpointName);
 export const holdsCards = (endpointName) => CARD_LISTS.includes(endpointName);

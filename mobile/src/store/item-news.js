@@ -4,7 +4,7 @@ import { isFulfilled, isPending } from '@reduxjs/toolkit';
 import { api } from '../api';
 import { holdsCards, holdsItems, itemsOf, reviseCopies } from './item-copies';
 
-const WRITES = ['changeItem', 'deleteItem'];
+const WRITES = ['changeItem', 'setStatuses', 'deleteItem'];
 
 const tellsOfItems = (endpointName) =>
   holdsItems(endpointName) || WRITES.includes(endpointName);

@@ -46,3 +46,8 @@ export const sessionSlice = createSlice({
 
 export const { signOutNoted } = sessionSlice.actions;
 export const selectUser = (state) => state.session.user;
+
+const NEVER = [];
+/** A member stored by the first release has none until they are loaded again. */
+export const selectAwayPeriods = (state) =>
+  selectUser(state)?.awayPeriods ?? NEVER;

@@ -5,9 +5,11 @@ export const toastSlice = createSlice({
   name: 'toast',
   initialState: null,
   reducers: {
-    /** `opens` is the screen and its params, for a toast with an Open button. */
+    /** `opens` is the screen and its params, for a toast with a button. */
     toastShown: {
-      prepare: (text, opens) => ({ payload: { id: nanoid(), text, opens } }),
+      prepare: (text, opens, label = 'Open') => ({
+        payload: { id: nanoid(), text, opens, label },
+      }),
       reducer: (state, { payload }) => payload,
     },
     toastDismissed: () => null,

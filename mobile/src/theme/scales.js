@@ -15,6 +15,9 @@ export const HALF_GAP = 6;
 
 export const WIDTH = { readable: 640, wide: 1200 };
 
+/** Width over height of a card's photo, at any size. */
+export const CARD_SHAPE = 16 / 9;
+
 export const TAB_BAR = { height: 70, margin: 15 };
 
 const font = (fontSize, fontWeight, lineHeight) => ({

@@ -1,13 +1,14 @@
 import { AxiosError } from 'axios';
 import { http } from '../../src/api/http';
 
-/** Answers axios from `routes`, keyed like "GET /me". Gives the list of calls made. */
+/** Answers axios from `routes`, keyed like "GET /me" or "GET /items/*". Gives the list of calls made. */
 export function serve(routes) {
   const calls = [];
   http.defaults.adapter = async (config) => {
     const route = `${config.method.toUpperCase()} ${config.url}`;
     calls.push({ route, ...config });
-    const answer = routes[route] ?? { items: [], nextCursor: null };
+    const answer = routes[route] ??
+      routes[route.replace(/[^/]+$/, '*')] ?? { items: [], nextCursor: null };
     const data = typeof answer === 'function' ? await answer(config) : answer;
     if (data.code)
       throw new AxiosError(data.message, undefined, config, {}, { data });

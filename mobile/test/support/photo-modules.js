@@ -155,6 +155,17 @@ function manipulate(source) {
   const context = {
     release() {},
     resize: (resized) => ((size = resized), context),
+    rotate(degrees) {
+      const { width, height } = size;
+      if (degrees % 180 !== 0) size = { width: height, height: width };
+      return context;
+    },
+    crop({ originX, originY, width, height }) {
+      if (originX + width > size.width || originY + height > size.height)
+        throw coded('ERR_IMAGE_INVALID_CROP', 'Outside the image');
+      size = { width, height };
+      return context;
+    },
     async renderAsync() {
       const { width, height, release } = bitmap(await size);
       const saveAsync = async ({ format }) => ({

@@ -103,6 +103,10 @@ export async function launch(routes = {}) {
       await app.type('Password', 'a sample password');
       await app.press('Sign in');
     },
+    async openDraft() {
+      await app.press('My items');
+      await app.press('Continue your draft');
+    },
     async openUpload() {
       await app.press('My items');
       await app.press('Upload item');

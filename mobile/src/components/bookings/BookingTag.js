@@ -1,5 +1,9 @@
-import { awaitsNoShowAnswer, isDisputed } from '@nearlend/rules/booking-flow';
-import { BookingStatus, Party } from '@nearlend/rules/vocabulary';
+import {
+  awaitsAnswerOf,
+  awaitsNoShowAnswer,
+  isDisputed,
+} from '@nearlend/rules/booking-flow';
+import { BookingStatus } from '@nearlend/rules/vocabulary';
 import { capitalized } from '../../utils/format';
 import { Tag } from '../ui/Tag';
 
@@ -12,19 +16,16 @@ const TONES = {
 
 function tagOf(booking) {
   const { status, party } = booking;
-  const waiting = (label, needsYou) => ({
+  const waiting = (label, needsYou = awaitsAnswerOf(booking, party)) => ({
     label,
     tone: needsYou ? 'warning' : 'primary',
   });
   if (status === BookingStatus.REQUESTED) {
     if (booking.approvalPending) return waiting('Approval pending');
-    return booking.chargeFailedAt
-      ? waiting('Charge failed', party === Party.BORROWER)
-      : waiting('Requested', party === Party.LENDER);
+    return waiting(booking.chargeFailedAt ? 'Charge failed' : 'Requested');
   }
   if (isDisputed(booking)) return waiting('Disputed', !party);
-  if (awaitsNoShowAnswer(booking))
-    return waiting('No-show reported', party !== booking.noShowBy);
+  if (awaitsNoShowAnswer(booking)) return waiting('No-show reported');
   if (status === BookingStatus.RETURN_PENDING && booking.notBackAt)
     return waiting('Not back yet', true);
   return { label: capitalized(status), tone: TONES[status] };

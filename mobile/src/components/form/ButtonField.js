@@ -3,7 +3,14 @@ import { Field } from './Field';
 import { useFieldBox } from './field-box';
 
 /** A field whose value is chosen somewhere else, such as on a map. */
-export function ButtonField({ icon, title, detail, onPress, ...field }) {
+export function ButtonField({
+  icon,
+  title,
+  detail,
+  onPress,
+  children,
+  ...field
+}) {
   const styles = useFieldBox();
   return (
     <Field {...field}>
@@ -12,6 +19,7 @@ export function ButtonField({ icon, title, detail, onPress, ...field }) {
         {...{ icon, title, detail, onPress }}
         style={[styles.box, styles.button, field.error && styles.wrong]}
       />
+      {children}
     </Field>
   );
 }

@@ -1,5 +1,4 @@
-import { useEffect, useRef } from 'react';
-import { useScroll } from '../layout/Scroll';
+import { useScrollPlace } from '../layout/Scroll';
 import { Row, Stack } from '../ui/Stack';
 import { Problem, Text } from '../ui/Text';
 
@@ -14,17 +13,7 @@ export function Field({
   hint,
   children,
 }) {
-  const scroll = useScroll();
-  const frame = useRef(null);
-  useEffect(() => {
-    scroll?.register(name, frame.current);
-    return () => scroll?.register(name, null);
-  }, [name, scroll]);
-  useEffect(() => {
-    if (!focused) return undefined;
-    scroll?.setFocused(frame.current);
-    return () => scroll?.setFocused(null);
-  }, [focused, scroll]);
+  const frame = useScrollPlace(name, focused);
 
   return (
     <Stack ref={frame} collapsable={false}>

@@ -1,10 +1,15 @@
 import { dayOf, daysAfter, startOfDay } from '@nearlend/rules/days';
+import {
+  EVERY_DAY,
+  isHandoverDay,
+  weekdayName,
+} from '@nearlend/rules/handover-days';
 import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import { useNow } from '../../hooks/useNow';
 import { centred, stylesHook, TOUCH } from '../../theme';
-import { DAYS_AHEAD } from '../../utils/days';
+import { DAYS_AHEAD, formatMonth } from '../../utils/days';
 import { LOCALE } from '../../utils/format';
 import { IconButton } from '../ui/Button';
 import { Row } from '../ui/Stack';
@@ -12,13 +17,9 @@ import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
 const MONDAY = 1;
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const WEEKDAYS = EVERY_DAY.map((day) => weekdayName(day).slice(0, 3));
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 
-const monthName = new Intl.DateTimeFormat(LOCALE, {
-  month: 'long',
-  year: 'numeric',
-});
 const dayName = new Intl.DateTimeFormat(LOCALE, {
   day: 'numeric',
   month: 'long',
@@ -41,7 +42,7 @@ function MonthHeader({ month, addMonth }) {
           onPress={() => addMonth(-1)}
         />
         <Text type="strong" aria-live="polite">
-          {monthName.format(startOfDay(`${shown}-15`))}
+          {formatMonth(shown)}
         </Text>
         <IconButton
           name="Next month"
@@ -68,6 +69,12 @@ function MonthHeader({ month, addMonth }) {
   );
 }
 
+function toneOf({ isBlocked, isChosen, clashes, isTaken }) {
+  if (isBlocked) return 'background';
+  if (isChosen && !clashes) return 'onFill';
+  return isTaken ? 'error' : 'onSurface';
+}
+
 function Day({ date: { dateString: day, day: number }, state }) {
   const styles = useStyles();
   const {
@@ -75,6 +82,8 @@ function Day({ date: { dateString: day, day: number }, state }) {
     taken = [],
     takenAs = 'unavailable',
     canChooseTaken,
+    blocked,
+    handoverDays,
     onDay,
     first,
   } = useContext(Days);
@@ -86,21 +95,30 @@ function Day({ date: { dateString: day, day: number }, state }) {
   const isClosed = isTaken && !canChooseTaken;
   // It was chosen before it was taken, and can only be given up.
   const clashes = isClosed && isChosen;
-  const name = `${dayName.format(startOfDay(day))}${isTaken ? `, ${takenAs}` : ''}`;
+  const isBlocked = blocked && isChosen && !clashes;
+  const isOffDay = !isHandoverDay({ handoverDays }, day);
+  const name = [
+    dayName.format(startOfDay(day)),
+    isTaken && takenAs,
+    isOffDay && 'no pickup or return',
+  ]
+    .filter(Boolean)
+    .join(', ');
   const style = [
     styles.day,
     day === first && styles.today,
     isTaken && styles.taken,
     isChosen && styles.chosen,
+    isBlocked && styles.blocked,
     clashes && styles.clash,
-    isOutside && styles.outside,
+    (isOutside || (isOffDay && !isChosen)) && styles.outside,
   ];
   const label = (
     <Text
       type="small"
-      tone={isChosen && !clashes ? 'onFill' : isTaken ? 'error' : 'onSurface'}
+      tone={toneOf({ isBlocked, isChosen, clashes, isTaken })}
       maxFontSizeMultiplier={1.6}
-      style={isTaken && styles.struck}
+      style={(isTaken || isBlocked) && styles.struck}
     >
       {number}
     </Text>
@@ -112,7 +130,7 @@ function Day({ date: { dateString: day, day: number }, state }) {
         role="img"
         accessible
         aria-label={name}
-        aria-disabled={isOutside}
+        aria-disabled={isOutside || isOffDay}
         style={style}
       >
         {label}
@@ -123,7 +141,7 @@ function Day({ date: { dateString: day, day: number }, state }) {
       role="checkbox"
       aria-label={name}
       aria-checked={isChosen}
-      disabled={isOutside || (isClosed && !clashes)}
+      disabled={isOutside || isOffDay || (isClosed && !clashes)}
       onPress={() => onDay(day)}
       style={style}
     >
@@ -164,6 +182,7 @@ const useStyles = stylesHook((colors) => ({
   today: { borderWidth: 1, borderColor: colors.outline },
   taken: { backgroundColor: colors.errorContainer },
   chosen: { backgroundColor: colors.fill },
+  blocked: { backgroundColor: colors.onSurfaceVariant, borderRadius: 8 },
   clash: {
     backgroundColor: colors.errorContainer,
     borderWidth: 2,

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { RADIUS, raised, stylesHook } from '../../theme';
+import { CARD_SHAPE, RADIUS, raised, stylesHook } from '../../theme';
 import { formatDistance } from '../../utils/format';
 import { Icon } from '../ui/Icon';
 import { Photo } from '../ui/Photo';
@@ -74,7 +74,7 @@ export function CardSkeleton({ style }) {
 
 const useStyles = stylesHook((colors) => ({
   card: { ...raised(colors, RADIUS.feedCard), overflow: 'hidden' },
-  photo: { height: 200 },
+  photo: { width: '100%', aspectRatio: CARD_SHAPE },
   words: { paddingHorizontal: 16, paddingVertical: 14 },
   category: { textTransform: 'uppercase', letterSpacing: 1, fontSize: 12 },
   yours: { position: 'absolute', top: 12, left: 12 },

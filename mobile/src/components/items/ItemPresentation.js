@@ -1,3 +1,7 @@
+import {
+  handoverDaysInWords,
+  limitsHandover,
+} from '@nearlend/rules/handover-days';
 import { useState } from 'react';
 import { GUTTER, stylesHook } from '../../theme';
 import { capitalized, formatDistance } from '../../utils/format';
@@ -33,6 +37,13 @@ function Facts({ item }) {
         </Card>
       )}
       <Card gap={16}>
+        {Boolean(item.condition) && (
+          <InfoRow
+            icon="sparkles-outline"
+            title="Condition"
+            detail={capitalized(item.condition)}
+          />
+        )}
         <InfoRow
           icon="shield-checkmark-outline"
           title="Insured for both of you"
@@ -43,11 +54,19 @@ function Facts({ item }) {
           title="Preferred meetup"
           detail={item.meetupPref || 'Agree a time in the chat'}
         />
+        {limitsHandover(item) && (
+          <InfoRow
+            icon="calendar-outline"
+            title="Pickup and return"
+            detail={`On ${handoverDaysInWords(item.handoverDays)} only`}
+          />
+        )}
         {item.lat !== undefined && (
           <PlaceRow
             lat={item.lat}
             lng={item.lng}
             exact={item.exactPin}
+            note={item.exactPin && item.pickupNote}
             {...place}
           />
         )}

@@ -34,7 +34,7 @@ function Toast() {
       style={styles.toast}
       action={
         toast.opens && {
-          label: 'Open',
+          label: toast.label,
           onPress: (event) =>
             countTap('toast', event) && navigator.navigate(...toast.opens),
         }

@@ -1,6 +1,7 @@
 import {
   createContext,
   useContext,
+  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -16,8 +17,21 @@ const MARGIN = 16;
 
 const ScrollContext = createContext(null);
 
-/** Lets a field say that it has the focus, and be found by name. */
-export const useScroll = () => useContext(ScrollContext);
+/** Gives the ref for a view that the page can scroll to by `name`, and keeps in view while it is `focused`. */
+export function useScrollPlace(name, focused) {
+  const scroll = useContext(ScrollContext);
+  const frame = useRef(null);
+  useEffect(() => {
+    scroll?.register(name, frame.current);
+    return () => scroll?.register(name, null);
+  }, [name, scroll]);
+  useEffect(() => {
+    if (!focused) return undefined;
+    scroll?.setFocused(frame.current);
+    return () => scroll?.setFocused(null);
+  }, [focused, scroll]);
+  return frame;
+}
 
 /** A scrolling page that keeps the focused field in view when the keyboard shrinks it. */
 export function Scroll({

@@ -1,7 +1,9 @@
+import { setStringAsync } from 'expo-clipboard';
 import { useMemo, useState } from 'react';
 import { Linking } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { selectFix, selectHome } from '../../store/browsing';
+import { toastShown } from '../../store/toast';
 import { OverlayScreen } from '../layout/OverlayScreen';
 import { Button } from '../ui/Button';
 import { InfoRow } from '../ui/InfoRow';
@@ -24,8 +26,25 @@ function MapsAppButton({ lat, lng }) {
   );
 }
 
-/** A row that opens a map of an item's place: its exact spot, or the area that strangers see. */
-export function PlaceRow({ lat, lng, exact, title, detail }) {
+function CopyButton({ note, coordinates }) {
+  const dispatch = useDispatch();
+  async function copy() {
+    const text = [note, coordinates].filter(Boolean).join('\n');
+    const copied = await setStringAsync(text).catch(() => false);
+    dispatch(toastShown(copied ? 'Copied' : 'This could not be copied.'));
+  }
+  return (
+    <Button
+      label={note ? 'Copy the note and spot' : 'Copy the spot'}
+      icon="copy-outline"
+      kind="soft"
+      onPress={copy}
+    />
+  );
+}
+
+/** A row that opens a map of an item's place: its exact spot with the lender's `note`, or the area that strangers see. */
+export function PlaceRow({ lat, lng, exact, note, title, detail }) {
   const home = useSelector(selectHome);
   const fix = useSelector(selectFix);
   const [open, setOpen] = useState(false);
@@ -44,6 +63,10 @@ export function PlaceRow({ lat, lng, exact, title, detail }) {
         detail={detail ?? coordinates}
         onPress={() => setOpen(true)}
       />
+      {Boolean(note) && (
+        <InfoRow icon="reader-outline" title="Pickup note" detail={note} />
+      )}
+      {exact && <CopyButton note={note} coordinates={coordinates} />}
       {open && (
         <OverlayScreen
           title={title}

@@ -3,66 +3,11 @@ import { useWindowDimensions, View } from 'react-native';
 import { usePhotoDrops } from '../../hooks/usePhotoDrops';
 import { stylesHook, WIDTH } from '../../theme';
 import { Field } from '../form/Field';
-import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
-import { Photo } from '../ui/Photo';
-import { Sheet } from '../ui/Sheet';
 import { Row } from '../ui/Stack';
 import { Problem } from '../ui/Text';
+import { PhotoSheet } from './PhotoSheet';
 import { AddTile, PhotoTile } from './PhotoTile';
 import { fromCamera, fromGallery } from './photo-sources';
-
-function PhotoSheet({ list, index, hasCover, onClose }) {
-  const styles = useStyles();
-  const { key, previewUri, url, problem } = list.photos[index];
-  const andClose = (change) => () => {
-    change();
-    onClose();
-  };
-  const moveTo = (place) => andClose(() => list.moveTo(key, place));
-  return (
-    <Sheet title={`Photo ${index + 1}`} onClose={onClose}>
-      {problem ? (
-        <Problem>{problem}</Problem>
-      ) : (
-        <Photo uri={previewUri} path={url} fit="contain" style={styles.large} />
-      )}
-      <ButtonRow gap={8}>
-        <Button
-          label="Move earlier"
-          icon="arrow-back"
-          kind="plain"
-          disabled={index === 0}
-          onPress={moveTo(index - 1)}
-        />
-        <Button
-          label="Move later"
-          icon="arrow-forward"
-          kind="plain"
-          disabled={index === list.photos.length - 1}
-          onPress={moveTo(index + 1)}
-        />
-      </ButtonRow>
-      <ButtonRow gap={8}>
-        {hasCover && (
-          <Button
-            label="Make cover"
-            icon="star"
-            kind="soft"
-            disabled={index === 0}
-            onPress={moveTo(0)}
-          />
-        )}
-        <Button
-          label="Remove"
-          icon="trash"
-          kind="danger"
-          onPress={andClose(() => list.remove(key))}
-        />
-      </ButtonRow>
-    </Sheet>
-  );
-}
 
 /** `list` comes from `usePhotoList`. With `hasCover`, the first photo is the cover. */
 export function PhotosField({ list, hasCover, ...field }) {
@@ -77,8 +22,8 @@ export function PhotosField({ list, hasCover, ...field }) {
   const hint = dragging
     ? 'Drop to add.'
     : hasCover &&
-      photos.length > 1 &&
-      'Tap a photo to move it or make it the cover.';
+      photos.length > 0 &&
+      'Tap a photo to rotate, crop or move it.';
 
   return (
     <Field
@@ -135,5 +80,4 @@ export function PhotosField({ list, hasCover, ...field }) {
 const useStyles = stylesHook(() => ({
   grid: { margin: -4 },
   cell: { padding: 4 },
-  large: { height: 220 },
 }));

@@ -61,7 +61,9 @@ export function ChipRow({ ref, children, ...props }) {
   );
 }
 
-export const ChipWrap = (props) => <View style={useStyles().wrap} {...props} />;
+export const ChipWrap = ({ style, ...props }) => (
+  <View style={[useStyles().wrap, style]} {...props} />
+);
 
 const useStyles = stylesHook((colors) => ({
   target: {

@@ -12,6 +12,7 @@ export function Photo({
   alt = '',
   fit = 'cover',
   style,
+  onSize,
 }) {
   const styles = useStyles();
   // A signed URL changes while its photo does not.
@@ -21,7 +22,10 @@ export function Photo({
     <Image
       key={attempt}
       onError={onError}
-      onLoad={onLoad}
+      onLoad={(event) => {
+        onLoad();
+        onSize?.(event.source);
+      }}
       source={uri ? { uri, cacheKey } : null}
       recyclingKey={cacheKey}
       placeholder={placeholder && { thumbhash: placeholder }}

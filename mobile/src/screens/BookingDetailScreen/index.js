@@ -19,6 +19,7 @@ import { useNow } from '../../hooks/useNow';
 import { useSeenNotices } from '../../hooks/useSeenNotices';
 import { capitalized } from '../../utils/format';
 import { Actions } from './components/Actions';
+import { AwayNote } from './components/AwayNote';
 import { NextStep } from './components/NextStep';
 
 export function BookingDetailScreen({ navigation, route }) {
@@ -40,6 +41,7 @@ export function BookingDetailScreen({ navigation, route }) {
             }
           />
           <NextStep booking={booking} />
+          <AwayNote booking={booking} />
           <Actions booking={booking} now={now} />
           {claims.map((claim) => (
             <Card key={claim.id}>
@@ -68,6 +70,7 @@ export function BookingDetailScreen({ navigation, route }) {
                 lat={meetup.lat}
                 lng={meetup.lng}
                 exact
+                note={meetup.pickupNote}
                 title="Meetup spot"
               />
               {Boolean(meetup.meetupPref) && (

@@ -1,4 +1,5 @@
 import { REQUEST_FIELDS } from '@nearlend/rules/fields';
+import { handoverProblems } from '@nearlend/rules/handover-days';
 import { rentalPeriodProblems } from '@nearlend/rules/periods';
 import { quote } from '@nearlend/rules/pricing';
 import { REFUSALS } from '@nearlend/rules/refusals';
@@ -38,7 +39,8 @@ function RequestForm({ item, days, header, navigation }) {
   const { period } = choice;
   const message = useWatch({ control: form.control, name: 'message' });
   const leave = useLeaveGuard(Boolean(message));
-  const problems = rentalPeriodProblems(period, now);
+  const problems =
+    rentalPeriodProblems(period, now) ?? handoverProblems(item, period);
   const charges = !problems && quote(item, period);
   const openBooking = ({ id }) => navigation.replace('BookingDetail', { id });
 

@@ -1,12 +1,14 @@
-import { dayOf } from '@nearlend/rules/days';
+import { dayOf, periodOfDays } from '@nearlend/rules/days';
+import { handoverProblems, isHandoverDay } from '@nearlend/rules/handover-days';
 import { LIMITS } from '@nearlend/rules/limits';
 import { overlaps, rentalPeriodProblems } from '@nearlend/rules/periods';
-import { UNIT_LENGTH } from '@nearlend/rules/pricing';
+import { UNIT_LENGTH, unitsIn } from '@nearlend/rules/pricing';
 import { DAY, HOUR, millis } from '@nearlend/rules/time';
 import { PriceUnit } from '@nearlend/rules/vocabulary';
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 import { startOfHour } from 'date-fns/startOfHour';
@@ -21,7 +23,7 @@ const USUAL_START_HOUR = 10;
 const USUAL_END_HOUR = 18;
 
 /** Whole units of elapsed time, so that a clock change cannot add a unit to the bill. */
-export const periodFrom = (start, units, priceUnit) => ({
+const periodFrom = (start, units, priceUnit) => ({
   start,
   end: new Date(start.getTime() + units * UNIT_LENGTH[priceUnit]),
 });
@@ -37,24 +39,62 @@ const daysBetween = (first, last) => (millis(last) - millis(first)) / DAY;
 const wholeDaysAfter = (start, count) =>
   periodFrom(start, count, PriceUnit.DAY).end;
 
+const sameDayEnd = (start) =>
+  max([setHours(start, USUAL_END_HOUR), addHours(start, 1)]);
+const endsOnOffDay = (item, period) => handoverProblems(item, period)?.end;
+
+/** One unit, or as much of it as ends on a day when the item can be returned. */
+function oneUnitFrom(start, item) {
+  const unit = periodFrom(start, 1, item.priceUnit);
+  if (isHourly(item)) return unit;
+  for (let days = (unit.end - start) / DAY; days > 0; days -= 1) {
+    const period = periodFrom(start, days, PriceUnit.DAY);
+    if (!endsOnOffDay(item, period)) return period;
+  }
+  // The item's day may end before the device's evening.
+  const day = dayOf(start, item.timeZone);
+  const midnight = periodOfDays(day, day, item.timeZone).end;
+  return { start, end: min([sameDayEnd(start), midnight]) };
+}
+
+/** The end of a rental of the next number of units, up or down by `step`, that the item allows. */
+export function endAfterStep(period, item, step) {
+  const { priceUnit } = item;
+  const most = Math.floor(LIMITS.rentalMax / UNIT_LENGTH[priceUnit]);
+  const units = Math.max(0, unitsIn(period, priceUnit));
+  for (
+    let count = Math.min(units + step, step < 0 ? most : Infinity);
+    count >= 1 && count <= most;
+    count += step
+  ) {
+    const next =
+      count === 1
+        ? oneUnitFrom(period.start, item)
+        : periodFrom(period.start, count, priceUnit);
+    if (!endsOnOffDay(item, next)) return next.end;
+    // One hour more must not become a week.
+    if (isHourly(item) && step > 0) break;
+  }
+  return undefined;
+}
+
 /** One unit while there is no end, or the start has been moved past it. */
 export const periodOf = ({ start, end, endIsLatest }, item) =>
-  endIsLatest || end > start
-    ? { start, end }
-    : periodFrom(start, 1, item.priceUnit);
+  endIsLatest || end > start ? { start, end } : oneUnitFrom(start, item);
 
 /** The first usual time from which the item is free for one unit. */
 function firstFreeStart(item, now) {
   const first = isHourly(item)
     ? soonestStart(now)
     : setHours(addDays(startOfHour(now), 1), USUAL_START_HOUR);
-  const step = isHourly(item) ? addHours : addDays;
-  for (
-    let start = first;
-    start - now < DAYS_AHEAD * DAY;
-    start = step(start, 1)
-  )
-    if (!isTaken(item, periodOf({ start }, item))) return start;
+  const next = (start) =>
+    isHourly(item) && isHandoverDay(item, dayOf(start, item.timeZone))
+      ? addHours(start, 1)
+      : setHours(addDays(start, 1), USUAL_START_HOUR);
+  for (let start = first; start - now < DAYS_AHEAD * DAY; start = next(start)) {
+    const period = oneUnitFrom(start, item);
+    if (!isTaken(item, period) && !handoverProblems(item, period)) return start;
+  }
   return first;
 }
 
@@ -66,7 +106,7 @@ function choiceOfDays(item, { from, to = from }, now) {
   if (isHourly(item)) return { start };
   return {
     start,
-    end: max([setHours(start, USUAL_END_HOUR), addHours(start, 1)]),
+    end: sameDayEnd(start),
   };
 }
 

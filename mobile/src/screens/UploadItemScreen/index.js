@@ -4,7 +4,9 @@ import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListingForm } from './components/ListingForm';
 
-export const UploadItemScreen = () => <ListingForm />;
+export const UploadItemScreen = ({ route }) => (
+  <ListingForm slot={route.params?.id} />
+);
 
 export const EditItemScreen = ({ route }) => (
   <LoadedScreen

@@ -1,9 +1,7 @@
-import { dayOf, periodsOfDays, startOfDay } from '@nearlend/rules/days';
-import { mergePeriods, subtractPeriods } from '@nearlend/rules/periods';
+import { dayOf, startOfDay } from '@nearlend/rules/days';
 import { millis } from '@nearlend/rules/time';
-import { daysOfPeriods, deviceZone } from '../../utils/days';
+import { daysOfPeriods, deviceZone, periodsForDays } from '../../utils/days';
 import { formatDay } from '../../utils/format';
-import { serverNow } from '../../utils/server-time';
 
 const DAYS_NAMED = 3;
 
@@ -12,12 +10,10 @@ export const blockedDaysOf = ({ blockedPeriods = [], timeZone } = {}) =>
 
 /** The days that cannot be blocked, since a request or a booking holds some of each. */
 export function heldDaysOf(item) {
-  if (!item) return [];
   const blocked = blockedDaysOf(item);
-  return daysOfPeriods(
-    subtractPeriods(item.unavailablePeriods, item.blockedPeriods),
-    item.timeZone,
-  ).filter((day) => !blocked.includes(day));
+  return daysOfPeriods(item?.bookings ?? [], item?.timeZone).filter(
+    (day) => !blocked.includes(day),
+  );
 }
 
 export function clashProblem(days, item) {
@@ -39,16 +35,7 @@ const startsDayHere = (instant) =>
 /** The fields that make `days` an item's blocked days. What is stored for the other days does not move. */
 export function fieldsForDays(days, item = {}) {
   const { blockedPeriods: stored = [], timeZone } = item;
-  const before = blockedDaysOf(item);
-  const periodsOnlyIn = (these, those) =>
-    periodsOfDays(
-      these.filter((day) => !those.includes(day)),
-      timeZone,
-    );
-  const blockedPeriods = mergePeriods([
-    ...subtractPeriods(stored, periodsOnlyIn(before, days)),
-    ...periodsOnlyIn(days, before),
-  ]).filter(({ end }) => end > serverNow());
+  const blockedPeriods = periodsForDays(days, stored, timeZone);
 
   // An item with no zone takes this device's, unless its days were blocked in another.
   const adopts =

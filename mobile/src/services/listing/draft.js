@@ -1,9 +1,11 @@
 import { checkFields } from '@nearlend/rules/checks';
 import { ITEM_FIELDS } from '@nearlend/rules/fields';
+import { EVERY_DAY, limitsHandover } from '@nearlend/rules/handover-days';
+import { LIMITS } from '@nearlend/rules/limits';
 import { parsePrice, priceAsTyped } from '@nearlend/rules/money';
 import { PriceUnit } from '@nearlend/rules/vocabulary';
 import { shallowEqual } from 'react-redux';
-import { today } from '../../utils/days';
+import { deviceZone, today } from '../../utils/days';
 import { LOCALE } from '../../utils/format';
 import { newId } from '../../utils/ids';
 import { blockedDaysOf, clashProblem, fieldsForDays } from './blocked-days';
@@ -15,7 +17,7 @@ import { mergeLists } from './merge-lists';
  */
 
 /** `category` and `pin` stay null until the lender chooses. */
-const BLANK = Object.freeze({
+export const BLANK = Object.freeze({
   photoKeys: [],
   title: '',
   category: null,
@@ -25,6 +27,10 @@ const BLANK = Object.freeze({
   description: '',
   meetupPref: '',
   blockedDays: [],
+  handoverDays: EVERY_DAY,
+  condition: '',
+  worthText: '',
+  pickupNote: '',
 });
 
 // Another device may change other entries of a list, so an edit notes the `basis` that it changed.
@@ -46,11 +52,29 @@ function startOf(item, { photoKeys = [] }, kept) {
     description: item.description,
     meetupPref: item.meetupPref,
     blockedDays: blockedDaysOf(item),
+    handoverDays: item.handoverDays ?? EVERY_DAY,
+    condition: item.condition ?? '',
+    worthText: item.worth ? priceAsTyped(item.worth) : '',
+    pickupNote: item.pickupNote ?? '',
   };
 }
 
-/** The whole `draft`, and the names of its parts that are `changed` from the item's. */
-export function openDraft({ stored = {}, item, kept }) {
+/** The changes that make a blank listing another like `item`. Its blocked days are its own. */
+export const copyOf = (item) => ({
+  ...startOf(item, {}, {}),
+  blockedDays: BLANK.blockedDays,
+});
+
+/**
+ * The whole `draft`, and the names of its parts that are `changed` from the item's. Until its
+ * first change, a new listing shows what is `remembered` of the last, and from then on holds it.
+ */
+export function openDraft({
+  remembered = {},
+  stored = remembered,
+  item,
+  kept,
+}) {
   const start = startOf(item, stored, kept);
   const merged = (list) =>
     stored[list]
@@ -70,13 +94,16 @@ export function openDraft({ stored = {}, item, kept }) {
       .sort(),
   };
   const changed = Object.keys(start).filter(
-    (part) => !shallowEqual(draft[part], start[part]),
+    (part) => stored !== remembered && !shallowEqual(draft[part], start[part]),
   );
   return { draft, changed };
 }
 
 /** What to store after `changes`, or null if nothing is left that differs. */
-export function changeDraft({ stored = {}, item, kept }, changes) {
+export function changeDraft(
+  { remembered = {}, stored = remembered, item, kept },
+  changes,
+) {
   const start = startOf(item, stored, kept);
   const {
     requestId = newId(),
@@ -85,10 +112,11 @@ export function changeDraft({ stored = {}, item, kept }, changes) {
   } = { ...stored, ...changes };
   const basis = { ...earlier };
   for (const part of Object.keys(changes)) {
-    if (shallowEqual(held[part], start[part])) delete held[part];
+    if (shallowEqual(held[part], start[part]) && !(part in remembered))
+      delete held[part];
     else if (item && LISTS.includes(part)) basis[part] = start[part];
   }
-  if (Object.keys(held).length === 0) return null;
+  if (shallowEqual(held, remembered)) return null;
   return item ? { ...held, basis } : { ...held, requestId };
 }
 
@@ -102,12 +130,25 @@ export function readDraft(
 ) {
   const { photoUrls, ...checks } = ITEM_FIELDS;
   const price = parsePrice(draft.priceText, { currency, locale: LOCALE });
+  const worth = draft.worthText.trim()
+    ? parsePrice(draft.worthText, {
+        currency,
+        locale: LOCALE,
+        noun: 'value',
+        most: LIMITS.worthMax,
+      })
+    : { value: null };
   const pin = draft.pin ?? defaultPin;
   const { values, errors } = checkFields(checks, {
     ...draft,
     ...pin,
     category: draft.category ?? suggestedCategory,
     price: price.value,
+    worth: worth.value,
+    condition: draft.condition || null,
+    handoverDays: shallowEqual(draft.handoverDays, EVERY_DAY)
+      ? null
+      : draft.handoverDays,
   });
   return {
     fields: values,
@@ -119,6 +160,7 @@ export function readDraft(
             ? 'Add at least one photo.'
             : photoUrls(draft.photoKeys).error,
         price: price.error,
+        worth: worth.error,
         lat: !pin && 'Choose where the item is.',
         blockedPeriods: clashProblem(draft.blockedDays, item),
       }),
@@ -129,6 +171,7 @@ export function readDraft(
 const PART_OF_FIELD = {
   photoUrls: 'photoKeys',
   price: 'priceText',
+  worth: 'worthText',
   lat: 'pin',
   lng: 'pin',
   blockedPeriods: 'blockedDays',
@@ -142,9 +185,12 @@ export function requestOf({ stored, draft, fields, photos, item }) {
     photoUrls: photos.map(({ url }) => url),
     ...fieldsForDays(draft.blockedDays, item),
   };
-  return Object.fromEntries(
+  const request = Object.fromEntries(
     Object.entries(all).filter(
       ([field]) => !item || stored[PART_OF_FIELD[field] ?? field] != null,
     ),
   );
+  return limitsHandover(request) && !item?.timeZone
+    ? { ...request, timeZone: deviceZone() }
+    : request;
 }

@@ -1,4 +1,5 @@
 import { NO_ANSWER } from '../../api/http';
+import { selectGoesWithBatch } from '../../store/batch';
 import {
   partsOfName,
   runEnded,
@@ -34,11 +35,11 @@ export function verdictOn(name, failure) {
 
 /** The screen of a draft, and its params. */
 export function formOf(name) {
-  const { itemId } = partsOfName(name);
-  return itemId ? ['EditItem', { id: itemId }] : ['UploadItem'];
+  const { itemId, slot } = partsOfName(name);
+  return itemId ? ['EditItem', { id: itemId }] : ['UploadItem', { id: slot }];
 }
 
-function isOnScreen([screen, params]) {
+export function isOnScreen([screen, params]) {
   const route = navigator.isReady() && navigator.getCurrentRoute();
   return route?.name === screen && route.params?.id === params?.id;
 }
@@ -53,7 +54,8 @@ export const failRun =
       message: untilOnline ? NO_CONNECTION : message,
     };
     dispatch(runEnded({ name, failure }));
-    if (isOnScreen(formOf(name))) return;
+    if (isOnScreen(formOf(name)) || selectGoesWithBatch(getState(), name))
+      return;
     const title = selectDraftTitle(getState(), name);
     dispatch(
       toastShown(`“${title}” was ${verdictOn(name, failure)}.`, formOf(name)),

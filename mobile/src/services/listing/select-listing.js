@@ -3,7 +3,7 @@ import { selectInstallation } from '../../store/device';
 import { selectStoredDraft } from '../../store/drafts';
 import { photoByKey } from '../../store/photos';
 import { photosProblem } from '../photos/uploads';
-import { selectDefaultPin } from './default-pin';
+import { selectDefaultPin, selectRemembered } from './defaults';
 import { openDraft, readDraft } from './draft';
 
 /** `(state, name, item, suggestedCategory)`: a draft as the form shows it, and as it would be sent. */
@@ -14,10 +14,11 @@ export const selectListing = createSelector(
     (state, name, item, suggestedCategory) => suggestedCategory,
     (state) => state.photos.kept,
     selectDefaultPin,
+    (state, name, item) => (item ? undefined : selectRemembered(state)),
     (state) => selectInstallation(state).currency,
   ],
-  (stored, item, suggestedCategory, kept, defaultPin, currency) => {
-    const { draft, changed } = openDraft({ stored, item, kept });
+  (stored, item, suggestedCategory, kept, defaultPin, remembered, currency) => {
+    const { draft, changed } = openDraft({ stored, item, kept, remembered });
     const { fields, problems } = readDraft(draft, {
       item,
       defaultPin,

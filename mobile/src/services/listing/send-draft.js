@@ -1,4 +1,5 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
+import pLimit from 'p-limit';
 import { listingCalls, readFreshItem } from '../../api/listings';
 import {
   draftRefused,
@@ -20,6 +21,9 @@ import { finishEdit, finishListing, lookUpListing } from './settle';
 import { suggestCategory } from './suggest-category';
 
 const { publishItem, changeItem } = listingCalls.endpoints;
+
+/** A batch has many runs, and the server takes only so many calls at once. */
+export const inTurn = pLimit(4);
 
 const isReused = (failure) => failure.code === REFUSALS.KEY_REUSED.code;
 
@@ -83,7 +87,10 @@ async function meetsEarlierItem({
   checkWanted,
 }) {
   const version = selectStoredDraft(getState(), name);
-  const { item, deleted } = await dispatch(lookUpListing(name, version));
+  const { item, deleted } = await inTurn(
+    dispatch,
+    lookUpListing(name, version),
+  );
   checkWanted();
   if (item) dispatch(finishListing(name, version, item));
   if (deleted) {
@@ -101,9 +108,12 @@ export async function sendDraft(run, shownItem, mayRepeat = true) {
   if (!isEdit && !isFirst && (await meetsEarlierItem(run))) return;
 
   const listing = await prepare(run, shownItem);
-  dispatch(draftSent(name));
   try {
-    await (isEdit ? sendEdit : sendListing)(run, listing);
+    await inTurn(() => {
+      checkWanted();
+      dispatch(draftSent(name));
+      return (isEdit ? sendEdit : sendListing)(run, listing);
+    });
   } catch (failure) {
     checkWanted();
     if (isFirst && isRefusal(failure)) dispatch(draftRefused(name));

@@ -2,12 +2,14 @@ import { REFUSALS } from '@nearlend/rules/refusals';
 import { writeIdOf } from '@nearlend/rules/write-ids';
 import { shallowEqual } from 'react-redux';
 import { listFirst, readFreshItem } from '../../api/listings';
+import { selectGoesWithBatch } from '../../store/batch';
 import { selectHome } from '../../store/browsing';
 import {
   draftChanged,
   draftFinished,
   draftRemoved,
   draftRenewed,
+  meetupUsed,
   partsOfName,
   pinUsed,
   selectIsOwnDraft,
@@ -19,6 +21,7 @@ import { toastShown } from '../../store/toast';
 import { newId } from '../../utils/ids';
 import { discardPhotos } from '../photos/uploads';
 import { blockedDaysOf } from './blocked-days';
+import { selectRemembered } from './defaults';
 import { changeDraft } from './draft';
 import { selectListing } from './select-listing';
 
@@ -35,7 +38,12 @@ export const discardDraft = (name) => endDraft(name, draftRemoved);
 export const applyChanges = (name, item, changes) => (dispatch, getState) => {
   const stored = selectStoredDraft(getState(), name);
   const draft = changeDraft(
-    { stored, item, kept: getState().photos.kept },
+    {
+      stored,
+      item,
+      kept: getState().photos.kept,
+      remembered: item ? undefined : selectRemembered(getState()),
+    },
     changes,
   );
   dispatch(
@@ -59,7 +67,9 @@ function isPublishedAs(item, state, name) {
   );
   return (
     Object.keys(problems).length === 0 &&
-    Object.entries(fields).every(([field, value]) => item[field] === value) &&
+    Object.entries(fields).every(([field, value]) =>
+      shallowEqual(item[field], value),
+    ) &&
     shallowEqual(
       photos.map(({ url }) => url),
       item.photoUrls,
@@ -101,7 +111,15 @@ export const finishListing =
           home: selectHome(state),
         }),
       );
-    dispatch(toastShown('Published. Neighbours can find it now.'));
+    dispatch(meetupUsed({ userId: item.ownerId, meetupPref: item.meetupPref }));
+    if (!selectGoesWithBatch(state, name))
+      dispatch(
+        toastShown(
+          'Published. Neighbours can find it now.',
+          ['UploadItem', { id: newId() }],
+          'List another',
+        ),
+      );
     dispatch(endDraft(name, draftFinished));
   };
 

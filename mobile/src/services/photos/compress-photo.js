@@ -2,6 +2,7 @@ import { LIMITS } from '@nearlend/rules/limits';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { fittedSize, JPEG_QUALITY } from './fit-photo';
+import { withBitmaps } from './with-bitmaps';
 
 const MAY_BE_CLEAR = /\.(png|webp|gif)$/i;
 
@@ -9,13 +10,8 @@ const MAY_BE_CLEAR = /\.(png|webp|gif)$/i;
 const DOWNSAMPLED = { maxWidth: LIMITS.photoEdge, maxHeight: LIMITS.photoEdge };
 
 /** Always re-encodes, since an iPhone's photos are HEIC. */
-export async function compressPhoto({ uri }) {
-  const held = [];
-  const hold = (native) => {
-    held.unshift(native);
-    return native;
-  };
-  try {
+export const compressPhoto = ({ uri }) =>
+  withBitmaps(async (hold) => {
     const loaded = hold(await Image.loadAsync(uri, DOWNSAMPLED));
     // On Android the manipulator takes an animation only from its file.
     const context = hold(
@@ -32,7 +28,4 @@ export async function compressPhoto({ uri }) {
       compress: JPEG_QUALITY,
     });
     return { uri: saved.uri };
-  } finally {
-    for (const native of held) native.release();
-  }
-}
+  });

@@ -21,6 +21,7 @@ import { useFailure } from '../../../hooks/useFailure';
 import { useOnline } from '../../../hooks/useOnline';
 import { capitalized, choicesOf } from '../../../utils/format';
 import { useDraftForm } from '../hooks/useDraftForm';
+import { ItemWorth } from './ItemWorth';
 import { Leftovers } from './Leftovers';
 
 const SEVERITIES = choicesOf(ClaimSeverity).map(({ value, label }) => ({
@@ -130,6 +131,7 @@ export const ClaimDesk = ({ id }) => (
     {(claim) => (
       <Scroll gap={12}>
         <ClaimDetails claim={claim} />
+        {!claim.booking.party && <ItemWorth claim={claim} />}
         <AgentTools claim={claim} />
         <BookingSummary booking={claim.booking} />
         <PaymentCard booking={claim.booking} />

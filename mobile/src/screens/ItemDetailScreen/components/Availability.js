@@ -1,3 +1,4 @@
+import { limitsHandover } from '@nearlend/rules/handover-days';
 import { DayCalendar } from '../../../components/form/DayCalendar';
 import { InfoRow } from '../../../components/ui/InfoRow';
 import { Card } from '../../../components/ui/Stack';
@@ -14,8 +15,13 @@ function FreeDays({ item }) {
         {taken.length > 0
           ? 'Crossed-out days are taken, in whole or in part.'
           : 'Every day is free.'}
+        {limitsHandover(item) && ' Faint days have no pickup or return.'}
       </Text>
-      <DayCalendar taken={taken} timeZone={item.timeZone} />
+      <DayCalendar
+        taken={taken}
+        timeZone={item.timeZone}
+        handoverDays={item.handoverDays}
+      />
     </>
   );
 }

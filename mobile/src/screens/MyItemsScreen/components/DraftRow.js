@@ -1,13 +1,20 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../../components/ui/Button';
+import { Button, IconButton } from '../../../components/ui/Button';
 import { InfoRow } from '../../../components/ui/InfoRow';
 import { Card, Row, Stack } from '../../../components/ui/Stack';
 import { Problem, Text } from '../../../components/ui/Text';
+import { useConfirm } from '../../../hooks/useConfirm';
+import {
+  describeNeeds,
+  describeRun,
+  DISCARD_DRAFT,
+} from '../../../services/listing/draft-words';
 import { formOf, verdictOn } from '../../../services/listing/failures';
 import { stopPublishing } from '../../../services/listing/publish';
-import { describeRun } from '../../../services/listing/run-words';
+import { selectListing } from '../../../services/listing/select-listing';
+import { discardDraft } from '../../../services/listing/settle';
 import { photosProblem } from '../../../services/photos/uploads';
 import {
   partsOfName,
@@ -45,10 +52,21 @@ export function DraftRow({ name }) {
   );
   const stored = useSelector((state) => state.photos);
   const hasPayouts = useSelector((state) => selectUser(state)?.payoutsEnabled);
+  const needs = useSelector((state) =>
+    partsOfName(name).itemId
+      ? undefined
+      : describeNeeds(selectListing(state, name).problems, progress.failure),
+  );
+  const confirm = useConfirm(progress.runId);
+
+  async function discard() {
+    if (await confirm(DISCARD_DRAFT)) dispatch(discardDraft(name));
+  }
 
   const { runId, failure } = progress;
   const photos = keys?.map((key) => photoByKey(stored, key)) ?? [];
   const run = describeRun(name, photos);
+  const note = runId ? run.waiting : !failure && needs;
   const isMended =
     hasPayouts && failure?.code === REFUSALS.PAYOUTS_REQUIRED.code;
   return (
@@ -61,22 +79,30 @@ export function DraftRow({ name }) {
             onPress={() => navigation.navigate(...formOf(name))}
           />
         </Stack>
-        {Boolean(runId) && (
+        {runId ? (
           <Button
             label="Stop"
             name={`${run.stop} ${title}`}
             kind="plain"
             onPress={() => void dispatch(stopPublishing(name))}
           />
+        ) : (
+          <IconButton
+            name={`Discard ${title}`}
+            icon="trash-outline"
+            onPress={discard}
+          />
         )}
       </Row>
-      {Boolean(runId && run.waiting) && (
+      {Boolean(note) && (
         <Text type="small" quiet>
-          {run.waiting}
+          {note}
         </Text>
       )}
       <Problem>
-        {failure && !isMended && (failure.message ?? photosProblem(photos))}
+        {failure &&
+          !isMended &&
+          (failure.message ?? photosProblem(photos) ?? needs)}
       </Problem>
     </Card>
   );

@@ -1,100 +1,120 @@
-import { REFUSALS } from '@nearlend/rules/refusals';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
-import { isSignedOut } from '../../../api/http';
-import { listingCalls } from '../../../api/listings';
 import { Price } from '../../../components/items/Price';
-import { Button } from '../../../components/ui/Button';
-import { ButtonRow } from '../../../components/ui/ButtonRow';
+import { IconButton } from '../../../components/ui/Button';
+import { Icon } from '../../../components/ui/Icon';
 import { Thumbnail } from '../../../components/ui/Photo';
 import { Card, Row, Stack } from '../../../components/ui/Stack';
-import { Tag } from '../../../components/ui/Tag';
 import { Text } from '../../../components/ui/Text';
 import { Touch } from '../../../components/ui/Touch';
-import { useConfirm } from '../../../hooks/useConfirm';
+import { useNow } from '../../../hooks/useNow';
 import { useOpenItem } from '../../../hooks/useOpenItem';
-import { discardDraft } from '../../../services/listing/settle';
-import { draftName } from '../../../store/drafts';
-import { toastShown } from '../../../store/toast';
+import { useColors } from '../../../theme';
 import { useStyles } from '../MyItemsScreen.styles';
+import { statesOf } from '../item-states';
 
-const askToDelete = (title) => ({
-  title: 'Delete this item?',
-  body: `“${title}” and its reviews will leave Nearlend. To hide it for a while, pause it instead.`,
-  yes: 'Delete',
-  no: 'Keep it',
-  danger: true,
-});
+const isPaused = ({ status }) => status === ItemStatus.PAUSED;
 
-const askToPause = (title, { message }) => ({
-  title: 'Not deleted',
-  body: `${title}: ${message}`,
-  yes: 'Pause it',
-});
+const Outline = ({ item, note }) => (
+  <Row gap={12}>
+    <Thumbnail path={item.cardUrl} placeholder={item.placeholder} size={56} />
+    <Stack gap={0} grow>
+      <Text type="strong" numberOfLines={2}>
+        {item.title}
+      </Text>
+      <Row wrap gap={0}>
+        <Price of={item} type="small" tone="onSurfaceVariant" />
+        {Boolean(note) && (
+          <Text type="small" quiet>
+            {` · ${note}`}
+          </Text>
+        )}
+      </Row>
+    </Stack>
+  </Row>
+);
 
-export function OwnItem({ item }) {
-  const { id, title, status } = item;
+function State({ text, tone, of, onPress }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const backgroundColor = colors[`${tone}Container`] ?? colors.surfaceVariant;
+  return (
+    <Touch
+      aria-label={`${text}: ${of.title}`}
+      onPress={onPress}
+      style={[styles.state, { backgroundColor }]}
+    >
+      <Row>
+        <Text type="label" tone={tone} grow>
+          {text}
+        </Text>
+        <Icon name="chevron-forward" size={16} tone={tone} />
+      </Row>
+    </Touch>
+  );
+}
+
+export function OwnItem({ item, onMenu }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
   const open = useOpenItem();
-  const confirm = useConfirm();
-  const [changeItem] = listingCalls.useChangeItemMutation();
-  const [deleteItem] = listingCalls.useDeleteItemMutation();
-  const active = status === ItemStatus.ACTIVE;
-
-  // The row itself may be behind the tab bar by then, or scrolled away.
-  const tell = (error) =>
-    isSignedOut(error) || dispatch(toastShown(`${title}: ${error.message}`));
-
-  async function setStatus(next) {
-    const { error } = await changeItem({ id, status: next });
-    if (error) tell(error);
-  }
-  const pause = () => setStatus(ItemStatus.PAUSED);
-  const resume = () => setStatus(ItemStatus.ACTIVE);
-
-  async function remove() {
-    if (!(await confirm(askToDelete(title)))) return;
-    const { error } = await deleteItem(id);
-    if (!error || error.code === REFUSALS.ITEM_DELETED.code)
-      dispatch(discardDraft(draftName(item.ownerId, id)));
-    else if (!active || error.code !== REFUSALS.ITEM_HAS_BOOKINGS.code)
-      tell(error);
-    else if (await confirm(askToPause(title, error))) await pause();
-  }
-
-  const button = (label, props) => (
-    <Button label={label} name={`${label} ${title}`} kind="soft" {...props} />
-  );
+  const states = statesOf(item, useNow());
+  const isIdle = states.length === 0 && !isPaused(item);
+  const openMenu = () => onMenu(item);
   return (
-    <Card style={styles.row}>
-      <Touch role="link" onPress={() => open(item)}>
-        <Row gap={12}>
-          <Thumbnail path={item.cardUrl} placeholder={item.placeholder} />
-          <Stack gap={0} grow>
-            <Text type="strong" numberOfLines={2}>
-              {title}
-            </Text>
-            <Price of={item} type="small" tone="onSurfaceVariant" />
-          </Stack>
-          <Stack gap={4} align="flex-end">
-            <Tag label={status} tone={active ? 'success' : undefined} />
-            {item.notBackYet && <Tag label="Not back yet" tone="warning" />}
-          </Stack>
-        </Row>
-      </Touch>
-      <ButtonRow gap={8}>
-        {button('Edit', {
-          onPress: () => navigation.navigate('EditItem', { id }),
-        })}
-        {button(active ? 'Pause' : 'Resume', {
-          writes: true,
-          onPress: active ? pause : resume,
-        })}
-        {button('Delete', { writes: true, kind: 'danger', onPress: remove })}
-      </ButtonRow>
+    <Card gap={8} style={[styles.row, styles.withMenu]}>
+      <Row gap={0}>
+        <Touch role="link" onPress={() => open(item)} style={styles.fills}>
+          <Outline item={item} note={isIdle && 'Available'} />
+        </Touch>
+        <IconButton
+          name={`Actions for ${item.title}`}
+          icon="ellipsis-vertical"
+          onPress={openMenu}
+        />
+      </Row>
+      {states.map(({ booking, ...state }) => (
+        <State
+          key={booking.id}
+          {...state}
+          of={item}
+          onPress={() =>
+            navigation.navigate('BookingDetail', { id: booking.id })
+          }
+        />
+      ))}
+      {isPaused(item) && (
+        <State
+          text="Paused"
+          tone="onSurfaceVariant"
+          of={item}
+          onPress={openMenu}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function SelectableItem({ item, chosen, onToggle }) {
+  const styles = useStyles();
+  return (
+    <Card
+      role="checkbox"
+      aria-label={item.title}
+      aria-checked={chosen}
+      onPress={() => onToggle(item.id)}
+      style={[styles.row, chosen && styles.chosen]}
+    >
+      <Row>
+        <Stack grow>
+          <Outline item={item} note={isPaused(item) && 'Paused'} />
+        </Stack>
+        <Icon
+          name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+          size={26}
+          tone={chosen ? 'primary' : 'onSurfaceVariant'}
+        />
+      </Row>
     </Card>
   );
 }

@@ -1,7 +1,11 @@
 import { dayOf, periodOfDays } from '@nearlend/rules/days';
+import {
+  handoverDaysInWords,
+  limitsHandover,
+} from '@nearlend/rules/handover-days';
 import { LIMITS } from '@nearlend/rules/limits';
 import { overlaps } from '@nearlend/rules/periods';
-import { describeUnits, UNIT_LENGTH, unitsIn } from '@nearlend/rules/pricing';
+import { describeUnits, unitsIn } from '@nearlend/rules/pricing';
 import { REFUSALS } from '@nearlend/rules/refusals';
 import { DAY } from '@nearlend/rules/time';
 import { DayCalendar } from '../../../components/form/DayCalendar';
@@ -12,7 +16,7 @@ import { Problem, Text } from '../../../components/ui/Text';
 import { daysOfPeriods } from '../../../utils/days';
 import { formatPeriod } from '../../../utils/format';
 import { useStyles } from '../RequestFormScreen.styles';
-import { isTaken, periodFrom } from '../rental-period';
+import { endAfterStep, isTaken } from '../rental-period';
 import { MomentInput } from './MomentInput';
 
 const MOST_DAYS_TOUCHED = LIMITS.rentalMax / DAY + 1;
@@ -23,10 +27,9 @@ export function PeriodFields({ item, choice, problems, now }) {
   const { start, end } = period;
   const { priceUnit, unavailablePeriods, timeZone } = item;
   const units = Math.max(0, unitsIn(period, priceUnit));
-  const mostUnits = Math.floor(LIMITS.rentalMax / UNIT_LENGTH[priceUnit]);
-
-  const setUnits = (count) => () =>
-    setEnd(periodFrom(start, Math.min(count, mostUnits), priceUnit).end);
+  const [earlier, later] = [-1, 1].map((step) =>
+    endAfterStep(period, item, step),
+  );
 
   const chosen = problems?.end
     ? [dayOf(start, timeZone)]
@@ -44,10 +47,13 @@ export function PeriodFields({ item, choice, problems, now }) {
           chosen={chosen}
           taken={daysOfPeriods(unavailablePeriods, timeZone)}
           canChooseTaken
+          handoverDays={item.handoverDays}
           onDay={tapDay}
         />
         <Text type="caption" quiet centre>
           Tap the first day, then the last.
+          {limitsHandover(item) &&
+            ` Pickup and return are on ${handoverDaysInWords(item.handoverDays)} only.`}
         </Text>
         {takenThen.map((taken) => (
           <Text key={taken.start} type="caption" tone="error">
@@ -77,8 +83,8 @@ export function PeriodFields({ item, choice, problems, now }) {
             name={`One ${priceUnit} less`}
             icon="remove"
             kind="soft"
-            disabled={units <= 1}
-            onPress={setUnits(units - 1)}
+            disabled={!earlier}
+            onPress={() => setEnd(earlier)}
           />
           <Text type="strong" centre grow aria-live="polite">
             {units > 0 ? describeUnits(period, priceUnit) : ''}
@@ -87,8 +93,8 @@ export function PeriodFields({ item, choice, problems, now }) {
             name={`One ${priceUnit} more`}
             icon="add"
             kind="soft"
-            disabled={units >= mostUnits}
-            onPress={setUnits(units + 1)}
+            disabled={!later}
+            onPress={() => setEnd(later)}
           />
         </Row>
         <Problem type="caption">

@@ -1,4 +1,4 @@
-import { periodOfDays, startOfDay } from '@nearlend/rules/days';
+import { periodOfDays } from '@nearlend/rules/days';
 import { priceAsTyped } from '@nearlend/rules/money';
 import { PriceUnit } from '@nearlend/rules/vocabulary';
 import { useState } from 'react';
@@ -12,8 +12,8 @@ import { Segments } from '../../../components/ui/Segments';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useMoney } from '../../../hooks/useMoney';
-import { daysOfPeriods } from '../../../utils/days';
-import { choicesOf, formatDay } from '../../../utils/format';
+import { daysOfPeriods, formatDays } from '../../../utils/days';
+import { choicesOf } from '../../../utils/format';
 import { SortChip } from './SortChip';
 
 const UNITS = [{ value: undefined, label: 'Any' }, ...choicesOf(PriceUnit)];
@@ -120,14 +120,7 @@ export function FilterChips({ filters, onChange }) {
         maxPrice && `Up to ${money.short(maxPrice)}`,
       )}
       {chip('Unit', 'time-outline', priceUnit && `By the ${priceUnit}`)}
-      {chip(
-        'Free on',
-        'calendar-outline',
-        from &&
-          [...new Set([from, to])]
-            .map((day) => formatDay(startOfDay(day)))
-            .join(' – '),
-      )}
+      {chip('Free on', 'calendar-outline', from && formatDays([from, to]))}
       <AreaChip />
       {open && (
         <Sheet title={open} onClose={() => setOpen(null)}>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { api } from '../../../api';
 import { ButtonField } from '../../../components/form/ButtonField';
-import { DayCalendar } from '../../../components/form/DayCalendar';
+import { DayRanges } from '../../../components/form/DayRanges';
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { Sheet } from '../../../components/ui/Sheet';
@@ -23,16 +23,8 @@ export function BlockedDaysField({ listing: { draft, item, change }, error }) {
       dispatch(api.util.invalidateTags([{ type: 'Item', id: item.id }]));
     setOpen({ showing: held.find((day) => days.includes(day)) });
   }
-  const toggle = (day) =>
-    change({
-      blockedDays: days.includes(day)
-        ? days.filter((other) => other !== day)
-        : [...days, day].sort(),
-    });
   const title =
-    days.length > 0
-      ? `${countOf(days.length, 'day')} blocked`
-      : 'Available every day';
+    days.length > 0 ? `${countOf(days.length, 'day')} blocked` : 'None';
 
   return (
     <>
@@ -49,18 +41,17 @@ export function BlockedDaysField({ listing: { draft, item, change }, error }) {
       {open && (
         <Sheet title="Blocked days" onClose={() => setOpen(null)}>
           <Text type="small" quiet>
-            Tap the days when nobody can borrow it, up to{' '}
+            Days when nobody can borrow it, up to{' '}
             {spanInWords(LIMITS.blockAhead)} ahead.
-            {held.length > 0 && ' Crossed-out days are requested or booked.'}
+            {held.length > 0 && ' Red days are requested or booked.'}
           </Text>
           <Problem>{error}</Problem>
-          <DayCalendar
+          <DayRanges
             showing={open.showing}
             timeZone={item?.timeZone}
-            chosen={days}
-            taken={held}
-            takenAs="booked"
-            onDay={toggle}
+            days={days}
+            held={held}
+            onChange={(blockedDays) => change({ blockedDays })}
           />
           <ButtonRow shares={[1, 2]}>
             <Button

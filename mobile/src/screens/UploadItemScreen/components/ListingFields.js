@@ -1,11 +1,13 @@
 import { LIMITS } from '@nearlend/rules/limits';
 import { visibleLength } from '@nearlend/rules/visible-text';
 import { TextField } from '../../../components/form/TextField';
+import { CategoryTiles } from '../../../components/listing/CategoryTiles';
+import { HandoverDaysField } from '../../../components/listing/HandoverDaysField';
+import { LocationField } from '../../../components/listing/LocationField';
+import { MeetupField } from '../../../components/listing/MeetupField';
 import { PhotosField } from '../../../components/photos/PhotosField';
 import { BlockedDaysField } from './BlockedDaysField';
-import { CategoryTiles } from './CategoryTiles';
-import { LocationField } from './LocationField';
-import { MeetupField } from './MeetupField';
+import { DetailsFields } from './DetailsFields';
 import { PriceField } from './PriceField';
 
 function countNear(text, max) {
@@ -42,7 +44,9 @@ export function ListingFields({ listing, photos, errors }) {
         onChangeText={(description) => change({ description })}
       />
       <MeetupField listing={listing} error={errors.meetupPref} />
+      <HandoverDaysField listing={listing} error={errors.handoverDays} />
       <BlockedDaysField listing={listing} error={errors.blockedPeriods} />
+      <DetailsFields listing={listing} errors={errors} />
     </>
   );
 }

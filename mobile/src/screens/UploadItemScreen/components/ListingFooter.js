@@ -1,7 +1,10 @@
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { Problem } from '../../../components/ui/Text';
-import { describeRun } from '../../../services/listing/run-words';
+import {
+  describeEarlierItem,
+  describeRun,
+} from '../../../services/listing/draft-words';
 
 function noteOf(listing, { gotPayouts }) {
   const { publishedAs } = listing.progress;
@@ -16,9 +19,7 @@ function noteOf(listing, { gotPayouts }) {
     };
   return {
     tone: 'warning',
-    text:
-      publishedAs &&
-      `“${publishedAs}” was published from this draft before your last changes. Publish would add a second item.`,
+    text: publishedAs && describeEarlierItem(publishedAs),
   };
 }
 

@@ -3,31 +3,25 @@ import { PhotoPurpose } from '@nearlend/rules/vocabulary';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { Locked } from '../../../components/form/Locked';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
 import { Scroll } from '../../../components/layout/Scroll';
 import { Button } from '../../../components/ui/Button';
-import { Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useListingDraft } from '../../../hooks/useListingDraft';
 import { usePhotoList } from '../../../hooks/usePhotoList';
-import { draftName } from '../../../store/drafts';
+import { DISCARD_DRAFT } from '../../../services/listing/draft-words';
+import { selectBatch } from '../../../store/batch';
+import { editName, newListingName } from '../../../store/drafts';
 import { selectUser } from '../../../store/session';
 import { useStyles } from '../UploadItemScreen.styles';
-import { useListingDraft } from '../hooks/useListingDraft';
 import { usePublish } from '../hooks/usePublish';
 import { ListingFields } from './ListingFields';
 import { ListingFooter } from './ListingFooter';
 import { Preview } from './Preview';
-
-const DISCARD = {
-  title: 'Discard this draft?',
-  body: 'Its text and photos will be removed.',
-  yes: 'Discard',
-  no: 'Keep it',
-  danger: true,
-};
 
 const PART_NAMES = {
   photoKeys: 'photos',
@@ -36,17 +30,22 @@ const PART_NAMES = {
   pin: 'location',
   meetupPref: 'meetup time',
   blockedDays: 'blocked days',
+  handoverDays: 'pickup and return days',
+  worthText: 'replacement value',
+  pickupNote: 'pickup note',
 };
 
-/** The one form for a new listing and, given `item`, for an edit. */
-export function ListingForm({ item }) {
+/** The one form for the new listing in `slot` and, given `item`, for an edit. */
+export function ListingForm({ slot, item }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const scroll = useRef(null);
   const [previewing, setPreviewing] = useState(false);
 
-  const name = draftName(useSelector(selectUser).id, item?.id);
+  const userId = useSelector(selectUser).id;
+  const name = item ? editName(userId, item.id) : newListingName(userId, slot);
+  const [isRow] = useState(useSelector(selectBatch).names.includes(name));
   const listing = useListingDraft(name, item);
   const { draft, stored, changed, change, isPublishing } = listing;
   const [isResumedEdit] = useState(Boolean(item && stored));
@@ -67,14 +66,14 @@ export function ListingForm({ item }) {
       requestAnimationFrame(() => scroll.current?.revealFirst(names)),
     onDone: () =>
       leave(() =>
-        item
+        item || isRow
           ? navigation.goBack()
           : navigation.popTo('Tabs', { screen: 'MyItems' }),
       ),
   });
 
   async function discard() {
-    if (await confirm(DISCARD)) listing.discard();
+    if (await confirm(DISCARD_DRAFT)) listing.discard();
   }
 
   const header = (
@@ -106,16 +105,7 @@ export function ListingForm({ item }) {
             {`Unsaved changes: ${changed.map((part) => PART_NAMES[part] ?? part).join(', ')}.`}
           </Text>
         )}
-        <Stack
-          gap={20}
-          collapsable={false}
-          inert={isPublishing}
-          importantForAccessibility={
-            isPublishing ? 'no-hide-descendants' : 'auto'
-          }
-          accessibilityElementsHidden={isPublishing}
-          style={isPublishing && styles.locked}
-        >
+        <Locked gap={20} locked={isPublishing}>
           <ListingFields
             listing={listing}
             photos={photos}
@@ -129,7 +119,7 @@ export function ListingForm({ item }) {
               onPress={discard}
             />
           )}
-        </Stack>
+        </Locked>
       </Scroll>
       {previewing && (
         <Preview

@@ -6,9 +6,9 @@ import { searchCalls } from '../../../api/search';
 import { TextField } from '../../../components/form/TextField';
 import { Segments } from '../../../components/ui/Segments';
 import { useMoney } from '../../../hooks/useMoney';
+import { useSettledTitle } from '../../../hooks/useSuggestedCategory';
 import { choicesOf } from '../../../utils/format';
 import { useStyles } from '../UploadItemScreen.styles';
-import { useSettledTitle } from '../hooks/useSuggestedCategory';
 
 export function PriceField({ listing: { draft, fields, pin, change }, error }) {
   const styles = useStyles();

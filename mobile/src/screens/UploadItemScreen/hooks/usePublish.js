@@ -1,10 +1,10 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { useConfirm } from '../../../hooks/useConfirm';
 import { useLatest } from '../../../hooks/useLatest';
-import { usePayoutSetup } from '../../../hooks/usePayoutSetup';
+import { useListingErrors } from '../../../hooks/useListingErrors';
+import { usePayoutsFirst } from '../../../hooks/usePayoutsFirst';
 import { useStoreEvent } from '../../../hooks/useStoreEvent';
 import {
   publishDraft,
@@ -12,12 +12,6 @@ import {
 } from '../../../services/listing/publish';
 import { draftFinished, draftRemoved, runEnded } from '../../../store/drafts';
 import { selectUser } from '../../../store/session';
-
-const PAYOUTS_FIRST = {
-  title: 'Set up payouts first',
-  body: 'Lenders need a payout account before they publish. Your draft is saved, and will be here when you come back.',
-  yes: 'Set up payouts',
-};
 
 const lacksPayouts = (failure) =>
   failure?.code === REFUSALS.PAYOUTS_REQUIRED.code;
@@ -30,36 +24,25 @@ export function usePublish(listing, { onProblems, onDone }) {
   const {
     name,
     item,
+    problems,
     progress: { failure },
   } = listing;
   const dispatch = useDispatch();
-  const confirm = useConfirm();
-  const setUpPayouts = usePayoutSetup();
+  const offerPayouts = usePayoutsFirst();
   const hasPayouts = useSelector((state) => selectUser(state)?.payoutsEnabled);
-  const [tried, setTried] = useState(false);
-
-  // A run waits for the suggestion, so a category that is on its way is not missing.
-  const { category, ...others } = listing.problems;
-  const problems = listing.awaitsCategory ? others : listing.problems;
-  const errors = tried || failure ? { ...failure?.fields, ...problems } : {};
+  const [errors, setTried] = useListingErrors(listing);
 
   const showErrors = useLatest(() => onProblems(Object.keys(errors)));
   useEffect(() => {
-    if (!failure) return;
-    setTried(true);
-    showErrors.current();
+    if (failure) showErrors.current();
   }, [failure, showErrors]);
 
   useStoreEvent(draftFinished, (ended) => ended === name && onDone());
   useStoreEvent(draftRemoved, (ended) => ended === name && setTried(false));
-  useStoreEvent(runEnded, async (run) => {
-    if (
-      run.name === name &&
-      lacksPayouts(run.failure) &&
-      (await confirm(PAYOUTS_FIRST))
-    )
-      await setUpPayouts();
-  });
+  useStoreEvent(
+    runEnded,
+    (run) => run.name === name && lacksPayouts(run.failure) && offerPayouts(),
+  );
 
   function publish() {
     setTried(true);

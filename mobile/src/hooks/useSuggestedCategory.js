@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { searchCalls } from '../../../api/search';
-import { useDebounced } from '../../../hooks/useDebounced';
-import { titleSoFar } from '../../../services/listing/suggest-category';
+import { searchCalls } from '../api/search';
+import { titleSoFar } from '../services/listing/suggest-category';
+import { useDebounced } from './useDebounced';
 
 const PAUSE_MS = 300;
 

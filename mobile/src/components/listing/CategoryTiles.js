@@ -1,14 +1,14 @@
 import { Category } from '@nearlend/rules/vocabulary';
 import { useWindowDimensions, View } from 'react-native';
-import { Field } from '../../../components/form/Field';
-import { Icon } from '../../../components/ui/Icon';
-import { Row } from '../../../components/ui/Stack';
-import { Text } from '../../../components/ui/Text';
-import { Touch } from '../../../components/ui/Touch';
-import { choicesOf } from '../../../utils/format';
-import { useStyles } from '../UploadItemScreen.styles';
+import { centred, RADIUS, raised, stylesHook } from '../../theme';
+import { choicesOf } from '../../utils/format';
+import { Field } from '../form/Field';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
 
-const ICONS = {
+export const CATEGORY_ICONS = {
   [Category.TOOLS]: 'construct',
   [Category.VEHICLES]: 'bicycle',
   [Category.WATER]: 'boat',
@@ -52,7 +52,7 @@ export function CategoryTiles({ listing: { draft, fields, change }, error }) {
                   error && styles.wrongTile,
                 ]}
               >
-                <Icon name={ICONS[value]} size={22} tone={tone} />
+                <Icon name={CATEGORY_ICONS[value]} size={22} tone={tone} />
                 <Text type="caption" tone={tone}>
                   {label}
                 </Text>
@@ -64,3 +64,20 @@ export function CategoryTiles({ listing: { draft, fields, change }, error }) {
     </Field>
   );
 }
+
+const useStyles = stylesHook((colors) => ({
+  tiles: { margin: -4 },
+  cell: { padding: 4 },
+  tile: {
+    ...raised(colors, RADIUS.button),
+    ...centred,
+    minHeight: 64,
+    paddingVertical: 8,
+    gap: 4,
+  },
+  chosenTile: {
+    backgroundColor: colors.primaryContainer,
+    borderColor: colors.primary,
+  },
+  wrongTile: { borderColor: colors.error },
+}));

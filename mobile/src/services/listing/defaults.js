@@ -20,5 +20,11 @@ export const selectLastPin = createSelector(
       : null,
 );
 
+/** What a new listing starts with, of the member's last. */
+export const selectRemembered = createSelector(
+  [(state) => state.drafts.lastMeetups[selectUser(state)?.id]],
+  (meetupPref) => (meetupPref ? { meetupPref } : undefined),
+);
+
 export const selectDefaultPin = (state) =>
   selectLastPin(state) ?? selectHome(state);

@@ -1,5 +1,5 @@
-import { TextField } from '../../../components/form/TextField';
-import { Chip, ChipWrap } from '../../../components/ui/Chip';
+import { TextField } from '../form/TextField';
+import { Chip, ChipWrap } from '../ui/Chip';
 
 const QUICK_TIMES = ['Weekdays after 6 pm', 'Weekends', 'Mornings', 'Any time'];
 

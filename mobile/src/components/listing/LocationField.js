@@ -1,10 +1,15 @@
 import { distanceKm } from '@nearlend/rules/geography';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { ButtonField } from '../../../components/form/ButtonField';
-import { PinPicker } from '../../../components/location/PinPicker';
-import { selectHome } from '../../../store/browsing';
-import { formatDistance } from '../../../utils/format';
+import { NO_POSITION, useLocate } from '../../hooks/useLocate';
+import { isExact, selectHome } from '../../store/browsing';
+import { formatDistance } from '../../utils/format';
+import { ButtonField } from '../form/ButtonField';
+import { PinPicker } from '../location/PinPicker';
+import { Button } from '../ui/Button';
+
+const TOO_ROUGH =
+  'Your position is only approximate. Choose the exact place on the map.';
 
 function describe({ pin, pinIsRemembered }, home) {
   if (!pin) return 'Choose on the map';
@@ -17,6 +22,15 @@ function describe({ pin, pinIsRemembered }, home) {
 export function LocationField({ listing, error }) {
   const home = useSelector(selectHome);
   const [picking, setPicking] = useState(false);
+  const locate = useLocate({ forPin: true });
+  const [whyNotHere, setWhyNotHere] = useState(null);
+
+  async function pinHere() {
+    const here = await locate();
+    if (here && isExact(here.metres)) listing.change({ pin: here.point });
+    else setWhyNotHere(here ? TOO_ROUGH : NO_POSITION);
+  }
+
   return (
     <>
       <ButtonField
@@ -25,9 +39,18 @@ export function LocationField({ listing, error }) {
         icon="location"
         title={describe(listing, home)}
         detail="Exact spot is shared after you approve"
-        error={error}
+        error={(!listing.pin && whyNotHere) || error}
         onPress={() => setPicking(true)}
-      />
+      >
+        {!listing.pin && (
+          <Button
+            label="It is here, where I am"
+            icon="navigate"
+            kind="soft"
+            onPress={pinHere}
+          />
+        )}
+      </ButtonField>
       {picking && (
         <PinPicker
           title="Where is the item?"
