@@ -1,4 +1,3 @@
-import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectLastPin } from '../services/listing/defaults';
 import { isInDoubt } from '../services/listing/failures';
@@ -7,9 +6,6 @@ import { applyChanges, discardDraft } from '../services/listing/settle';
 import { selectProgress, selectStoredDraft } from '../store/drafts';
 import { useSuggestedCategory } from './useSuggestedCategory';
 
-// Any photo's change remakes every listing, and a batch shows 40 of them.
-const isSame = (a, b) => copyWithStructuralSharing(a, b) === a;
-
 /** The draft of a new listing or, given `item`, of an edit to it. */
 export function useListingDraft(name, item) {
   const dispatch = useDispatch();
@@ -17,9 +13,8 @@ export function useListingDraft(name, item) {
   const suggestion = useSuggestedCategory(
     item || stored?.category ? '' : stored?.title,
   );
-  const listing = useSelector(
-    (state) => selectListing(state, name, item, suggestion.category),
-    isSame,
+  const listing = useSelector((state) =>
+    selectListing(state, name, item, suggestion.category),
   );
   const lastPin = useSelector(selectLastPin);
   const progress = useSelector((state) => selectProgress(state, name));

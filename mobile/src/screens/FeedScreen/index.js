@@ -19,6 +19,7 @@ import { Touch } from '../../components/ui/Touch';
 import { useFollowDevice } from '../../hooks/useLocate';
 import { useOnline } from '../../hooks/useOnline';
 import { selectArea } from '../../store/browsing';
+import { newId } from '../../utils/ids';
 import { useStyles } from './FeedScreen.styles';
 import { NotCached, SavedElsewhere } from './components/CacheNotes';
 import { useFeed } from './hooks/useFeed';
@@ -73,7 +74,7 @@ export function FeedScreen({ navigation }) {
       <Button
         label="List an item"
         kind="link"
-        onPress={() => navigation.navigate('UploadItem')}
+        onPress={() => navigation.navigate('UploadItem', { id: newId() })}
       />
     </EmptyState>
   );

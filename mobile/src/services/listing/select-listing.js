@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectInstallation } from '../../store/device';
 import { selectStoredDraft } from '../../store/drafts';
 import { photoByKey } from '../../store/photos';
@@ -6,13 +6,23 @@ import { photosProblem } from '../photos/uploads';
 import { selectDefaultPin, selectRemembered } from './defaults';
 import { openDraft, readDraft } from './draft';
 
+const byKey = weakMapMemoize((keys, ...photos) =>
+  Object.fromEntries(photos.map((photo, at) => [keys[at], photo])),
+);
+
+/** Only this draft's photos, so that another's upload does not remake it. A batch has 40. */
+function selectKeptOf(state, name) {
+  const keys = selectStoredDraft(state, name)?.photoKeys;
+  return byKey(keys, ...(keys ?? []).map((key) => state.photos.kept[key]));
+}
+
 /** `(state, name, item, suggestedCategory)`: a draft as the form shows it, and as it would be sent. */
 export const selectListing = createSelector(
   [
     selectStoredDraft,
     (state, name, item) => item,
     (state, name, item, suggestedCategory) => suggestedCategory,
-    (state) => state.photos.kept,
+    selectKeptOf,
     selectDefaultPin,
     (state, name, item) => (item ? undefined : selectRemembered(state)),
     (state) => selectInstallation(state).currency,

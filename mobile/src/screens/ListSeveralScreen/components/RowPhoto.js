@@ -7,12 +7,14 @@ import { Tag } from '../../../components/ui/Tag';
 import { Touch } from '../../../components/ui/Touch';
 import { PhotoState } from '../../../store/photos';
 import { useStyles } from '../ListSeveralScreen.styles';
+import { useSmallCopy } from '../hooks/useSmallCopy';
 
 /** A row's cover, which opens its whole form. */
 export function RowPhoto({ photos, number, onPress }) {
   const styles = useStyles();
   const [cover] = photos;
   const uri = useSelector((state) => state.photos.live[cover?.key]?.previewUri);
+  const small = useSmallCopy(uri);
   const isUploading = photos.some(({ state }) => state === PhotoState.WORKING);
   const count = countOf(photos.length, 'photo');
   return (
@@ -22,7 +24,11 @@ export function RowPhoto({ photos, number, onPress }) {
       style={styles.photo}
     >
       {uri || cover?.url ? (
-        <Photo uri={uri} path={cover.url} style={styles.covering} />
+        <Photo
+          uri={small}
+          path={uri ? undefined : cover.url}
+          style={styles.covering}
+        />
       ) : (
         !isUploading && <Icon name="images-outline" tone="onSurfaceVariant" />
       )}
