@@ -13,7 +13,7 @@ const SERVER_LAYERS = oneWay('backend/src', [
   ['sample', 'backup', 'server.js'],
   'app.module.js',
   'jobs',
-  ['claims', 'reviews', 'chat'],
+  ['claims', 'reviews', 'chat', 'alerts'],
   'bookings',
   ['listings', 'feed'],
   'search',

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
 import { AccessGuard } from './accounts/access.guard.js';
 import { AccountsModule } from './accounts/accounts.module.js';
+import { AlertsModule } from './alerts/alerts.module.js';
 import { BookingsModule } from './bookings/bookings.module.js';
 import { ChatModule } from './chat/chat.module.js';
 import { ClaimsModule } from './claims/claims.module.js';
@@ -31,6 +32,7 @@ class FoundationModule {}
     // Routes are tried in order, and the feed is called most.
     FeedModule,
     AccountsModule,
+    AlertsModule,
     BookingsModule,
     ChatModule,
     ClaimsModule,

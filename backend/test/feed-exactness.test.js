@@ -1,14 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, HOUR } from '@nearlend/rules/time';
 import fc from 'fast-check';
-import { newLender, period, publish } from '../../testing/factories.js';
-import { insertItems } from '../src/sample/sample-items.js';
-import { WordCounts } from '../src/search/known-words.js';
-import { Vocabulary } from '../src/search/vocabulary.js';
+import { publish } from '../../testing/factories.js';
 import {
   CENTRES,
-  CROWD,
-  sampleListings,
   searches,
   searchWords,
   SEED,
@@ -18,46 +12,13 @@ import {
   expectInGrades,
   expectNearestFirst,
 } from './support/feed-oracle.js';
-import { startServer, times } from './support/test-server.js';
+import { insertListings, stockFeed } from './support/stock-feed.js';
+import { times } from './support/test-server.js';
 
 let server, lender, items, blockedDates;
 
-const insert = (some) =>
-  server.database.transaction(
-    async (tx) => {
-      const counts = new WordCounts();
-      const rows = some.map(({ blocked, ...row }) => row);
-      await insertItems(tx, rows, server.app.get(Vocabulary), counts);
-      await counts.save(tx);
-    },
-    { timeout: HOUR },
-  );
-
 beforeAll(async () => {
-  server = await startServer();
-  lender = await newLender(server);
-  const owner = await newLender(server);
-  const { coverPhotoId } = await server.db.item.findUnique({
-    where: { id: (await publish(lender, { lat: 33, lng: 33 })).id },
-  });
-  items = sampleListings().map((fields, index) => ({
-    ...fields,
-    id: randomUUID(),
-    ownerId: index < CROWD ? owner.id : lender.id,
-    meetupPref: '',
-    coverPhotoId,
-    coverPlaceholder: '',
-    status: 'active',
-    createdAt: new Date(),
-  }));
-  blockedDates = period(server, DAY, DAY);
-  await insert(items);
-  await server.db.blockedPeriod.createMany({
-    data: items
-      .filter(({ blocked }) => blocked)
-      .map(({ id }) => ({ itemId: id, ...blockedDates })),
-  });
-  await server.database.pool.query('ANALYZE');
+  ({ server, lender, items, blockedDates } = await stockFeed());
 });
 
 const idsOf = (list) => list.map(({ id }) => id);
@@ -188,6 +149,8 @@ test('later pages keep the first one’s grades, though a rare word has become c
     lat: -40,
     lng: -120,
   }));
-  const cards = await lender.getAll('/api/items', query, () => insert(oboes));
+  const cards = await lender.getAll('/api/items', query, () =>
+    insertListings(server, oboes),
+  );
   expect(idsOf(cards)).toEqual(idsOf(wanted));
 });

@@ -61,6 +61,7 @@ const claim = async () =>
       CLAIM,
     )
   ).id;
+const ALERT = { q: 'theremin', lat: 0, lng: 0 };
 const CLAIM = { type: 'damaged', description: 'Bent' };
 
 // Statuses for: signed out, a stranger, the borrower, the lender, an agent.
@@ -117,6 +118,24 @@ const ROUTES = {
     query: '?lat=0&lng=0&q=dr',
     expect: members(200),
   },
+  'GET /api/map': {
+    query: '?south=0&west=0&north=1&east=1',
+    expect: members(200),
+  },
+  'GET /api/match-count': { query: '?lat=0&lng=0', expect: members(200) },
+  'GET /api/items/{id}/similar': { id: item, expect: members(200) },
+  'GET /api/me/saved-items': { expect: members(200) },
+  'PUT /api/me/saved-items/{id}': { id: item, expect: members(200) },
+  'DELETE /api/me/saved-items/{id}': { id: item, expect: members(200) },
+  'GET /api/me/alerts': { expect: members(200) },
+  'POST /api/me/alerts': { body: () => ALERT, expect: members(201) },
+  'DELETE /api/me/alerts/{id}': {
+    id: async () => (await callers.lender.post('/api/me/alerts', ALERT)).id,
+    expect: [401, 404, 404, 200, 404],
+  },
+  'GET /api/wanted': { query: '?lat=0&lng=0', expect: members(200) },
+  'GET /api/users/{id}': { id: lender, expect: members(200) },
+  'GET /api/users/{id}/reviews': { id: lender, expect: members(200) },
   'GET /api/map-start': { expect: members(200) },
   'POST /api/items': {
     body: () => itemFields(callers.lender),

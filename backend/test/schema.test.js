@@ -3,13 +3,17 @@ import { startServer } from './support/test-server.js';
 
 const SCHEMA_DIR = new URL('../prisma/schema/', import.meta.url);
 const PLAIN_SQL_TABLES = [
+  'alerts',
   'attempts',
   'earned_by_item',
   'earned_by_month',
   'feed_entries',
   'feed_spots',
+  'fresh_items',
   'known_words',
+  'map_cells',
   'migrations',
+  'saved_items',
   'socket_io_attachments',
 ];
 const SQL_TYPES = {

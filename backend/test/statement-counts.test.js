@@ -55,6 +55,7 @@ test.each([
     'A search of My items',
     () => lender.get('/api/me/items', { q: 'drill', status: 'out' }),
   ],
+  ['Saved items', () => lender.get('/api/me/saved-items')],
   ['Earnings', () => lender.get('/api/me/earnings')],
   ['A lender’s items', () => borrower.get(`/api/users/${lender.id}/items`)],
   ['The inbox', () => lender.get('/api/chats')],

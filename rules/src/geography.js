@@ -65,3 +65,19 @@ export function travel({ lat, lng }, km, bearing) {
     lng: ((lng + turn / RADIANS + 540) % 360) - 180,
   };
 }
+
+/** A map's `{ south, west, north, east }` in km. Its width is taken where it is widest, and `east` is below `west` across the antimeridian. */
+export function sidesOf({ south, west, north, east }) {
+  const kmPerDegree = (EARTH_RADIUS_M * RADIANS) / 1000;
+  const widest = Math.max(south, Math.min(0, north));
+  const degrees = east - west + (east < west ? 360 : 0);
+  return {
+    height: (north - south) * kmPerDegree,
+    width: degrees * kmPerDegree * Math.cos(widest * RADIANS),
+  };
+}
+
+export const fromSpace = ([x, y, z]) => ({
+  lat: Math.atan2(z, Math.hypot(x, y)) / RADIANS,
+  lng: Math.atan2(y, x) / RADIANS,
+});

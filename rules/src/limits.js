@@ -30,6 +30,12 @@ export const LIMITS = Object.freeze({
   blockAhead: 368 * DAY,
   radiusKm: 25,
   radiusMaxKm: 50,
+  mapSideKm: 250,
+  matchesCounted: 100,
+  savedItems: 1000,
+  alerts: 20,
+  // A lender's items that follow each other this closely share one notice.
+  alertsFoldWithin: 10 * MINUTE,
   pageSize: 20,
   pageSizeMax: 50,
   searchText: 100,

@@ -48,6 +48,14 @@ const TABLE = {
     409,
     `You have ${LIMITS.memberItems} items, which is the most that a member can have. Delete one first.`,
   ],
+  too_many_saved: [
+    409,
+    `You have saved ${LIMITS.savedItems} items, which is the limit. Remove one first.`,
+  ],
+  too_many_alerts: [
+    409,
+    `You have ${LIMITS.alerts} alerts, which is the limit. Delete one first.`,
+  ],
   item_has_bookings: [
     409,
     'This item has bookings under way. Pause it instead, or delete it once they have ended.',

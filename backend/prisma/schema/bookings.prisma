@@ -116,6 +116,7 @@ model Notice {
   actorId   String?  @map("actor_id") @db.Uuid
   bookingId String?  @map("booking_id") @db.Uuid
   claimId   String?  @map("claim_id") @db.Uuid
+  itemId    String?  @map("item_id") @db.Uuid
   queue     String?
   seen      Boolean  @default(false)
   createdAt DateTime @map("created_at") @db.Timestamptz(6)

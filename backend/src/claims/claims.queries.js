@@ -38,10 +38,6 @@ export const findQueue = (database, state, query, present) =>
 export const findClaim = (database, id) =>
   database.client.claim.findUnique({ where: { id }, include });
 
-export const findPresentWorth = async (database, itemId) =>
-  (await database.first('SELECT worth FROM items WHERE id = $1', [itemId]))
-    .worth;
-
 const ROWS = `SELECT ${columns('claims', Prisma.ClaimScalarFieldEnum)} FROM claims`;
 
 export const findClaimRow = (tx, id) => tx.first(`${ROWS} WHERE id = $1`, [id]);

@@ -13,18 +13,14 @@ import { TransitionsService } from '../bookings/transitions.service.js';
 import { Clock } from '../common/clock.js';
 import { found, refuseIf } from '../common/refusal.js';
 import { Database } from '../database/database.js';
+import { findItemRow } from '../items/items.queries.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { attachPhotos } from '../media/attach-photos.js';
 import { PhotoLinksService } from '../media/photo-links.service.js';
 import { NoticesService } from '../notifications/notices.service.js';
 import { forParties } from './claim-notices.js';
 import { presentClaim } from './claim.presenter.js';
-import {
-  findClaim,
-  findClaimsBy,
-  findPresentWorth,
-  insertClaim,
-} from './claims.queries.js';
+import { findClaim, findClaimsBy, insertClaim } from './claims.queries.js';
 
 /** Filing and reading claims. `ClaimDeskService` is the agents' side. */
 @Injectable()
@@ -109,7 +105,7 @@ export class ClaimsService {
       worth: party ? null : booking.worth,
       presentWorth: party
         ? null
-        : await findPresentWorth(database, booking.itemId),
+        : (await findItemRow(database, booking.itemId)).worth,
     };
   }
 }

@@ -54,6 +54,7 @@ export async function demo() {
   const dataDir = await mkdtemp(join(tmpdir(), 'nearlend-demo-'));
   const prepare = async (app) => {
     const signIns = await fillDemo(app);
+    settings.sampleSignIns = signIns;
     console.log('This is sample data, and nothing is kept. Sign in as:');
     for (const { email, password } of signIns)
       console.log(`  ${email.padEnd(22)} ${password}`);

@@ -98,6 +98,7 @@ export class Settings {
     this.mapAttribution = optional('MAP_ATTRIBUTION') ?? null;
     this.vocabularyFile = optional('VOCABULARY_FILE');
     this.demo = false;
+    this.sampleSignIns = [];
 
     const usesS3 = Object.keys(KINDS).some(
       (name) => name.startsWith('S3_') && optional(name),

@@ -13,20 +13,22 @@ import {
   isNotBackSql,
   isTakenSql,
 } from '../availability/availability.queries.js';
+import { isSavedSql } from '../items/items.queries.js';
 import { GRADES } from '../search/ranking.js';
 
 const NIL_ID = '00000000-0000-0000-0000-000000000000';
 const START = { distance: 0, id: NIL_ID };
 
-function statement(write) {
+export function statement(write) {
   const values = [];
   const value = (given, type) => `(SELECT $${values.push(given)}::${type})`;
   return { text: write(value), values };
 }
 
-const all = (conditions) => conditions.filter(Boolean).join(' AND ') || 'true';
+export const all = (conditions) =>
+  conditions.filter(Boolean).join(' AND ') || 'true';
 
-const kindFilters = ({ category, maxPrice, priceUnit }, value) => [
+export const kindFilters = ({ category, maxPrice, priceUnit }, value) => [
   category && `category = ${value(category, 'text')}`,
   maxPrice && `price <= ${value(maxPrice, 'int')}`,
   priceUnit && `price_unit = ${value(priceUnit, 'text')}`,
@@ -43,14 +45,14 @@ function isFree({ start, end, now, weekdaysByZone }, value) {
 }
 
 // OFFSET 0 keeps each of these a lookup for one item, made only until the page is full.
-const itemFilters = (search, value) => [
+export const itemFilters = (search, value) => [
   search.start && isFree(search, value),
   search.notOwnedBy &&
     `NOT EXISTS (SELECT FROM items WHERE id = entry.item_id AND owner_id = ${value(search.notOwnedBy, 'uuid')} OFFSET 0)`,
 ];
 
 /** An entry's grade, or null if it is no match. Unless `graded`, every full match has the same. */
-function gradeOf({ ranking, graded, floor }, value) {
+export function gradeOf({ ranking, graded, floor }, value) {
   const meets = (text) => `words @@ ${value(text, 'tsquery')}`;
   const pointsFor = (tests) =>
     tests
@@ -69,13 +71,17 @@ function gradeOf({ ranking, graded, floor }, value) {
   return `CASE ${bands.join(' ')} END`;
 }
 
-const withCards = (page) => `
+const withCards = ({ viewerId }, value, page) => `
   SELECT grade, distance, card.* FROM (${page}) page, LATERAL (
     SELECT id, owner_id AS "ownerId", title, category, price, price_unit AS "priceUnit",
            cover_photo_id AS "coverPhotoId", cover_placeholder AS "coverPlaceholder",
-           rating_sum AS "ratingSum", rating_count AS "ratingCount"
+           rating_sum AS "ratingSum", rating_count AS "ratingCount",
+           ${viewerId ? isSavedSql('items.id', value(viewerId, 'uuid')) : false} AS saved
     FROM items WHERE id = page.item_id OFFSET 0) card
   ORDER BY grade DESC, distance, id`;
+
+export const cubeAround = ({ origin, reach }) =>
+  `(${origin.map((at) => at - reach)}),(${origin.map((at) => at + reach)})`;
 
 /**
  * Walks outward over occupied grid squares. Given `entriesToTest`, it filters and stops after
@@ -85,10 +91,7 @@ export const walkOutward = (search, entriesToTest) =>
   statement((value) => {
     const { origin, reach, after = START, count, words } = search;
     const centre = value(`(${origin})`, 'cube');
-    const bounds = value(
-      `(${origin.map((at) => at - reach)}),(${origin.map((at) => at + reach)})`,
-      'cube',
-    );
+    const bounds = value(cubeAround(search), 'cube');
     const from = value(after.distance, 'float8');
     const wanted = value(count, 'int');
     const grade = words ? value(words.top, 'int') : 0;
@@ -101,7 +104,10 @@ export const walkOutward = (search, entriesToTest) =>
     // Ordering by distance alone needs no sort, so the walk stops as soon as it has enough.
     // The ties that come with it are then put in order of id. The innermost LIMIT is never
     // reached: it makes the planner favour the index, which starts at once, over a sort.
-    return withCards(`
+    return withCards(
+      search,
+      value,
+      `
       SELECT ${grade} AS grade, * FROM (
         SELECT distance, item_id FROM (
           SELECT distance, inside.* FROM (
@@ -119,10 +125,11 @@ export const walkOutward = (search, entriesToTest) =>
         WHERE ${all(filters)}
         ORDER BY distance FETCH FIRST ${wanted} ROWS WITH TIES
       ) nearest
-      ORDER BY distance, item_id LIMIT ${wanted}`);
+      ORDER BY distance, item_id LIMIT ${wanted}`,
+    );
   });
 
-function matchingWords(search, value) {
+export function matchingWords(search, value) {
   const { words, category, regions } = search;
   // An item's category is among its keys, so the word index can narrow by it too.
   const queries = regions.map(
@@ -132,20 +139,20 @@ function matchingWords(search, value) {
   );
   // The other filters stay outside, or the planner might use their index and not the words'.
   return `
-    SELECT item_id, x, y, z, ${gradeOf(words, value)} AS grade
+    SELECT item_id, x, y, z, price, price_unit, ${gradeOf(words, value)} AS grade
     FROM unnest(${value(queries, 'tsquery[]')}) AS probe(query), LATERAL (
       SELECT item_id, x, y, z, category, price, price_unit, words FROM feed_entries
       WHERE regional_words(region, words) @@ query OFFSET 0
     ) found WHERE ${all(kindFilters(search, value))}`;
 }
 
-function matchingKind(search, value) {
+export function matchingKind(search, value) {
   const { category, regions, words } = search;
   const categories = category ? [category] : Object.values(Category);
   return `
-    SELECT item_id, x, y, z, ${words ? gradeOf(words, value) : 0} AS grade
+    SELECT item_id, x, y, z, price, price_unit, ${words ? gradeOf(words, value) : 0} AS grade
     FROM unnest(${value(regions, 'int[]')}) AS area(id), unnest(${value(categories, 'text[]')}) AS kind(name), LATERAL (
-      SELECT item_id, x, y, z ${words ? ', words' : ''} FROM feed_entries
+      SELECT item_id, x, y, z, price, price_unit ${words ? ', words' : ''} FROM feed_entries
       WHERE region = area.id AND category = kind.name
         AND ${all(kindFilters({ ...search, category: null }, value))}
       ORDER BY price LIMIT (SELECT 100000000)
@@ -157,7 +164,10 @@ function gathered(matching, search, value) {
   const top = value(words?.top ?? 0, 'int');
   const late = itemFilters(search, value).filter(Boolean);
   const wanted = `LIMIT ${value(count, 'int')}`;
-  return withCards(`
+  return withCards(
+    search,
+    value,
+    `
     SELECT * FROM (
       SELECT * FROM (
         SELECT grade, cube(ARRAY[x, y, z]) <-> ${value(`(${origin})`, 'cube')} AS distance, item_id
@@ -169,7 +179,8 @@ function gathered(matching, search, value) {
       ORDER BY grade DESC, distance, item_id ${late.length > 0 ? 'OFFSET 0' : wanted}
     ) entry
     WHERE ${all(late)}
-    ORDER BY grade DESC, distance, item_id ${wanted}`);
+    ORDER BY grade DESC, distance, item_id ${wanted}`,
+  );
 }
 
 /** Gathers every match in the regions around and sorts them. With words, it keeps the grades from `floor` to `top`. */
@@ -190,10 +201,3 @@ export const gatherIfFew = (search, most) =>
       WHERE are_many OR id IS NOT NULL
       ORDER BY grade DESC, distance, id`,
   );
-
-// Ids are random, so the first of them are a fair sample, and the index has them in order.
-export const sampleListedPins = (database) =>
-  database.all(`
-    SELECT lat, lng FROM items
-    WHERE id = ANY (ARRAY(SELECT item_id FROM feed_entries ORDER BY item_id LIMIT 100))
-    ORDER BY id`);

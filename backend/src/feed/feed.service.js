@@ -1,25 +1,21 @@
-import { chordToKm } from '@nearlend/rules/geography';
 import { LIMITS } from '@nearlend/rules/limits';
-import { END_BEFORE_START } from '@nearlend/rules/periods';
 import { Match, SearchOrder } from '@nearlend/rules/search';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { findWeekdaysByZone } from '../availability/availability.queries.js';
 import { Clock } from '../common/clock.js';
 import { invalidFields } from '../common/refusal.js';
 import { Database } from '../database/database.js';
 import { pageOf } from '../database/paging.js';
 import { requireTogether } from '../http/field-pairs.js';
-import { presentCard } from '../items/item.presenter.js';
 import { GRADES } from '../search/ranking.js';
 import { Vocabulary } from '../search/vocabulary.js';
+import { presentNearby } from './card.presenter.js';
 import { areaOf, findMatches, findNearest } from './find-nearest.js';
+import { filtersOf } from './search-filters.js';
 
 function checkQuery(query) {
   requireTogether(query, 'lat', 'lng');
-  requireTogether(query, 'start', 'end');
   if (query.lat === undefined && !query.cursor)
     throw invalidFields({ lat: 'Give lat and lng: where to look.' });
-  if (query.end <= query.start) throw invalidFields({ end: END_BEFORE_START });
 }
 
 @Injectable()
@@ -44,35 +40,18 @@ export class FeedService {
     ];
     await this.beforeLooking?.({ lat, lng });
 
-    const { origin, reach } = areaOf({ lat, lng, radius });
     const search = {
-      origin,
-      reach,
+      ...(await filtersOf(this.database, query, this.clock.now())),
+      ...areaOf({ lat, lng, radius }),
       after: cursor && { grade, distance, id },
       count: limit + 1,
-      now: this.clock.now(),
-      text,
       graded: query.sort === SearchOrder.BEST,
-      category: query.category,
-      maxPrice: query.maxPrice,
-      priceUnit: query.priceUnit,
-      start: query.start,
-      end: query.end,
-      weekdaysByZone:
-        query.start && (await findWeekdaysByZone(this.database, query)),
+      viewerId: member.id,
     };
-    const { rows, reading = null } = text
-      ? await findMatches(
-          this.database,
-          this.vocabulary,
-          search,
-          earlierReading,
-        )
-      : { rows: await findNearest(this.database, search) };
+    const { rows, reading = null } = await this.#find(search, earlierReading);
 
     const present = (row) => {
-      const card = presentCard(row, member.id);
-      card.distanceKm = Math.round(chordToKm(row.distance) * 1000) / 1000;
+      const card = presentNearby(row, member.id);
       card.match =
         text && row.grade < GRADES.lowestFull ? Match.PARTIAL : Match.FULL;
       return card;
@@ -88,5 +67,21 @@ export class FeedService {
     const page = pageOf(rows, query, cursorOf, present);
     page.correctedQuery = (rows.length > 0 && reading?.corrected) || null;
     return page;
+  }
+
+  async countMatches(query) {
+    const most = LIMITS.matchesCounted;
+    const { rows } = await this.#find({
+      ...(await filtersOf(this.database, query, this.clock.now())),
+      ...areaOf(query),
+      count: most + 1,
+    });
+    return { count: Math.min(rows.length, most), hasMore: rows.length > most };
+  }
+
+  async #find(search, earlierReading) {
+    return search.text
+      ? findMatches(this.database, this.vocabulary, search, earlierReading)
+      : { rows: await findNearest(this.database, search) };
   }
 }

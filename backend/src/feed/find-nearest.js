@@ -9,11 +9,12 @@ import { gatherIfFew, gatherMatches, walkOutward } from './feed.queries.js';
 const FEW_OF_A_KIND = 600;
 const FIRST_LOOK = 1000;
 // An entry costs about this much more to reach by walking than by gathering.
-const WALKING_COST = 4;
+export const WALKING_COST = 4;
 // Gathering this many more entries costs less than a second statement would.
 const STATEMENT_COST = 100;
 
-const rowsOf = (database, { text, values }) => database.all(text, values);
+export const rowsOf = (database, { text, values }) =>
+  database.all(text, values);
 
 const isPriced = ({ maxPrice, priceUnit }) => maxPrice || priceUnit;
 const wereFew = (rows) => rows[0]?.id !== null;

@@ -1,6 +1,8 @@
-import { Controller, Dependencies, Get } from '@nestjs/common';
+import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
-import { MapStartAnswer } from './dto/feed-answer.dto.js';
+import { CheckedQuery } from '../http/route-decorators.js';
+import { MapAnswer, MapStartAnswer } from './dto/feed-answer.dto.js';
+import { MapQuery } from './dto/feed.dto.js';
 import { MapService } from './map.service.js';
 
 @Controller('api')
@@ -8,6 +10,16 @@ import { MapService } from './map.service.js';
 export class MapController {
   constructor(map) {
     this.map = map;
+  }
+
+  @Get('map')
+  @ApiOperation({
+    summary: 'The full matches within a box, as pins and clusters',
+  })
+  @ApiOkResponse({ type: MapAnswer })
+  @Bind(CheckedQuery(MapQuery))
+  pins(query) {
+    return this.map.pins(query);
   }
 
   @Get('map-start')

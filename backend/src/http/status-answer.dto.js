@@ -1,5 +1,6 @@
 import {
   answerOf,
+  arrayOf,
   boolean,
   choiceOf,
   currency,
@@ -20,5 +21,12 @@ export const InstallationAnswer = answerOf(
     mapTileUrl: orNull(string, 'A template with `{z}`, `{x}` and `{y}`'),
     mapAttribution: orNull(string, 'The credit to show with those tiles'),
     demo: described(boolean, 'Whether this is the demo, with its sample data'),
+    sampleSignIns: arrayOf(
+      answerOf(
+        'SampleSignIn',
+        'An account of the demo. No other server has any',
+        { name: string, email: string, password: string },
+      ),
+    ),
   },
 );

@@ -34,7 +34,8 @@ export class StatusController {
   @ApiOperation({ summary: 'The currency and map tiles of this installation' })
   @ApiOkResponse({ type: InstallationAnswer })
   installation() {
-    const { currency, mapTileUrl, mapAttribution, demo } = this.settings;
-    return { currency, mapTileUrl, mapAttribution, demo };
+    const { currency, mapTileUrl, mapAttribution, demo, sampleSignIns } =
+      this.settings;
+    return { currency, mapTileUrl, mapAttribution, demo, sampleSignIns };
   }
 }

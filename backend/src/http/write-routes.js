@@ -9,5 +9,6 @@ const honouringKeys = (route) => (path) =>
   );
 
 export const Post = honouringKeys(nest.Post);
+export const Put = honouringKeys(nest.Put);
 export const Patch = honouringKeys(nest.Patch);
 export const Delete = honouringKeys(nest.Delete);

@@ -16,6 +16,7 @@ export const presentCard = (item, viewerId) => ({
   ratingAvg: averageRating(item),
   ratingCount: item.ratingCount,
   mine: item.ownerId === viewerId,
+  saved: item.saved,
 });
 
 const presentPhoto = (photo) => ({

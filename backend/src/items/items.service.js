@@ -25,7 +25,7 @@ export class ItemsService {
   }
 
   async read(member, id) {
-    const item = await findItem(this.database, id, this.clock.now());
+    const item = await findItem(this.database, id, this.clock.now(), member.id);
     return presentItem(notDeleted(item), member.id);
   }
 
@@ -35,7 +35,12 @@ export class ItemsService {
   }
 
   async listOfLender(member, ownerId, query) {
-    const rows = await findActiveItems(this.database, ownerId, query);
+    const rows = await findActiveItems(
+      this.database,
+      ownerId,
+      query,
+      member.id,
+    );
     return pageOf(rows, query, byCreation, (item) => ({
       ...presentCard(item, member.id),
       ...publicPoint(item),

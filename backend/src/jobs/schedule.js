@@ -1,6 +1,8 @@
 import { HOUR, MINUTE } from '@nearlend/rules/time';
 import { OneTimeCodesService } from '../accounts/one-time-codes.service.js';
 import { SessionsService } from '../accounts/sessions.service.js';
+import { AlertsService } from '../alerts/alerts.service.js';
+import { MatchingService } from '../alerts/matching.service.js';
 import { DeadlinesService } from '../bookings/deadlines.service.js';
 import { SettlementService } from '../bookings/settlement.service.js';
 import { EscalationsService } from '../claims/escalations.service.js';
@@ -24,6 +26,7 @@ const WITH_EXPIRING_ROWS = [
  * server changes nothing. `get` gives a service, and `signal` aborts at shutdown.
  *
  * - `every` is the time between runs. Without it, a job runs at each tick.
+ * - `prompt` runs it at each of the shorter ticks too, since somebody may be waiting.
  * - `firstAfter` puts off the first run.
  * - `wakes` names a job that this one leaves work for, when its run gives true.
  */
@@ -39,6 +42,16 @@ export const jobsOf = (get, signal) => [
     wakes: 'deadlines',
   },
   { name: 'escalation', run: () => get(EscalationsService).escalateDue() },
+  {
+    name: 'alerts',
+    prompt: true,
+    run: () => get(MatchingService).announceFresh(signal),
+  },
+  {
+    name: 'outdated alerts',
+    every: HOUR,
+    run: () => get(AlertsService).catchUp(signal),
+  },
   {
     name: 'unused photos',
     every: HOUR,

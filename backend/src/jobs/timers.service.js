@@ -7,6 +7,7 @@ import { LOG } from '../common/log.js';
 import { jobsOf } from './schedule.js';
 
 const TICK_MS = 15_000;
+const SHORT_TICK_MS = 2000;
 
 /** Runs each job in a lane of its own, so that one which hangs or fails holds up no other. */
 @Injectable()
@@ -33,6 +34,11 @@ export class TimersService {
   @Interval('timers', TICK_MS)
   tick() {
     for (const job of this.jobs) this.#queue(job);
+  }
+
+  @Interval('prompt timers', SHORT_TICK_MS)
+  shortTick() {
+    for (const job of this.jobs) if (job.prompt) this.#queue(job);
   }
 
   /** Resolves once a full round, started after this call, has finished, with all that it woke. */

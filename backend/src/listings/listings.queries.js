@@ -25,6 +25,10 @@ export const findShelf = (tx, ownerId, id) =>
 
 export const insertItem = (tx, item) => insertLater(tx, 'items', [item]);
 
+/** Leaves it for the alerts, which a publish does not wait for. */
+export const markFresh = (tx, { id, createdAt }) =>
+  insertLater(tx, 'fresh_items', [{ itemId: id, createdAt }]);
+
 export const updateItem = (tx, { id, ...fields }) =>
   updateLater(tx, 'items', id, fields);
 

@@ -23,6 +23,7 @@ import {
   insertLists,
   lockItem,
   lockItems,
+  markFresh,
   replaceLists,
   updateItem,
   updateStatuses,
@@ -71,6 +72,7 @@ export class ListingsService {
       insertItem(tx, item);
       insertLists(tx, id, lists);
       this.index.add(tx, [item]);
+      markFresh(tx, item);
     });
   }
 
@@ -130,7 +132,7 @@ export class ListingsService {
 
   async #write(member, id, change) {
     await this.database.transaction(change);
-    const item = await findItem(this.database, id, this.clock.now());
+    const item = await findItem(this.database, id, this.clock.now(), member.id);
     return presentItem(item, member.id);
   }
 

@@ -13,6 +13,8 @@ const WORDING = {
     `Escalated: the claim about ${item} has no answer yet.`,
   payment_stuck: ({ item, kind }) =>
     `A payment (${kind}) for ${item} is stuck: the provider keeps failing.`,
+  alert_matched: ({ item, more }) =>
+    `New nearby for your alert: ${item}${more > 0 ? `, and ${more} more from the same lender` : ''}.`,
   payouts_set_up: () => 'Payouts are set up, in test mode.',
 };
 
@@ -32,6 +34,7 @@ export const presentNotice = (notice) => ({
   body: notice.body ?? wordsFor(notice),
   bookingId: notice.bookingId,
   claimId: notice.claimId,
+  itemId: notice.itemId,
   queue: notice.queue,
   seen: notice.seen,
   createdAt: notice.createdAt,

@@ -33,6 +33,7 @@ export class NoticesService {
       details: {},
       bookingId: null,
       claimId: null,
+      itemId: null,
       queue: null,
       seen: false,
       createdAt: this.clock.now(),

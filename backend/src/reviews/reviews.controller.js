@@ -32,6 +32,16 @@ export class ReviewsController {
     return this.reviews.post(member, reviewId, id, body);
   }
 
+  @Get('users/:id/reviews')
+  @ApiOperation({
+    summary: 'Reviews of a member, as lender or borrower, newest first',
+  })
+  @ApiOkResponse({ type: ReviewPageAnswer })
+  @Bind(PathId(), CheckedQuery(PageQuery))
+  listOfMember({ id }, query) {
+    return this.reviews.listOfMember(id, query);
+  }
+
   @Get('items/:id/reviews')
   @ApiOperation({ summary: 'An item’s reviews, newest first' })
   @ApiOkResponse({ type: ReviewPageAnswer })

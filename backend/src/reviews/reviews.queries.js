@@ -5,10 +5,15 @@ import { userSql } from '../users/users.queries.js';
 
 const REVIEWS = `
   SELECT ${columns('reviews', Prisma.ReviewScalarFieldEnum)}, ${userSql('author_id')} AS author FROM reviews`;
-const OF_ITEM = `${REVIEWS} WHERE item_id = (SELECT $4::uuid) AND ${pageSql('created_at', 'id')}`;
 
-export const findReviews = (database, itemId, query) =>
-  database.all(OF_ITEM, [...pageValues(query), itemId]);
+const newestBy = (column) => {
+  const text = `${REVIEWS} WHERE ${column} = (SELECT $4::uuid) AND ${pageSql('created_at', 'id')}`;
+  return (database, id, query) =>
+    database.all(text, [...pageValues(query), id]);
+};
+
+export const findItemReviews = newestBy('item_id');
+export const findMemberReviews = newestBy('target_user_id');
 
 export const findReviewBy = (tx, bookingId, authorId) =>
   tx.first(`${REVIEWS} WHERE booking_id = $1 AND author_id = $2`, [

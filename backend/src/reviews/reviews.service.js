@@ -7,10 +7,15 @@ import { BookingsService } from '../bookings/bookings.service.js';
 import { refuseIf } from '../common/refusal.js';
 import { Database } from '../database/database.js';
 import { byCreation, pageOf } from '../database/paging.js';
-import { findItemStatus } from '../items/items.queries.js';
+import { findItemRow } from '../items/items.queries.js';
 import { notDeleted } from '../items/items.service.js';
 import { presentUser } from '../users/user.presenter.js';
-import { findReviewBy, findReviews, insertReview } from './reviews.queries.js';
+import {
+  findItemReviews,
+  findMemberReviews,
+  findReviewBy,
+  insertReview,
+} from './reviews.queries.js';
 
 const presentReview = (review) => ({
   ...pick(review, [
@@ -60,10 +65,15 @@ export class ReviewsService {
     );
   }
 
+  async listOfMember(userId, query) {
+    const rows = await findMemberReviews(this.database, userId, query);
+    return pageOf(rows, query, byCreation, presentReview);
+  }
+
   async listOfItem(itemId, query) {
-    notDeleted(await findItemStatus(this.database, itemId));
+    notDeleted(await findItemRow(this.database, itemId));
     return pageOf(
-      await findReviews(this.database, itemId, query),
+      await findItemReviews(this.database, itemId, query),
       query,
       byCreation,
       presentReview,

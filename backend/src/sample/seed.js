@@ -8,7 +8,7 @@ import sample from 'lodash/sample.js';
 import sortedIndex from 'lodash/sortedIndex.js';
 import { OperatorError } from '../common/operator-error.js';
 import { insertPhotos } from '../media/media.queries.js';
-import { WordCounts } from '../search/known-words.js';
+import { IndexCounts } from '../search/index-counts.js';
 import { loadVocabulary } from '../search/vocabulary.js';
 import { drawThings } from './pictures.js';
 import {
@@ -18,6 +18,7 @@ import {
   scatter,
 } from './sample-items.js';
 import { insertSampleLenders } from './sample-members.js';
+import { THINGS } from './things.js';
 
 const BATCH = 5000;
 const ITEMS_PER_LENDER = 50;
@@ -94,13 +95,13 @@ export async function seed(database, store, { count, now, onProgress }) {
         createdAt: now,
       });
     }
-    const things = await drawThings(store, () => lenderIds[0], now);
+    const things = await drawThings(store, THINGS, () => lenderIds[0], now);
     insertPhotos(
       tx,
       things.map(({ photo }) => photo),
     );
 
-    const [vocabulary, counts] = [loadVocabulary(), new WordCounts()];
+    const [vocabulary, counts] = [loadVocabulary(), new IndexCounts()];
     await withoutSearchIndexes(tx, async () => {
       for (let done = 0; done < count; done += BATCH) {
         const items = Array.from(

@@ -3,8 +3,8 @@ import { ItemStatus } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { LOG } from '../common/log.js';
 import { Database } from '../database/database.js';
+import { IndexCounts } from './index-counts.js';
 import { entryOf } from './index-entries.js';
-import { WordCounts } from './known-words.js';
 import {
   deleteEntries,
   insertEntries,
@@ -38,7 +38,7 @@ export class SearchIndexService {
     const entries = items
       .filter(({ status }) => status === ItemStatus.ACTIVE)
       .map((item) => entryOf(item, this.vocabulary));
-    const counts = new WordCounts();
+    const counts = new IndexCounts();
     counts.add(removed, -1);
     counts.add(entries, 1);
     insertEntries(tx, entries);

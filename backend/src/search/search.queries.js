@@ -33,7 +33,7 @@ export function insertEntries(tx, entries) {
 
 export const deleteEntries = (tx, itemIds) =>
   tx.all(
-    'DELETE FROM feed_entries WHERE item_id = ANY ($1) RETURNING region, tsvector_to_array(words) AS keys',
+    'DELETE FROM feed_entries WHERE item_id = ANY ($1) RETURNING x, y, z, category, price, price_unit AS unit, region, tsvector_to_array(words) AS keys',
     [itemIds],
   );
 
@@ -73,6 +73,21 @@ export function changeWordCounts(tx, changes) {
     values: [fallen.map(({ word }) => word)],
   });
 }
+
+const COUNT_CELLS = `
+  INSERT INTO map_cells AS known
+  SELECT size, kind, cell[1], cell[2], by[1], by[2], by[3], by[4], by[5]
+  FROM json_to_recordset($1) AS change(size int, kind text, cell int[], by bigint[])
+  ORDER BY 1, 2, 3, 4
+  ON CONFLICT (size, category, cell_row, cell_column) DO UPDATE SET ${['count', 'north_sum', 'east_sum', 'price_sum', 'unit_sum'].map((sum) => `${sum} = known.${sum} + excluded.${sum}`)}`;
+
+export const changeCellCounts = (tx, changes) =>
+  changes.length > 0 &&
+  tx.later({
+    table: 'map_cells',
+    text: COUNT_CELLS,
+    values: [JSON.stringify(changes)],
+  });
 
 const COLUMNS = `word, stem, ${PLACES.map(({ column }) => column)}`;
 const LOOK_UP = `

@@ -1,19 +1,19 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
-import { CheckedBody, Member } from '../http/route-decorators.js';
+import { CheckedBody, Member, PathId } from '../http/route-decorators.js';
 import { Patch } from '../http/write-routes.js';
-import { ProfileAnswer } from './dto/user-answer.dto.js';
+import { MemberAnswer, ProfileAnswer } from './dto/user-answer.dto.js';
 import { ProfileDto } from './dto/user.dto.js';
 import { UsersService } from './users.service.js';
 
-@Controller('api/me')
+@Controller('api')
 @Dependencies(UsersService)
 export class UsersController {
   constructor(users) {
     this.users = users;
   }
 
-  @Get()
+  @Get('me')
   @ApiOperation({ summary: 'The signed-in user' })
   @ApiOkResponse({ type: ProfileAnswer })
   @Bind(Member())
@@ -21,7 +21,15 @@ export class UsersController {
     return this.users.read(member);
   }
 
-  @Patch()
+  @Get('users/:id')
+  @ApiOperation({ summary: 'A member, as others see them' })
+  @ApiOkResponse({ type: MemberAnswer })
+  @Bind(PathId())
+  readOther({ id }) {
+    return this.users.readOther(id);
+  }
+
+  @Patch('me')
   @ApiOperation({
     summary: 'Change the name, photo, home area or away periods',
   })

@@ -1,11 +1,11 @@
 import { mergePeriods, reachProblems } from '@nearlend/rules/periods';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
-import { rejectFields } from '../common/refusal.js';
+import { found, rejectFields } from '../common/refusal.js';
 import { Database } from '../database/database.js';
 import { requireTogether } from '../http/field-pairs.js';
 import { attachPhotos } from '../media/attach-photos.js';
-import { presentOwnUser } from './user.presenter.js';
+import { presentOwnUser, presentUser } from './user.presenter.js';
 import { findUser, updateUser } from './users.queries.js';
 
 @Injectable()
@@ -18,6 +18,10 @@ export class UsersService {
 
   async read({ id }) {
     return presentOwnUser(await findUser(this.database, id));
+  }
+
+  async readOther(id) {
+    return presentUser(found(await findUser(this.database, id)));
   }
 
   edit({ id }, { photoUrl, awayPeriods, ...changes }) {

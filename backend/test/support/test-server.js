@@ -51,7 +51,8 @@ export async function startServer(env = {}, swaps = {}) {
   });
   afterFile(() => close().then(() => database.close()));
   // A tick by the real clock would land in the middle of some test. Tests call `runTimers`.
-  app.get(SchedulerRegistry).deleteInterval('timers');
+  const timers = app.get(SchedulerRegistry);
+  for (const name of timers.getIntervals()) timers.deleteInterval(name);
 
   const server = {
     app,

@@ -60,21 +60,40 @@ const reading = nullable(
   }),
 );
 
+const DATES = { start: instant, end: instant };
+
+/** Those that an alert can have too. */
+export const LASTING_FILTERS = {
+  category,
+  q: searchText,
+  maxPrice: price,
+  priceUnit,
+};
+const FILTERS = { ...LASTING_FILTERS, ...DATES };
+
+export const AREA = { lat: latitude, lng: longitude, radius: optional(radius) };
+export const BOX = {
+  south: latitude,
+  west: longitude,
+  north: latitude,
+  east: longitude,
+};
+
 export class FeedQuery extends queryDtoOf({
-  ...allOptional({
-    lat: latitude,
-    lng: longitude,
-    radius,
-    category,
-    q: searchText,
-    sort: searchOrder,
-    maxPrice: price,
-    priceUnit,
-    start: instant,
-    end: instant,
-  }),
+  ...allOptional({ ...AREA, ...FILTERS, sort: searchOrder }),
   ...pageFields(latitude, longitude, lastDistance, uuid, grade, reading),
 }) {}
+
+export class MatchCountQuery extends queryDtoOf({
+  ...AREA,
+  ...allOptional(FILTERS),
+}) {}
+
+export class MapQuery extends queryDtoOf({ ...BOX, ...allOptional(FILTERS) }) {}
+
+export class SimilarQuery extends queryDtoOf(
+  allOptional({ ...AREA, ...DATES }),
+) {}
 
 export class SuggestionsQuery extends queryDtoOf({
   lat: latitude,

@@ -47,6 +47,7 @@ export const CARD = {
   category,
   ...RATING,
   mine: described(boolean, 'Whether the caller owns it'),
+  saved: described(boolean, 'Whether the caller has saved it'),
 };
 
 const LenderCardAnswer = answerOf(
@@ -56,6 +57,19 @@ const LenderCardAnswer = answerOf(
 );
 
 export const LenderCardPageAnswer = pageAnswerOf(LenderCardAnswer);
+
+export const SavedPageAnswer = pageAnswerOf(
+  answerOf('SavedItem', 'A saved item, even once it is paused or deleted', {
+    ...CARD,
+    status: choiceOf(ItemStatus),
+    savedAt: time,
+  }),
+);
+
+export const SavedAnswer = answerOf('Saved', 'How the item now stands', {
+  id: uuid,
+  saved: boolean,
+});
 
 const HoldAnswer = answerOf('ItemBooking', 'A booking, as its item lists it', {
   id: uuid,

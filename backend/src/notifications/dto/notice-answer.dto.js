@@ -17,6 +17,7 @@ const NoticeAnswer = answerOf('Notice', 'The same over HTTP and the socket', {
   body: described(string, 'Fit to show a person'),
   bookingId: orNull(uuid),
   claimId: orNull(uuid),
+  itemId: orNull(uuid, 'The item that an alert has found'),
   queue: orNull(choiceOf(AgentQueue), 'The agents’ queue that it is about'),
   seen: boolean,
   createdAt: time,

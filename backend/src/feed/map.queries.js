@@ -1,0 +1,100 @@
+/*
+ * Both statements give a view's bins: the `count` of items, the sums of how far `north` and
+ * `east` of its corner they are, and the lowest `offer` of price and unit if all share one point.
+ */
+import { ANY_CATEGORY, MICRODEGREES, UNITS } from '../search/map-cells.js';
+import {
+  all,
+  cubeAround,
+  gradeOf,
+  itemFilters,
+  kindFilters,
+  matchingKind,
+  matchingWords,
+  statement,
+} from './feed.queries.js';
+import { AROUND } from './map-view.js';
+
+/** The first and last column of the view on each side of the antimeridian. */
+function columnRanges({ west, width, size }) {
+  const [first, last, columns] = [
+    west / size,
+    (west + width) / size - 1,
+    AROUND / size,
+  ];
+  return last < columns
+    ? [[first], [last]]
+    : [
+        [first, 0],
+        [columns - 1, last - columns],
+      ];
+}
+
+/** From the counts, which know no filter but the category. */
+export const countCells = (view, category = ANY_CATEGORY) =>
+  statement((value) => {
+    const [size, south, west, height, binHeight, binWidth] = [
+      'size',
+      'south',
+      'west',
+      'height',
+      'binHeight',
+      'binWidth',
+    ].map((name) => value(view[name], 'int'));
+    const [firsts, lasts] = columnRanges(view).map((list) =>
+      value(list, 'int[]'),
+    );
+    return `
+      SELECT sum(count)::int AS count, sum(north)::float8 AS north, sum(east)::float8 AS east,
+        CASE sum(count) WHEN 1 THEN ARRAY[sum(price_sum), sum(unit_sum)]::int[] END AS offer
+      FROM generate_series(${south} / ${size}, (${south} + ${height}) / ${size} - 1) wanted_row,
+        unnest(${firsts}, ${lasts}) AS wanted(first, last), LATERAL (
+          SELECT count, price_sum, unit_sum, north_sum - count::bigint * ${south} AS north,
+            east_sum - count::bigint * (${west} - CASE WHEN cell_column < ${west} / ${size} THEN ${AROUND} ELSE 0 END) AS east
+          FROM map_cells
+          WHERE size = ${size} AND category = ${value(category, 'text')} AND cell_row = wanted_row
+            AND cell_column BETWEEN first AND last AND count > 0 OFFSET 0) cell
+      GROUP BY north / count / ${binHeight}, east / count / ${binWidth}`;
+  });
+
+const inSpotsAround = (search, value) => `
+  SELECT found.*, ${search.words ? gradeOf(search.words, value) : 0} AS grade
+  FROM (SELECT id, point FROM feed_spots WHERE point <@ ${value(cubeAround(search), 'cube')} OFFSET 0) spot, LATERAL (
+    SELECT item_id, point -> 1 AS x, point -> 2 AS y, point -> 3 AS z, price, price_unit ${search.words ? ', words' : ''}
+    FROM feed_entries WHERE spot_id = spot.id AND ${all(kindFilters(search, value))} OFFSET 0) found`;
+
+const inRegionsAround = (search, value) =>
+  (search.words ? matchingWords : matchingKind)(search, value);
+
+/** From the entries that match, which are found `bySpot` or else by region. */
+export const countEntries = (view, search, bySpot) =>
+  statement((value) => {
+    const [south, west, height, width, binHeight, binWidth] = [
+      'south',
+      'west',
+      'height',
+      'width',
+      'binHeight',
+      'binWidth',
+    ].map((name) => value(view[name], 'int'));
+    return `
+      SELECT count(*)::int AS count, sum(north)::float8 AS north, sum(east)::float8 AS east,
+        CASE WHEN min(north) = max(north) AND min(east) = max(east)
+          THEN min(ARRAY[price, array_position('{${UNITS}}', price_unit)]) END AS offer
+      FROM (
+        SELECT * FROM (
+          SELECT item_id, price, price_unit,
+            round((degrees(atan2(z, sqrt(x * x + y * y))) + 90) * ${MICRODEGREES})::int - ${south} AS north,
+            (round((degrees(atan2(y, x)) + 180) * ${MICRODEGREES})::int - ${west} + ${AROUND}) % ${AROUND} AS east
+          FROM (${(bySpot ? inSpotsAround : inRegionsAround)(search, value)}) matches WHERE grade IS NOT NULL OFFSET 0
+        ) placed WHERE north >= 0 AND north < ${height} AND east < ${width} OFFSET 0
+      ) entry WHERE ${all(itemFilters(search, value))}
+      GROUP BY north / ${binHeight}, east / ${binWidth}`;
+  });
+
+// Ids are random, so the first of them are a fair sample, and the index has them in order.
+export const sampleListedPins = (database) =>
+  database.all(`
+    SELECT lat, lng FROM items
+    WHERE id = ANY (ARRAY(SELECT item_id FROM feed_entries ORDER BY item_id LIMIT 100))
+    ORDER BY id`);
