@@ -50,6 +50,11 @@ for (const appearance of ['dark', 'light']) {
       [`/items/${item.id}/edit`]: 'You earn',
       [`/items/${item.id}/request`]: /^Mon$/,
       '/my-items': /^Next booking/,
+      '/map': '1 item here',
+      '/saved': 'Nothing saved yet',
+      '/saved?show=alerts': 'No alerts yet',
+      '/search?q=harp': 'Clear the words',
+      [`/members/${lender.id}`]: 'Cordless drill',
       '/away': /^Mon$/,
       '/earnings': 'By item',
       '/list-several': 'A photo of each thing',
@@ -64,6 +69,23 @@ for (const appearance of ['dark', 'light']) {
       await app.page.goto(path);
       await app.sees(lastToAppear);
       expect.soft(await problemsOn(app), path).toEqual([]);
+    }
+
+    await borrower.post('/api/me/alerts', { ...place, q: 'kayak' });
+    await borrower.call('PUT', `/api/me/saved-items/${item.id}`);
+    const wide = await open(borrower, '/', {
+      appearance,
+      viewport: { width: 1280, height: 800 },
+    });
+    for (const [path, lastToAppear] of Object.entries({
+      '/': 'That is everything',
+      '/saved': 'Cordless drill',
+      '/saved?show=alerts': 'kayak',
+      [`/items/${item.id}`]: /^Mon$/,
+    })) {
+      await wide.page.goto(path);
+      await wide.sees(lastToAppear);
+      expect.soft(await problemsOn(wide), `${path}, wide`).toEqual([]);
     }
 
     const prepare = (page) =>

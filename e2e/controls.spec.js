@@ -89,9 +89,9 @@ test('an open map follows a change of theme', async ({ open, lender }) => {
   });
   await app.tap(/^Location/);
   const landIn = (colour) => app.page.locator(`path[fill="${colour}"]`);
-  await expect(landIn('#161616').first()).toBeAttached();
+  await expect(landIn('#1a211d').first()).toBeAttached();
   await app.page.emulateMedia({ colorScheme: 'light' });
-  await expect(landIn('#ffffff').first()).toBeAttached();
-  await expect(landIn('#161616')).toHaveCount(0);
+  await expect(landIn('#eef2e4').first()).toBeAttached();
+  await expect(landIn('#1a211d')).toHaveCount(0);
   await app.tap('Cancel');
 });

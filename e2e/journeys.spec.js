@@ -35,7 +35,7 @@ test('a new lender lists an item, and a new neighbour 3 km away finds it, also a
   await neighbour.signUp(newEmail(), 'Sample neighbour');
   await neighbour.tap('Continue');
   await expect(neighbour.cards).toContainText(
-    /Cordless drill\$12\.50\/daytools.*(2\.9|3\.0|3\.1) km.*New/,
+    /Cordless drill\$12\.50\/daytools.*(2\.9|3\.0|3\.1) km/,
   );
   await neighbour.cards.click();
   for (const text of [

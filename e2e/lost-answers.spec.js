@@ -120,7 +120,7 @@ test('a review whose answer is lost is posted, and the other party’s rating sh
 }) => {
   const { booking } = await rental({ lender, borrower }, 'completed');
   const profile = await open(lender, '/profile');
-  await profile.sees(/^New$/);
+  await profile.sees(/^–$/);
   await profile.goTo('Bookings');
   await profile.isListening();
   const app = await open(borrower, `/bookings/${booking.id}/review`);

@@ -9,7 +9,7 @@ import {
   firstChoice,
   periodOf,
   withDayTapped,
-} from '../src/screens/RequestFormScreen/rental-period';
+} from '../src/services/rental-period';
 
 const at = (day, hour) => new Date(2027, 0, day, hour);
 const NOW = at(7, 15).getTime();

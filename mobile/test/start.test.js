@@ -1,11 +1,13 @@
 import { launch, newPhone } from './support/relaunch';
+import { CARD } from './support/signed-in-app';
 
 jest.useFakeTimers();
 afterEach(newPhone);
 
 test('a start makes five calls, the feed first and none twice', async () => {
-  await launch();
-  const app = await launch();
+  const routes = { 'GET /items': { items: [{ ...CARD, distanceKm: 1 }] } };
+  await launch(routes);
+  const app = await launch(routes);
   // NetInfo reports the present network to each new listener.
   const { addEventListener } = require('@react-native-community/netinfo');
   await app.settle(() => {

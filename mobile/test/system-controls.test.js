@@ -147,6 +147,7 @@ describe('a screen reader', () => {
     jest.setSystemTime(new Date('2031-03-15T12:00'));
     await startApp();
     await pressText('Sample kayak');
+    await pressText('Every day is free.');
     expect(announce).not.toHaveBeenCalled();
     await press('Next month');
     expect(says(/^April 2031/)).toBe(true);

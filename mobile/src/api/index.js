@@ -14,6 +14,7 @@ export const api = createApi({
     'Chats',
     'Notices',
     'Claims',
+    'Alerts',
   ],
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,

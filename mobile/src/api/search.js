@@ -42,6 +42,21 @@ export const searchCalls = api.injectEndpoints({
         start ? BOOKED_CARDS : 'Cards',
       ],
     }),
+    matchCount: build.query({
+      query: (params) => ({ url: '/match-count', params }),
+      providesTags: ['Cards'],
+    }),
+    mapPins: build.query({
+      query: (params) => ({ url: '/map', params }),
+      providesTags: ['Cards'],
+    }),
+    similarItems: build.query({
+      query: ({ id, ...params }) => ({
+        url: `/items/${encodeURIComponent(id)}/similar`,
+        params,
+      }),
+      providesTags: ['Cards'],
+    }),
     loosenings: build.query({ queryFn: findLoosenings }),
     searchSuggestions: build.query({
       query: (params) => ({ url: '/search-suggestions', params }),

@@ -3,12 +3,14 @@ import { Badge } from 'react-native-paper';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touch } from '../components/ui/Touch';
+import { useRoom } from '../hooks/useRoom';
 import { useTabBarRoom } from '../hooks/useTabBarRoom';
 import { centred, column, raised, stylesHook, TAB_BAR } from '../theme';
 
 export function FloatingTabBar({ state, descriptors, navigation }) {
   const styles = useStyles();
   const { bottom } = useTabBarRoom();
+  const { isWide } = useRoom();
 
   const tab = (route, index) => {
     const { title, icon, activeIcon, count, counted, opensWith } =
@@ -51,8 +53,11 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
   };
 
   return (
-    <View style={[styles.place, { bottom }]}>
-      <View role="tablist" style={styles.bar}>
+    <View style={isWide ? styles.side : [styles.place, { bottom }]}>
+      <View
+        role="tablist"
+        style={[styles.bar, isWide ? styles.down : styles.across]}
+      >
         {state.routes.map(tab)}
       </View>
     </View>
@@ -68,11 +73,23 @@ const useStyles = stylesHook((colors) => ({
   },
   bar: {
     ...raised(colors, 30),
+    boxShadow: `0 8px 20px ${colors.shadow}`,
+  },
+  across: {
     ...column(520),
     height: TAB_BAR.height,
     flexDirection: 'row',
     paddingHorizontal: 6,
-    boxShadow: `0 8px 20px ${colors.shadow}`,
+  },
+  side: {
+    width: TAB_BAR.sideWidth,
+    justifyContent: 'center',
+    paddingLeft: TAB_BAR.margin,
+  },
+  down: {
+    height: 5 * TAB_BAR.height + 12,
+    maxHeight: '100%',
+    paddingVertical: 6,
   },
   tab: { ...centred, flex: 1, gap: 4, borderRadius: 24 },
   badge: {

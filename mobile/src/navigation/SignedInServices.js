@@ -51,6 +51,7 @@ export function SignedInServices() {
       'Claims',
       ...(notice.bookingId ? bookingTags(notice.bookingId) : []),
     );
+    if (notice.itemId) reload('Cards');
     if (!notice.seen) dispatch(notify(notice));
   });
 

@@ -18,6 +18,9 @@ const SLIDES_UP = { animation: 'slide_from_bottom', gestureEnabled: false };
 const PAGES = laterScreens(Stack, {
   Search: { title: 'Search' },
   ItemDetail: { title: 'Item' },
+  ResultsMap: { title: 'Map' },
+  Saved: { title: 'Saved' },
+  Member: { title: 'Member' },
   BookingDetail: { title: 'Booking' },
   Chat: { title: 'Chat' },
   ClaimStatus: { title: 'Claim' },

@@ -4,6 +4,7 @@
  * files share before anything else.
  */
 
+export { WantedNearby } from '../components/listing/WantedNearby';
 export { AreaChooser } from '../components/location/AreaChooser';
 export { HomePicker } from '../components/location/HomePicker';
 export { ConfirmSheet } from '../components/ui/ConfirmSheet';
@@ -19,6 +20,7 @@ export { EditProfileScreen } from '../screens/EditProfileScreen';
 export { InboxScreen } from '../screens/InboxScreen';
 export { ItemDetailScreen } from '../screens/ItemDetailScreen';
 export { ListSeveralScreen } from '../screens/ListSeveralScreen';
+export { MemberScreen } from '../screens/MemberScreen';
 export { MyItemsScreen } from '../screens/MyItemsScreen';
 export { NoticesScreen } from '../screens/NoticesScreen';
 export { PasswordResetScreen } from '../screens/PasswordResetScreen';
@@ -26,7 +28,9 @@ export { PhoneSignInScreen } from '../screens/PhoneSignInScreen';
 export { ProfileScreen } from '../screens/ProfileScreen';
 export { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 export { RequestFormScreen } from '../screens/RequestFormScreen';
+export { ResultsMapScreen } from '../screens/ResultsMapScreen';
 export { ReviewFormScreen } from '../screens/ReviewFormScreen';
+export { SavedScreen } from '../screens/SavedScreen';
 export { SearchScreen } from '../screens/SearchScreen';
 export { EditItemScreen, UploadItemScreen } from '../screens/UploadItemScreen';
 export { WelcomeScreen } from '../screens/WelcomeScreen';

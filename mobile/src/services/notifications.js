@@ -1,6 +1,7 @@
 import { toastShown } from '../store/toast';
 
-export function screenOfNotice({ claimId, bookingId, queue }) {
+export function screenOfNotice({ claimId, bookingId, itemId, queue }) {
+  if (itemId) return ['ItemDetail', { id: itemId }];
   if (queue) return ['AdminConsole', { queue, booking: bookingId }];
   if (claimId) return ['ClaimStatus', { id: claimId }];
   return bookingId ? ['BookingDetail', { id: bookingId }] : undefined;

@@ -4,8 +4,19 @@ import { accountCalls } from '../api/accounts';
 /** What belongs to the device and its server, whoever is signed in. */
 export const deviceSlice = createSlice({
   name: 'device',
-  initialState: { appearance: 'dark', installation: null },
+  initialState: {
+    appearance: 'dark',
+    inMiles: false,
+    twoColumns: false,
+    installation: null,
+  },
   reducers: {
+    unitChosen(state, { payload: inMiles }) {
+      state.inMiles = inMiles;
+    },
+    columnsChosen(state, { payload: twoColumns }) {
+      state.twoColumns = twoColumns;
+    },
     appearanceChosen(state, { payload }) {
       state.appearance = payload;
     },
@@ -19,5 +30,6 @@ export const deviceSlice = createSlice({
     ),
 });
 
-export const { appearanceChosen } = deviceSlice.actions;
+export const { appearanceChosen, unitChosen, columnsChosen } =
+  deviceSlice.actions;
 export const selectInstallation = (state) => state.device.installation;

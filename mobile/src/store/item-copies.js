@@ -8,7 +8,13 @@ import '../api/listings';
 
 /* The cache holds an item many times over: as a card in lists, and whole. */
 
-const CARD_LISTS = ['feed', 'search', 'lenderItems'];
+const CARD_LISTS = [
+  'feed',
+  'search',
+  'lenderItems',
+  'memberItems',
+  'similarItems',
+];
 const HOLDERS = [...CARD_LISTS, 'ownItems', 'foundOwnItems', 'item'];
 
 export const holdsItems = (endpointName) => HOLDERS.includes(endpointName);
@@ -40,7 +46,7 @@ function revisedCard(card, news, origin) {
   const known = { ...card, ...news };
   if (news.lat !== undefined) {
     Object.assign(known, publicPoint(news));
-    if (card.distanceKm !== undefined)
+    if (card.distanceKm !== undefined && origin.lat !== undefined)
       known.distanceKm = Math.round(1000 * distanceKm(origin, known)) / 1000;
   }
   return Object.fromEntries(Object.keys(card).map((key) => [key, known[key]]));
@@ -48,7 +54,7 @@ function revisedCard(card, news, origin) {
 
 function revised({ endpointName, originalArgs, data }, newsById) {
   const cards = holdsCards(endpointName);
-  const belongs = ({ status }) =>
+  const belongs = ({ status = ItemStatus.ACTIVE }) =>
     cards ? status === ItemStatus.ACTIVE : status !== ItemStatus.DELETED;
 
   function revisedEntries(copy) {
@@ -68,7 +74,7 @@ function revised({ endpointName, originalArgs, data }, newsById) {
   return data.items ? revisedPage(data) : { ...data, ...newsById.get(data.id) };
 }
 
-/** Brings every copy into line with `newsById`, where each item has its `status` and any other fields. */
+/** Brings every copy into line with `newsById`, where each item has any of its fields. */
 export const reviseCopies = (newsById) => (dispatch, getState) => {
   for (const holder of selectHolders(getState())) {
     const { endpointName, originalArgs, data } = holder;

@@ -4,7 +4,7 @@ import { isFulfilled, isPending } from '@reduxjs/toolkit';
 import { api } from '../api';
 import { holdsCards, holdsItems, itemsOf, reviseCopies } from './item-copies';
 
-const WRITES = ['changeItem', 'setStatuses', 'deleteItem'];
+const WRITES = ['changeItem', 'saveItem', 'setStatuses', 'deleteItem'];
 
 const tellsOfItems = (endpointName) =>
   holdsItems(endpointName) || WRITES.includes(endpointName);
@@ -20,6 +20,7 @@ const CARD_FACTS = [
   'placeholder',
   'ratingAvg',
   'ratingCount',
+  'saved',
 ];
 
 const factsOf = (card) => ({

@@ -7,6 +7,7 @@ const ANSWERS_KEPT = {
   item: 30,
   reviews: 10,
   ownItems: 1,
+  savedItems: 1,
   earnings: 1,
   bookings: 2,
   booking: 20,

@@ -30,7 +30,9 @@ export const DARK = {
   inverseOnSurface: '#111827',
   inversePrimary: '#4338ca',
   shadow: 'rgba(0, 0, 0, 0.5)',
-  water: '#101a2b',
+  water: '#12304f',
+  land: '#1a211d',
+  mapGrid: 'rgba(255, 255, 255, 0.07)',
 };
 
 export const LIGHT = {
@@ -54,5 +56,7 @@ export const LIGHT = {
   inverseOnSurface: '#ffffff',
   inversePrimary: '#a5b4fc',
   shadow: 'rgba(17, 24, 39, 0.16)',
-  water: '#cfe3f5',
+  water: '#b5d6f2',
+  land: '#eef2e4',
+  mapGrid: 'rgba(17, 24, 39, 0.08)',
 };

@@ -68,8 +68,8 @@ export const formatDays = (days) =>
     .join(' – ');
 
 /** `month` is "yyyy-MM". */
-export const formatMonth = (month) =>
+export const formatMonth = (month, length = 'long') =>
   startOfDay(`${month}-15`).toLocaleDateString(LOCALE, {
-    month: 'long',
+    month: length,
     year: 'numeric',
   });

@@ -22,12 +22,6 @@ export const formatShortMoment = formatter({ ...DAY, ...TIME });
 export const formatPeriod = ({ start, end }) =>
   `${formatShortMoment(start)} – ${formatShortMoment(end)}`;
 
-// Public points are about 250 m apart, so a finer figure would be false precision.
-export function formatDistance(km) {
-  if (km < 0.2) return '< 0.2 km';
-  return `${km < 9.95 ? km.toFixed(1) : Math.round(km)} km`;
-}
-
 export const capitalized = (word) =>
   word[0].toUpperCase() + word.slice(1).replaceAll('_', ' ');
 

@@ -33,7 +33,7 @@ export function phoneWith(rows) {
 }
 
 /** Starts the app with none of its memory, over what the last run stored. Needs fake timers. */
-export async function launch(routes = {}) {
+export async function launch(routes = {}, { signsIn = true } = {}) {
   phone.endApp();
   const { rows = {}, tokens } = saved ?? {};
   clearAway();
@@ -113,6 +113,6 @@ export async function launch(routes = {}) {
     },
   };
   await settle();
-  if (app.has('Password')) await app.signIn();
+  if (signsIn && app.has('Password')) await app.signIn();
   return app;
 }

@@ -3,7 +3,7 @@ import { lenderShare } from '@nearlend/rules/pricing';
 import { Party } from '@nearlend/rules/vocabulary';
 import { useMoney } from '../../hooks/useMoney';
 import { formatPeriod, nameOf } from '../../utils/format';
-import { Thumbnail } from '../ui/Photo';
+import { RowPicture } from '../ui/Photo';
 import { Card, Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { BookingTag } from './BookingTag';
@@ -21,7 +21,7 @@ const amountFor = ({ party, total, subtotal, payment }) =>
 export const BookingSummary = ({ booking, ...card }) => (
   <Card {...card}>
     <Row gap={12}>
-      <Thumbnail path={booking.cardUrl} />
+      <RowPicture path={booking.cardUrl} />
       <Stack gap={2} grow align="flex-start">
         <Text type="strong" numberOfLines={2}>
           {booking.title}

@@ -1,5 +1,6 @@
 import { describeUnits, FEE_PERCENT } from '@nearlend/rules/pricing';
 import { useMoney } from '../../hooks/useMoney';
+import { useIsCramped } from '../../hooks/useRoom';
 import { stylesHook } from '../../theme';
 import { Card, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -8,7 +9,7 @@ export function AmountLine({ label, cents, strong, tone }) {
   const styles = useStyles();
   const type = strong ? 'strong' : 'small';
   return (
-    <Row spread align="flex-start" gap={12}>
+    <Row spread wrap={useIsCramped()} lineGap={0} align="flex-start" gap={12}>
       <Text type={type} quiet={!strong}>
         {label}
       </Text>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Icon } from '../ui/Icon';
 import { InfoRow } from '../ui/InfoRow';
 
-/** Fields that show once the row is tapped, or for as long as they are `needed`. */
+/** What shows once the row is tapped, or for as long as they are `needed`. */
 export function Fold({ startsOpen = false, needed, children, ...row }) {
   const [open, setOpen] = useState(startsOpen);
   if (needed && !open) setOpen(true);

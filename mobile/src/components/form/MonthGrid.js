@@ -8,6 +8,7 @@ import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import { useNow } from '../../hooks/useNow';
+import { useIsCramped } from '../../hooks/useRoom';
 import { centred, stylesHook, TOUCH } from '../../theme';
 import { DAYS_AHEAD, formatMonth } from '../../utils/days';
 import { LOCALE } from '../../utils/format';
@@ -17,7 +18,6 @@ import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
 const MONDAY = 1;
-const WEEKDAYS = EVERY_DAY.map((day) => weekdayName(day).slice(0, 3));
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 
 const dayName = new Intl.DateTimeFormat(LOCALE, {
@@ -31,18 +31,19 @@ const Days = createContext(null);
 
 function MonthHeader({ month, addMonth }) {
   const { first, last } = useContext(Days);
+  const isCramped = useIsCramped();
   const shown = month.toString('yyyy-MM');
   return (
     <View>
-      <Row spread>
+      <Row spread gap={0}>
         <IconButton
           name="Previous month"
           icon="chevron-back"
           disabled={first.startsWith(shown)}
           onPress={() => addMonth(-1)}
         />
-        <Text type="strong" aria-live="polite">
-          {formatMonth(shown)}
+        <Text type={isCramped ? 'caption' : 'strong'} centre aria-live="polite">
+          {formatMonth(shown, isCramped ? 'short' : 'long')}
         </Text>
         <IconButton
           name="Next month"
@@ -52,16 +53,16 @@ function MonthHeader({ month, addMonth }) {
         />
       </Row>
       <Row gap={0} aria-hidden>
-        {WEEKDAYS.map((name) => (
+        {EVERY_DAY.map((day) => (
           <Text
-            key={name}
+            key={day}
             type="caption"
             quiet
             centre
             grow
             maxFontSizeMultiplier={1.3}
           >
-            {name}
+            {weekdayName(day).slice(0, isCramped ? 1 : 3)}
           </Text>
         ))}
       </Row>

@@ -1,6 +1,6 @@
 import { TextInput as NativeInput } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { RADIUS, stylesHook, TEXT_BOX_HEIGHT } from '../../theme';
+import { RADIUS, sizeOfType, stylesHook, TEXT_BOX_HEIGHT } from '../../theme';
 import { Row } from '../ui/Stack';
 
 const ANY_TEXT_SIZE = 0;
@@ -44,6 +44,7 @@ const useStyles = stylesHook((colors) => ({
   outline: { borderWidth: 1, borderRadius: RADIUS.field },
   row: { flexGrow: 1 },
   input: {
+    fontSize: sizeOfType('body').fontSize,
     flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,

@@ -3,18 +3,22 @@ import {
   limitsHandover,
 } from '@nearlend/rules/handover-days';
 import { useState } from 'react';
-import { GUTTER, stylesHook } from '../../theme';
-import { capitalized, formatDistance } from '../../utils/format';
+import { useDistance } from '../../hooks/useDistance';
+import { GUTTER, RADIUS, stylesHook } from '../../theme';
+import { capitalized } from '../../utils/format';
 import { PlaceRow } from '../location/PlaceRow';
 import { Carousel } from '../photos/Carousel';
 import { PhotoViewer } from '../photos/PhotoViewer';
 import { MemberRow } from '../profile/MemberRow';
 import { InfoRow } from '../ui/InfoRow';
 import { Rating } from '../ui/Rating';
+import { Sheet } from '../ui/Sheet';
 import { Card, Row, Stack } from '../ui/Stack';
 import { Heading, Text } from '../ui/Text';
+import { ClaimTerms } from './ClaimTerms';
 
-function Facts({ item }) {
+function Facts({ item, onOwner }) {
+  const [explaining, setExplaining] = useState(false);
   const place = item.exactPin
     ? {
         title: 'Exact spot',
@@ -29,7 +33,7 @@ function Facts({ item }) {
   return (
     <>
       <Card>
-        <MemberRow user={item.owner} />
+        <MemberRow user={item.owner} onPress={onOwner} />
       </Card>
       {Boolean(item.description) && (
         <Card>
@@ -48,6 +52,7 @@ function Facts({ item }) {
           icon="shield-checkmark-outline"
           title="Insured for both of you"
           detail="Damage, missing pieces, no return"
+          onPress={() => setExplaining(true)}
         />
         <InfoRow
           icon="time-outline"
@@ -71,51 +76,92 @@ function Facts({ item }) {
           />
         )}
       </Card>
+      {explaining && (
+        <Sheet
+          title="Insured for both of you"
+          onClose={() => setExplaining(false)}
+        >
+          <ClaimTerms />
+        </Sheet>
+      )}
     </>
   );
 }
 
-/** An item as borrowers see it, on Item detail and in the lender's preview. A bare card draws its top part. */
-export function ItemPresentation({ item, distanceKm, notice, children }) {
+/** An item as borrowers see it, on Item detail and in the lender's preview. A bare card draws its top part. A `panel` goes beside the photos. */
+export function ItemPresentation({
+  item,
+  distanceKm,
+  notice,
+  panel,
+  onOwner,
+  children,
+}) {
   const styles = useStyles();
+  const distance = useDistance();
   const [viewing, setViewing] = useState(null);
   const photos = item.photos ?? [
     { cardUrl: item.cardUrl, placeholder: item.placeholder },
   ];
   const line = [
     item.category && capitalized(item.category),
-    distanceKm !== undefined && `${formatDistance(distanceKm)} away`,
+    distanceKm !== undefined && `${distance.rough(distanceKm)} away`,
   ];
+
+  const carousel = photos.length > 0 && (
+    <Carousel
+      photos={photos}
+      title={item.title}
+      onOpen={setViewing}
+      style={panel ? styles.largePhotos : styles.photos}
+    />
+  );
+  const heading = (
+    <Stack gap={4}>
+      <Heading level={1} type="title" selectable>
+        {item.title}
+      </Heading>
+      <Row wrap gap={4}>
+        <Rating of={item} />
+        <Text type="small" quiet>
+          {line
+            .filter(Boolean)
+            .map((part) => `· ${part}`)
+            .join(' ')}
+        </Text>
+      </Row>
+    </Stack>
+  );
+  const facts = item.owner && <Facts item={item} onOwner={onOwner} />;
 
   return (
     <Stack gap={GUTTER}>
-      {photos.length > 0 && (
-        <Carousel
-          photos={photos}
-          title={item.title}
-          onOpen={setViewing}
-          style={styles.photos}
-        />
+      {panel ? (
+        <Row gap={20} align="flex-start" style={styles.words}>
+          <Stack gap={12} grow>
+            {carousel}
+            {children}
+          </Stack>
+          <Stack gap={12} style={styles.panel}>
+            <Card gap={16}>
+              {heading}
+              {panel}
+            </Card>
+            {notice}
+            {facts}
+          </Stack>
+        </Row>
+      ) : (
+        <>
+          {carousel}
+          <Stack gap={12} style={styles.words}>
+            {heading}
+            {notice}
+            {facts}
+            {children}
+          </Stack>
+        </>
       )}
-      <Stack gap={12} style={styles.words}>
-        <Stack gap={4}>
-          <Heading level={1} type="title" selectable>
-            {item.title}
-          </Heading>
-          <Row wrap gap={4}>
-            <Rating of={item} />
-            <Text type="small" quiet>
-              {line
-                .filter(Boolean)
-                .map((part) => `· ${part}`)
-                .join(' ')}
-            </Text>
-          </Row>
-        </Stack>
-        {notice}
-        {item.owner && <Facts item={item} />}
-        {children}
-      </Stack>
       {viewing !== null && (
         <PhotoViewer
           photos={photos}
@@ -130,5 +176,7 @@ export function ItemPresentation({ item, distanceKm, notice, children }) {
 
 const useStyles = stylesHook(() => ({
   photos: { height: 320 },
+  largePhotos: { height: 480, borderRadius: RADIUS.card, overflow: 'hidden' },
+  panel: { width: '38%' },
   words: { paddingHorizontal: GUTTER },
 }));

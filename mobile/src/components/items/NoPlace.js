@@ -9,7 +9,7 @@ import { GUTTER, HALF_GAP } from '../../theme';
 import { Scroll } from '../layout/Scroll';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { LaterOverlay } from '../ui/lazily';
+import { LaterPart } from '../ui/lazily';
 import { CardSkeletons } from './CardList';
 
 /** Stands in for a list of nearby items while there is nowhere to measure from. */
@@ -55,7 +55,7 @@ export function NoPlace() {
         </EmptyState>
       )}
       {picking && (
-        <LaterOverlay
+        <LaterPart
           part="HomePicker"
           start={picked}
           onPick={saveHome}

@@ -1,5 +1,6 @@
 import { LIMITS } from '@nearlend/rules/limits';
 import { useDispatch, useSelector } from 'react-redux';
+import { useDistance } from '../../hooks/useDistance';
 import { areaChosen, selectArea } from '../../store/browsing';
 import { stylesHook } from '../../theme';
 import { Button } from '../ui/Button';
@@ -9,11 +10,12 @@ import { Text } from '../ui/Text';
 export function WidenButton({ kind }) {
   const dispatch = useDispatch();
   const { radius } = useSelector(selectArea);
+  const distance = useDistance();
   const widest = LIMITS.radiusMaxKm;
   return (
     radius < widest && (
       <Button
-        label={`Widen to ${widest} km`}
+        label={`Widen to ${distance.radius(widest)}`}
         kind={kind}
         onPress={() => dispatch(areaChosen({ radius: widest }))}
       />
@@ -24,7 +26,8 @@ export function WidenButton({ kind }) {
 export const EndOfNearby = () => (
   <Stack align="center" gap={12} style={useStyles().end}>
     <Text quiet centre>
-      That is everything within {useSelector(selectArea).radius} km.
+      That is everything within{' '}
+      {useDistance().radius(useSelector(selectArea).radius)}.
     </Text>
     <WidenButton kind="soft" />
   </Stack>

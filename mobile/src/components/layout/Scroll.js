@@ -40,6 +40,7 @@ export function Scroll({
   padding = GUTTER,
   bottomRoom = 0,
   style,
+  onOffset,
   children,
 }) {
   const styles = useStyles();
@@ -102,9 +103,10 @@ export function Scroll({
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         contentContainerStyle={[styles.fills, { paddingHorizontal: sideRoom }]}
-        onScroll={({ nativeEvent }) =>
-          (viewport.current.top = nativeEvent.contentOffset.y)
-        }
+        onScroll={({ nativeEvent }) => {
+          viewport.current.top = nativeEvent.contentOffset.y;
+          onOffset?.(nativeEvent.contentOffset.y);
+        }}
         onLayout={({ nativeEvent }) => {
           viewport.current.height = nativeEvent.layout.height;
           control.revealFocused();

@@ -1,5 +1,6 @@
 import { Category } from '@nearlend/rules/vocabulary';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useRoom } from '../../hooks/useRoom';
 import { centred, RADIUS, raised, stylesHook } from '../../theme';
 import { choicesOf } from '../../utils/format';
 import { Field } from '../form/Field';
@@ -21,8 +22,8 @@ export const CATEGORY_ICONS = {
 
 export function CategoryTiles({ listing: { draft, fields, change }, error }) {
   const styles = useStyles();
-  const { width: screen, fontScale } = useWindowDimensions();
-  const width = screen / fontScale < 320 ? '50%' : '25%';
+  const { width: screen, textScale } = useRoom();
+  const width = screen / textScale < 320 ? '50%' : '25%';
   return (
     <Field
       name="category"

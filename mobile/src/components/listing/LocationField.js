@@ -1,9 +1,9 @@
 import { distanceKm } from '@nearlend/rules/geography';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { useDistance } from '../../hooks/useDistance';
 import { NO_POSITION, useLocate } from '../../hooks/useLocate';
 import { isExact, selectHome } from '../../store/browsing';
-import { formatDistance } from '../../utils/format';
 import { ButtonField } from '../form/ButtonField';
 import { PinPicker } from '../location/PinPicker';
 import { Button } from '../ui/Button';
@@ -11,16 +11,17 @@ import { Button } from '../ui/Button';
 const TOO_ROUGH =
   'Your position is only approximate. Choose the exact place on the map.';
 
-function describe({ pin, pinIsRemembered }, home) {
+function describe({ pin, pinIsRemembered }, home, distance) {
   if (!pin) return 'Choose on the map';
   const fromHome = home && distanceKm(home, pin);
   if (fromHome === 0) return 'Home area';
   const name = pinIsRemembered ? 'Last pin used' : 'Pinned';
-  return home ? `${name}, ${formatDistance(fromHome)} from home` : name;
+  return home ? `${name}, ${distance.rough(fromHome)} from home` : name;
 }
 
 export function LocationField({ listing, error }) {
   const home = useSelector(selectHome);
+  const distance = useDistance();
   const [picking, setPicking] = useState(false);
   const locate = useLocate({ forPin: true });
   const [whyNotHere, setWhyNotHere] = useState(null);
@@ -37,7 +38,7 @@ export function LocationField({ listing, error }) {
         name="lat"
         label="Location"
         icon="location"
-        title={describe(listing, home)}
+        title={describe(listing, home, distance)}
         detail="Exact spot is shared after you approve"
         error={(!listing.pin && whyNotHere) || error}
         onPress={() => setPicking(true)}

@@ -1,6 +1,7 @@
 import { LIMITS } from '@nearlend/rules/limits';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useDistance } from '../../hooks/useDistance';
 import { NO_POSITION, useLocate } from '../../hooks/useLocate';
 import {
   areaChosen,
@@ -19,16 +20,14 @@ import { Problem } from '../ui/Text';
 import { PinPicker } from './PinPicker';
 import { PLACES } from './places';
 
-const RADII = [2, 5, 10, LIMITS.radiusKm, LIMITS.radiusMaxKm].map((value) => ({
-  value,
-  label: `${value} km`,
-}));
+const RADII = [2, 5, 10, LIMITS.radiusKm, LIMITS.radiusMaxKm];
 
 function AreaSheet({ onPickSpot, onClose }) {
   const dispatch = useDispatch();
   const locate = useLocate();
   const area = useSelector(selectArea);
   const home = useSelector(selectHome);
+  const distance = useDistance();
   const [locating, setLocating] = useState(false);
   const [problem, setProblem] = useState(null);
 
@@ -63,7 +62,10 @@ function AreaSheet({ onPickSpot, onClose }) {
       <Field label="Within">
         <Segments
           name="Radius"
-          choices={RADII}
+          choices={RADII.map((value) => ({
+            value,
+            label: distance.radius(value),
+          }))}
           value={area.radius}
           onChange={(radius) => dispatch(areaChosen({ radius }))}
         />

@@ -2,32 +2,57 @@ import 'leaflet/dist/leaflet.css';
 import L from 'leaflet';
 import { useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { useDistance } from '../../hooks/useDistance';
 import { useLatest } from '../../hooks/useLatest';
 import { selectInstallation } from '../../store/device';
 import { useColors } from '../../theme';
-import { addOutlines, distanceRings, dot, label } from './outline-layers.web';
+import { drawLabels, pinMarker } from './map-labels.web';
+import { addOutlines, distanceRings, dot } from './outline-layers.web';
 
 const STREET_ZOOM = 14;
 const TOWN_ZOOM = 10;
 const SMALLEST_RING_PX = 30;
 
-function showReadableRings(map, group, rings) {
-  const metresPerPixel = map.distance(
+const NONE = [];
+
+const metresPerPixel = (map) =>
+  map.distance(
     map.containerPointToLatLng([0, 0]),
     map.containerPointToLatLng([1, 0]),
   );
-  for (const { radius, layer } of rings) {
-    if (radius / metresPerPixel > SMALLEST_RING_PX) group.addLayer(layer);
-    else group.removeLayer(layer);
-  }
+
+function boundsOf(map) {
+  const bounds = map.getBounds();
+  const [low, high] = [
+    bounds.getSouthWest().wrap(),
+    bounds.getNorthEast().wrap(),
+  ];
+  return { south: low.lat, west: low.lng, north: high.lat, east: high.lng };
 }
 
-export default function LeafletMap({ focus, onMove, area, home, fix }) {
+function zoomFor(map, focus) {
+  if (focus.km)
+    return map.getBoundsZoom(L.latLng(focus).toBounds(2000 * focus.km));
+  return focus.wide ? TOWN_ZOOM : STREET_ZOOM;
+}
+
+export default function LeafletMap({
+  focus,
+  onMove,
+  onView,
+  pins = NONE,
+  onPin,
+  area,
+  home,
+  fix,
+}) {
   const colors = useColors();
   const { mapTileUrl, mapAttribution } = useSelector(selectInstallation);
   const element = useRef(null);
   const [map, setMap] = useState(null);
-  const latest = useLatest({ onMove });
+  const latest = useLatest({ onMove, onView, onPin });
+  const [towns, setTowns] = useState(NONE);
+  const unit = useDistance();
 
   useEffect(() => {
     // Zooming must leave the pin where it is.
@@ -41,16 +66,20 @@ export default function LeafletMap({ focus, onMove, area, home, fix }) {
         [-90, -190],
         [90, 190],
       ],
+      zoomSnap: latest.current.onView ? 0.25 : 1,
       zoomAnimation: false,
       scrollWheelZoom: zoomAround,
       doubleClickZoom: zoomAround,
       touchZoom: zoomAround,
     });
     made.attributionControl.setPrefix(false);
-    L.control.scale({ imperial: false }).addTo(made);
     if (mapTileUrl)
       L.tileLayer(mapTileUrl, { attribution: mapAttribution }).addTo(made);
-    made.on('click', ({ latlng }) => made.panTo(latlng, { animate: false }));
+    made.on('click', ({ latlng }) =>
+      latest.current.onMove
+        ? made.panTo(latlng, { animate: false })
+        : latest.current.onPin?.(null),
+    );
     // Leaflet notices only when the whole window changes size.
     const resizes = new ResizeObserver(() => made.invalidateSize());
     resizes.observe(element.current);
@@ -65,21 +94,25 @@ export default function LeafletMap({ focus, onMove, area, home, fix }) {
     if (!map || mapTileUrl) return undefined;
     const leaving = new AbortController();
     // Offline there are no outlines, and the marks and rings still work.
-    addOutlines(map, colors, leaving.signal).catch(() => {});
+    addOutlines(map, colors, leaving.signal).then(setTowns, () => {});
     return () => leaving.abort();
   }, [colors, map, mapTileUrl]);
 
   useEffect(() => {
     if (!map) return undefined;
     if (focus)
-      map.setView(focus, focus.wide ? TOWN_ZOOM : STREET_ZOOM, {
+      map.setView(focus, zoomFor(map, focus), {
         animate: false,
       });
+    const reportView = (byHand) =>
+      latest.current.onView?.(boundsOf(map), { byHand });
+    reportView(false);
     // Listening starts after the jump, whose centre is rounded to a pixel.
     const report = (panned) =>
       latest.current.onMove?.({ ...map.getCenter().wrap() }, { panned });
     const listeners = {
       move: () => report(false),
+      moveend: () => reportView(true),
       dragend: () => report(true),
       click: () => report(true),
       keydown: ({ originalEvent }) =>
@@ -91,27 +124,73 @@ export default function LeafletMap({ focus, onMove, area, home, fix }) {
 
   useEffect(() => {
     if (!map) return undefined;
-    const marks = L.layerGroup().addTo(map);
-    const mark = (point, text, color) =>
-      marks.addLayer(dot(point, color, 6)).addLayer(label(text, point, color));
-    if (home) mark(home, 'Home area', colors.success);
-    if (fix && !(home && map.distance(home, fix) < 200))
-      mark(fix, 'You', colors.primary);
-    if (area?.metres)
-      L.circle(area, {
-        radius: area.metres,
-        color: colors.primary,
-        interactive: false,
-      }).addTo(marks);
-    else if (area) mark(area, 'Meetup spot', colors.warning);
+    const inMiles = unit.km !== 1;
+    const scale = L.control.scale({ metric: !inMiles, imperial: inMiles });
+    scale.addTo(map);
+    return () => void scale.remove();
+  }, [map, unit]);
 
+  useEffect(() => {
+    if (!map) return undefined;
+    const markers = pins.map((pin) =>
+      pinMarker(pin, (pressed) => latest.current.onPin(pressed)),
+    );
+    const layer = L.layerGroup(markers).addTo(map);
+    return () => void layer.remove();
+  }, [latest, map, pins]);
+
+  useEffect(() => {
+    if (!map) return undefined;
+    const layer = L.layerGroup().addTo(map);
+    const marks = [
+      area &&
+        !area.metres && {
+          text: 'Meetup spot',
+          point: area,
+          color: colors.warning,
+        },
+      home && { text: 'Home area', point: home, color: colors.success },
+      fix && { text: 'You', point: fix, color: colors.primary },
+    ].filter(Boolean);
     const known = fix ?? home;
-    const rings = known && !mapTileUrl ? distanceRings(known, colors) : [];
-    const showRings = () => showReadableRings(map, marks, rings);
-    map.on('zoomend', showRings);
-    showRings();
-    return () => void map.off('zoomend', showRings).removeLayer(marks);
-  }, [area, colors, fix, home, map, mapTileUrl]);
+    const rings =
+      known && !mapTileUrl ? distanceRings(known, colors, unit) : [];
+    const color = colors.onSurfaceVariant;
+    const townLabels = towns.map(([text, ...point]) => ({
+      text,
+      point,
+      color,
+      hasDot: true,
+    }));
+
+    function draw() {
+      layer.clearLayers();
+      const readable = rings.filter(
+        ({ radius }) => radius / metresPerPixel(map) > SMALLEST_RING_PX,
+      );
+      for (const { ring } of readable) ring.addTo(layer);
+      for (const mark of marks) dot(mark.point, mark.color, 6).addTo(layer);
+      if (area?.metres)
+        L.circle(area, {
+          radius: area.metres,
+          color: colors.primary,
+          interactive: false,
+        }).addTo(layer);
+      drawLabels(
+        map,
+        layer,
+        [
+          ...marks,
+          ...readable.map((ring) => ({ ...ring, color })),
+          ...townLabels,
+        ],
+        pins,
+      );
+    }
+    map.on('moveend', draw);
+    draw();
+    return () => void map.off('moveend', draw).removeLayer(layer);
+  }, [area, colors, fix, home, map, mapTileUrl, pins, towns, unit]);
 
   return (
     <div

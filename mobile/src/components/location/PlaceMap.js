@@ -8,9 +8,11 @@ import { covering, stylesHook } from '../../theme';
 import { Scroll } from '../layout/Scroll';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { PinMarker } from './PinMarker';
 
 const STREET_DEGREES = 0.015;
 const TOWN_DEGREES = 0.4;
+const KM_PER_DEGREE = 111.2;
 const LOAD_WAIT_MS = 8000;
 
 // A standalone Android app crashes on a map without a Google key. Expo Go has its own.
@@ -29,13 +31,25 @@ function regionOf(focus) {
       latitudeDelta: 100,
       longitudeDelta: 100,
     };
-  const degrees = focus.wide ? TOWN_DEGREES : STREET_DEGREES;
+  const usual = focus.wide ? TOWN_DEGREES : STREET_DEGREES;
+  const degrees = focus.km ? (2 * focus.km) / KM_PER_DEGREE : usual;
   return {
     ...coordinateOf(focus),
     latitudeDelta: degrees,
-    longitudeDelta: degrees,
+    longitudeDelta: focus.km
+      ? degrees / Math.cos((focus.lat * Math.PI) / 180)
+      : degrees,
   };
 }
+
+const wrapped = (longitude) => ((longitude + 540) % 360) - 180;
+
+const boundsOf = ({ latitude, longitude, latitudeDelta, longitudeDelta }) => ({
+  south: Math.max(-90, latitude - latitudeDelta / 2),
+  west: wrapped(longitude - longitudeDelta / 2),
+  north: Math.min(90, latitude + latitudeDelta / 2),
+  east: wrapped(longitude + longitudeDelta / 2),
+});
 
 /** A drag shifts the map and keeps its scale. A pinch shifts it too, but by accident. */
 function isPan(before, after) {
@@ -80,7 +94,18 @@ const NoMap = (props) => (
   </View>
 );
 
-function NativeMap({ focus, onMove, onBlank, area, home, fix, withoutMap }) {
+function NativeMap({
+  focus,
+  onMove,
+  onView,
+  pins,
+  onPin,
+  onBlank,
+  area,
+  home,
+  fix,
+  withoutMap,
+}) {
   const { dark, colors } = useTheme();
   const { blank, onLoaded, waitLonger } = useBlankWatch(onBlank);
   const map = useRef(null);
@@ -121,7 +146,13 @@ function NativeMap({ focus, onMove, onBlank, area, home, fix, withoutMap }) {
         onRegionChangeComplete={(region) => {
           report(region, isPan(settled.current, region));
           settled.current = region;
+          onView?.(boundsOf(region), { byHand: touched.current });
         }}
+        moveOnMarkerPress={!onPin}
+        // On iOS a tap on a marker reaches the map too.
+        onPress={({ nativeEvent }) =>
+          nativeEvent.action !== 'marker-press' && onPin?.(null)
+        }
       >
         {home && (
           <Marker
@@ -141,6 +172,13 @@ function NativeMap({ focus, onMove, onBlank, area, home, fix, withoutMap }) {
         {area && !area.metres && (
           <Marker coordinate={coordinateOf(area)} pinColor={colors.fill} />
         )}
+        {pins?.map((pin) => (
+          <PinMarker
+            key={`${pin.lat} ${pin.lng} ${pin.text} ${pin.fill}`}
+            pin={pin}
+            onPress={onPin}
+          />
+        ))}
       </MapView>
       {blank && (
         <NoMap title="The map did not load" body={withoutMap.body}>
@@ -154,7 +192,9 @@ function NativeMap({ focus, onMove, onBlank, area, home, fix, withoutMap }) {
 }
 
 /**
- * Moves to `focus` whenever that changes, showing a whole town if it is `wide`.
+ * Moves to `focus` whenever that changes, showing a whole town if it is `wide`, or its `km` around.
+ * `onView(bounds, { byHand })` tells what it has come to rest on. Each of `pins` is a point with its `text`, its
+ * `name` and its `fill`, `ink` and `edge` colours. `onPin` gets the one that is tapped, or null for the map.
  * `onMove(centre, { panned })` tells a drag from a zoom. `area` is `{ lat, lng, metres }`,
  * where no metres means an exact spot. `withoutMap` is the body and actions shown in its place.
  */

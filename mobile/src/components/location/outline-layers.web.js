@@ -1,22 +1,5 @@
 import L from 'leaflet';
 
-const RINGS_M = [250, 1000, 5000, 25_000];
-const MAX_TOWNS = 40;
-const LABEL_ROOM = { x: 90, y: 26 };
-
-/** Leaflet reads a string as HTML, so labels are given to it as elements. */
-export function label(text, point, color) {
-  const html = Object.assign(document.createElement('span'), {
-    textContent: text,
-  });
-  html.style.cssText = `color:${color};font:600 12px -apple-system,Segoe UI,Roboto,sans-serif;white-space:nowrap;position:absolute;transform:translate(-50%,8px)`;
-  return L.marker(point, {
-    icon: L.divIcon({ html, className: '', iconSize: [0, 0] }),
-    interactive: false,
-    keyboard: false,
-  });
-}
-
 export const dot = (point, color, radius) =>
   L.circleMarker(point, {
     radius,
@@ -26,79 +9,65 @@ export const dot = (point, color, radius) =>
     interactive: false,
   });
 
-function drawTowns(map, layer, towns, color) {
-  const bounds = map.getBounds();
-  const placed = [];
-  layer.clearLayers();
-  for (const [name, lat, lng] of towns) {
-    if (placed.length === MAX_TOWNS) break;
-    if (!bounds.contains([lat, lng])) continue;
-    const at = map.latLngToLayerPoint([lat, lng]);
-    if (
-      placed.some(
-        ({ x, y }) =>
-          Math.abs(x - at.x) < LABEL_ROOM.x &&
-          Math.abs(y - at.y) < LABEL_ROOM.y,
-      )
-    )
-      continue;
-    placed.push(at);
-    layer
-      .addLayer(dot([lat, lng], color, 2))
-      .addLayer(label(name, [lat, lng], color));
-  }
-}
+const GRID_PX = 128;
 
-/** With no tile server, the map is coasts, borders and town names, which ship with the app. They stay until `signal` aborts. */
+const Grid = L.GridLayer.extend({
+  createTile() {
+    const tile = document.createElement('div');
+    tile.style.cssText = `box-sizing:border-box;border:solid ${this.options.colour};border-width:1px 0 0 1px`;
+    return tile;
+  },
+});
+
+/** With no tile server, the map is land, water and a grid, which ship with the app. They stay until `signal` aborts. Gives the towns, largest first. */
 export async function addOutlines(map, colors, signal) {
+  const layers = L.layerGroup(
+    [new Grid({ tileSize: GRID_PX, colour: colors.mapGrid, zIndex: 300 })],
+    {
+      attribution: 'Natural Earth · GeoNames (CC BY)',
+    },
+  ).addTo(map);
+  signal.addEventListener('abort', () => map.removeLayer(layers));
   const { countries, towns } = await (
     await fetch('/outlines.json', { signal })
   ).json();
-  const land = L.geoJSON(countries, {
+  L.geoJSON(countries, {
     pane: 'tilePane',
     interactive: false,
     style: {
       color: colors.outline,
       weight: 1,
-      fillColor: colors.surface,
+      fillColor: colors.land,
       fillOpacity: 1,
     },
-  }).addTo(map);
-  const names = L.layerGroup([], {
-    attribution: 'Natural Earth · GeoNames (CC BY)',
-  }).addTo(map);
-  const redraw = () => drawTowns(map, names, towns, colors.onSurfaceVariant);
-  map.on('moveend', redraw);
-  redraw();
-  signal.addEventListener('abort', () =>
-    map.off('moveend', redraw).removeLayer(land).removeLayer(names),
-  );
+  }).addTo(layers);
+  return towns;
 }
 
-/** Outlines say little at street level, so distances are drawn around a known point. */
-export const distanceRings = (centre, colors) =>
-  RINGS_M.map((radius) => {
-    const ring = L.circle(centre, {
-      radius,
-      color: colors.onSurfaceVariant,
-      opacity: 0.4,
-      weight: 1,
-      dashArray: '4 6',
-      fill: false,
-      interactive: false,
-    });
-    const foot = L.latLng(centre)
-      .toBounds(2 * radius)
-      .getSouth();
+// In each unit's own round figures.
+const RINGS = [0.25, 1, 5, 25];
+
+/** Outlines say little at street level, so distances are drawn around a known point. Each has its `radius` in metres, its `ring`, and a label's `text` and `point`. */
+export const distanceRings = (centre, colors, unit) =>
+  RINGS.map((amount) => {
+    const radius = 1000 * amount * unit.km;
     return {
       radius,
-      layer: L.layerGroup([
-        ring,
-        label(
-          radius < 1000 ? `${radius} m` : `${radius / 1000} km`,
-          [foot, centre.lng],
-          colors.onSurfaceVariant,
-        ),
-      ]),
+      text: `${amount} ${unit.name}`,
+      point: [
+        L.latLng(centre)
+          .toBounds(2 * radius)
+          .getSouth(),
+        centre.lng,
+      ],
+      ring: L.circle(centre, {
+        radius,
+        color: colors.onSurfaceVariant,
+        opacity: 0.4,
+        weight: 1,
+        dashArray: '4 6',
+        fill: false,
+        interactive: false,
+      }),
     };
   });

@@ -9,11 +9,16 @@ import { PhotoSheet } from './PhotoSheet';
 import { AddTile, PhotoTile } from './PhotoTile';
 import { fromCamera, fromGallery } from './photo-sources';
 
+function tilesAcross(width) {
+  if (width < WIDTH.cramped) return 2;
+  return width < WIDTH.readable ? 4 : 5;
+}
+
 /** `list` comes from `usePhotoList`. With `hasCover`, the first photo is the cover. */
 export function PhotosField({ list, hasCover, ...field }) {
   const styles = useStyles();
   const { photos, max, notice } = list;
-  const width = useWindowDimensions().width < WIDTH.readable ? '25%' : '20%';
+  const width = `${100 / tilesAcross(useWindowDimensions().width)}%`;
   // Earlier tiles lie on top, since their remove button reaches over the next one.
   const cell = (index) => [styles.cell, { width, zIndex: max - index }];
   const dragging = usePhotoDrops(list.add);

@@ -3,8 +3,9 @@ import { Avatar } from '../ui/Photo';
 import { Rating } from '../ui/Rating';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
 
-export const MemberRow = ({ user, caption }) => (
+const Outline = ({ user, caption }) => (
   <Row gap={12}>
     <Stack gap={2} grow>
       {caption && (
@@ -23,3 +24,12 @@ export const MemberRow = ({ user, caption }) => (
     <Avatar user={user} size={52} />
   </Row>
 );
+
+export const MemberRow = ({ onPress, ...outline }) =>
+  onPress ? (
+    <Touch role="link" onPress={onPress}>
+      <Outline {...outline} />
+    </Touch>
+  ) : (
+    <Outline {...outline} />
+  );

@@ -9,6 +9,7 @@ import { useTap } from '../../hooks/useTap';
 import {
   covering,
   RADIUS,
+  sizeOfType,
   stylesHook,
   TOUCH,
   TYPE,
@@ -58,6 +59,10 @@ export function Button({
   const color = useColors()[tone];
   const offlineNote = isBusy ? AWAITS_ANSWER : isMain && RECONNECT_TO_CONTINUE;
   const shownNote = (needsConnection && offlineNote) || note;
+  const mostScale = Math.max(
+    1,
+    (LETTERS_IN_A_LINE - (icon ? 3 : 0)) / label.length,
+  );
   const drawIcon = () => (
     <View style={isBusy && styles.hidden}>
       <Icon name={icon} size={18} tone={tone} />
@@ -74,7 +79,7 @@ export function Button({
           textColor={color}
           accessibilityLabel={name}
           {...sayBusy(isBusy)}
-          maxFontSizeMultiplier={Math.max(1, LETTERS_IN_A_LINE / label.length)}
+          maxFontSizeMultiplier={mostScale}
           disabled={isDisabled}
           onPress={tap}
           style={[styles.button, styles[kind]]}
@@ -87,6 +92,7 @@ export function Button({
           labelStyle={[
             styles.label,
             isLarge && styles.largeLabel,
+            sizeOfType(isLarge ? 'strong' : 'label', mostScale),
             isBusy && styles.hidden,
             { color },
           ]}

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ConfirmContext } from '../../hooks/useConfirm';
-import { LaterOverlay } from './lazily';
+import { LaterPart } from './lazily';
 
 export function ConfirmProvider({ children }) {
   const [asked, setAsked] = useState(null);
@@ -14,7 +14,7 @@ export function ConfirmProvider({ children }) {
     <ConfirmContext.Provider value={setAsked}>
       {children}
       {asked && (
-        <LaterOverlay part="ConfirmSheet" question={asked} onAnswer={answer} />
+        <LaterPart part="ConfirmSheet" question={asked} onAnswer={answer} />
       )}
     </ConfirmContext.Provider>
   );

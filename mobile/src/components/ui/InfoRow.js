@@ -1,3 +1,4 @@
+import { useIsCramped } from '../../hooks/useRoom';
 import { stylesHook, TOUCH } from '../../theme';
 import { Icon, IconDisc } from './Icon';
 import { Row, Stack } from './Stack';
@@ -15,10 +16,11 @@ export function InfoRow({
   ...props
 }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const content = (
-    <Row gap={12}>
-      <IconDisc name={icon} />
-      <Stack gap={0} grow>
+    <Row gap={12} wrap={isCramped}>
+      {!isCramped && <IconDisc name={icon} />}
+      <Stack gap={0} grow style={isCramped && styles.words}>
         <Text type="strong">{title}</Text>
         {Boolean(detail) && (
           <Text type="small" quiet>
@@ -64,5 +66,6 @@ export function RadioRow({ chosen, disabled, end, ...row }) {
 
 const useStyles = stylesHook(() => ({
   target: { minHeight: TOUCH, justifyContent: 'center', borderRadius: 8 },
+  words: { minWidth: '70%' },
   disabled: { opacity: 0.6 },
 }));

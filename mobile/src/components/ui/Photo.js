@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { mediaUri } from '../../api/http';
 import { useImageRetry } from '../../hooks/useImageRetry';
+import { useIsCramped } from '../../hooks/useRoom';
 import { RADIUS, stylesHook } from '../../theme';
 import { IconDisc } from './Icon';
 
@@ -44,6 +45,10 @@ export const Thumbnail = ({ size = 64, ...photo }) => (
     style={[useStyles().thumbnail, { width: size, height: size }]}
   />
 );
+
+/** An item's picture beside its title. */
+export const RowPicture = (props) =>
+  useIsCramped() ? null : <Thumbnail {...props} />;
 
 export function Avatar({ user, uri, size = 48 }) {
   if (!uri && !user.photoUrl) return <IconDisc name="person" size={size} />;

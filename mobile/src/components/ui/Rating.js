@@ -7,7 +7,9 @@ import { Text } from './Text';
 export const STARS = Array.from({ length: LIMITS.stars }, (_, at) => at + 1);
 
 const ratingInWords = ({ ratingAvg, ratingCount }) =>
-  ratingCount === 0 ? 'New' : `${ratingAvg.toFixed(1)} (${ratingCount})`;
+  ratingCount === 0
+    ? 'No reviews yet'
+    : `${ratingAvg.toFixed(1)} (${ratingCount})`;
 
 export const Rating = ({ of }) => (
   <Row gap={4}>

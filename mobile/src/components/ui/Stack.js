@@ -12,12 +12,26 @@ export function Stack({ gap = 8, align, grow, style, ...props }) {
   );
 }
 
-export function Row({ align = 'center', wrap, spread, style, ...props }) {
+/** `lineGap` is between the lines of one that wraps. */
+export function Row({
+  align = 'center',
+  wrap,
+  lineGap,
+  spread,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   return (
     <Stack
       align={align}
-      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+      style={[
+        styles.row,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        { rowGap: lineGap },
+        style,
+      ]}
       {...props}
     />
   );

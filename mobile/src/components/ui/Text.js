@@ -2,7 +2,7 @@ import { Children, useState } from 'react';
 import { Platform } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { stylesHook, useColors } from '../../theme';
+import { sizeOfType, stylesHook, useColors } from '../../theme';
 
 const LIVE_ROLES = ['alert', 'status'];
 
@@ -46,6 +46,8 @@ export function Text({
         centre && styles.centre,
         grow && styles.grow,
         { color },
+        props.maxFontSizeMultiplier &&
+          sizeOfType(type, props.maxFontSizeMultiplier),
         style,
       ]}
       {...props}

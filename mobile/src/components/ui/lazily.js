@@ -42,10 +42,10 @@ export function lazily(importCode, { height }) {
 export const LaterParts = createContext(null);
 
 /**
- * One of the overlays there, by its name as `part`. The feed opens them through this,
+ * One of the components there, by its name as `part`. The feed draws them through this,
  * since importing one would load it before the first card.
  */
-export function LaterOverlay({ part, ...props }) {
+export function LaterPart({ part, ...props }) {
   const { code } = useCode(useContext(LaterParts));
   const Part = code?.[part];
   return code && <Part {...props} />;

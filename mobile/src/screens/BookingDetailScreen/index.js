@@ -56,7 +56,13 @@ export function BookingDetailScreen({ navigation, route }) {
             </Card>
           ))}
           <Card>
-            <MemberRow user={booking[other]} caption={capitalized(other)} />
+            <MemberRow
+              user={booking[other]}
+              caption={capitalized(other)}
+              onPress={() =>
+                navigation.push('Member', { id: booking[other].id })
+              }
+            />
             {Boolean(message) && (
               <Text selectable>
                 <Text quiet>With the request: </Text>

@@ -2,7 +2,7 @@ import { HALF_GAP, stylesHook } from '../../theme';
 
 export const useStyles = stylesHook(() => ({
   block: { margin: HALF_GAP },
-  total: { flexGrow: 1, flexBasis: 130 },
-  name: { flexGrow: 1, flexBasis: 70 },
+  total: { flexGrow: 1, minWidth: '40%' },
+  name: { flexGrow: 1 },
   amounts: { marginLeft: 'auto' },
 }));

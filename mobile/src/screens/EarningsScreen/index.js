@@ -3,12 +3,15 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { PagedList } from '../../components/ui/PagedList';
-import { Thumbnail } from '../../components/ui/Photo';
+import { RowPicture } from '../../components/ui/Photo';
 import { Card, Row, Stack } from '../../components/ui/Stack';
 import { Heading, Text } from '../../components/ui/Text';
 import { useMoney } from '../../hooks/useMoney';
+import { useRoom } from '../../hooks/useRoom';
 import { formatMonth } from '../../utils/days';
 import { useStyles } from './EarningsScreen.styles';
+
+const NAME_WIDTH = 90;
 
 function Line({ name, paid, upcoming, children }) {
   const styles = useStyles();
@@ -16,7 +19,11 @@ function Line({ name, paid, upcoming, children }) {
   return (
     <Row wrap gap={12}>
       {children}
-      <Text style={styles.name}>{name}</Text>
+      <Text
+        style={[styles.name, { flexBasis: NAME_WIDTH * useRoom().textScale }]}
+      >
+        {name}
+      </Text>
       <Stack gap={0} align="flex-end" style={styles.amounts}>
         <Text type="strong">{exact(paid)}</Text>
         {upcoming > 0 && (
@@ -66,7 +73,7 @@ export function EarningsScreen({ navigation }) {
   const renderItem = ({ item }) => (
     <Card style={styles.block}>
       <Line name={item.title} paid={item.paid} upcoming={item.upcoming}>
-        <Thumbnail path={item.cardUrl} size={48} />
+        <RowPicture path={item.cardUrl} size={48} />
       </Line>
     </Card>
   );

@@ -7,8 +7,9 @@ export const useStyles = stylesHook((colors) => ({
     ...SEARCH_PILL,
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: GUTTER,
-    marginBottom: 4,
+    flex: 1,
+    marginRight: 4,
   },
+  searchRow: { marginLeft: GUTTER, marginRight: 8, marginBottom: 4 },
   note: { margin: HALF_GAP },
 }));

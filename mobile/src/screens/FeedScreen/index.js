@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { CardList } from '../../components/items/CardList';
+import { CardList, ColumnsButton } from '../../components/items/CardList';
 import { CategoryChips } from '../../components/items/CategoryChips';
 import { NoPlace } from '../../components/items/NoPlace';
 import { EndOfNearby, WidenButton } from '../../components/items/WidenRadius';
@@ -9,13 +9,15 @@ import { SEARCH_PROMPT } from '../../components/items/search-pill';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { AreaChip } from '../../components/location/AreaChip';
-import { Button } from '../../components/ui/Button';
+import { Button, IconButton } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Icon } from '../../components/ui/Icon';
 import { RefreshButton, reloadList } from '../../components/ui/PagedList';
-import { Stack } from '../../components/ui/Stack';
+import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
+import { LaterPart } from '../../components/ui/lazily';
+import { useDistance } from '../../hooks/useDistance';
 import { useFollowDevice } from '../../hooks/useLocate';
 import { useOnline } from '../../hooks/useOnline';
 import { selectArea } from '../../store/browsing';
@@ -29,6 +31,7 @@ export function FeedScreen({ navigation }) {
   const { origin, radius } = useSelector(selectArea);
   const [category, setCategory] = useState();
   const feed = useFeed(category);
+  const distance = useDistance();
   const online = useOnline();
   const list = useRef(null);
   useScrollToTop(list);
@@ -46,16 +49,30 @@ export function FeedScreen({ navigation }) {
         <RefreshButton onPress={refresh} />
         <AreaChip />
       </TabHeader>
-      <Touch
-        aria-label="Search"
-        onPress={() => navigation.navigate('Search', { category })}
-        style={styles.search}
-      >
-        <Icon name="search" tone="onSurfaceVariant" />
-        <Text quiet numberOfLines={1}>
-          {SEARCH_PROMPT}
-        </Text>
-      </Touch>
+      <Row gap={0} style={styles.searchRow}>
+        <Touch
+          aria-label="Search"
+          onPress={() => navigation.navigate('Search', { category })}
+          style={styles.search}
+        >
+          <Icon name="search" tone="onSurfaceVariant" />
+          <Text quiet numberOfLines={1}>
+            {SEARCH_PROMPT}
+          </Text>
+        </Touch>
+        <IconButton
+          name="Map"
+          icon="map-outline"
+          disabled={!origin}
+          onPress={() => navigation.navigate('ResultsMap', { category })}
+        />
+        <IconButton
+          name="Saved"
+          icon="heart-outline"
+          onPress={() => navigation.navigate('Saved')}
+        />
+        <ColumnsButton />
+      </Row>
       <CategoryChips value={category} onChange={setCategory} />
     </Stack>
   );
@@ -63,7 +80,7 @@ export function FeedScreen({ navigation }) {
   const empty = (
     <EmptyState
       icon="compass-outline"
-      title={`No items within ${radius} km yet`}
+      title={`No items within ${distance.radius(radius)} yet`}
       body={
         category
           ? 'Try another category, or look a little further.'
@@ -76,6 +93,7 @@ export function FeedScreen({ navigation }) {
         kind="link"
         onPress={() => navigation.navigate('UploadItem', { id: newId() })}
       />
+      <LaterPart part="WantedNearby" around={origin} most={3} />
     </EmptyState>
   );
 

@@ -9,7 +9,7 @@ import {
   RefreshButton,
   reloadList,
 } from '../../components/ui/PagedList';
-import { Thumbnail } from '../../components/ui/Photo';
+import { RowPicture } from '../../components/ui/Photo';
 import { Card, Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { formatDay, nameOf } from '../../utils/format';
@@ -23,7 +23,7 @@ function Thread({
   return (
     <Card role="link" onPress={onPress} style={styles.thread}>
       <Row gap={12}>
-        <Thumbnail path={cardUrl} />
+        <RowPicture path={cardUrl} />
         <Stack gap={0} grow>
           <Row>
             <Text type="strong" grow numberOfLines={1}>

@@ -1,54 +1,75 @@
+import { periodOfDays } from '@nearlend/rules/days';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
-import { useDispatch } from 'react-redux';
-import { SERVER_URL } from '../../api/server-address';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { itemCalls } from '../../api/items';
 import { ItemPresentation } from '../../components/items/ItemPresentation';
 import { PriceWithFees } from '../../components/items/PriceWithFees';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
-import { Button, IconButton } from '../../components/ui/Button';
+import { Reviews } from '../../components/profile/Reviews';
+import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Loaded } from '../../components/ui/Loaded';
-import { Card, Row } from '../../components/ui/Stack';
+import { Card } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { useTopRoom } from '../../components/ui/banner-height';
-import { useSideRoom } from '../../components/ui/content-width';
-import { shareLink } from '../../services/share';
-import { toastShown } from '../../store/toast';
+import { useDatesTotal } from '../../hooks/useDatesTotal';
+import { useNow } from '../../hooks/useNow';
+import { useRoom } from '../../hooks/useRoom';
+import { isTaken } from '../../services/rental-period';
+import { filtersOf } from '../../services/search-filters';
 import { useStyles } from './ItemDetailScreen.styles';
 import { Availability, NOT_BACK_YET } from './components/Availability';
-import { LenderItems } from './components/LenderItems';
-import { Reviews } from './components/Reviews';
+import { LenderItems, SimilarItems } from './components/OtherItems';
+import { TopBar } from './components/TopBar';
 import { useShownItem } from './hooks/useShownItem';
 
-export function ItemDetailScreen({
-  navigation,
-  route: {
-    params: { id, from, to },
-  },
-}) {
-  const styles = useStyles();
-  const dispatch = useDispatch();
-  const sideRoom = useSideRoom();
-  const top = useTopRoom();
-  const { query, item, distanceKm, whyGone } = useShownItem(id);
+const PHOTO_GONE_AT = 240;
+
+const ItemReviews = ({ item: { id, ratingCount } }) => (
+  <Reviews
+    count={ratingCount}
+    query={itemCalls.useReviewsInfiniteQuery(id, { skip: ratingCount === 0 })}
+  />
+);
+
+/** On the chosen days or, with none, right now. */
+const cannotBeHad = (item, { from, to }, now) =>
+  item.status === ItemStatus.PAUSED ||
+  item.notBackYet ||
+  isTaken(item, from ? periodOfDays(from, to) : { start: now, end: now + 1 });
+
+export function ItemDetailScreen({ navigation, route: { params } }) {
+  const { id } = params;
+  const { from, to } = filtersOf(params);
   const dates = { from, to };
+  const styles = useStyles();
+  const now = useNow();
+  const { fitsTwo } = useRoom();
+  const totalOf = useDatesTotal(dates);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const { query, item, distanceKm, whyGone } = useShownItem(id);
+  const similar = <SimilarItems id={id} dates={dates} />;
 
   if (whyGone || !item) {
     return (
       <Screen header={<Header title="Item" onBack={navigation.goBack} />}>
         {whyGone ? (
-          <EmptyState
-            icon="cube-outline"
-            title="This item is not listed"
-            body={whyGone}
-          >
-            <Button
-              label="See what is nearby"
-              onPress={() => navigation.popTo('Tabs', { screen: 'Feed' })}
-            />
-          </EmptyState>
+          <Scroll gap={0}>
+            <EmptyState
+              icon="cube-outline"
+              title="This item is not listed"
+              body={whyGone}
+            >
+              <Button
+                label="See what is nearby"
+                onPress={() => navigation.popTo('Tabs', { screen: 'Feed' })}
+              />
+            </EmptyState>
+            {similar}
+          </Scroll>
         ) : (
           <Loaded query={query} />
         )}
@@ -56,18 +77,12 @@ export function ItemDetailScreen({
     );
   }
 
-  async function share() {
-    const url = `${SERVER_URL}/items/${id}`;
-    const copied = await shareLink({ title: item.title, url }).catch(
-      () => void dispatch(toastShown(url)),
-    );
-    if (copied) dispatch(toastShown('Link copied'));
-  }
-
   const paused = item.status === ItemStatus.PAUSED;
-  const footer = (
+  const leadsElsewhere =
+    query.currentData && !item.mine && cannotBeHad(item, dates, now);
+  const booking = (
     <ButtonRow shares={[1.4, 1]} align="center">
-      <PriceWithFees of={item} />
+      <PriceWithFees of={item} total={totalOf(item)} />
       {item.mine ? (
         <Button
           label="Edit"
@@ -84,54 +99,48 @@ export function ItemDetailScreen({
       )}
     </ButtonRow>
   );
+  const notice = (
+    <>
+      {paused && (
+        <Card style={styles.paused}>
+          <Text tone="warning">
+            This item is paused, and is not taking requests.
+          </Text>
+        </Card>
+      )}
+      {leadsElsewhere && similar}
+    </>
+  );
 
   return (
-    <Screen bleed footer={footer}>
-      <Scroll padding={0}>
+    <Screen bleed wide={fitsTwo} footer={!fitsTwo && booking}>
+      <Scroll
+        padding={0}
+        onOffset={(offset) =>
+          setIsScrolled(offset > (fitsTwo ? 0 : PHOTO_GONE_AT))
+        }
+      >
+        {fitsTwo && <View style={styles.barRoom} />}
         <ItemPresentation
           item={item}
           distanceKm={distanceKm}
-          notice={
-            paused && (
-              <Card style={styles.paused}>
-                <Text tone="warning">
-                  This item is paused, and is not taking requests.
-                </Text>
-              </Card>
-            )
-          }
+          notice={notice}
+          panel={fitsTwo && booking}
+          onOwner={() => navigation.push('Member', { id: item.ownerId })}
         >
           <Loaded query={query}>
             {(loaded) => (
               <>
+                <ItemReviews item={loaded} />
                 <Availability item={loaded} />
-                <Reviews item={loaded} />
+                {!leadsElsewhere && !item.mine && similar}
                 <LenderItems item={loaded} dates={dates} />
               </>
             )}
           </Loaded>
         </ItemPresentation>
       </Scroll>
-      <Row
-        spread
-        style={[
-          styles.overPhoto,
-          { top: top + 12, marginHorizontal: sideRoom },
-        ]}
-      >
-        <IconButton
-          name="Back"
-          icon="arrow-back"
-          kind="scrim"
-          onPress={navigation.goBack}
-        />
-        <IconButton
-          name="Share"
-          icon="share-outline"
-          kind="scrim"
-          onPress={share}
-        />
-      </Row>
+      <TopBar item={item} solid={isScrolled} />
     </Screen>
   );
 }

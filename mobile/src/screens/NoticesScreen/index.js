@@ -68,7 +68,7 @@ export function NoticesScreen({ navigation }) {
           <EmptyState
             icon="notifications-outline"
             title="No updates yet"
-            body="News of your bookings and claims will show here."
+            body="News of your bookings, claims and alerts will show here."
           />
         }
       />

@@ -2,6 +2,7 @@ import { centred, stylesHook } from '../../theme';
 
 export const useStyles = stylesHook((colors) => ({
   avatar: { borderRadius: 16, padding: 2 },
+  figure: { flexGrow: 1, minWidth: '28%' },
   badge: {
     ...centred,
     position: 'absolute',

@@ -18,15 +18,19 @@ import { Card, Row, Stack } from '../../components/ui/Stack';
 import { Heading, Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
-import { appearanceChosen } from '../../store/device';
+import { appearanceChosen, unitChosen } from '../../store/device';
 import { selectUser } from '../../store/session';
 import { choicesOf } from '../../utils/format';
 import { useStyles } from './ProfileScreen.styles';
 
 const APPEARANCES = choicesOf(['dark', 'light', 'system']);
+const UNITS = [
+  { value: false, label: 'Kilometres' },
+  { value: true, label: 'Miles' },
+];
 
 const Figure = ({ value, label }) => (
-  <Stack gap={0} grow align="center">
+  <Stack gap={0} align="center" style={useStyles().figure}>
     <Text type="price">{value}</Text>
     <Text type="caption" quiet centre>
       {label}
@@ -38,7 +42,7 @@ export function ProfileScreen({ navigation }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const user = useSelector(selectUser);
-  const appearance = useSelector((state) => state.device.appearance);
+  const { appearance, inMiles } = useSelector((state) => state.device);
   const edit = () => navigation.navigate('EditProfile');
   // A review changes the rating without any notice.
   useFocusEffect(
@@ -66,12 +70,12 @@ export function ProfileScreen({ navigation }) {
             {user.displayName}
           </Heading>
         </Stack>
-        <Card>
-          <Row>
-            <Figure
-              value={user.ratingAvg?.toFixed(1) ?? 'New'}
-              label="Rating"
-            />
+        <Card
+          role="link"
+          onPress={() => navigation.navigate('Member', { id: user.id })}
+        >
+          <Row wrap>
+            <Figure value={user.ratingAvg?.toFixed(1) ?? '–'} label="Rating" />
             <Figure value={user.ratingCount} label="Reviews" />
             <Figure
               value={new Date(user.createdAt).getFullYear()}
@@ -85,6 +89,12 @@ export function ProfileScreen({ navigation }) {
             title="Edit profile"
             detail="Name, photo and home area"
             onPress={edit}
+          />
+          <InfoRow
+            icon="heart-outline"
+            title="Saved"
+            detail="Items and alerts"
+            onPress={() => navigation.navigate('Saved')}
           />
           {user.role === Role.AGENT && Platform.OS === 'web' && (
             <InfoRow
@@ -100,6 +110,14 @@ export function ProfileScreen({ navigation }) {
               choices={APPEARANCES}
               value={appearance}
               onChange={(choice) => dispatch(appearanceChosen(choice))}
+            />
+          </Field>
+          <Field label="Distances">
+            <Segments
+              name="Distances"
+              choices={UNITS}
+              value={inMiles}
+              onChange={(choice) => dispatch(unitChosen(choice))}
             />
           </Field>
         </Card>

@@ -14,13 +14,14 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { FormText } from '../../components/form/TextField';
 import { Price } from '../../components/items/Price';
 import { LoadedScreen } from '../../components/layout/LoadedScreen';
-import { Thumbnail } from '../../components/ui/Photo';
+import { RowPicture } from '../../components/ui/Photo';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMoney } from '../../hooks/useMoney';
 import { useNow } from '../../hooks/useNow';
+import { useIsCramped } from '../../hooks/useRoom';
 import { authorize, cardToken } from '../../services/payments';
 import { CancelTerms } from './components/CancelTerms';
 import { OwnBookings } from './components/OwnBookings';
@@ -33,6 +34,7 @@ function RequestForm({ item, days, header, navigation }) {
   const dispatch = useDispatch();
   const money = useMoney();
   const now = useNow();
+  const isCramped = useIsCramped();
   const scroll = useRef(null);
   const form = useCheckedForm(CHECKS, { message: '', paymentMethod: '' });
   const choice = usePeriodChoice(item, days, form.clearFailure);
@@ -74,14 +76,15 @@ function RequestForm({ item, days, header, navigation }) {
       form={form}
       scrollRef={scroll}
       submit={{
-        label: charges
-          ? `Send request · ${money.exact(charges.total)}`
-          : 'Send request',
+        label:
+          charges && !isCramped
+            ? `Send request · ${money.exact(charges.total)}`
+            : 'Send request',
         onPress: () => form.submit(send)(),
       }}
     >
       <Row gap={12}>
-        <Thumbnail path={item.cardUrl} placeholder={item.placeholder} />
+        <RowPicture path={item.cardUrl} placeholder={item.placeholder} />
         <Stack gap={0} grow>
           <Text type="strong">{item.title}</Text>
           <Price of={item} type="strong" />

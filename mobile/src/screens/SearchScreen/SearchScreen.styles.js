@@ -11,6 +11,7 @@ export const useStyles = stylesHook((colors) => ({
   pill: { ...SEARCH_PILL, flex: 1 },
   pillOutline: { borderRadius: RADIUS.pill, borderColor: colors.primary },
   pillInput: { minHeight: SEARCH_PILL.minHeight },
+  resultsBar: { marginLeft: HALF_GAP },
   note: { margin: HALF_GAP },
   partialHeading: {
     marginHorizontal: HALF_GAP,

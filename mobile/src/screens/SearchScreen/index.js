@@ -9,16 +9,18 @@ import { NoPlace } from '../../components/items/NoPlace';
 import { Screen } from '../../components/layout/Screen';
 import { IconButton } from '../../components/ui/Button';
 import { Row, Stack } from '../../components/ui/Stack';
+import { useDatesTotal } from '../../hooks/useDatesTotal';
 import { useDebounced } from '../../hooks/useDebounced';
+import { filtersOf, queryOf } from '../../services/search-filters';
 import { searchMade, selectArea } from '../../store/browsing';
 import { useStyles } from './SearchScreen.styles';
 import { FilterChips } from './components/FilterChips';
 import { NoResults } from './components/NoResults';
 import { RecentSearches } from './components/RecentSearches';
 import { Results } from './components/Results';
+import { ResultsBar } from './components/ResultsBar';
 import { SearchBox } from './components/SearchBox';
 import { Suggestions } from './components/Suggestions';
-import { filtersOf, queryOf } from './search-filters';
 
 const TYPING_PAUSE_MS = 150;
 
@@ -28,6 +30,7 @@ export function SearchScreen({ navigation, route }) {
   const area = useSelector(selectArea);
   const filters = filtersOf(route.params);
   const { q = '', from, to } = filters;
+  const totalOf = useDatesTotal(filters);
 
   const [text, setText] = useState(q);
   const [submitted, setSubmitted] = useState(q);
@@ -94,7 +97,19 @@ export function SearchScreen({ navigation, route }) {
           about={[area.origin, filters]}
           dates={{ from, to }}
           onOpen={remember}
-          header={text === '' && <RecentSearches onPick={submit} />}
+          header={
+            <>
+              {text === '' && <RecentSearches onPick={submit} />}
+              {shown.currentData?.pages[0].items.length > 0 && (
+                <ResultsBar
+                  search={search}
+                  page={results.currentData?.pages[0]}
+                  onMap={() => navigation.navigate('ResultsMap', filters)}
+                />
+              )}
+            </>
+          }
+          extrasOf={from && ((card) => ({ note: totalOf(card) }))}
           empty={isAwaited ? <CardSkeletons /> : nothing}
         />
       ) : (

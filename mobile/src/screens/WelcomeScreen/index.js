@@ -21,7 +21,7 @@ import { useStyles } from './WelcomeScreen.styles';
 export function WelcomeScreen({ navigation }) {
   const styles = useStyles();
   const expired = useSelector((state) => state.session.expired);
-  const demo = useSelector(selectInstallation)?.demo;
+  const { demo, sampleSignIns = [] } = useSelector(selectInstallation) ?? {};
   const [isNew, setIsNew] = useState(false);
   const [signIn] = accountCalls.useSignInMutation();
   const [createAccount] = accountCalls.useCreateAccountMutation();
@@ -51,6 +51,23 @@ export function WelcomeScreen({ navigation }) {
         </Text>
         {demo && <Tag label="Demo with sample data" tone="warning" />}
       </Stack>
+      {sampleSignIns.length > 0 && (
+        <Stack>
+          {sampleSignIns.map(({ name, email, password }) => (
+            <Button
+              key={name}
+              label={`Try as the ${name}`}
+              kind="soft"
+              writes
+              onPress={() => {
+                form.reset({ email, password });
+                setIsNew(false);
+                return form.submit((fields) => signIn(fields).unwrap())();
+              }}
+            />
+          ))}
+        </Stack>
+      )}
       <Problem tone="warning" centre>
         {expired && 'Your sign-in has ended. Sign in again to go on.'}
       </Problem>

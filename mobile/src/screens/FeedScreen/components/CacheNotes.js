@@ -2,16 +2,17 @@ import { Scroll } from '../../../components/layout/Scroll';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Text } from '../../../components/ui/Text';
+import { useDistance } from '../../../hooks/useDistance';
 import { useTabBarRoom } from '../../../hooks/useTabBarRoom';
-import { formatDistance } from '../../../utils/format';
 import { useStyles } from '../FeedScreen.styles';
 
 export function SavedElsewhere({ km }) {
   const styles = useStyles();
+  const distance = useDistance();
   if (!km) return null;
   return (
     <Text role="status" type="small" quiet centre style={styles.note}>
-      Showing items saved {formatDistance(km)} from here.
+      Showing items saved {distance.rough(km)} from here.
     </Text>
   );
 }

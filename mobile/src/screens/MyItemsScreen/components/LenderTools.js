@@ -1,11 +1,14 @@
 import { countOf } from '@nearlend/rules/counting';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
+import { WantedNearby } from '../../../components/listing/WantedNearby';
 import { Chip, ChipWrap } from '../../../components/ui/Chip';
 import { InfoRow } from '../../../components/ui/InfoRow';
 import { Card } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { useAwayClashes } from '../../../hooks/useAwayClashes';
+import { selectDefaultPin } from '../../../services/listing/defaults';
+import { selectArea } from '../../../store/browsing';
 import { selectAwayPeriods } from '../../../store/session';
 import { daysOfPeriods, formatDays, stretchesOf } from '../../../utils/days';
 import { useStyles } from '../MyItemsScreen.styles';
@@ -38,6 +41,9 @@ function AwayCard({ onPress }) {
 export function LenderTools() {
   const styles = useStyles();
   const navigation = useNavigation();
+  const around = useSelector(
+    (state) => selectDefaultPin(state) ?? selectArea(state).origin,
+  );
   const opens = (screen) => () => navigation.navigate(screen);
   return (
     <>
@@ -55,6 +61,7 @@ export function LenderTools() {
         />
       </ChipWrap>
       <AwayCard onPress={opens('Away')} />
+      <WantedNearby around={around} most={2} style={styles.row} />
     </>
   );
 }

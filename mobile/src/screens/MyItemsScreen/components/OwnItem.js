@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Price } from '../../../components/items/Price';
 import { IconButton } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
-import { Thumbnail } from '../../../components/ui/Photo';
+import { RowPicture } from '../../../components/ui/Photo';
 import { Card, Row, Stack } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { Touch } from '../../../components/ui/Touch';
@@ -17,7 +17,7 @@ const isPaused = ({ status }) => status === ItemStatus.PAUSED;
 
 const Outline = ({ item, note }) => (
   <Row gap={12}>
-    <Thumbnail path={item.cardUrl} placeholder={item.placeholder} size={56} />
+    <RowPicture path={item.cardUrl} placeholder={item.placeholder} size={56} />
     <Stack gap={0} grow>
       <Text type="strong" numberOfLines={2}>
         {item.title}

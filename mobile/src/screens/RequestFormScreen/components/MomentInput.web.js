@@ -40,7 +40,7 @@ const inputCss = ({ dark, colors }) => ({
   height: 54,
   border: 0,
   background: 'none',
-  font: '16px -apple-system, Segoe UI, Roboto, sans-serif',
+  font: 'min(1rem, 20px) -apple-system, Segoe UI, Roboto, sans-serif',
   color: colors.onSurface,
   colorScheme: dark ? 'dark' : 'light',
 });

@@ -13,10 +13,10 @@ import { Field } from '../../../components/form/Field';
 import { IconButton } from '../../../components/ui/Button';
 import { Card, Row } from '../../../components/ui/Stack';
 import { Problem, Text } from '../../../components/ui/Text';
+import { endAfterStep, isTaken } from '../../../services/rental-period';
 import { daysOfPeriods } from '../../../utils/days';
 import { formatPeriod } from '../../../utils/format';
 import { useStyles } from '../RequestFormScreen.styles';
-import { endAfterStep, isTaken } from '../rental-period';
 import { MomentInput } from './MomentInput';
 
 const MOST_DAYS_TOUCHED = LIMITS.rentalMax / DAY + 1;

@@ -1,6 +1,10 @@
 import { useState } from 'react';
+import {
+  firstChoice,
+  periodOf,
+  withDayTapped,
+} from '../../../services/rental-period';
 import { serverNow } from '../../../utils/server-time';
-import { firstChoice, periodOf, withDayTapped } from '../rental-period';
 
 /** The period in the form, and the ways to change it. `days` is `{ from, to }`, if any were chosen in Search. */
 export function usePeriodChoice(item, days, onChange) {

@@ -2,10 +2,13 @@ import { searchCalls } from '../../../api/search';
 import { WidenButton } from '../../../components/items/WidenRadius';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { useDistance } from '../../../hooks/useDistance';
+import { KeepSearch } from './KeepSearch';
 
 /** Offers only the changes that the server says would find something. */
 export function NoResults({ search, onChange, onClearWords }) {
   const { currentData: loosenings } = searchCalls.useLooseningsQuery(search);
+  const distance = useDistance();
   const offers = {
     maxPrice: ['Remove the max price', () => onChange({ maxPrice: undefined })],
     dates: [
@@ -23,14 +26,15 @@ export function NoResults({ search, onChange, onClearWords }) {
   const body =
     loosenings?.length === 0
       ? 'Try other words, fewer filters, or another place.'
-      : 'One change would find something:';
+      : 'Be told when one is listed, or make one change that finds something.';
 
   return (
     <EmptyState
       icon="search-outline"
-      title={`Nothing matches within ${search.radius} km`}
+      title={`Nothing matches within ${distance.radius(search.radius)}`}
       body={loosenings ? body : ' '}
     >
+      <KeepSearch search={search} large />
       {loosenings?.map((name) =>
         offers[name] ? (
           <Button

@@ -1,23 +1,27 @@
 import { countOf } from '@nearlend/rules/counting';
-import { itemCalls } from '../../../api/items';
-import { Button } from '../../../components/ui/Button';
-import { Icon } from '../../../components/ui/Icon';
-import { useEntries } from '../../../components/ui/PagedList';
-import { Avatar } from '../../../components/ui/Photo';
-import { STARS } from '../../../components/ui/Rating';
-import { Card, Row, Stack } from '../../../components/ui/Stack';
-import { Heading, Problem, Text } from '../../../components/ui/Text';
-import { useNextPage } from '../../../hooks/useNextPage';
-import { formatDay, nameOf } from '../../../utils/format';
+import { StyleSheet } from 'react-native';
+import { useNextPage } from '../../hooks/useNextPage';
+import { formatDay, nameOf } from '../../utils/format';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { useEntries } from '../ui/PagedList';
+import { Avatar } from '../ui/Photo';
+import { STARS } from '../ui/Rating';
+import { Card, Row, Stack } from '../ui/Stack';
+import { Heading, Problem, Text } from '../ui/Text';
 
-const Review = ({ review: { author, stars, comment, createdAt } }) => (
+const Review = ({
+  review: { author, itemId, stars, comment, createdAt },
+  saysSide,
+}) => (
   <Stack gap={6}>
-    <Row gap={10}>
+    <Row wrap gap={10}>
       <Avatar user={author} size={36} />
-      <Stack gap={0} grow>
+      <Stack gap={0} style={styles.author}>
         <Text type="label">{nameOf(author)}</Text>
         <Text type="caption" quiet>
           {formatDay(createdAt)}
+          {saysSide && (itemId ? ' · borrowed from them' : ' · lent to them')}
         </Text>
       </Stack>
       <Row gap={1} accessible role="img" aria-label={countOf(stars, 'star')}>
@@ -35,23 +39,21 @@ const Review = ({ review: { author, stars, comment, createdAt } }) => (
   </Stack>
 );
 
-export function Reviews({ item }) {
-  const none = item.ratingCount === 0;
-  const query = itemCalls.useReviewsInfiniteQuery(item.id, { skip: none });
+/** The `count` reviews that an infinite `query` pages. With `saysSide`, each says whether it is of a lender or a borrower. */
+export function Reviews({ count, query, saysSide }) {
+  const none = count === 0;
   const reviews = useEntries(query.currentData);
   const wantNextPage = useNextPage(query);
   return (
     <Card gap={none ? 4 : 16}>
-      <Heading>
-        {none ? 'Reviews' : countOf(item.ratingCount, 'review')}
-      </Heading>
+      <Heading>{none ? 'Reviews' : countOf(count, 'review')}</Heading>
       {none && (
         <Text type="small" quiet>
-          No reviews yet. Borrowers leave one after a rental.
+          Reviews come after a rental, and there are none yet.
         </Text>
       )}
       {reviews?.map((review) => (
-        <Review key={review.id} review={review} />
+        <Review key={review.id} review={review} saysSide={saysSide} />
       ))}
       <Problem>
         {(!reviews || query.isFetchNextPageError) && query.error?.message}
@@ -69,3 +71,7 @@ export function Reviews({ item }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  author: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

@@ -12,7 +12,7 @@ import { min } from 'date-fns/min';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 import { startOfHour } from 'date-fns/startOfHour';
-import { DAYS_AHEAD, isDay } from '../../utils/days';
+import { DAYS_AHEAD, isDay } from '../utils/days';
 
 /*
  * A choice is `{ start, end, endIsLatest, awaitsLastDay }`. It has an `end` only
@@ -111,14 +111,24 @@ function choiceOfDays(item, { from, to = from }, now) {
 }
 
 /** `days` come from a link, so they may be missing, past or no days at all. */
-export function firstChoice(item, days, now) {
+function searchedChoice(item, days, now) {
   const searched = isDay(days.from) && choiceOfDays(item, days, now);
   const period = searched && { ...periodOf(searched, item), ...searched };
   const usable =
     period &&
     period.end > period.start &&
     !rentalPeriodProblems(period, now)?.start;
-  return usable ? searched : { start: firstFreeStart(item, now) };
+  return usable ? searched : null;
+}
+
+export const firstChoice = (item, days, now) =>
+  searchedChoice(item, days, now) ?? { start: firstFreeStart(item, now) };
+
+/** The period that the request form will open on for these days, if it can be asked for. A card will do for `item`. */
+export function searchedPeriod(item, days, now) {
+  const choice = searchedChoice(item, days, now);
+  const period = choice && periodOf(choice, item);
+  return period && !rentalPeriodProblems(period, now) ? period : null;
 }
 
 /** One tap picks the first day, and a tap on a later day then picks the last. */

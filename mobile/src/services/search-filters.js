@@ -2,7 +2,8 @@ import { checkFields } from '@nearlend/rules/checks';
 import { periodOfDays } from '@nearlend/rules/days';
 import { category, price, priceUnit, searchText } from '@nearlend/rules/fields';
 import { SearchOrder, searchOrder } from '@nearlend/rules/search';
-import { isDay } from '../../utils/days';
+import { formatDays, isDay } from '../utils/days';
+import { capitalized } from '../utils/format';
 
 /** A search's filters from its route params, which in a browser come from the address. What cannot be read is left out. */
 export function filtersOf(params = {}) {
@@ -19,9 +20,21 @@ export function filtersOf(params = {}) {
   };
 }
 
-export const queryOf = ({ from, to, ...filters }, { origin, radius }) => ({
+export const queryOf = ({ from, to, ...filters }, { origin, radius } = {}) => ({
   ...origin,
   radius,
   ...filters,
   ...(from && periodOfDays(from, to)),
 });
+
+/** A search's filters in a few words each, its own words aside. */
+export const filtersInWords = (
+  { category, maxPrice, priceUnit, from, to },
+  money,
+) =>
+  [
+    category && capitalized(category),
+    maxPrice && `Up to ${money.short(maxPrice)}`,
+    priceUnit && `By the ${priceUnit}`,
+    from && formatDays([from, to]),
+  ].filter(Boolean);
