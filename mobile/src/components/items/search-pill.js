@@ -1,6 +1,6 @@
 /* The button on Feed and the box on Search look like one pill. */
 
-export const SEARCH_PROMPT = 'Search drills, kayaks, tents…';
+export const SEARCH_PROMPT = 'Search drills, tents…';
 
 export const SEARCH_PILL = {
   minHeight: 52,
