@@ -187,6 +187,8 @@ for (const [how, fontSize, viewport] of [
         '/inbox',
         '/notices',
         '/profile',
+        '/account',
+        '/help',
         `/members/${lender.id}`,
       ],
       ...[

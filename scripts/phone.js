@@ -8,6 +8,7 @@ await setUp();
 // Request lines would scroll the QR code away. One-time codes are logged at any level.
 const env = {
   HOST: process.env.HOST ?? '0.0.0.0',
+  LOG_CODES: '1',
   LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
 };
 const server = launch(process.execPath, ['dist/server/nearlend.js', 'start'], {

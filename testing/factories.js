@@ -35,7 +35,8 @@ export async function newMember(server, profile) {
 
 export async function newLender(server, profile) {
   const lender = await newMember(server, profile);
-  await lender.post((await lender.post('/api/me/payout-link')).url);
+  const { url } = await lender.post('/api/me/payout-link');
+  await lender.post(new URL(url).pathname);
   return lender;
 }
 

@@ -18,7 +18,9 @@ import { ItemsModule } from './items/items.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { ListingsModule } from './listings/listings.module.js';
 import { MediaModule } from './media/media.module.js';
+import { ModerationModule } from './moderation/moderation.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
+import { OwnDataModule } from './own-data/own-data.module.js';
 import { PaymentsModule } from './payments/payments.module.js';
 import { RealtimeModule } from './realtime/realtime.module.js';
 import { ReviewsModule } from './reviews/reviews.module.js';
@@ -40,7 +42,9 @@ class FoundationModule {}
     JobsModule,
     ListingsModule,
     MediaModule,
+    ModerationModule,
     NotificationsModule,
+    OwnDataModule,
     PaymentsModule,
     RealtimeModule,
     ReviewsModule,

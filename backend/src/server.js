@@ -1,7 +1,6 @@
 import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import compression from 'compression';
-import { CODE_SENDER, LogCodeSender } from './accounts/code-sender.js';
 import { AppModule } from './app.module.js';
 import { Clock } from './common/clock.js';
 import { createLog, LOG } from './common/log.js';
@@ -13,6 +12,7 @@ import { prepareDatabase } from './database/open-database.js';
 import { HttpAdapter } from './http/http.adapter.js';
 import { jsonBody } from './http/json-body.js';
 import { logRequests } from './http/log-requests.js';
+import { MAP_FILE, openMapFile, serveMapFile } from './http/map-file.js';
 import { serveOpenApi } from './http/openapi.js';
 import { securityHeaders } from './http/security-headers.js';
 import { trustProxies } from './http/trusted-proxies.js';
@@ -28,6 +28,7 @@ const DRAIN_MS = 10_000;
 export async function createServer(settings, database, swaps = {}) {
   const log = swaps.log ?? createLog(settings);
   const clock = swaps.clock ?? new Clock();
+  const mapFile = await openMapFile(settings);
   const module = AppModule.around([
     [Settings, settings],
     [Database, database],
@@ -39,7 +40,7 @@ export async function createServer(settings, database, swaps = {}) {
       PAYMENT_PROVIDER,
       swaps.paymentProvider ?? new LocalPaymentProvider(database),
     ],
-    [CODE_SENDER, swaps.codeSender ?? new LogCodeSender(log)],
+    [MAP_FILE, mapFile],
   ]);
 
   const app = await NestFactory.create(module, new HttpAdapter(), {
@@ -49,7 +50,9 @@ export async function createServer(settings, database, swaps = {}) {
   });
   trustProxies(app, settings);
   app.set('etag', false);
-  app.use(logRequests(log), securityHeaders(settings), webBuild());
+  app.use(logRequests(log), securityHeaders(settings));
+  if (mapFile) serveMapFile(app, mapFile);
+  app.use(webBuild());
   app.use('/api', keepOutOfCaches, tellTime(clock), compression(), jsonBody);
   serveOpenApi(app);
   app.useWebSocketAdapter(new SocketAdapter(app));

@@ -39,6 +39,8 @@ const ALLOWED = {
   ruled_late_cancel: ['approved>cancelled', ['agent']],
   ruled_handed_over: ['approved>active', ['agent']],
   ended: ['approved>return_pending active>return_pending', TIME],
+  offered_back: ['active>return_pending', ['borrower']],
+  called_off: ['requested>cancelled approved>cancelled', TIME],
   returned: ['return_pending>completed', ['lender']],
   completed_by_time: ['return_pending>completed', TIME],
   spot_moved: [
@@ -61,7 +63,13 @@ function shareRefunded({ status, start, timeline, chatId }) {
 
 let server, actors;
 
-function attempt({ actor, action, body, outcome, pin }, item, id) {
+function attempt({ actor, action, body, outcome, pin, removal }, item, id) {
+  if (removal)
+    return actors.agent.send('POST', '/api/agent/moderations', {
+      action: 'remove_item',
+      subjectId: item.id,
+      reason: 'Spam',
+    });
   if (pin) return actors.lender.send('PATCH', `/api/items/${item.id}`, pin);
   if (!outcome)
     return actors[actor].send('POST', `/api/bookings/${id}/${action}`, body);
@@ -107,11 +115,13 @@ async function play(price, steps) {
       together.map(async (move) => {
         const { status } = await attempt(move, item, latest);
         if (move.actor === 'stranger') expect(status).toBe(404);
+        else if (move.removal) expect(status).toBe(201);
         else if (move.outcome) expect([200, 404, 409]).toContain(status);
         else expect([200, 402, 403, 409, 503]).toContain(status);
       }),
     );
-    await expectAvailabilityToFollowRules(server, actors.stranger, item);
+    if (!together.some(({ removal }) => removal))
+      await expectAvailabilityToFollowRules(server, actors.stranger, item);
   }
 
   // Time ends every booking but those that wait for an agent.

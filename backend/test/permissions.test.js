@@ -6,7 +6,10 @@ import { ApiClient } from '../../testing/api-client.js';
 import {
   act,
   itemFields,
+  newEmail,
   newLender,
+  newMember,
+  PASSWORD,
   photoForm,
   publish,
   rental,
@@ -61,6 +64,8 @@ const claim = async () =>
       CLAIM,
     )
   ).id;
+const newcomer = async () => (await newMember(server)).id;
+const REPORT = { kind: 'member', reason: 'Spam' };
 const ALERT = { q: 'theremin', lat: 0, lng: 0 };
 const CLAIM = { type: 'damaged', description: 'Bent' };
 
@@ -245,6 +250,60 @@ const ROUTES = {
     expect: agentOnly(200),
   },
   'GET /api/agent/stuck-payments': { expect: agentOnly(200) },
+  'GET /api/me/account': { expect: members(200) },
+  'PATCH /api/me/account': {
+    body: () => ({ mailsNotices: false }),
+    expect: members(200),
+  },
+  'POST /api/me/codes': { expect: members(202) },
+  'POST /api/me/email/codes': { expect: members(202) },
+  'POST /api/me/email/verification': { expect: members(400) },
+  'PUT /api/me/email': {
+    body: () => ({ email: newEmail() }),
+    expect: members(400),
+  },
+  'PUT /api/me/password': {
+    body: () => ({ newPassword: PASSWORD, password: PASSWORD }),
+    expect: members(200),
+  },
+  'GET /api/me/export': { expect: members(200) },
+  'DELETE /api/me': { expect: members(400) },
+  'DELETE /api/sessions/others': { expect: members(204) },
+  'GET /api/me/blocks': { expect: members(200) },
+  'GET /api/me/blocks/{id}': { id: lender, expect: members(200) },
+  'PUT /api/me/blocks/{id}': { id: newcomer, expect: members(200) },
+  'DELETE /api/me/blocks/{id}': { id: lender, expect: members(200) },
+  'POST /api/bookings/{id}/return-early': {
+    id: bookingThatIs('active'),
+    expect: [401, 404, 200, 403, 404],
+  },
+  'POST /api/reports': {
+    body: async () => ({
+      ...REPORT,
+      kind: 'chat',
+      subjectId: await booking('approved'),
+    }),
+    expect: parties(201),
+  },
+  'GET /api/agent/reports': { expect: agentOnly(200) },
+  'GET /api/agent/reports/{id}': {
+    id: async () =>
+      (
+        await callers.lender.post('/api/reports', {
+          ...REPORT,
+          subjectId: await newcomer(),
+        })
+      ).id,
+    expect: agentOnly(200),
+  },
+  'POST /api/agent/moderations': {
+    body: async () => ({
+      action: 'suspend',
+      subjectId: await newcomer(),
+      reason: 'Spam',
+    }),
+    expect: agentOnly(201),
+  },
   // Last, since it signs everyone out.
   'DELETE /api/sessions/current': { expect: members(204) },
 };
@@ -290,12 +349,12 @@ test.each(Object.entries(EVENTS))(
 
 test('a stranger’s lists hold nobody else’s bookings, chats or notices', async () => {
   await claim();
-  const newcomer = await newLender(server);
+  const fresh = await newLender(server);
   expect([
-    await newcomer.getAll('/api/bookings'),
-    await newcomer.getAll('/api/chats'),
+    await fresh.getAll('/api/bookings'),
+    await fresh.getAll('/api/chats'),
   ]).toEqual([[], []]);
-  expect(await newcomer.getAll('/api/notices')).toMatchObject([
+  expect(await fresh.getAll('/api/notices')).toMatchObject([
     { bookingId: null },
   ]);
 });

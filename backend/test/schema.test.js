@@ -5,6 +5,8 @@ const SCHEMA_DIR = new URL('../prisma/schema/', import.meta.url);
 const PLAIN_SQL_TABLES = [
   'alerts',
   'attempts',
+  'blocks',
+  'doomed_photos',
   'earned_by_item',
   'earned_by_month',
   'feed_entries',
@@ -13,6 +15,9 @@ const PLAIN_SQL_TABLES = [
   'known_words',
   'map_cells',
   'migrations',
+  'moderations',
+  'outgoing_messages',
+  'reports',
   'saved_items',
   'socket_io_attachments',
 ];

@@ -68,6 +68,14 @@ test.each([
   ['One booking', () => lender.get(`/api/bookings/${booking.id}`)],
 ])('%s takes one statement', (_, call) => expectAtMost(1, call));
 
+test('a feed page takes one statement with a block too', async () => {
+  const member = await newMember(server);
+  await member.call('PUT', `/api/me/blocks/${lender.id}`);
+  await expectAtMost(1, async () =>
+    expect((await member.get('/api/items', LONDON)).items).toEqual([]),
+  );
+});
+
 test('a publish with its key takes at most 10 statements', async () => {
   const fields = await itemFields(lender, {
     blockedPeriods: [period(server, DAY, DAY)],

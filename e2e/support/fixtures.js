@@ -20,12 +20,13 @@ import { App } from './app.js';
 import { Line } from './line.js';
 import { startRelay } from './relay.js';
 
-async function withServer(use, { firstStart = false } = {}) {
+export async function withServer(use, { firstStart = false, env } = {}) {
   const DATA_DIR = scratchFolder();
   if (!firstStart) await copyEmptyInstallation(DATA_DIR);
   const server = await new ServerProcess({
     DATA_DIR,
     RATE_LIMIT_SCALE: '100',
+    ...env,
   }).start();
   await use(server);
   await server.stop();

@@ -1,6 +1,6 @@
 import parsePhoneNumber from 'libphonenumber-js/min';
 import isEmail from 'validator/lib/isEmail.js';
-import { refine, text } from './checks.js';
+import { defineCheck, optional, refine, text } from './checks.js';
 import { LIMITS } from './limits.js';
 
 const email = refine(
@@ -56,3 +56,31 @@ export const PHONE_FIELDS = { phone };
 export const PHONE_SIGN_IN_FIELDS = { phone, code };
 export const RESET_REQUEST_FIELDS = { email };
 export const RESET_FIELDS = { email, code, password: newPassword };
+
+export const CODE_FIELDS = { code };
+
+/** That a member is who their session says: one of the two. */
+export const PROOF_FIELDS = {
+  password: optional(SIGN_IN_FIELDS.password),
+  code: optional(code),
+};
+export const NEW_PASSWORD_FIELDS = { newPassword };
+export const NEW_EMAIL_FIELDS = { email };
+export const MAIL_FIELDS = {
+  mailsNotices: defineCheck({ type: 'boolean' }, (value) =>
+    typeof value === 'boolean' ? { value } : { error: 'Give true or false.' },
+  ),
+};
+
+/** Gives `{ email }` or `{ phone }`. */
+export const contactIn = (region) =>
+  refine(
+    text('your email address or phone number', { min: 1, max: 254 }),
+    (typed) => {
+      const [name, check] = typed.includes('@')
+        ? ['email', email]
+        : ['phone', phoneIn(region)];
+      const { value, error } = check(typed);
+      return error ? { error } : { value: { [name]: value } };
+    },
+  );

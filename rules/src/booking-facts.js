@@ -3,6 +3,7 @@ import { DAY, HOUR, millis } from './time.js';
 import { BookingStatus as Status, Party } from './vocabulary.js';
 
 export const ANSWER_WITHIN = 24 * HOUR;
+export const WAIT_AFTER_DENIAL = 24 * HOUR;
 export const HANDOVER_OPENS_BEFORE = 24 * HOUR;
 export const NO_SHOW_OPENS_AFTER = 2 * HOUR;
 export const NO_SHOW_ANSWER_HOURS = 48;
@@ -35,6 +36,14 @@ export const idOfParty = (booking, party) => booking[`${party}Id`];
 export const handoverField = (party) => `${party}HandoverAt`;
 export const hasConfirmedHandover = (booking, party) =>
   Boolean(booking[handoverField(party)]);
+
+export const nobodyConfirmedHandover = (booking) =>
+  !Object.values(Party).some((party) => hasConfirmedHandover(booking, party));
+
+/** The borrower has offered the item back before the end. */
+export const isOfferedBack = (booking) =>
+  booking.status === Status.RETURN_PENDING &&
+  booking.timeline.some(({ event }) => event === 'offered_back');
 
 /** The parties disagree about the handover, and the money waits for an agent. */
 export const isDisputed = (booking) =>

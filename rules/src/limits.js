@@ -33,6 +33,10 @@ export const LIMITS = Object.freeze({
   mapSideKm: 250,
   matchesCounted: 100,
   savedItems: 1000,
+  blocks: 1000,
+  openReports: 50,
+  reason: 1000,
+  noticeMailedAfter: 10 * MINUTE,
   alerts: 20,
   // A lender's items that follow each other this closely share one notice.
   alertsFoldWithin: 10 * MINUTE,

@@ -4,6 +4,7 @@ import {
   NO_SHOW_OPENS_AFTER,
   NOT_BACK_AFTER,
   REVIEW_WINDOW,
+  WAIT_AFTER_DENIAL,
 } from './booking-facts.js';
 import { spanInWords } from './counting.js';
 import { LIMITS } from './limits.js';
@@ -29,16 +30,52 @@ const TABLE = {
     403,
     'Another agent must settle a dispute about your own booking.',
   ],
+  own_report: [403, 'Another agent must handle this, since it concerns you.'],
+  suspended: [403, 'This account is suspended.'],
   link_expired: [403, 'This link has expired.'],
 
   not_found: [404, 'That could not be found.'],
   item_deleted: [404, 'The lender has removed this item.'],
+  item_unlisted: [404, 'This item is not available.'],
   nothing_to_recall: [
     404,
     'No call with this Idempotency-Key has taken effect.',
   ],
 
   email_taken: [409, 'An account with this email address already exists.'],
+  not_set_up: [409, 'This server is not set up to send that code.'],
+  no_email: [409, 'This account has no email address.'],
+  oneself: [409, 'That is your own account, or something of yours.'],
+  too_many_blocks: [409, `You can block at most ${LIMITS.blocks} members.`],
+  too_many_reports: [
+    409,
+    `You have ${LIMITS.openReports} reports waiting. Lender services will get to them.`,
+  ],
+  already_done: [409, 'That has been done already.'],
+  agent_stays: [
+    409,
+    'An agent cannot be suspended. The operator must remove them as an agent first.',
+  ],
+  denied_recently: [
+    409,
+    `The lender has denied your request for these dates. Choose others, or ask again ${spanInWords(WAIT_AFTER_DENIAL)} after the denial.`,
+  ],
+  still_booked: [
+    409,
+    'You have a request or a booking that has not ended. You can delete your account once it has.',
+  ],
+  still_claimed: [
+    409,
+    'A claim about one of your bookings is open. You can delete your account once it is decided.',
+  ],
+  still_claimable: [
+    409,
+    `A claim can be filed until ${spanInWords(CLAIM_WINDOW)} after your last rental ended. You can delete your account after that.`,
+  ],
+  still_owed: [
+    409,
+    'A refund or payout of yours is still on its way. You can delete your account once it has moved.',
+  ],
   key_reused: [
     409,
     'This Idempotency-Key was already used with a different request.',
@@ -109,7 +146,7 @@ const TABLE = {
   dispute_closed: [409, 'This dispute has already been settled.'],
   return_too_early: [
     409,
-    'The return can be confirmed once the rental has ended.',
+    'The return can be confirmed once the rental has ended, or the borrower offers the item back.',
   ],
   chat_read_only: [409, 'This booking has ended, so its chat is read-only.'],
   claim_before_handover: [409, 'A claim needs a rental that was handed over.'],

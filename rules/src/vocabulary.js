@@ -34,6 +34,7 @@ export const BookingStatus = enumOf(
 /** Each is the end of its route. */
 export const BookingAction = Object.freeze({
   ...enumOf('approve', 'deny', 'resend', 'cancel', 'handover', 'return'),
+  RETURN_EARLY: 'return-early',
   NO_SHOW: 'no-show',
   AGREE: 'no-show/agree',
   OBJECT: 'no-show/object',
@@ -43,8 +44,19 @@ export const DisputeOutcome = enumOf(
   'late_cancel',
   'handed_over',
 );
-export const AgentQueue = enumOf('claims', 'disputes', 'payments');
+export const AgentQueue = enumOf('claims', 'reports', 'disputes', 'payments');
 export const QueueState = enumOf('open', 'closed');
+export const ReportKind = enumOf('item', 'member', 'review', 'chat');
+export const Moderation = enumOf(
+  'dismiss',
+  'remove_item',
+  'remove_review',
+  'suspend',
+  'restore',
+);
+export const Channel = enumOf('email', 'phone');
+/** Where a one-time code went. */
+export const Destination = enumOf('email', 'phone', 'log');
 export const MoneyMove = enumOf(
   'authorize',
   'capture',

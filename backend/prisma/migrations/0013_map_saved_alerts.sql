@@ -65,3 +65,5 @@ ALTER TABLE notices ADD item_id uuid;
 CREATE INDEX notices_of_alerts ON notices (actor_id, created_at) WHERE item_id IS NOT NULL;
 
 CREATE INDEX reviews_by_target ON reviews (target_user_id, created_at DESC, id DESC);
+
+CREATE INDEX users_ever_away ON users (id) WHERE away_periods <> '[]';

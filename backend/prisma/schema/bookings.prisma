@@ -11,7 +11,7 @@ model Booking {
   freesAt            DateTime? @map("frees_at") @db.Timestamptz(6)
   lateFrom           DateTime? @map("late_from") @db.Timestamptz(6)
   title              String
-  coverPhotoId       String    @map("cover_photo_id") @db.Uuid
+  coverPhotoId       String?    @map("cover_photo_id") @db.Uuid
   price              Int
   priceUnit          String    @map("price_unit")
   condition          String?
@@ -45,6 +45,8 @@ model Booking {
   timeline           Json
   createdAt          DateTime  @map("created_at") @db.Timestamptz(6)
   updatedAt          DateTime  @map("updated_at") @db.Timestamptz(6)
+  calledOffAt DateTime? @map("called_off_at") @db.Timestamptz(6)
+  bookedEnd DateTime? @map("booked_end") @db.Timestamptz(6)
 
   item         Item          @relation(fields: [itemId], references: [id])
   borrower     User          @relation("borrower", fields: [borrowerId], references: [id])
@@ -120,6 +122,7 @@ model Notice {
   queue     String?
   seen      Boolean  @default(false)
   createdAt DateTime @map("created_at") @db.Timestamptz(6)
+  mailAt DateTime? @map("mail_at") @db.Timestamptz(6)
 
   actor User? @relation(fields: [actorId], references: [id])
 

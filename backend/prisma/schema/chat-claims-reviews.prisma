@@ -85,6 +85,7 @@ model Review {
   stars        Int
   comment      String
   createdAt    DateTime @map("created_at") @db.Timestamptz(6)
+  removed Boolean @default(false)
 
   booking Booking @relation(fields: [bookingId], references: [id])
   author  User    @relation(fields: [authorId], references: [id])

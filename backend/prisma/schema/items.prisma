@@ -5,7 +5,7 @@ model Item {
   category         String
   price            Int
   priceUnit        String   @map("price_unit")
-  coverPhotoId     String   @map("cover_photo_id") @db.Uuid
+  coverPhotoId     String?   @map("cover_photo_id") @db.Uuid
   coverPlaceholder String   @map("cover_placeholder")
   ratingSum        Int      @default(0) @map("rating_sum")
   ratingCount      Int      @default(0) @map("rating_count")
@@ -20,6 +20,7 @@ model Item {
   condition        String?
   worth            Int?
   pickupNote       String   @default("") @map("pickup_note")
+  heldBack Boolean @default(false) @map("held_back")
 
   owner          User            @relation(fields: [ownerId], references: [id])
   photos         ItemPhoto[]

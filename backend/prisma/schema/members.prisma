@@ -10,6 +10,8 @@ model Account {
   email        String? @unique
   phone        String? @unique
   passwordHash String? @map("password_hash")
+  emailVerified Boolean @default(false) @map("email_verified")
+  mailsNotices Boolean @default(true) @map("mails_notices")
 
   user User?
 
@@ -30,6 +32,8 @@ model User {
   awayPeriods     Json     @default("[]") @map("away_periods")
   role            String
   createdAt       DateTime @map("created_at") @db.Timestamptz(6)
+  suspendedFor String? @map("suspended_for")
+  deletedAt DateTime? @map("deleted_at") @db.Timestamptz(6)
 
   account    Account   @relation(fields: [authId], references: [id])
   sessions   Session[]
@@ -91,6 +95,7 @@ model RememberedWrite {
   fingerprint String
   answer      String?
   heldUntil   DateTime @map("held_until") @db.Timestamptz(6)
+  memberId String? @map("member_id") @db.Uuid
 
   @@map("remembered_writes")
 }

@@ -7,10 +7,10 @@ import {
   ApiOperation,
 } from '@nestjs/swagger';
 import { RemembersVisitors } from '../http/idempotency.interceptor.js';
-import { CheckedBody, Member, Open } from '../http/route-decorators.js';
+import { CheckedBody, Member, Open, Origin } from '../http/route-decorators.js';
 import { Delete, Post } from '../http/write-routes.js';
 import { AccountsService } from './accounts.service.js';
-import { SessionAnswer } from './dto/account-answer.dto.js';
+import { CodeSentAnswer, SessionAnswer } from './dto/account-answer.dto.js';
 import {
   NewAccountDto,
   PhoneDto,
@@ -56,10 +56,10 @@ export class AccountsController {
   @Open()
   @HttpCode(202)
   @ApiOperation({ summary: 'Send a sign-in code to a phone' })
-  @ApiAcceptedResponse({ description: 'The code is on its way' })
-  @Bind(CheckedBody(PhoneDto), Ip())
-  sendPhoneCode(body, ip) {
-    return this.accounts.sendPhoneCode(body, ip);
+  @ApiAcceptedResponse({ type: CodeSentAnswer })
+  @Bind(CheckedBody(PhoneDto), Origin())
+  sendPhoneCode(body, origin) {
+    return this.accounts.sendPhoneCode(body, origin);
   }
 
   @Post('sessions/phone')
@@ -82,11 +82,12 @@ export class AccountsController {
     summary: 'Send a password reset code, if the address has an account',
   })
   @ApiAcceptedResponse({
+    type: CodeSentAnswer,
     description: 'The same whether or not there is an account',
   })
-  @Bind(CheckedBody(ResetRequestDto), Ip())
-  sendResetCode(body, ip) {
-    return this.accounts.sendResetCode(body, ip);
+  @Bind(CheckedBody(ResetRequestDto), Origin())
+  sendResetCode(body, origin) {
+    return this.accounts.sendResetCode(body, origin);
   }
 
   @Post('sessions/reset')

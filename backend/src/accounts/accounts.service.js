@@ -1,11 +1,12 @@
 import { REFUSALS } from '@nearlend/rules/refusals';
+import { Channel } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { v5 as derivedId } from 'uuid';
 import { Clock } from '../common/clock.js';
 import { Refusal } from '../common/refusal.js';
 import { Database } from '../database/database.js';
 import { RateLimitsService } from '../http/rate-limits.service.js';
-import { findAccount, storePassword } from './accounts.queries.js';
+import { findAccount, updateAccount } from './accounts.queries.js';
 import { createUser, createUserWithPassword } from './create-user.js';
 import { OneTimeCodesService } from './one-time-codes.service.js';
 import { hashPassword, passwordMatches } from './passwords.js';
@@ -47,22 +48,26 @@ export class AccountsService {
 
   async signIn({ email, password }, ip) {
     const account = await findAccount(this.database, { email });
+    if (!(await this.isPassword({ ...account, email }, password, ip)))
+      throw new Refusal(REFUSALS.WRONG_PASSWORD);
+    return this.sessions.start(account.user);
+  }
+
+  isPassword({ email, passwordHash }, password, ip) {
     // Guesses count against one password, so a new one starts with none.
-    const guessed = `${email} ${account?.passwordHash}`;
+    const guessed = `${email} ${passwordHash}`;
     const limits = [
       ['wrongPasswordsByAccountAndAddress', `${guessed} ${ip}`],
       ['wrongPasswordsByAccount', guessed],
       ['wrongPasswordsByAddress', ip],
     ];
-    const matches = await this.rateLimits.countFailure(limits, () =>
-      passwordMatches(password, account?.passwordHash),
+    return this.rateLimits.countFailure(limits, () =>
+      passwordMatches(password, passwordHash),
     );
-    if (!matches) throw new Refusal(REFUSALS.WRONG_PASSWORD);
-    return this.sessions.start(account.user);
   }
 
-  sendPhoneCode({ phone }, ip) {
-    return this.codes.issue({ channel: 'phone', to: phone, ip });
+  sendPhoneCode({ phone }, origin) {
+    return this.codes.issue({ channel: Channel.PHONE, to: phone, origin });
   }
 
   async signInByPhone({ phone, code }, repeatKey) {
@@ -74,11 +79,11 @@ export class AccountsService {
     );
   }
 
-  async sendResetCode({ email }, ip) {
-    await this.codes.issue({
-      channel: 'email',
+  async sendResetCode({ email }, origin) {
+    return this.codes.issue({
+      channel: Channel.EMAIL,
       to: email,
-      ip,
+      origin,
       deliver: Boolean(await findAccount(this.database, { email })),
     });
   }
@@ -89,7 +94,7 @@ export class AccountsService {
     if (!account) throw new Refusal(REFUSALS.WRONG_CODE);
     const passwordHash = await hashPassword(password);
     await this.database.transaction(async (tx) => {
-      storePassword(tx, account.id, passwordHash);
+      updateAccount(tx, account.id, { passwordHash });
       await this.sessions.endAllOf(tx, account.user.id);
     });
     return this.sessions.start(account.user);

@@ -5,6 +5,13 @@ import { isUniqueViolation } from '../database/failures.js';
 import { insertUser } from './accounts.queries.js';
 import { hashPassword } from './passwords.js';
 
+export function refuseTakenEmail(error) {
+  if (!isUniqueViolation(error)) throw error;
+  throw new Refusal(REFUSALS.EMAIL_TAKEN, {
+    fields: { email: REFUSALS.EMAIL_TAKEN.message },
+  });
+}
+
 /** An account and its user in one write. `profile` holds further user fields. */
 export const createUser = (database, account, now, profile) =>
   insertUser(
@@ -20,12 +27,5 @@ export async function createUserWithPassword(
   profile,
 ) {
   const account = { id, email, passwordHash: await hashPassword(password) };
-  try {
-    return await createUser(database, account, now, profile);
-  } catch (error) {
-    if (!isUniqueViolation(error)) throw error;
-    throw new Refusal(REFUSALS.EMAIL_TAKEN, {
-      fields: { email: REFUSALS.EMAIL_TAKEN.message },
-    });
-  }
+  return createUser(database, account, now, profile).catch(refuseTakenEmail);
 }

@@ -8,7 +8,7 @@ import { JwtService } from '@nestjs/jwt';
 import attempt from 'lodash/attempt.js';
 import { LRUCache } from 'lru-cache';
 import { Clock } from '../common/clock.js';
-import { Refusal } from '../common/refusal.js';
+import { Refusal, refuseIf } from '../common/refusal.js';
 import { digest, randomToken, Signer } from '../common/secrets.js';
 import { Database } from '../database/database.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
@@ -16,6 +16,7 @@ import { presentOwnUser } from '../users/user.presenter.js';
 import { lockUser } from '../users/users.queries.js';
 import {
   deleteExpiredSessions,
+  deleteOtherSessions,
   deleteSession,
   deleteSessionsOf,
   findSessionUser,
@@ -44,7 +45,7 @@ export class SessionsService {
     this.signer = signer;
     this.jwt = jwt;
     this.realtime = realtime;
-    realtime.onSessionsEnded(() => this.checked.clear());
+    realtime.onSessionsChanged(() => this.checked.clear());
   }
 
   /** At the limit, the session that has gone longest without a refresh makes room. */
@@ -57,7 +58,12 @@ export class SessionsService {
       expiresAt: this.clock.after(SESSION_LIFETIME),
     };
     await this.database.transaction(async (tx) => {
-      await lockUser(tx, user.id);
+      const { suspendedFor, deletedAt } = await lockUser(tx, user.id);
+      refuseIf(deletedAt && REFUSALS.NOT_SIGNED_IN);
+      if (suspendedFor)
+        throw new Refusal(REFUSALS.SUSPENDED, {
+          message: `${REFUSALS.SUSPENDED.message} Lender services gave this reason: ${suspendedFor}`,
+        });
       await this.endAllOf(tx, user.id, { kept: LIMITS.sessions - 1 });
       insertSession(tx, session);
     });
@@ -124,6 +130,10 @@ export class SessionsService {
 
   async endAllOf(tx, userId, { kept = 0 } = {}) {
     this.#closeSockets(tx, await deleteSessionsOf(tx, userId, kept));
+  }
+
+  async endOthers(tx, member) {
+    this.#closeSockets(tx, await deleteOtherSessions(tx, member));
   }
 
   signOut({ sessionId }) {

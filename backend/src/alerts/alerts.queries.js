@@ -1,5 +1,6 @@
 import { pageSql, pageValues } from '../database/paging.js';
 import { columns, insertLater, updateLater } from '../database/sql.js';
+import { keptApartSql } from '../users/blocks.queries.js';
 
 export const ALERT_FIELDS = [
   'id',
@@ -61,7 +62,7 @@ export const findCandidates = (database, { id, ownerId, createdAt }, probes) =>
   database.all(
     `SELECT q, array_agg(user_id) AS "userIds"
      FROM feed_entries entry, (SELECT * FROM alerts WHERE probes && $2::text[] OFFSET 0) alert
-     WHERE item_id = $1 AND user_id <> $3 AND created_at <= $4 AND cube(ARRAY[x, y, z]) <-> origin <= reach
+     WHERE item_id = $1 AND user_id <> $3 AND user_id NOT IN (${keptApartSql('$3')}) AND created_at <= $4 AND cube(ARRAY[x, y, z]) <-> origin <= reach
        AND (alert.category <> entry.category OR max_price < price OR alert.price_unit <> entry.price_unit) IS NOT TRUE
      GROUP BY q`,
     [id, probes, ownerId, createdAt],

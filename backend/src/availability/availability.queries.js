@@ -15,9 +15,12 @@ const holdsOn = (item, now) =>
   `FROM bookings period WHERE period.item_id = ${item} AND ${holdsDatesSql('period', now)}`;
 const isLate = (now) => `(period.late_from <= ${now}) IS TRUE`;
 
+const overlapping = (start, end) =>
+  `period.start_at < ${end} AND period.end_at > ${start}`;
+
 /** A blocked day or a booking, other than `except`, covers some of the period. */
 export function isTakenSql({ item, start, end, now, except }) {
-  const overlaps = `period.start_at < ${end} AND period.end_at > ${start}`;
+  const overlaps = overlapping(start, end);
   const isOther = except ? `period.id <> ${except}` : true;
   return `(EXISTS (SELECT ${blocksOn(item)} AND ${overlaps} OFFSET 0)
     OR EXISTS (SELECT ${holdsOn(item, now)} AND ${overlaps} AND ${isOther} OFFSET 0))`;
@@ -32,6 +35,13 @@ export const isAwaySql = ({ owner, start, end }) =>
 export const handsOverSql = (item, weekdaysByZone) =>
   `(${item}.handover_days IS NULL OR ${item}.time_zone IS NULL
     OR to_jsonb(${item}.handover_days) @> (${weekdaysByZone} -> lower(${item}.time_zone)))`;
+
+/** The ids of all items that the tests here could find unavailable for the period, and some more. */
+export const mayBeUnavailableSql = ({ start, end, now }) => `
+  SELECT item_id FROM blocked_periods period WHERE ${overlapping(start, end)}
+  UNION SELECT item_id FROM bookings period WHERE holding AND (${overlapping(start, end)} OR ${isLate(now)})
+  UNION SELECT id FROM items WHERE handover_days IS NOT NULL
+  UNION SELECT id FROM items WHERE owner_id = ANY (ARRAY(SELECT id FROM users WHERE away_periods <> '[]'))`;
 
 // Steps from each zone to the next, so the cost follows the zones and not the items.
 const HANDOVER_ZONES = `

@@ -11,7 +11,7 @@ import { removedAfter, syncPath } from '../common/synced-files.js';
 import { appliedMigrations } from '../database/migrations.js';
 import { Transaction } from '../database/transaction.js';
 import { SWEEP_PAUSE } from '../media/media.queries.js';
-import { namesOf } from '../media/photo-paths.js';
+import { namesOf, photoOfName } from '../media/photo-paths.js';
 import { dataTables, FORMAT, MANIFEST } from './archive.js';
 import { withLiveCopy } from './live-copy.js';
 
@@ -99,10 +99,15 @@ export async function writeBackup(database, store, { file, dataDir, now }) {
         )
       : addTables(database));
     const missing = [];
+    // One that is gone from the table too went with an account that was deleted meanwhile.
+    const isWanted = (name) =>
+      database.first('SELECT FROM photos WHERE id = $1', [
+        photoOfName(name).id,
+      ]);
     for (const name of photos.flatMap(namesOf)) {
       const bytes = await store.get(name);
       if (bytes) await add(`photos/${name}`, bytes);
-      else missing.push(name);
+      else if (await isWanted(name)) missing.push(name);
     }
     pack.finalize();
     return { photos: photos.length, missing };

@@ -5,7 +5,7 @@ import {
 } from '@nearlend/rules/booking-flow';
 import { PaymentState } from '@nearlend/rules/vocabulary';
 import pick from 'lodash/pick.js';
-import { cardPath } from '../media/photo-paths.js';
+import { coverPath } from '../media/photo-paths.js';
 import { presentUser } from '../users/user.presenter.js';
 
 const SHOWN = [
@@ -15,6 +15,7 @@ const SHOWN = [
   'lenderId',
   'start',
   'end',
+  'bookedEnd',
   'status',
   'title',
   'price',
@@ -82,7 +83,7 @@ export function presentBooking(booking, viewerId) {
   return {
     ...pick(booking, SHOWN),
     party,
-    cardUrl: cardPath({ id: booking.coverPhotoId }),
+    cardUrl: coverPath(booking),
     borrower: presentUser(booking.borrower),
     lender: presentUser(booking.lender),
     payment: presentPayment(booking),

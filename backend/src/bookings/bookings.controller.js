@@ -89,9 +89,9 @@ export class BookingsController {
   @HttpCode(200)
   @ApiOperation({ summary: 'Deny a request, which releases the hold' })
   @ApiOkResponse({ type: BookingAnswer })
-  @Bind(Member(), PathId())
-  deny(member, { id }) {
-    return this.actions.act(member, id, BookingAction.DENY);
+  @Bind(Member(), PathId(), CheckedBody(NoteDto))
+  deny(member, { id }, body) {
+    return this.actions.act(member, id, BookingAction.DENY, body);
   }
 
   @Post(':id/resend')
@@ -145,6 +145,17 @@ export class BookingsController {
   @Bind(Member(), PathId())
   confirmHandover(member, { id }) {
     return this.actions.act(member, id, BookingAction.HANDOVER);
+  }
+
+  @Post(':id/return-early')
+  @HttpCode(200)
+  @ApiOperation({
+    summary: 'Offer the item back before the end, with no refund',
+  })
+  @ApiOkResponse({ type: BookingAnswer })
+  @Bind(Member(), PathId())
+  offerBack(member, { id }) {
+    return this.actions.act(member, id, BookingAction.RETURN_EARLY);
   }
 
   @Post(':id/return')

@@ -6,6 +6,7 @@ import { RealtimeModule } from '../realtime/realtime.module.js';
 import { BookingActionsService } from './booking-actions.service.js';
 import { BookingsController } from './bookings.controller.js';
 import { BookingsService } from './bookings.service.js';
+import { CallOffsService } from './call-offs.service.js';
 import { DeadlinesService } from './deadlines.service.js';
 import { DisputesController } from './disputes.controller.js';
 import { DisputesService } from './disputes.service.js';
@@ -31,9 +32,15 @@ import { TransitionsService } from './transitions.service.js';
     SettlementService,
     DeadlinesService,
     DisputesService,
+    CallOffsService,
     MeetupSpotsService,
     ProviderAnswersService,
   ],
-  exports: [BookingsService, TransitionsService],
+  exports: [
+    BookingsService,
+    TransitionsService,
+    CallOffsService,
+    DeadlinesService,
+  ],
 })
 export class BookingsModule {}

@@ -1,5 +1,8 @@
 import { Prisma } from '#prisma';
-import { UPCOMING_STATUSES } from '@nearlend/rules/booking-flow';
+import {
+  UPCOMING_STATUSES,
+  WAIT_AFTER_DENIAL,
+} from '@nearlend/rules/booking-flow';
 import { BookingStatus, QueueState } from '@nearlend/rules/vocabulary';
 import memoize from 'lodash/memoize.js';
 import {
@@ -19,6 +22,7 @@ import {
   updateLater,
 } from '../database/sql.js';
 import { ITEM_COLUMNS } from '../items/items.queries.js';
+import { keptApartSql } from '../users/blocks.queries.js';
 import { userSql } from '../users/users.queries.js';
 import { AUTHORIZING } from './authorizing.js';
 
@@ -135,6 +139,10 @@ const OBSTACLES = `
   SELECT (SELECT status FROM bookings WHERE id = $1) AS earlier,
     ${isTakenSql(ASKED)} OR ${isAwaySql({ ...ASKED, owner: '(SELECT owner_id FROM items WHERE id = $3)' })} AS "isTaken",
     ${isNotBackSql(ASKED)} AS "isNotBack",
+    (SELECT owner_id FROM items WHERE id = $3) IN (${keptApartSql('(SELECT $2::uuid)')}) AS "isBlocked",
+    (SELECT suspended_for IS NOT NULL OR deleted_at IS NOT NULL FROM users WHERE id = $2) AS "hasLeft",
+    EXISTS (SELECT FROM bookings WHERE item_id = $3 AND NOT holding AND borrower_id = $2 AND status = '${BookingStatus.DENIED}'
+      AND start_at < $5 AND end_at > $4 AND (timeline -> -1 ->> 'at')::timestamptz > $6::timestamptz - interval '${WAIT_AFTER_DENIAL} ms') AS "wasDenied",
     EXISTS (SELECT FROM bookings WHERE item_id = $3 AND holding AND (deadline_at <= $6) IS TRUE) AS "isBehind",
     (SELECT count(*)::int FROM bookings own
      WHERE borrower_id = (SELECT $2::uuid) AND status IN (${literals([AUTHORIZING, BookingStatus.REQUESTED])})
@@ -154,6 +162,15 @@ export const findNextBooking = (tx, itemId, now) =>
      ORDER BY start_at LIMIT 1`,
     [itemId, now],
   );
+
+const HOLDING = `SELECT id FROM bookings WHERE holding AND`;
+
+export const findHeldBy = (tx, { memberId, itemId }) =>
+  memberId
+    ? tx.all(`${HOLDING} (borrower_id = $1 OR lender_id = $1) ORDER BY id`, [
+        memberId,
+      ])
+    : tx.all(`${HOLDING} item_id = $1 ORDER BY id`, [itemId]);
 
 export const findApproved = (tx, itemId) =>
   tx.all(

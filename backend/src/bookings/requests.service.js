@@ -97,10 +97,13 @@ export class RequestsService {
     refuseIf(
       notDeleted(item).ownerId === asked.borrowerId && REFUSALS.OWN_ITEM,
     );
+    refuseIf(obstacles.hasLeft && REFUSALS.NOT_SIGNED_IN);
+    refuseIf((obstacles.isBlocked || item.heldBack) && REFUSALS.ITEM_UNLISTED);
     refuseIf(item.status !== ItemStatus.ACTIVE && REFUSALS.ITEM_PAUSED);
     refuseIf(obstacles.isNotBack && REFUSALS.ITEM_NOT_BACK);
     // The database's exclusion constraint backs this up.
     refuseIf(obstacles.isTaken && REFUSALS.DATES_UNAVAILABLE);
+    refuseIf(obstacles.wasDenied && REFUSALS.DENIED_RECENTLY);
     checkWeekdays(item, asked);
     const charges = quote(item, asked);
     if (expectedTotal !== undefined && expectedTotal !== charges.total)

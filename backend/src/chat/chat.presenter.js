@@ -1,4 +1,4 @@
-import { cardPath } from '../media/photo-paths.js';
+import { coverPath } from '../media/photo-paths.js';
 import { presentUser } from '../users/user.presenter.js';
 
 export const presentMessage = ({ photoId, ...message }, links) => ({
@@ -11,7 +11,7 @@ export const presentSeat = (seat, links) => ({
   id: seat.chatId,
   bookingId: seat.chatId,
   title: seat.title,
-  cardUrl: cardPath({ id: seat.coverPhotoId }),
+  cardUrl: coverPath(seat),
   otherParty: presentUser(seat.otherParty),
   readOnly: seat.hasEnded,
   unreadCount: seat.unread,

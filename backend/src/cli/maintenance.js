@@ -1,7 +1,16 @@
 import { resolve } from 'node:path';
 import askPassword from '@inquirer/password';
-import { SIGN_UP_FIELDS } from '@nearlend/rules/account-fields';
+import { contactIn, SIGN_UP_FIELDS } from '@nearlend/rules/account-fields';
+import { spanInWords } from '@nearlend/rules/counting';
+import { LIMITS } from '@nearlend/rules/limits';
+import { carriesServiceName } from '@nearlend/rules/moderation';
 import { Role } from '@nearlend/rules/vocabulary';
+import {
+  deleteSessionsOf,
+  findAccount,
+  findAgentAccounts,
+} from '../accounts/accounts.queries.js';
+import { storeNewCode } from '../accounts/code-store.js';
 import { createUserWithPassword } from '../accounts/create-user.js';
 import { restoreBackup, verifyBackup } from '../backup/restore-backup.js';
 import { writeBackup } from '../backup/write-backup.js';
@@ -13,6 +22,7 @@ import { Settings } from '../common/settings.js';
 import { isConnectionFailure } from '../database/failures.js';
 import { connectDatabase, prepareDatabase } from '../database/open-database.js';
 import { openPhotoStore } from '../media/photo-store.js';
+import { updateUser } from '../users/users.queries.js';
 import { keepDataPrivate } from './private-data.js';
 
 const settings = new Settings(process.env);
@@ -38,8 +48,14 @@ async function withData(work) {
   }
 }
 
-function checked(field, input) {
-  const { value, error } = SIGN_UP_FIELDS[field](input);
+/** `work(database, signer)` gets a database that is up to date. */
+const withMembers = (work) =>
+  withData(async (database) =>
+    work(database, await prepareDatabase(database, settings)),
+  );
+
+function checked(field, input, check = SIGN_UP_FIELDS[field]) {
+  const { value, error } = check(input);
   if (error) throw new OperatorError(`Bad ${field}. ${error}`);
   return value;
 }
@@ -53,14 +69,52 @@ export async function addAgent(address) {
     'password',
     given ?? (await askPassword({ message: `Password for ${email}` })),
   );
-  await withData(async (database) => {
-    await prepareDatabase(database, settings);
-    await createUserWithPassword(database, { email, password }, clock.now(), {
+  await withMembers((database) =>
+    createUserWithPassword(database, { email, password }, clock.now(), {
       role: Role.AGENT,
       displayName: 'Lender services',
+    }),
+  );
+  console.log(`${email} is now an agent.`);
+}
+
+export async function listAgents() {
+  const agents = await withMembers(findAgentAccounts);
+  for (const { email, phone } of agents) console.log(email ?? phone);
+  if (agents.length === 0) console.error('There are no agents.');
+}
+
+export async function removeAgent(address) {
+  const email = checked('email', address);
+  await withMembers(async (database) => {
+    const { user } = (await findAccount(database, { email })) ?? {};
+    if (user?.role !== Role.AGENT)
+      throw new OperatorError(`${email} is not an agent.`);
+    await database.transaction(async (tx) => {
+      updateUser(tx, user.id, {
+        role: Role.MEMBER,
+        ...(carriesServiceName(user.displayName) && { displayName: '' }),
+      });
+      await deleteSessionsOf(tx, user.id, 0);
     });
   });
-  console.log(`${email} is now an agent.`);
+  console.log(`${email} is signed out, and is now an ordinary member.`);
+}
+
+export async function giveCode(typed) {
+  const contact = checked('email or phone', typed, contactIn());
+  const address = contact.email ?? contact.phone;
+  const code = await withMembers(async (database, signer) => {
+    if (!(await findAccount(database, contact)))
+      throw new OperatorError(`No account has ${address}.`);
+    return database.transaction(async (tx) =>
+      storeNewCode(tx, signer, clock, address),
+    );
+  });
+  console.log(`One-time code for ${address}: ${code}`);
+  console.log(
+    `It opens their account for ${spanInWords(LIMITS.codeLifetime)}, under "I have a code" on the Welcome screen.`,
+  );
 }
 
 export async function seedItems(count) {

@@ -37,8 +37,21 @@ program
   .requiredOption('--items <count>', 'how many', itemCount)
   .action(async ({ items }) => (await maintenance()).seedItems(items));
 program
+  .command('code <email-or-phone>')
+  .description('print a one-time code for a member who cannot be sent one')
+  .action(async (contact) => (await maintenance()).giveCode(contact));
+const agent = program
   .command('agent')
-  .description('manage lender services agents')
+  .description('manage lender services agents');
+agent
+  .command('list')
+  .description('print each agent’s address')
+  .action(async () => (await maintenance()).listAgents());
+agent
+  .command('remove <email>')
+  .description('make an agent an ordinary member, and sign them out')
+  .action(async (email) => (await maintenance()).removeAgent(email));
+agent
   .command('add <email>')
   .description(
     'create an agent; the password is asked for, or read from AGENT_PASSWORD',

@@ -48,6 +48,15 @@ export async function start() {
   process.exit(0);
 }
 
+// Its sample members have addresses that nobody must write to.
+const DEMO = {
+  demo: true,
+  logsCodes: true,
+  s3: false,
+  mail: false,
+  sms: false,
+};
+
 export async function demo() {
   const { DemoClock, fillDemo } = await import('../sample/demo.js');
   const settings = new Settings(process.env);
@@ -60,7 +69,7 @@ export async function demo() {
       console.log(`  ${email.padEnd(22)} ${password}`);
   };
   try {
-    await serve(Object.assign(settings, { demo: true, dataDir, s3: false }), {
+    await serve(Object.assign(settings, { ...DEMO, dataDir }), {
       clock: new DemoClock(),
       prepare,
     });

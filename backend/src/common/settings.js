@@ -1,5 +1,6 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
+import isEmail from 'validator/lib/isEmail.js';
 import isFQDN from 'validator/lib/isFQDN.js';
 import { OperatorError } from './operator-error.js';
 
@@ -60,6 +61,23 @@ const KINDS = {
       ['{z}', '{x}', '{y}'].every((part) => text.includes(part)),
   ),
   MAP_ATTRIBUTION: anyText,
+  MAP_FILE: anyText,
+  SMTP_URL: matching('an smtp:// or smtps:// URL', (text) =>
+    isUrl(text, 'smtp:', 'smtps:'),
+  ),
+  MAIL_FROM: matching('an email address, with or without a name', (text) =>
+    isEmail(text, { allow_display_name: true }),
+  ),
+  SMS_WEBHOOK_URL: matching(
+    'an http(s) URL with no user name or password',
+    (text) =>
+      isWebUrl(text) && !new URL(text).username && !new URL(text).password,
+  ),
+  SMS_WEBHOOK_SECRET: anyText,
+  LOG_CODES: wholeNumber(0, 1),
+  CONTACT_EMAIL: matching('an email address', (text) => isEmail(text)),
+  TERMS_URL: matching('an http(s) URL', isWebUrl),
+  PRIVACY_URL: matching('an http(s) URL', isWebUrl),
   VOCABULARY_FILE: anyText,
   S3_ENDPOINT: matching('an http(s) URL', isWebUrl),
   S3_BUCKET: anyText,
@@ -79,11 +97,12 @@ export class Settings {
         throw new OperatorError(`${name} must be ${KINDS[name].expected}.`);
       return value;
     };
-    const neededForS3 = (name) => {
+    const neededTo = (purpose) => (name) => {
       if (optional(name) === undefined)
-        throw new OperatorError(`${name} must be set to store photos in S3.`);
+        throw new OperatorError(`${name} must be set to ${purpose}.`);
       return optional(name);
     };
+    const neededForS3 = neededTo('store photos in S3');
 
     this.port = optional('PORT') ?? 4000;
     this.host = optional('HOST') ?? '127.0.0.1';
@@ -97,6 +116,21 @@ export class Settings {
     this.mapTileUrl = optional('MAP_TILE_URL') ?? null;
     this.mapAttribution = optional('MAP_ATTRIBUTION') ?? null;
     this.vocabularyFile = optional('VOCABULARY_FILE');
+    this.mapFile = optional('MAP_FILE');
+    if (this.mapFile && this.mapTileUrl)
+      throw new OperatorError('Set MAP_FILE or MAP_TILE_URL, not both.');
+    this.mail = optional('SMTP_URL') && {
+      url: optional('SMTP_URL'),
+      from: neededTo('send email')('MAIL_FROM'),
+    };
+    this.sms = optional('SMS_WEBHOOK_URL') && {
+      url: optional('SMS_WEBHOOK_URL'),
+      secret: neededTo('sign text messages')('SMS_WEBHOOK_SECRET'),
+    };
+    this.logsCodes = Boolean(optional('LOG_CODES'));
+    this.contactEmail = optional('CONTACT_EMAIL') ?? null;
+    this.termsUrl = optional('TERMS_URL') ?? null;
+    this.privacyUrl = optional('PRIVACY_URL') ?? null;
     this.demo = false;
     this.sampleSignIns = [];
 

@@ -31,4 +31,6 @@ export const isConnectionFailure = (error) =>
   ADAPTER_KINDS.includes(driverCause(error)?.kind) ||
   DRIVER_MESSAGE.test(error.message);
 
-export const isUniqueViolation = (error) => error.code === 'P2002';
+// Prisma's code for it, and PostgreSQL's own.
+export const isUniqueViolation = (error) =>
+  ['P2002', '23505'].includes(error.code);

@@ -49,9 +49,9 @@ export class FeedController {
   @Get('match-count')
   @ApiOperation({ summary: 'How many full matches a search has, up to a cap' })
   @ApiOkResponse({ type: MatchCountAnswer })
-  @Bind(CheckedQuery(MatchCountQuery))
-  countMatches(query) {
-    return this.feed.countMatches(query);
+  @Bind(Member(), CheckedQuery(MatchCountQuery))
+  countMatches(member, query) {
+    return this.feed.countMatches(member, query);
   }
 
   @Get('items/:id/similar')
@@ -70,9 +70,9 @@ export class FeedController {
     summary: 'Ways to finish a search, from items listed nearby',
   })
   @ApiOkResponse({ type: SuggestionsAnswer })
-  @Bind(CheckedQuery(SuggestionsQuery))
-  async suggest(query) {
-    return { suggestions: await this.suggestions.complete(query) };
+  @Bind(Member(), CheckedQuery(SuggestionsQuery))
+  async suggest(member, query) {
+    return { suggestions: await this.suggestions.complete(member, query) };
   }
 
   @Get('price-guide')

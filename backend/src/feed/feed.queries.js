@@ -44,11 +44,18 @@ function isFree({ start, end, now, weekdaysByZone }, value) {
       AND NOT ${isAwaySql({ ...asked, owner: 'items.owner_id' })} OFFSET 0)`;
 }
 
+const notOwnedByAny = (ownerIds, item, value) =>
+  ownerIds?.length > 0 &&
+  `NOT EXISTS (SELECT FROM items WHERE id = ${item} AND owner_id = ANY (${value(ownerIds, 'uuid[]')}::uuid[]) OFFSET 0)`;
+
 // OFFSET 0 keeps each of these a lookup for one item, made only until the page is full.
 export const itemFilters = (search, value) => [
   search.start && isFree(search, value),
-  search.notOwnedBy &&
-    `NOT EXISTS (SELECT FROM items WHERE id = entry.item_id AND owner_id = ${value(search.notOwnedBy, 'uuid')} OFFSET 0)`,
+  notOwnedByAny(
+    [search.notOwnedBy ?? [], search.hiddenIds ?? []].flat(),
+    'entry.item_id',
+    value,
+  ),
 ];
 
 /** An entry's grade, or null if it is no match. Unless `graded`, every full match has the same. */
@@ -98,8 +105,12 @@ export const walkOutward = (search, entriesToTest) =>
     const filters = [
       ...kindFilters(search, value),
       words && `${gradeOf(words, value)} = ${grade}`,
-      ...itemFilters(search, value),
+      ...itemFilters({ ...search, hiddenIds: null }, value),
     ];
+    // Inside the walk's own limits, so that blocked members' items cannot leave a page short.
+    const isShown = all([
+      notOwnedByAny(search.hiddenIds, 'feed_entries.item_id', value),
+    ]);
 
     // Ordering by distance alone needs no sort, so the walk stops as soon as it has enough.
     // The ties that come with it are then put in order of id. The innermost LIMIT is never
@@ -115,7 +126,7 @@ export const walkOutward = (search, entriesToTest) =>
             ORDER BY 2 LIMIT (SELECT 1000000)
           ) spot, LATERAL (
             SELECT item_id, category, price, price_unit ${words ? ', words' : ''} FROM feed_entries
-            WHERE spot_id = spot.id
+            WHERE spot_id = spot.id AND ${isShown}
               AND item_id > CASE distance WHEN ${from} THEN ${value(after.id, 'uuid')} ELSE '${NIL_ID}' END
             ${entriesToTest ? 'OFFSET 0' : `ORDER BY item_id LIMIT ${wanted}`}
           ) inside

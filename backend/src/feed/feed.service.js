@@ -41,7 +41,7 @@ export class FeedService {
     await this.beforeLooking?.({ lat, lng });
 
     const search = {
-      ...(await filtersOf(this.database, query, this.clock.now())),
+      ...(await filtersOf(this.database, member, query, this.clock.now())),
       ...areaOf({ lat, lng, radius }),
       after: cursor && { grade, distance, id },
       count: limit + 1,
@@ -69,10 +69,10 @@ export class FeedService {
     return page;
   }
 
-  async countMatches(query) {
+  async countMatches(member, query) {
     const most = LIMITS.matchesCounted;
     const { rows } = await this.#find({
-      ...(await filtersOf(this.database, query, this.clock.now())),
+      ...(await filtersOf(this.database, member, query, this.clock.now())),
       ...areaOf(query),
       count: most + 1,
     });

@@ -1,6 +1,6 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
-import { CheckedQuery } from '../http/route-decorators.js';
+import { CheckedQuery, Member } from '../http/route-decorators.js';
 import { MapAnswer, MapStartAnswer } from './dto/feed-answer.dto.js';
 import { MapQuery } from './dto/feed.dto.js';
 import { MapService } from './map.service.js';
@@ -17,9 +17,9 @@ export class MapController {
     summary: 'The full matches within a box, as pins and clusters',
   })
   @ApiOkResponse({ type: MapAnswer })
-  @Bind(CheckedQuery(MapQuery))
-  pins(query) {
-    return this.map.pins(query);
+  @Bind(Member(), CheckedQuery(MapQuery))
+  pins(member, query) {
+    return this.map.pins(member, query);
   }
 
   @Get('map-start')

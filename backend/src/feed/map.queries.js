@@ -2,6 +2,9 @@
  * Both statements give a view's bins: the `count` of items, the sums of how far `north` and
  * `east` of its corner they are, and the lowest `offer` of price and unit if all share one point.
  */
+import { ItemStatus } from '@nearlend/rules/vocabulary';
+import mapValues from 'lodash/mapValues.js';
+import { mayBeUnavailableSql } from '../availability/availability.queries.js';
 import { ANY_CATEGORY, MICRODEGREES, UNITS } from '../search/map-cells.js';
 import {
   all,
@@ -30,8 +33,23 @@ function columnRanges({ west, width, size }) {
       ];
 }
 
-/** From the counts, which know no filter but the category. */
-export const countCells = (view, category = ANY_CATEGORY) =>
+const NORTH = `round((degrees(atan2(z, sqrt(x * x + y * y))) + 90) * ${MICRODEGREES})::int`;
+const EAST = `round((degrees(atan2(y, x)) + 180) * ${MICRODEGREES})::int`;
+const UNIT = `array_position('{${UNITS}}', price_unit)`;
+
+/** Ids that include every item which the search's dates or the member's blocks rule out. */
+const suspectsOf = ({ start, end, now, hiddenIds = [] }, value) =>
+  [
+    start &&
+      mayBeUnavailableSql(
+        mapValues({ start, end, now }, (at) => value(at, 'timestamptz')),
+      ),
+    hiddenIds.length > 0 &&
+      `SELECT id FROM items WHERE owner_id = ANY (${value(hiddenIds, 'uuid[]')}::uuid[]) AND status <> '${ItemStatus.DELETED}'`,
+  ].filter(Boolean);
+
+/** From the counts, which know the category, less the items that dates or blocks rule out. */
+export const countCells = (view, search) =>
   statement((value) => {
     const [size, south, west, height, binHeight, binWidth] = [
       'size',
@@ -44,16 +62,31 @@ export const countCells = (view, category = ANY_CATEGORY) =>
     const [firsts, lasts] = columnRanges(view).map((list) =>
       value(list, 'int[]'),
     );
+    const counted = `
+      SELECT cell.* FROM generate_series(${south} / ${size}, (${south} + ${height}) / ${size} - 1) wanted_row,
+        unnest(${firsts}, ${lasts}) AS wanted(first, last), LATERAL (
+          SELECT cell_row, cell_column, count, price_sum, unit_sum, north_sum, east_sum FROM map_cells
+          WHERE size = ${size} AND category = ${value(search.category ?? ANY_CATEGORY, 'text')} AND cell_row = wanted_row
+            AND cell_column BETWEEN first AND last AND count > 0 OFFSET 0) cell`;
+    const suspects = suspectsOf(search, value);
+    const lessRuledOut = () => `
+      SELECT cell_column, sum(count)::int AS count, sum(price_sum) AS price_sum, sum(unit_sum) AS unit_sum,
+        sum(north_sum)::bigint AS north_sum, sum(east_sum)::bigint AS east_sum
+      FROM (${counted} UNION ALL
+        SELECT north / ${size}, east / ${size}, -1, -price, -unit, -north, -east FROM (
+          SELECT found.* FROM (${suspects.join(' UNION ')}) suspect(id), LATERAL (
+            SELECT item_id, price, ${UNIT} AS unit, ${NORTH} AS north, ${EAST} AS east FROM feed_entries
+            WHERE item_id = suspect.id AND ${all(kindFilters(search, value))} OFFSET 0) found
+          WHERE north - ${south} BETWEEN 0 AND ${height} - 1 AND (east - ${west} + ${AROUND}) % ${AROUND} < ${value(view.width, 'int')} OFFSET 0
+        ) entry WHERE NOT (${all(itemFilters(search, value))})
+      ) parts GROUP BY cell_row, cell_column HAVING sum(count) > 0`;
     return `
       SELECT sum(count)::int AS count, sum(north)::float8 AS north, sum(east)::float8 AS east,
         CASE sum(count) WHEN 1 THEN ARRAY[sum(price_sum), sum(unit_sum)]::int[] END AS offer
-      FROM generate_series(${south} / ${size}, (${south} + ${height}) / ${size} - 1) wanted_row,
-        unnest(${firsts}, ${lasts}) AS wanted(first, last), LATERAL (
-          SELECT count, price_sum, unit_sum, north_sum - count::bigint * ${south} AS north,
-            east_sum - count::bigint * (${west} - CASE WHEN cell_column < ${west} / ${size} THEN ${AROUND} ELSE 0 END) AS east
-          FROM map_cells
-          WHERE size = ${size} AND category = ${value(category, 'text')} AND cell_row = wanted_row
-            AND cell_column BETWEEN first AND last AND count > 0 OFFSET 0) cell
+      FROM (
+        SELECT count, price_sum, unit_sum, north_sum - count::bigint * ${south} AS north,
+          east_sum - count::bigint * (${west} - CASE WHEN cell_column < ${west} / ${size} THEN ${AROUND} ELSE 0 END) AS east
+        FROM (${suspects.length > 0 ? lessRuledOut() : counted}) cells) cell
       GROUP BY north / count / ${binHeight}, east / count / ${binWidth}`;
   });
 
@@ -80,12 +113,12 @@ export const countEntries = (view, search, bySpot) =>
     return `
       SELECT count(*)::int AS count, sum(north)::float8 AS north, sum(east)::float8 AS east,
         CASE WHEN min(north) = max(north) AND min(east) = max(east)
-          THEN min(ARRAY[price, array_position('{${UNITS}}', price_unit)]) END AS offer
+          THEN min(ARRAY[price, ${UNIT}]) END AS offer
       FROM (
         SELECT * FROM (
           SELECT item_id, price, price_unit,
-            round((degrees(atan2(z, sqrt(x * x + y * y))) + 90) * ${MICRODEGREES})::int - ${south} AS north,
-            (round((degrees(atan2(y, x)) + 180) * ${MICRODEGREES})::int - ${west} + ${AROUND}) % ${AROUND} AS east
+            ${NORTH} - ${south} AS north,
+            (${EAST} - ${west} + ${AROUND}) % ${AROUND} AS east
           FROM (${(bySpot ? inSpotsAround : inRegionsAround)(search, value)}) matches WHERE grade IS NOT NULL OFFSET 0
         ) placed WHERE north >= 0 AND north < ${height} AND east < ${width} OFFSET 0
       ) entry WHERE ${all(itemFilters(search, value))}

@@ -55,10 +55,15 @@ export class MapService {
     this.vocabulary = vocabulary;
   }
 
-  async pins(query) {
+  async pins(member, query) {
     checkBox(query);
     const view = viewOf(query);
-    const filters = await filtersOf(this.database, query, this.clock.now());
+    const filters = await filtersOf(
+      this.database,
+      member,
+      query,
+      this.clock.now(),
+    );
     const bins = await this.#binsOf(view, filters);
     return {
       bounds: view.bounds,
@@ -69,12 +74,18 @@ export class MapService {
 
   async #binsOf(view, filters) {
     const { database } = this;
-    const { text, category, maxPrice, priceUnit, start } = filters;
-    const cells = await rowsOf(database, countCells(view, category));
+    const { text, category, maxPrice, priceUnit, start, hiddenIds } = filters;
+    const cells = await rowsOf(database, countCells(view, { category }));
     const inView = sumBy(cells, 'count');
-    const isPlain = !(text || maxPrice || priceUnit || start);
-    if (inView === 0 || (isPlain && view.hasFineCells && inView > FEW_ENTRIES))
-      return cells;
+    if (inView === 0) return [];
+    if (
+      !(text || maxPrice || priceUnit) &&
+      view.hasFineCells &&
+      inView > FEW_ENTRIES
+    )
+      return start || hiddenIds.length > 0
+        ? rowsOf(database, countCells(view, filters))
+        : cells;
 
     const { origin, reach } = view;
     const search = {

@@ -28,7 +28,7 @@ export class SimilarItemsService {
     const { database } = this;
     const item = found(await findItemRow(database, id));
     const search = {
-      ...(await filtersOf(database, query, this.clock.now())),
+      ...(await filtersOf(database, member, query, this.clock.now())),
       ...areaOf({ ...publicPoint(item), ...query }),
       count: SHOWN + 1,
       viewerId: member.id,

@@ -16,7 +16,7 @@ export class SuggestionsService {
   }
 
   /** Ways to finish a search. They come from its own matches, so each finds something. */
-  async complete({ q, category, ...area }) {
+  async complete({ hiddenIds }, { q, category, ...area }) {
     const { rows, reading } = await findMatches(
       this.database,
       this.vocabulary,
@@ -26,6 +26,7 @@ export class SuggestionsService {
         text: q,
         graded: true,
         category,
+        hiddenIds,
       },
     );
     const titles = rows

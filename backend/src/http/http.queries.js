@@ -8,14 +8,19 @@ export const limiterStore = (database) => ({
 });
 
 const HOLD_WRITE = `
-  INSERT INTO remembered_writes AS first (id, fingerprint, held_until) VALUES ($1, $2, $3)
+  INSERT INTO remembered_writes AS first (id, fingerprint, held_until, member_id) VALUES ($1, $2, $3, $5)
   ON CONFLICT (id) DO UPDATE SET fingerprint = $2, held_until = $3
   WHERE first.answer IS NULL AND first.held_until < $4
   RETURNING ${WITHOUT_WAITING_FOR_DISK}`;
 
 /** False if the write has an answer, or somebody else holds it. */
-export const holdWrite = async (database, { id, fingerprint, until, now }) =>
-  Boolean(await database.first(HOLD_WRITE, [id, fingerprint, until, now]));
+export const holdWrite = async (
+  database,
+  { id, fingerprint, memberId = null, until, now },
+) =>
+  Boolean(
+    await database.first(HOLD_WRITE, [id, fingerprint, until, now, memberId]),
+  );
 
 export const renewHold = (database, id, heldUntil) =>
   database.client.rememberedWrite.updateMany({

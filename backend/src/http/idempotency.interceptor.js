@@ -5,6 +5,7 @@ import { DAY } from '@nearlend/rules/time';
 import { writeIdOf } from '@nearlend/rules/write-ids';
 import { Dependencies, Injectable, SetMetadata } from '@nestjs/common';
 import isPlainObject from 'lodash/isPlainObject.js';
+import omit from 'lodash/omit.js';
 import { from, lastValueFrom } from 'rxjs';
 import { Clock } from '../common/clock.js';
 import { invalidFields, Refusal } from '../common/refusal.js';
@@ -22,6 +23,9 @@ import {
 const HOLD_MS = 6000;
 const POLL_MS = 50;
 const REMEMBER_FOR = 30 * DAY;
+
+// A stored digest of one would be quick to guess from.
+const SECRETS = ['password', 'newPassword', 'code'];
 
 const REMEMBERS_VISITORS = Symbol('remembers visitors');
 
@@ -63,15 +67,19 @@ export class IdempotencyInterceptor {
         'Idempotency-Key': 'The Idempotency-Key must be a UUID.',
       });
     const fingerprint = digest(
-      JSON.stringify([request.body ?? {}, request.file?.digest], sortKeys),
+      JSON.stringify(
+        [omit(request.body, SECRETS), request.file?.digest],
+        sortKeys,
+      ),
     );
     const { member, method, path } = request;
     // A visitor's key belongs to what they sent.
     const memberId = member?.id ?? fingerprint;
     request.writeId = writeIdOf({ memberId, method, path, key });
     const answer = () =>
-      this.once(request.writeId, fingerprint, () =>
-        lastValueFrom(next.handle()),
+      this.once(
+        { id: request.writeId, fingerprint, memberId: member?.id },
+        () => lastValueFrom(next.handle()),
       );
     return from(
       request.headers['idempotency-recall'] === undefined
@@ -86,8 +94,9 @@ export class IdempotencyInterceptor {
       throw new Refusal(REFUSALS.NOTHING_TO_RECALL);
   }
 
-  async once(id, fingerprint, write) {
-    while (!(await this.hold(id, fingerprint))) {
+  async once(call, write) {
+    const { id, fingerprint } = call;
+    while (!(await this.hold(call))) {
       const first = await findWrite(this.database, id);
       if (first?.answer) return replay(first, fingerprint);
       await sleep(POLL_MS);
@@ -108,9 +117,9 @@ export class IdempotencyInterceptor {
     }
   }
 
-  hold(id, fingerprint) {
+  hold(call) {
     const [now, until] = [this.clock.now(), this.clock.after(HOLD_MS)];
-    return holdWrite(this.database, { id, fingerprint, until, now });
+    return holdWrite(this.database, { ...call, until, now });
   }
 
   forgetExpired() {

@@ -19,6 +19,7 @@ export const RATES = {
   writesByMember: { points: 300, minutes: 1 },
   uploadsByMember: { points: 300, minutes: 10 },
   messagesByMember: { points: 120, minutes: 1 },
+  exportsByMember: { points: 10, minutes: 60 },
   openCallsByAddress: { points: 30_000, minutes: 1 },
   wrongPasswordsByAccountAndAddress: { points: 10, minutes: 15, shared: true },
   wrongPasswordsByAccount: { points: 50, minutes: 15, shared: true },

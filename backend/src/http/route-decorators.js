@@ -11,6 +11,7 @@ import {
 import { ApiExtension } from '@nestjs/swagger';
 import { MessageBody } from '@nestjs/websockets';
 import { dtoOf } from './dto.js';
+import { isFromThisMachine } from './trusted-proxies.js';
 
 const PARAMETER_TYPES = 'design:paramtypes';
 
@@ -36,7 +37,13 @@ export const PathId = () => CheckedPath(IdPath);
 
 const requestOf = (context) => context.switchToHttp().getRequest();
 
-/** The signed-in caller: `{ id, role, sessionId }`. */
+/** Where a call comes from: its `ip`, and whether that `isLocal` to the server. */
+export const Origin = createParamDecorator((_, context) => {
+  const request = requestOf(context);
+  return { ip: request.ip, isLocal: isFromThisMachine(request) };
+});
+
+/** The signed-in caller: `{ id, role, sessionId }`, and the `hiddenIds` of members whom a block keeps apart from them. */
 export const Member = createParamDecorator(
   (_, context) => requestOf(context).member,
 );

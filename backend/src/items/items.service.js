@@ -3,7 +3,7 @@ import { REFUSALS } from '@nearlend/rules/refusals';
 import { ItemStatus } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
-import { found, Refusal } from '../common/refusal.js';
+import { found, Refusal, refuseIf } from '../common/refusal.js';
 import { Database } from '../database/database.js';
 import { byCreation, pageOf } from '../database/paging.js';
 import { presentCard, presentItem } from './item.presenter.js';
@@ -14,6 +14,10 @@ export function notDeleted(item) {
     throw new Refusal(REFUSALS.ITEM_DELETED);
   return item;
 }
+
+/** By a block, or by its owner's suspension. */
+export const isKeptFrom = (member, item) =>
+  item.heldBack || member.hiddenIds.includes(item.ownerId);
 
 /** Reads items. `ListingsService` changes them. */
 @Injectable()
@@ -26,7 +30,11 @@ export class ItemsService {
 
   async read(member, id) {
     const item = await findItem(this.database, id, this.clock.now(), member.id);
-    return presentItem(notDeleted(item), member.id);
+    const isBooked = notDeleted(item).holds.some(
+      ({ borrowerId }) => borrowerId === member.id,
+    );
+    refuseIf(isKeptFrom(member, item) && !isBooked && REFUSALS.ITEM_UNLISTED);
+    return presentItem(item, member.id);
   }
 
   async listOwn({ id }, query) {
@@ -41,7 +49,8 @@ export class ItemsService {
       query,
       member.id,
     );
-    return pageOf(rows, query, byCreation, (item) => ({
+    const shown = member.hiddenIds.includes(ownerId) ? [] : rows;
+    return pageOf(shown, query, byCreation, (item) => ({
       ...presentCard(item, member.id),
       ...publicPoint(item),
     }));

@@ -4,12 +4,14 @@ import { ITEM_COLUMNS } from './items.queries.js';
 
 const LATEST = `
   SELECT item.*, true AS saved, saved_at AS "savedAt"
-  FROM (SELECT * FROM saved_items WHERE user_id = (SELECT $4::uuid) AND ${pageSql('saved_at', 'item_id')}) page,
+  FROM (SELECT * FROM saved_items WHERE user_id = (SELECT $4::uuid)
+      AND NOT EXISTS (SELECT FROM items WHERE id = item_id AND (held_back OR owner_id = ANY ((SELECT $5::uuid[])::uuid[])) OFFSET 0)
+      AND ${pageSql('saved_at', 'item_id')}) page,
     LATERAL (SELECT ${ITEM_COLUMNS} FROM items WHERE id = item_id OFFSET 0) item
   ORDER BY saved_at DESC, item_id DESC`;
 
-export const findSavedItems = (database, userId, query) =>
-  database.all(LATEST, [...pageValues(query), userId]);
+export const findSavedItems = (database, { id, hiddenIds }, query) =>
+  database.all(LATEST, [...pageValues(query), id, hiddenIds]);
 
 /** How many the member has saved, and whether this item `isAmong` them. */
 export const countSaved = (tx, userId, itemId) =>

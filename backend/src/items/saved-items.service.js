@@ -24,13 +24,13 @@ export class SavedItemsService {
     this.clock = clock;
   }
 
-  async list({ id }, query) {
+  async list(member, query) {
     return pageOf(
-      await findSavedItems(this.database, id, query),
+      await findSavedItems(this.database, member, query),
       query,
       (row) => [row.savedAt, row.id],
       (row) => ({
-        ...presentCard(row, id),
+        ...presentCard(row, member.id),
         status: row.status,
         savedAt: row.savedAt,
       }),

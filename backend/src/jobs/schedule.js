@@ -1,4 +1,5 @@
 import { HOUR, MINUTE } from '@nearlend/rules/time';
+import { Channel } from '@nearlend/rules/vocabulary';
 import { OneTimeCodesService } from '../accounts/one-time-codes.service.js';
 import { SessionsService } from '../accounts/sessions.service.js';
 import { AlertsService } from '../alerts/alerts.service.js';
@@ -11,7 +12,9 @@ import { IdempotencyInterceptor } from '../http/idempotency.interceptor.js';
 import { RateLimitsService } from '../http/rate-limits.service.js';
 import { IncomingFilesService } from '../media/incoming-files.service.js';
 import { PhotoSweepService } from '../media/photo-sweep.service.js';
+import { NoticeMailService } from '../notifications/notice-mail.service.js';
 import { PayoutSetupService } from '../payments/payout-setup.service.js';
+import { OutboxService } from '../sending/outbox.service.js';
 
 const WITH_EXPIRING_ROWS = [
   IdempotencyInterceptor,
@@ -19,6 +22,7 @@ const WITH_EXPIRING_ROWS = [
   OneTimeCodesService,
   PayoutSetupService,
   RateLimitsService,
+  OutboxService,
 ];
 
 /**
@@ -46,6 +50,19 @@ export const jobsOf = (get, signal) => [
     name: 'alerts',
     prompt: true,
     run: () => get(MatchingService).announceFresh(signal),
+  },
+  {
+    name: 'notices to mail',
+    run: () => get(NoticeMailService).queueDue(signal),
+  },
+  ...Object.values(Channel).map((channel) => ({
+    name: `outgoing ${channel}`,
+    prompt: true,
+    run: () => get(OutboxService).sendDue(channel, signal),
+  })),
+  {
+    name: 'deleted photos',
+    run: () => get(PhotoSweepService).removeDoomed(signal),
   },
   {
     name: 'outdated alerts',

@@ -8,7 +8,11 @@ import { found, invalidFields, Refusal } from '../common/refusal.js';
 import { notDeleted } from '../items/items.service.js';
 import { photoOfUrl } from '../media/photo-paths.js';
 
-export function checkMayPublish({ payoutsEnabled }, listed) {
+export function checkMayPublish(
+  { payoutsEnabled, suspendedFor, deletedAt },
+  listed,
+) {
+  if (suspendedFor || deletedAt) throw new Refusal(REFUSALS.NOT_SIGNED_IN);
   if (!payoutsEnabled) throw new Refusal(REFUSALS.PAYOUTS_REQUIRED);
   if (listed >= LIMITS.memberItems) throw new Refusal(REFUSALS.TOO_MANY_ITEMS);
 }

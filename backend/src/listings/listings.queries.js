@@ -15,6 +15,19 @@ export const lockItems = (tx, ids) =>
     [ids],
   );
 
+export const lockItemsOf = (tx, ownerId) =>
+  tx.all(
+    `SELECT ${ITEM_COLUMNS} FROM items WHERE owner_id = $1 AND status <> '${ItemStatus.DELETED}' ORDER BY id FOR NO KEY UPDATE`,
+    [ownerId],
+  );
+
+export const markHeldBack = (tx, ids, heldBack) =>
+  tx.later({
+    table: 'items',
+    text: 'UPDATE items SET held_back = $2 WHERE id = ANY ($1)',
+    values: [ids, heldBack],
+  });
+
 /** How many items a member has `listed`, and whether the one with this id `isMade`. */
 export const findShelf = (tx, ownerId, id) =>
   tx.first(

@@ -23,7 +23,9 @@ import {
   insertLists,
   lockItem,
   lockItems,
+  lockItemsOf,
   markFresh,
+  markHeldBack,
   replaceLists,
   updateItem,
   updateStatuses,
@@ -111,6 +113,36 @@ export class ListingsService {
   /** Takes an active item off the feed, in the caller's transaction. */
   async pause(tx, id) {
     await this.#setStatus(tx, [await lockItem(tx, id)], ItemStatus.PAUSED);
+  }
+
+  /** An agent's removal, whatever bookings it has. */
+  async takeDown(tx, id) {
+    await this.#setStatus(tx, [await lockItem(tx, id)], ItemStatus.DELETED);
+  }
+
+  async takeDownAllOf(tx, ownerId) {
+    await this.#setStatus(
+      tx,
+      await lockItemsOf(tx, ownerId),
+      ItemStatus.DELETED,
+    );
+  }
+
+  /** Pauses a suspended member's active items, or with `heldBack` false resumes those same ones. */
+  async holdBack(tx, ownerId, heldBack) {
+    const items = (await lockItemsOf(tx, ownerId)).filter((item) =>
+      heldBack ? item.status === ItemStatus.ACTIVE : item.heldBack,
+    );
+    markHeldBack(
+      tx,
+      items.map(({ id }) => id),
+      heldBack,
+    );
+    await this.#setStatus(
+      tx,
+      items,
+      heldBack ? ItemStatus.PAUSED : ItemStatus.ACTIVE,
+    );
   }
 
   async #setStatus(tx, items, status) {

@@ -80,3 +80,9 @@ export const deleteUnusedAmong = (database, ids, { madeBefore, now }) =>
      RETURNING id, restricted`,
     [ids, madeBefore, now.toISOString()],
   );
+
+export const findDoomed = (database, count) =>
+  database.all('SELECT id, restricted FROM doomed_photos LIMIT $1', [count]);
+
+export const deleteDoomed = (database, ids) =>
+  database.prepared('DELETE FROM doomed_photos WHERE id = ANY ($1)', [ids]);

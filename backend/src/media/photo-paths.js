@@ -11,6 +11,8 @@ export const namesOf = (photo) => [fullName(photo), cardName(photo)];
 
 export const fullPath = (photo) => PREFIX + fullName(photo);
 export const cardPath = (photo) => PREFIX + cardName(photo);
+/** A cover is gone once its owner has deleted their account. */
+export const coverPath = ({ coverPhotoId: id }) => id && cardPath({ id });
 export const pathOfName = (name) => PREFIX + name;
 
 export function photoOfName(name) {

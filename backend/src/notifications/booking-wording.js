@@ -67,6 +67,9 @@ export const BOOKING_WORDING = {
       : `${item} is not back yet, ${spanInWords(NOT_BACK_AFTER)} after the end. Return it now.`,
   ended: ({ item }) =>
     `The rental of ${item} has ended. It is time to return it.`,
+  offered_back: ({ who, item }) => `${who} offered to return ${item} early.`,
+  called_off: ({ item }) =>
+    `Lender services cancelled the booking of ${item}. The borrower pays nothing.`,
   returned: ({ who, item }) => `${who} confirmed the return of ${item}.`,
   completed_by_time: ({ item }) => `The booking of ${item} is complete.`,
 

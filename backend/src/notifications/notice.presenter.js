@@ -15,6 +15,19 @@ const WORDING = {
     `A payment (${kind}) for ${item} is stuck: the provider keeps failing.`,
   alert_matched: ({ item, more }) =>
     `New nearby for your alert: ${item}${more > 0 ? `, and ${more} more from the same lender` : ''}.`,
+  report_filed: ({ kind }) =>
+    `A member has reported ${kind === 'item' ? 'an' : 'a'} ${kind}.`,
+  report_upheld: () => 'Lender services have acted on your report. Thank you.',
+  report_dismissed: ({ reason }) =>
+    `Lender services have closed your report with no action: ${reason}`,
+  item_removed: ({ item, reason }) =>
+    `Lender services removed your item ${item}: ${reason}`,
+  review_removed: ({ item, reason }) =>
+    `Lender services removed your review of the rental of ${item}: ${reason}`,
+  member_suspended: ({ reason }) =>
+    `Lender services suspended your account: ${reason}`,
+  member_restored: ({ reason }) =>
+    `Lender services restored your account: ${reason}`,
   payouts_set_up: () => 'Payouts are set up, in test mode.',
 };
 

@@ -3,6 +3,7 @@ import { partyOf } from '@nearlend/rules/booking-flow';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
+import { NoticeMailService } from './notice-mail.service.js';
 import { NoticeSenderService } from './notice-sender.service.js';
 import { presentNotice } from './notice.presenter.js';
 import {
@@ -14,9 +15,10 @@ import {
 } from './notices.queries.js';
 
 @Injectable()
-@Dependencies(Database, Clock, NoticeSenderService)
+@Dependencies(Database, Clock, NoticeSenderService, NoticeMailService)
 export class NoticesService {
-  constructor(database, clock, sender) {
+  constructor(database, clock, sender, mail) {
+    this.mail = mail;
     this.database = database;
     this.clock = clock;
     this.sender = sender;
@@ -37,6 +39,7 @@ export class NoticesService {
       queue: null,
       seen: false,
       createdAt: this.clock.now(),
+      mailAt: this.mail.whenToMail(notice),
       ...notice,
     }));
     insertNotices(tx, rows);

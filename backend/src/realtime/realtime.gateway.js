@@ -2,7 +2,7 @@ import { Dependencies } from '@nestjs/common';
 import { WebSocketGateway } from '@nestjs/websockets';
 import { Database } from '../database/database.js';
 
-const SESSIONS_ENDED = 'sessions-ended';
+const SESSIONS_CHANGED = 'sessions-changed';
 
 const userRoom = (id) => `user:${id}`;
 const sessionRoom = (id) => `session:${id}`;
@@ -19,7 +19,7 @@ export class RealtimeGateway {
 
   afterInit(io) {
     this.io = io;
-    io.on(SESSIONS_ENDED, () => this.#tellSessionListeners());
+    io.on(SESSIONS_CHANGED, () => this.#tellSessionListeners());
   }
 
   handleConnection(socket) {
@@ -31,16 +31,21 @@ export class RealtimeGateway {
     this.io.to(userIds.map(userRoom)).emit(event, payload);
   }
 
-  onSessionsEnded(listener) {
+  onSessionsChanged(listener) {
     this.#sessionListeners.push(listener);
   }
 
   endSessions(sessionIds) {
     // An empty list of rooms would mean everyone.
     if (sessionIds.length === 0) return;
-    this.#tellSessionListeners();
-    if (this.severalServers) this.io.serverSideEmit(SESSIONS_ENDED);
+    this.recheckSessions();
     this.io.in(sessionIds.map(sessionRoom)).disconnectSockets(true);
+  }
+
+  /** Makes every server forget what it knows of its callers. */
+  recheckSessions() {
+    this.#tellSessionListeners();
+    if (this.severalServers) this.io.serverSideEmit(SESSIONS_CHANGED);
   }
 
   #tellSessionListeners() {

@@ -1,7 +1,9 @@
+import { carriesServiceName } from '@nearlend/rules/moderation';
 import { mergePeriods, reachProblems } from '@nearlend/rules/periods';
+import { Role } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
-import { found, rejectFields } from '../common/refusal.js';
+import { found, invalidFields, rejectFields } from '../common/refusal.js';
 import { Database } from '../database/database.js';
 import { requireTogether } from '../http/field-pairs.js';
 import { attachPhotos } from '../media/attach-photos.js';
@@ -24,8 +26,13 @@ export class UsersService {
     return presentUser(found(await findUser(this.database, id)));
   }
 
-  edit({ id }, { photoUrl, awayPeriods, ...changes }) {
+  edit({ id, role }, { photoUrl, awayPeriods, ...changes }) {
     requireTogether(changes, 'homeLat', 'homeLng');
+    if (role !== Role.AGENT && carriesServiceName(changes.displayName ?? ''))
+      throw invalidFields({
+        displayName:
+          'Only lender services can use the service’s name. Choose another.',
+      });
     if (awayPeriods) {
       rejectFields(reachProblems('awayPeriods', awayPeriods, this.clock.now()));
       changes.awayPeriods = mergePeriods(awayPeriods);

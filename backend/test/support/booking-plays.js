@@ -75,12 +75,14 @@ const RESEND = {
   action: 'resend',
   body: { paymentMethod: 'card_ok' },
 };
+const REMOVAL = { together: [{ removal: true }] };
 // Each has its steps, then some next steps that are always tried as well.
 export const OPENINGS = {
   'a request': [
     REQUESTED,
     { ...by('lender', 'approve'), failure: 'after' },
     by('lender', 'deny'),
+    REMOVAL,
     by('borrower', 'cancel'),
   ],
   'a failed charge': [
@@ -90,11 +92,20 @@ export const OPENINGS = {
   'an approval': [
     APPROVED,
     by('lender', 'cancel'),
+    REMOVAL,
     { together: [{ pin: { lat: 1, lng: 1 } }] },
   ],
   'the lender’s confirmation': [LENDER_CONFIRMED, by('borrower', 'cancel')],
   'a handover': [
     [...LENDER_CONFIRMED, by('borrower', 'handover'), { jump: DAY }],
+    by('lender', 'return'),
+  ],
+  'an early offer': [
+    [
+      ...LENDER_CONFIRMED,
+      by('borrower', 'handover'),
+      by('borrower', 'return-early'),
+    ],
     by('lender', 'return'),
   ],
   'the lender’s report': [

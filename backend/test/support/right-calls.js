@@ -42,6 +42,14 @@ const RIGHT_CALLS = {
   'POST /api/sessions/refresh': ({ session }) => ({
     body: { refreshToken: session.refreshToken },
   }),
+  'POST /api/me/email/verification': async (member) => {
+    await member.post('/api/me/email/codes');
+    return { body: { code: member.server.codeSentTo(member.email) } };
+  },
+  'PUT /api/me/email': () => ({
+    body: { email: newEmail(), password: PASSWORD },
+  }),
+  'DELETE /api/me': () => ({ body: { password: PASSWORD } }),
   'GET /payouts/{token}': payoutLink,
   'POST /payouts/{token}': payoutLink,
   'GET /media/{name}': async (member) => ({

@@ -15,6 +15,8 @@ export const api = createApi({
     'Notices',
     'Claims',
     'Alerts',
+    'Account',
+    'Blocks',
   ],
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
@@ -52,6 +54,8 @@ const writeBy = (method) => (url, data, key) => ({
 });
 
 export const post = writeBy('POST');
+export const put = writeBy('PUT');
+export const remove = writeBy('DELETE');
 export const patch = writeBy('PATCH');
 
 export const itemTag = (id) => ({ type: 'Item', id });

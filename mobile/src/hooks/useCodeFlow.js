@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { toastShown } from '../store/toast';
+import { codeHint } from '../utils/code-hint';
 import { useCheckedForm } from './useCheckedForm';
 
 /** A form in two steps: ask for a one-time code, then enter it. */
@@ -13,10 +14,11 @@ export function useCodeFlow({
 }) {
   const dispatch = useDispatch();
   const [sent, setSent] = useState(null);
+  const [answer, setAnswer] = useState(null);
   const form = useCheckedForm(sent ? enterChecks : askChecks, defaults);
 
   async function ask(fields, key) {
-    await sendCode({ ...fields, key }).unwrap();
+    setAnswer(await sendCode({ ...fields, key }).unwrap());
     setSent(fields);
     // Starts the second step without the errors of a form that was already submitted.
     form.reset({ ...form.getValues(), code: '' });
@@ -26,6 +28,7 @@ export function useCodeFlow({
   return {
     form,
     sent,
+    hintFor: (words) => codeHint(answer?.destination, words),
     submit: form.submit(sent ? enter : ask),
     resend: () =>
       ask(sent).then(

@@ -26,6 +26,9 @@ const PAGES = laterScreens(Stack, {
   ClaimStatus: { title: 'Claim' },
   Notices: { title: 'Updates' },
   EditProfile: { title: 'Edit profile' },
+  Account: { title: 'Your account' },
+  Blocks: { title: 'Blocked members' },
+  Help: { title: 'Help' },
   Earnings: { title: 'Earnings' },
   AdminConsole: { title: 'Admin console' },
 });

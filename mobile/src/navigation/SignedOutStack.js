@@ -7,6 +7,9 @@ const Stack = createNativeStackNavigator();
 const SCREENS = laterScreens(Stack, {
   Welcome: { title: 'Welcome' },
   PhoneSignIn: { title: 'Sign in' },
+  GivenCode: { title: 'I have a code' },
+  // Under the same name, it would stay open across a sign-out.
+  VisitorHelp: { title: 'Help' },
   PasswordReset: { title: 'Reset password' },
 });
 

@@ -8,8 +8,10 @@ export { WantedNearby } from '../components/listing/WantedNearby';
 export { AreaChooser } from '../components/location/AreaChooser';
 export { HomePicker } from '../components/location/HomePicker';
 export { ConfirmSheet } from '../components/ui/ConfirmSheet';
+export { AccountScreen } from '../screens/AccountScreen';
 export { AdminConsoleScreen } from '../screens/AdminConsoleScreen';
 export { AwayScreen } from '../screens/AwayScreen';
+export { BlocksScreen } from '../screens/BlocksScreen';
 export { BookingDetailScreen } from '../screens/BookingDetailScreen';
 export { BookingsScreen } from '../screens/BookingsScreen';
 export { ChatScreen } from '../screens/ChatScreen';
@@ -17,6 +19,11 @@ export { ClaimFormScreen } from '../screens/ClaimFormScreen';
 export { ClaimStatusScreen } from '../screens/ClaimStatusScreen';
 export { EarningsScreen } from '../screens/EarningsScreen';
 export { EditProfileScreen } from '../screens/EditProfileScreen';
+export { GivenCodeScreen } from '../screens/GivenCodeScreen';
+export {
+  HelpScreen,
+  HelpScreen as VisitorHelpScreen,
+} from '../screens/HelpScreen';
 export { InboxScreen } from '../screens/InboxScreen';
 export { ItemDetailScreen } from '../screens/ItemDetailScreen';
 export { ListSeveralScreen } from '../screens/ListSeveralScreen';

@@ -82,8 +82,10 @@ export function endAfterStep(period, item, step) {
 export const periodOf = ({ start, end, endIsLatest }, item) =>
   endIsLatest || end > start ? { start, end } : oneUnitFrom(start, item);
 
-/** The first usual time from which the item is free for one unit. */
-function firstFreeStart(item, now) {
+/** The first usual time from which the item is free for one unit, or for as long as it is `lasting`. */
+function firstFreeChoice(item, now, lasting) {
+  const choiceFrom = (start) =>
+    lasting ? { start, end: new Date(millis(start) + lasting) } : { start };
   const first = isHourly(item)
     ? soonestStart(now)
     : setHours(addDays(startOfHour(now), 1), USUAL_START_HOUR);
@@ -92,10 +94,11 @@ function firstFreeStart(item, now) {
       ? addHours(start, 1)
       : setHours(addDays(start, 1), USUAL_START_HOUR);
   for (let start = first; start - now < DAYS_AHEAD * DAY; start = next(start)) {
-    const period = oneUnitFrom(start, item);
-    if (!isTaken(item, period) && !handoverProblems(item, period)) return start;
+    const period = periodOf(choiceFrom(start), item);
+    if (!isTaken(item, period) && !handoverProblems(item, period))
+      return choiceFrom(start);
   }
-  return first;
+  return choiceFrom(first);
 }
 
 /** Stays within the days, since only they are known to be free. */
@@ -121,8 +124,20 @@ function searchedChoice(item, days, now) {
   return usable ? searched : null;
 }
 
-export const firstChoice = (item, days, now) =>
-  searchedChoice(item, days, now) ?? { start: firstFreeStart(item, now) };
+/** `wish` comes from a link: days `from` and `to`, an instant to start `after`, or a time to be `lasting`. */
+export function firstChoice(item, wish, now) {
+  const [after, lasting] = [Number(wish.after), Number(wish.lasting)];
+  if (after > now && after - now < DAYS_AHEAD * DAY)
+    return { start: new Date(after) };
+  return (
+    searchedChoice(item, wish, now) ??
+    firstFreeChoice(
+      item,
+      now,
+      lasting > 0 && lasting <= LIMITS.rentalMax && lasting,
+    )
+  );
+}
 
 /** The period that the request form will open on for these days, if it can be asked for. A card will do for `item`. */
 export function searchedPeriod(item, days, now) {

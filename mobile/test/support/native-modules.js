@@ -85,3 +85,5 @@ jest.mock('socket.io-client', () => {
 
 // A phone's FormData, which takes a file as `{ uri, name, type }`.
 global.FormData = require('react-native/Libraries/Network/FormData').default;
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));

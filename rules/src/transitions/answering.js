@@ -75,6 +75,15 @@ export const ANSWERING = [
     refusal: behindApproval,
     moves: releaseHold,
   },
+  // An agent has suspended a party or removed the item. A charge under way is refunded once it is known.
+  {
+    event: 'called_off',
+    from,
+    to: Status.CANCELLED,
+    when: (booking) => Boolean(booking.calledOffAt) && !booking.approvalPending,
+    deadline: (booking) => millis(booking.calledOffAt),
+    moves: releaseHold,
+  },
   { event: 'expired', ...expiry((booking) => !booking.chargeFailedAt) },
   {
     event: 'expired_unpaid',

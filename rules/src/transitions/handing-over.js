@@ -3,6 +3,7 @@ import {
   handoverField,
   hasConfirmedHandover,
   isDisputed,
+  nobodyConfirmedHandover,
   notBeforeHandover,
   otherParty,
 } from '../booking-facts.js';
@@ -94,6 +95,15 @@ export const HANDING_OVER = [
     sets: ({ at }) => ({ disputedAt: at }),
   },
   {
+    event: 'called_off',
+    from,
+    to: Status.CANCELLED,
+    when: (booking) => Boolean(booking.calledOffAt),
+    deadline: (booking) => millis(booking.calledOffAt),
+    moves: fullRefund,
+    sets: closesDispute,
+  },
+  {
     event: 'start_reached',
     from,
     to: from,
@@ -106,8 +116,7 @@ export const HANDING_OVER = [
     from,
     to: Status.CANCELLED,
     when: (booking) =>
-      isUncontested(booking) &&
-      !Object.values(Party).some((each) => hasConfirmedHandover(booking, each)),
+      isUncontested(booking) && nobodyConfirmedHandover(booking),
     deadline: (booking) => millis(booking.end),
     moves: fullRefund,
   },

@@ -4,7 +4,7 @@ import {
   notBeforeHandover,
 } from '../booking-facts.js';
 import { completedSplit } from '../pricing.js';
-import { millis } from '../time.js';
+import { millis, MINUTE } from '../time.js';
 import {
   BookingAction as Action,
   BookingStatus as Status,
@@ -18,6 +18,14 @@ const completion = {
   moves: completedSplit,
 };
 
+/** An item can be handed over, and so come back, before the start. A period cannot be empty. */
+function endAtReturn(booking, at) {
+  const end = Math.max(millis(at), millis(booking.start) + MINUTE);
+  return (
+    end < millis(booking.end) && { end: new Date(end), bookedEnd: booking.end }
+  );
+}
+
 /** From the handover until the booking is complete. */
 export const RETURNING = [
   {
@@ -25,6 +33,13 @@ export const RETURNING = [
     from: Status.ACTIVE,
     to: Status.RETURN_PENDING,
     deadline: (booking) => notBeforeHandover(booking, booking.end),
+  },
+  {
+    event: 'offered_back',
+    from: Status.ACTIVE,
+    to: Status.RETURN_PENDING,
+    action: Action.RETURN_EARLY,
+    by: [Party.BORROWER],
   },
   {
     event: 'not_back',
@@ -41,6 +56,10 @@ export const RETURNING = [
     event: 'returned',
     action: Action.RETURN,
     by: [Party.LENDER],
+    sets: ({ booking, at }) => ({
+      completedAt: at,
+      ...endAtReturn(booking, at),
+    }),
   },
   {
     ...completion,

@@ -1,6 +1,11 @@
 import {
+  CODE_FIELDS,
+  MAIL_FIELDS,
+  NEW_EMAIL_FIELDS,
+  NEW_PASSWORD_FIELDS,
   PHONE_FIELDS,
   PHONE_SIGN_IN_FIELDS,
+  PROOF_FIELDS,
   RESET_FIELDS,
   RESET_REQUEST_FIELDS,
   SIGN_IN_FIELDS,
@@ -20,4 +25,15 @@ export class RefreshDto extends dtoOf({
 }) {}
 export class SignOutDto extends dtoOf({
   unsignedToken: text('a token', { min: 1, max: 500 }),
+}) {}
+export class CodeDto extends dtoOf(CODE_FIELDS) {}
+export class MailDto extends dtoOf(MAIL_FIELDS) {}
+export class ProofDto extends dtoOf(PROOF_FIELDS) {}
+export class NewPasswordDto extends dtoOf({
+  ...NEW_PASSWORD_FIELDS,
+  ...PROOF_FIELDS,
+}) {}
+export class NewEmailDto extends dtoOf({
+  ...NEW_EMAIL_FIELDS,
+  ...PROOF_FIELDS,
 }) {}

@@ -29,6 +29,7 @@ import {
   time,
 } from '../../http/answers.js';
 import { OFFER, POINT } from '../../items/dto/item-answer.dto.js';
+import { bookedCardUrl } from '../../media/dto/media-answer.dto.js';
 import { MemberAnswer } from '../../users/dto/user-answer.dto.js';
 
 const status = choiceOf(BookingStatus);
@@ -88,8 +89,13 @@ export const BookingAnswer = answerOf(
     id: uuid,
     itemId: uuid,
     ...OFFER,
+    cardUrl: bookedCardUrl,
     status,
     ...PeriodAnswer.fields,
+    bookedEnd: orNull(
+      time,
+      'The end that was paid for, if an early return has moved `end`',
+    ),
     message: textOf(REQUEST_FIELDS.message),
 
     party: orNull(party, 'The caller’s side. Null for an agent who is neither'),

@@ -12,7 +12,10 @@ import {
   textOf,
   time,
 } from '../../http/answers.js';
-import { cardUrl, signedPhotoUrl } from '../../media/dto/media-answer.dto.js';
+import {
+  bookedCardUrl,
+  signedPhotoUrl,
+} from '../../media/dto/media-answer.dto.js';
 import { MemberAnswer } from '../../users/dto/user-answer.dto.js';
 import { position } from './chat.dto.js';
 
@@ -36,7 +39,7 @@ export const ChatAnswer = answerOf(
     id: uuid,
     bookingId: uuid,
     title: described(string, 'The booking’s title'),
-    cardUrl,
+    cardUrl: bookedCardUrl,
     otherParty: MemberAnswer,
     readOnly: described(boolean, 'True once the booking has ended'),
     unreadCount: count,

@@ -1,5 +1,5 @@
 import { LIMITS } from '@nearlend/rules/limits';
-import { answerOf, described, string } from '../../http/answers.js';
+import { answerOf, described, orNull, string } from '../../http/answers.js';
 
 export const photoUrl = described(string, 'A JPEG, relative to the server');
 export const signedPhotoUrl = described(
@@ -38,3 +38,8 @@ export const PHOTO_FILE = {
   description: 'The photo as a JPEG, or its card as a WebP',
   content: { 'image/jpeg': file, 'image/webp': file },
 };
+
+export const bookedCardUrl = orNull(
+  cardUrl,
+  'Null once its lender has deleted their account',
+);

@@ -9,6 +9,7 @@ import {
   count,
   described,
   orNull,
+  pageAnswerOf,
   PeriodAnswer,
   string,
   textOf,
@@ -34,6 +35,14 @@ export const MemberAnswer = answerOf(
     ...RATING,
     createdAt: time,
   },
+);
+
+export const MemberPageAnswer = pageAnswerOf(MemberAnswer);
+
+export const BlockAnswer = answerOf(
+  'Block',
+  'Whether you have blocked a member',
+  { id: uuid, blocked: boolean },
 );
 
 export const ProfileAnswer = answerOf(

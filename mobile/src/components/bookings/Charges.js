@@ -22,7 +22,7 @@ export function AmountLine({ label, cents, strong, tone }) {
 
 export const SubtotalLine = ({ of }) => (
   <AmountLine
-    label={`Subtotal: ${describeUnits(of, of.priceUnit)} at ${useMoney().short(of.price)}`}
+    label={`Subtotal: ${describeUnits({ start: of.start, end: of.bookedEnd ?? of.end }, of.priceUnit)} at ${useMoney().short(of.price)}`}
     cents={of.subtotal}
   />
 );

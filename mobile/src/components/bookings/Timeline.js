@@ -29,6 +29,8 @@ const EVENTS = {
   ruled_late_cancel: 'Settled as a late cancel',
   ruled_handed_over: 'Settled as handed over',
   ended: 'Rental ended',
+  offered_back: 'Offered back early',
+  called_off: 'Cancelled by lender services',
   returned: 'Return confirmed',
   completed_by_time: 'Completed automatically',
 };

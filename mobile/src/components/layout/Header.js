@@ -42,7 +42,7 @@ export function Header({ title, subtitle, modal, onBack, children }) {
           </Text>
         )}
       </View>
-      <View style={[styles.side, styles.end]}>{children}</View>
+      <View style={[styles.side, children && styles.end]}>{children}</View>
     </Row>
   );
 }
@@ -57,5 +57,5 @@ const useStyles = stylesHook(() => ({
   bar: { minHeight: 56, paddingHorizontal: 6 },
   shrinks: { flexShrink: 1 },
   side: { flex: 1, minWidth: TOUCH },
-  end: { alignItems: 'flex-end' },
+  end: { alignItems: 'flex-end', minWidth: 'auto' },
 }));

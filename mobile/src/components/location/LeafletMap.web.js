@@ -1,6 +1,7 @@
 import 'leaflet/dist/leaflet.css';
 import L from 'leaflet';
 import { useEffect, useRef, useState } from 'react';
+import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { useDistance } from '../../hooks/useDistance';
 import { useLatest } from '../../hooks/useLatest';
@@ -47,7 +48,10 @@ export default function LeafletMap({
   fix,
 }) {
   const colors = useColors();
-  const { mapTileUrl, mapAttribution } = useSelector(selectInstallation);
+  const { mapTileUrl, mapAttribution, mapFile } =
+    useSelector(selectInstallation);
+  const hasStreets = Boolean(mapTileUrl || mapFile);
+  const flavor = useTheme().dark ? 'dark' : 'light';
   const element = useRef(null);
   const [map, setMap] = useState(null);
   const latest = useLatest({ onMove, onView, onPin });
@@ -91,12 +95,23 @@ export default function LeafletMap({
   }, [latest, mapAttribution, mapTileUrl]);
 
   useEffect(() => {
-    if (!map || mapTileUrl) return undefined;
+    if (!map || !mapFile) return undefined;
+    const layers = L.layerGroup().addTo(map);
+    // Offline there are no streets, and the marks still work.
+    import('./street-layer.web').then(
+      ({ streetLayer }) => layers.addLayer(streetLayer(mapFile, flavor)),
+      () => {},
+    );
+    return () => void layers.remove();
+  }, [flavor, map, mapFile]);
+
+  useEffect(() => {
+    if (!map || hasStreets) return undefined;
     const leaving = new AbortController();
     // Offline there are no outlines, and the marks and rings still work.
     addOutlines(map, colors, leaving.signal).then(setTowns, () => {});
     return () => leaving.abort();
-  }, [colors, map, mapTileUrl]);
+  }, [colors, hasStreets, map]);
 
   useEffect(() => {
     if (!map) return undefined;
@@ -154,7 +169,7 @@ export default function LeafletMap({
     ].filter(Boolean);
     const known = fix ?? home;
     const rings =
-      known && !mapTileUrl ? distanceRings(known, colors, unit) : [];
+      known && !hasStreets ? distanceRings(known, colors, unit) : [];
     const color = colors.onSurfaceVariant;
     const townLabels = towns.map(([text, ...point]) => ({
       text,
@@ -190,7 +205,7 @@ export default function LeafletMap({
     map.on('moveend', draw);
     draw();
     return () => void map.off('moveend', draw).removeLayer(layer);
-  }, [area, colors, fix, home, map, mapTileUrl, pins, towns, unit]);
+  }, [area, colors, fix, hasStreets, home, map, pins, towns, unit]);
 
   return (
     <div

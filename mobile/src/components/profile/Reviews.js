@@ -1,6 +1,9 @@
 import { countOf } from '@nearlend/rules/counting';
+import { ReportKind } from '@nearlend/rules/vocabulary';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useNextPage } from '../../hooks/useNextPage';
+import { selectUser } from '../../store/session';
 import { formatDay, nameOf } from '../../utils/format';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -9,10 +12,12 @@ import { Avatar } from '../ui/Photo';
 import { STARS } from '../ui/Rating';
 import { Card, Row, Stack } from '../ui/Stack';
 import { Heading, Problem, Text } from '../ui/Text';
+import { ReportButton } from './ReportButton';
 
 const Review = ({
-  review: { author, itemId, stars, comment, createdAt },
+  review: { id, author, itemId, stars, comment, createdAt },
   saysSide,
+  isOwn,
 }) => (
   <Stack gap={6}>
     <Row wrap gap={10}>
@@ -34,6 +39,7 @@ const Review = ({
           />
         ))}
       </Row>
+      {!isOwn && <ReportButton small kind={ReportKind.REVIEW} subjectId={id} />}
     </Row>
     {Boolean(comment) && <Text>{comment}</Text>}
   </Stack>
@@ -41,6 +47,7 @@ const Review = ({
 
 /** The `count` reviews that an infinite `query` pages. With `saysSide`, each says whether it is of a lender or a borrower. */
 export function Reviews({ count, query, saysSide }) {
+  const viewerId = useSelector(selectUser)?.id;
   const none = count === 0;
   const reviews = useEntries(query.currentData);
   const wantNextPage = useNextPage(query);
@@ -53,7 +60,12 @@ export function Reviews({ count, query, saysSide }) {
         </Text>
       )}
       {reviews?.map((review) => (
-        <Review key={review.id} review={review} saysSide={saysSide} />
+        <Review
+          key={review.id}
+          review={review}
+          saysSide={saysSide}
+          isOwn={review.author.id === viewerId}
+        />
       ))}
       <Problem>
         {(!reviews || query.isFetchNextPageError) && query.error?.message}

@@ -3,7 +3,13 @@ import { LIMITS } from '@nearlend/rules/limits';
 import { AgentQueue } from '@nearlend/rules/vocabulary';
 import { ClaimDesk } from './components/ClaimDesk';
 import { DisputeDesk } from './components/DisputeDesk';
-import { ClaimEntry, DisputeEntry, PaymentEntry } from './components/Entries';
+import {
+  ClaimEntry,
+  DisputeEntry,
+  PaymentEntry,
+  ReportEntry,
+} from './components/Entries';
+import { ReportDesk } from './components/ReportDesk';
 
 /** A queue with a `Desk` has cases to open, and closed ones. The route's `param` names the open case. */
 export const QUEUES = {
@@ -15,6 +21,16 @@ export const QUEUES = {
     prompt: 'Choose a claim',
     about:
       'Open claims are listed soonest due first, and closed ones latest first.',
+  },
+  [AgentQueue.REPORTS]: {
+    label: 'Moderation',
+    Entry: ReportEntry,
+    Desk: ReportDesk,
+    param: 'report',
+    icon: 'flag-outline',
+    prompt: 'Choose a report',
+    about:
+      'Members report items, members, reviews and chats. A suspended member is restored from a closed report.',
   },
   [AgentQueue.DISPUTES]: {
     Entry: DisputeEntry,

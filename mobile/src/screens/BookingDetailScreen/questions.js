@@ -48,6 +48,13 @@ const QUESTIONS = {
     body: 'The borrower is told, and pays nothing.',
     yes: 'Yes, deny',
     danger: true,
+    takesNote: true,
+    noteLabel: 'Note to the borrower',
+  }),
+  [BookingAction.RETURN_EARLY]: () => ({
+    title: 'Return it early?',
+    body: 'There is no refund. Agree a time in the chat. The rental ends when the lender confirms the return.',
+    yes: 'Yes, offer it back',
   }),
   [BookingAction.HANDOVER]: ({ booking }) =>
     isBorrowing(booking)

@@ -3,15 +3,18 @@ import {
   isUnderWay,
   otherParty,
 } from '@nearlend/rules/booking-flow';
+import { ReportKind } from '@nearlend/rules/vocabulary';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
+import { ReportButton } from '../../components/profile/ReportButton';
 import { IconButton } from '../../components/ui/Button';
 import { EmptyState, FailedState } from '../../components/ui/EmptyState';
 import { Waiting } from '../../components/ui/Loaded';
+import { Row } from '../../components/ui/Stack';
 import { useBooking } from '../../hooks/useBooking';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
@@ -58,13 +61,18 @@ export function ChatScreen({ navigation, route }) {
       subtitle={booking?.title}
       onBack={navigation.goBack}
     >
-      <IconButton
-        name="Open the booking"
-        icon="calendar-outline"
-        onPress={() =>
-          navigation.navigate('BookingDetail', { id }, { pop: true })
-        }
-      />
+      <Row gap={0}>
+        {booking?.chatId && (
+          <ReportButton small kind={ReportKind.CHAT} subjectId={id} />
+        )}
+        <IconButton
+          name="Open the booking"
+          icon="calendar-outline"
+          onPress={() =>
+            navigation.navigate('BookingDetail', { id }, { pop: true })
+          }
+        />
+      </Row>
     </Header>
   );
   const composer = booking?.chatId && (

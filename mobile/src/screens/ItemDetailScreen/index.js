@@ -1,5 +1,5 @@
 import { periodOfDays } from '@nearlend/rules/days';
-import { ItemStatus } from '@nearlend/rules/vocabulary';
+import { ItemStatus, ReportKind } from '@nearlend/rules/vocabulary';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { itemCalls } from '../../api/items';
@@ -8,6 +8,7 @@ import { PriceWithFees } from '../../components/items/PriceWithFees';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
+import { ReportButton } from '../../components/profile/ReportButton';
 import { Reviews } from '../../components/profile/Reviews';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
@@ -135,6 +136,9 @@ export function ItemDetailScreen({ navigation, route: { params } }) {
                 <Availability item={loaded} />
                 {!leadsElsewhere && !item.mine && similar}
                 <LenderItems item={loaded} dates={dates} />
+                {!item.mine && (
+                  <ReportButton kind={ReportKind.ITEM} subjectId={id} />
+                )}
               </>
             )}
           </Loaded>

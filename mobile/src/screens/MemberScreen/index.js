@@ -1,13 +1,19 @@
 import { dayOf } from '@nearlend/rules/days';
+import { ReportKind } from '@nearlend/rules/vocabulary';
+import { useSelector } from 'react-redux';
 import { memberCalls } from '../../api/members';
+import { moderationCalls } from '../../api/moderation';
 import { CardList } from '../../components/items/CardList';
 import { LoadedScreen } from '../../components/layout/LoadedScreen';
 import { Screen } from '../../components/layout/Screen';
+import { BlockButton } from '../../components/profile/BlockButton';
+import { ReportButton } from '../../components/profile/ReportButton';
 import { Reviews } from '../../components/profile/Reviews';
 import { Avatar } from '../../components/ui/Photo';
 import { Rating } from '../../components/ui/Rating';
-import { Stack } from '../../components/ui/Stack';
+import { Row, Stack } from '../../components/ui/Stack';
 import { Heading, Text } from '../../components/ui/Text';
+import { selectUser } from '../../store/session';
 import { formatMonth } from '../../utils/days';
 import { nameOf } from '../../utils/format';
 import { useStyles } from './MemberScreen.styles';
@@ -18,6 +24,8 @@ function MemberPage({ member, header }) {
   const reviews = memberCalls.useMemberReviewsInfiniteQuery(id, {
     skip: ratingCount === 0,
   });
+  const isOwn = useSelector(selectUser)?.id === id;
+  const block = moderationCalls.useBlockQuery(id, { skip: isOwn }).currentData;
   const about = (
     <Stack gap={16} style={styles.about}>
       <Stack gap={4} align="center">
@@ -29,6 +37,12 @@ function MemberPage({ member, header }) {
         <Text type="small" quiet centre>
           Joined in {formatMonth(dayOf(createdAt).slice(0, 7))}
         </Text>
+        {block && (
+          <Row wrap gap={0}>
+            <ReportButton kind={ReportKind.MEMBER} subjectId={id} />
+            <BlockButton member={member} blocked={block.blocked} />
+          </Row>
+        )}
       </Stack>
       <Reviews count={ratingCount} query={reviews} saysSide />
       <Heading>Items</Heading>
@@ -41,7 +55,9 @@ function MemberPage({ member, header }) {
         header={about}
         empty={
           <Text quiet style={styles.about}>
-            Nothing is listed right now.
+            {block?.blocked
+              ? 'You have blocked this member, so their items are hidden.'
+              : 'Nothing is listed right now.'}
           </Text>
         }
       />

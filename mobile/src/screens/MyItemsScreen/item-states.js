@@ -20,7 +20,7 @@ function whereItIs(bookings, now) {
   const out = bookings.find(({ status }) =>
     [Status.ACTIVE, Status.RETURN_PENDING].includes(status),
   );
-  if (out && millis(out.end) <= now)
+  if (out && (out.status === Status.RETURN_PENDING || millis(out.end) <= now))
     return {
       booking: out,
       text: 'Due back: confirm the return',

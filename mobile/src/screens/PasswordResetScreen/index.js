@@ -35,7 +35,9 @@ export function PasswordResetScreen({ navigation, route }) {
       {sent && (
         <CodeField
           form={form}
-          hint="If that address has an account, we sent it a code."
+          hint={flow.hintFor(
+            'If that address has an account, we sent it a code.',
+          )}
         />
       )}
       {sent && (

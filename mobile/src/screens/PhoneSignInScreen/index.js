@@ -3,8 +3,6 @@ import {
   PHONE_SIGN_IN_FIELDS,
   phoneIn,
 } from '@nearlend/rules/account-fields';
-import { spanInWords } from '@nearlend/rules/counting';
-import { LIMITS } from '@nearlend/rules/limits';
 import { useLocales } from 'expo-localization';
 import { useWatch } from 'react-hook-form';
 import { accountCalls } from '../../api/accounts';
@@ -51,7 +49,7 @@ export function PhoneSignInScreen({ navigation }) {
       {sent && (
         <CodeField
           form={form}
-          hint={`We sent it to ${formatPhone(sent.phone)}. It works for ${spanInWords(LIMITS.codeLifetime)}.`}
+          hint={flow.hintFor(`We sent it to ${formatPhone(sent.phone)}.`)}
           onSubmitEditing={submit}
         />
       )}

@@ -4,12 +4,14 @@ import { useCallback } from 'react';
 import { Platform, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { api } from '../../api';
+import { ownAccountCalls } from '../../api/own-account';
 import { Field } from '../../components/form/Field';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Scroll } from '../../components/layout/Scroll';
 import { PayoutCard } from '../../components/profile/PayoutCard';
 import { SignOutButton } from '../../components/profile/SignOutButton';
+import { VerifyEmail } from '../../components/profile/VerifyEmail';
 import { Icon } from '../../components/ui/Icon';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { Avatar } from '../../components/ui/Photo';
@@ -20,6 +22,7 @@ import { Touch } from '../../components/ui/Touch';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { appearanceChosen, unitChosen } from '../../store/device';
 import { selectUser } from '../../store/session';
+import { contactsOf } from '../../utils/contact';
 import { choicesOf } from '../../utils/format';
 import { useStyles } from './ProfileScreen.styles';
 
@@ -43,6 +46,7 @@ export function ProfileScreen({ navigation }) {
   const dispatch = useDispatch();
   const user = useSelector(selectUser);
   const { appearance, inMiles } = useSelector((state) => state.device);
+  const account = ownAccountCalls.useAccountQuery().currentData;
   const edit = () => navigation.navigate('EditProfile');
   // A review changes the rating without any notice.
   useFocusEffect(
@@ -69,7 +73,13 @@ export function ProfileScreen({ navigation }) {
           <Heading type="headline" centre>
             {user.displayName}
           </Heading>
+          {account && (
+            <Text type="small" quiet centre>
+              {contactsOf(account).join(' · ')}
+            </Text>
+          )}
         </Stack>
+        <VerifyEmail />
         <Card
           role="link"
           onPress={() => navigation.navigate('Member', { id: user.id })}
@@ -96,11 +106,23 @@ export function ProfileScreen({ navigation }) {
             detail="Items and alerts"
             onPress={() => navigation.navigate('Saved')}
           />
+          <InfoRow
+            icon="key-outline"
+            title="Your account"
+            detail="Sign-in, blocks and your data"
+            onPress={() => navigation.navigate('Account')}
+          />
+          <InfoRow
+            icon="help-circle-outline"
+            title="Help"
+            detail="Renting, fees, cancelling and claims"
+            onPress={() => navigation.navigate('Help')}
+          />
           {user.role === Role.AGENT && Platform.OS === 'web' && (
             <InfoRow
               icon="shield-outline"
               title="Admin console"
-              detail="The claim queue"
+              detail="Claims, reports and disputes"
               onPress={() => navigation.navigate('AdminConsole')}
             />
           )}

@@ -10,6 +10,7 @@ import {
   SignInPage,
   SubmitRow,
 } from '../../components/form/SignInForm';
+import { TownLinks } from '../../components/profile/TownLinks';
 import { Button } from '../../components/ui/Button';
 import { Stack } from '../../components/ui/Stack';
 import { Tag } from '../../components/ui/Tag';
@@ -113,6 +114,18 @@ export function WelcomeScreen({ navigation }) {
             }
           />
         )}
+        <Button
+          label="I have a code"
+          kind="link"
+          onPress={() => navigation.navigate('GivenCode')}
+        />
+        <TownLinks>
+          <Button
+            label="How it works"
+            kind="link"
+            onPress={() => navigation.navigate('VisitorHelp')}
+          />
+        </TownLinks>
       </Stack>
     </SignInPage>
   );

@@ -7,7 +7,7 @@ import {
 import { Row } from '../../../components/ui/Stack';
 import { Text } from '../../../components/ui/Text';
 import { useMoney } from '../../../hooks/useMoney';
-import { capitalized, formatMoment } from '../../../utils/format';
+import { capitalized, formatMoment, nameOf } from '../../../utils/format';
 
 /* What each queue shows under an entry's title. */
 
@@ -27,6 +27,17 @@ export const ClaimEntry = ({ entry: claim }) => (
         : `Due ${formatMoment(claim.dueBy)}`}
     </Line>
     <ClaimTags claim={claim} />
+  </>
+);
+
+export const ReportEntry = ({ entry: report }) => (
+  <>
+    <Line>
+      {capitalized(report.kind)} · {nameOf(report.member)}
+      {report.memberSuspended && ' (suspended)'} ·{' '}
+      {formatMoment(report.createdAt)}
+    </Line>
+    <Line numberOfLines={2}>{report.reason}</Line>
   </>
 );
 

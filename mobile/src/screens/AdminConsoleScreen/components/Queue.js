@@ -1,5 +1,6 @@
 import { AgentQueue, QueueState } from '@nearlend/rules/vocabulary';
 import { claimCalls } from '../../../api/claims';
+import { moderationCalls } from '../../../api/moderation';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { PagedList } from '../../../components/ui/PagedList';
 import { Segments } from '../../../components/ui/Segments';
@@ -11,6 +12,7 @@ import { QUEUES } from '../queues';
 
 const useLists = (state) => ({
   [AgentQueue.CLAIMS]: claimCalls.useClaimQueueInfiniteQuery(state),
+  [AgentQueue.REPORTS]: moderationCalls.useReportQueueInfiniteQuery(state),
   [AgentQueue.DISPUTES]: claimCalls.useDisputeQueueInfiniteQuery(state),
   [AgentQueue.PAYMENTS]: claimCalls.useStuckPaymentsInfiniteQuery(),
 });
@@ -49,7 +51,7 @@ export function Queue({ name, state, openId, onQueue, onState, onOpen }) {
           name="Queue"
           choices={choicesOf(AgentQueue).map(({ value, label }) => ({
             value,
-            label: withCount(label, waiting[value]),
+            label: withCount(QUEUES[value].label ?? label, waiting[value]),
           }))}
           value={name}
           onChange={onQueue}

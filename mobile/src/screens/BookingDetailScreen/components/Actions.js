@@ -15,6 +15,7 @@ import { useBookingAction } from '../hooks/useBookingAction';
 import { AnotherCard } from './AnotherCard';
 import { ChatButton } from './ChatButton';
 import { NoteSheet } from './NoteSheet';
+import { RequestMore } from './RequestMore';
 
 const {
   APPROVE,
@@ -23,6 +24,7 @@ const {
   CANCEL,
   HANDOVER,
   RETURN,
+  RETURN_EARLY,
   NO_SHOW,
   AGREE,
   OBJECT,
@@ -32,6 +34,7 @@ const BUTTONS = {
   [APPROVE]: { label: 'Approve' },
   [HANDOVER]: { label: 'Confirm handover' },
   [RETURN]: { label: 'Confirm return' },
+  [RETURN_EARLY]: { label: 'Return early', kind: 'plain' },
   [NO_SHOW]: { label: 'Report a no-show', kind: 'plain' },
   [AGREE]: { label: 'Agree', kind: 'danger' },
   [OBJECT]: { label: 'Object', kind: 'plain' },
@@ -79,6 +82,8 @@ export function Actions({ booking, now }) {
       {(booking.chatId || booking.status === BookingStatus.REQUESTED) && (
         <ChatButton booking={booking} />
       )}
+      {buttons(RETURN_EARLY)}
+      <RequestMore booking={booking} />
       {!claimWindowRefusal(booking, now) && (
         <Button
           label="File a claim"

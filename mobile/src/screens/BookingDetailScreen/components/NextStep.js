@@ -2,6 +2,7 @@ import {
   awaitsNoShowAnswer,
   hasConfirmedHandover,
   isDisputed,
+  isOfferedBack,
   nextDeadline,
   noShowAnswerDue,
 } from '@nearlend/rules/booking-flow';
@@ -56,7 +57,7 @@ const ADVICE = {
   [BookingStatus.ACTIVE]: dueBack,
   [BookingStatus.RETURN_PENDING]: (booking, lending) =>
     lending
-      ? 'Confirm the return once you have the item back.'
+      ? `${isOfferedBack(booking) ? 'The borrower has offered it back early. ' : ''}Confirm the return once you have the item back.`
       : 'Return the item. The lender will then confirm it.',
 };
 

@@ -25,13 +25,19 @@ export function NoteSheet({ booking, question, onClose }) {
       <FormText
         form={form}
         name="note"
-        label="What happened?"
+        label={question.noteLabel ?? 'What happened?'}
         hint="The other person and lender services can read this."
         optional
         multiline
       />
       <Problem centre>{form.failure?.message}</Problem>
-      <Button label={question.yes} writes onPress={send} />
+      <Button
+        label={question.yes}
+        kind={question.danger ? 'danger' : 'main'}
+        large
+        writes
+        onPress={send}
+      />
     </Sheet>
   );
 }

@@ -6,11 +6,12 @@ import { itemCalls } from '../../../api/items';
 import { selectArea } from '../../../store/browsing';
 import { selectListedItem } from '../../../store/item-copies';
 
-const { ITEM_DELETED, NOT_FOUND, INVALID_INPUT } = REFUSALS;
+const { ITEM_DELETED, ITEM_UNLISTED, NOT_FOUND, INVALID_INPUT } = REFUSALS;
 
 function whyGone(item, code) {
   if (code === ITEM_DELETED.code || item?.status === ItemStatus.DELETED)
     return ITEM_DELETED.message;
+  if (code === ITEM_UNLISTED.code) return ITEM_UNLISTED.message;
   if (code === NOT_FOUND.code || code === INVALID_INPUT.code)
     return 'The link may be incomplete.';
   return null;

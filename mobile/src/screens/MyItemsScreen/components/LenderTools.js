@@ -2,6 +2,7 @@ import { countOf } from '@nearlend/rules/counting';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { WantedNearby } from '../../../components/listing/WantedNearby';
+import { VerifyEmail } from '../../../components/profile/VerifyEmail';
 import { Chip, ChipWrap } from '../../../components/ui/Chip';
 import { InfoRow } from '../../../components/ui/InfoRow';
 import { Card } from '../../../components/ui/Stack';
@@ -60,6 +61,7 @@ export function LenderTools() {
           onPress={opens('Earnings')}
         />
       </ChipWrap>
+      <VerifyEmail style={styles.row} />
       <AwayCard onPress={opens('Away')} />
       <WantedNearby around={around} most={2} style={styles.row} />
     </>
