@@ -44,7 +44,7 @@ test('an item puts reviews before a folded calendar, explains its insurance, and
   await app.sees('Nothing is listed right now.');
 
   const lending = await open(lender, `/bookings/${booking.id}`);
-  await lending.follow('member since');
+  await lending.follow('Joined in');
   await lending.sees('lent to them');
 });
 

@@ -26,18 +26,14 @@ const TILE = {
   roads: layer(
     LINE,
     { kind: 'highway' },
-    [
-      [0, 2048],
-      [4096, 2048],
-    ],
-    [
-      [2048, 0],
-      [2048, 4096],
-    ],
+    ...[1024, 3072].map((x) => [
+      [x, 0],
+      [x, 4096],
+    ]),
   ),
 };
 
-/** A PMTiles file of a sample world, whose every tile is land with a crossroads. */
+/** A PMTiles file of a sample world, whose every tile is land with two roads. It is drawn as four, each with a road down its middle. */
 export function streetMap({ tileType = VECTOR_TILES } = {}) {
   const tile = gzipSync(vtpbf.fromGeojsonVt(TILE, { version: 2 }));
   const tiles = (4 ** (MAX_ZOOM + 1) - 1) / 3;

@@ -13,7 +13,7 @@ import { outboxSlice } from './outbox';
 import { photosSlice } from './photos';
 import { sessionSlice } from './session';
 import { boundThreads, threadsSlice } from './threads';
-import { toastSlice } from './toast';
+import { toastDismissed, toastSlice } from './toast';
 
 // Each part has its own row, so that a cache write can never overwrite a draft.
 // With no timeout, slow storage is waited for instead of being taken as empty.
@@ -28,7 +28,10 @@ export function createStore() {
   listeners.startListening({
     matcher: endsSignIn,
     effect(action, { dispatch, getOriginalState }) {
-      if (getOriginalState().session.user) dispatch(api.util.resetApiState());
+      // Calls that were under way report the same end again.
+      if (!getOriginalState().session.user) return;
+      dispatch(api.util.resetApiState());
+      dispatch(toastDismissed());
     },
   });
   return configureStore({

@@ -1,5 +1,4 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
-import { endsSignIn } from '../api/events';
 
 export const toastSlice = createSlice({
   name: 'toast',
@@ -14,7 +13,6 @@ export const toastSlice = createSlice({
     },
     toastDismissed: () => null,
   },
-  extraReducers: (builder) => builder.addMatcher(endsSignIn, () => null),
 });
 
 export const { toastShown, toastDismissed } = toastSlice.actions;

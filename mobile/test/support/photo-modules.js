@@ -50,6 +50,14 @@ class File {
     phone.files.set(target.uri, phone.files.get(this.uri));
   }
 
+  get exists() {
+    return phone.files.has(this.uri);
+  }
+
+  write(text) {
+    phone.files.set(this.uri, { text });
+  }
+
   delete() {
     if (!phone.files.delete(this.uri)) throw new Error('No such file');
   }
@@ -68,6 +76,9 @@ const fileSystem = {
   File,
   Directory,
   Paths: {
+    get cache() {
+      return new Directory(phone.home, 'cache');
+    },
     get document() {
       return new Directory(phone.home, 'documents');
     },

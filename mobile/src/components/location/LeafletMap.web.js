@@ -2,10 +2,9 @@ import 'leaflet/dist/leaflet.css';
 import L from 'leaflet';
 import { useEffect, useRef, useState } from 'react';
 import { useTheme } from 'react-native-paper';
-import { useSelector } from 'react-redux';
 import { useDistance } from '../../hooks/useDistance';
+import { useInstallation } from '../../hooks/useInstallation';
 import { useLatest } from '../../hooks/useLatest';
-import { selectInstallation } from '../../store/device';
 import { useColors } from '../../theme';
 import { drawLabels, pinMarker } from './map-labels.web';
 import { addOutlines, distanceRings, dot } from './outline-layers.web';
@@ -48,8 +47,7 @@ export default function LeafletMap({
   fix,
 }) {
   const colors = useColors();
-  const { mapTileUrl, mapAttribution, mapFile } =
-    useSelector(selectInstallation);
+  const { mapTileUrl, mapAttribution, mapFile } = useInstallation();
   const hasStreets = Boolean(mapTileUrl || mapFile);
   const flavor = useTheme().dark ? 'dark' : 'light';
   const element = useRef(null);

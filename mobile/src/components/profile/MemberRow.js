@@ -14,10 +14,10 @@ const Outline = ({ user, caption }) => (
         </Text>
       )}
       <Text type="strong">{nameOf(user)}</Text>
-      <Row wrap gap={4}>
+      <Row wrap gap={12} lineGap={0}>
         <Rating of={user} />
         <Text type="small" quiet>
-          · member since {new Date(user.createdAt).getFullYear()}
+          Joined in {new Date(user.createdAt).getFullYear()}
         </Text>
       </Row>
     </Stack>

@@ -1,6 +1,6 @@
 import { Linking, StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import { selectInstallation } from '../../store/device';
+import { useDispatch } from 'react-redux';
+import { useInstallation } from '../../hooks/useInstallation';
 import { toastShown } from '../../store/toast';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Stack';
@@ -8,8 +8,7 @@ import { Row } from '../ui/Stack';
 /** Those that the operator has set. `children` come first. */
 export function TownLinks({ children }) {
   const dispatch = useDispatch();
-  const { contactEmail, termsUrl, privacyUrl } =
-    useSelector(selectInstallation) ?? {};
+  const { contactEmail, termsUrl, privacyUrl } = useInstallation();
   const links = [
     ['Contact', contactEmail && `mailto:${contactEmail}`, contactEmail],
     ['Terms', termsUrl],

@@ -1,9 +1,9 @@
 import { CODE_FIELDS } from '@nearlend/rules/account-fields';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { ownAccountCalls } from '../../api/own-account';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { selectInstallation } from '../../store/device';
+import { useInstallation } from '../../hooks/useInstallation';
 import { toastShown } from '../../store/toast';
 import { codeHint } from '../../utils/code-hint';
 import { CodeField } from '../form/SignInForm';
@@ -38,7 +38,7 @@ function CodeSheet({ email, destination, onResend, onClose }) {
 /** Shows while the server can send email, and the member's address is not verified. */
 export function VerifyEmail({ style }) {
   const dispatch = useDispatch();
-  const skip = !useSelector(selectInstallation)?.sendsEmail;
+  const skip = !useInstallation().sendsEmail;
   const account = ownAccountCalls.useAccountQuery(undefined, {
     skip,
   }).currentData;

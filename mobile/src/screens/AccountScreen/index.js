@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { mediaUri } from '../../api/http';
 import { ownAccountCalls } from '../../api/own-account';
 import { Field } from '../../components/form/Field';
@@ -12,8 +12,8 @@ import { InfoRow } from '../../components/ui/InfoRow';
 import { Segments } from '../../components/ui/Segments';
 import { Card, Stack } from '../../components/ui/Stack';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useInstallation } from '../../hooks/useInstallation';
 import { saveCopy } from '../../services/data-copy';
-import { selectInstallation } from '../../store/device';
 import { toastShown } from '../../store/toast';
 import { DeletionSheet, EmailSheet, PasswordSheet } from './components/Changes';
 
@@ -47,7 +47,7 @@ function MailChoice({ account }) {
 function Account({ account, navigation }) {
   const dispatch = useDispatch();
   const confirm = useConfirm();
-  const sendsEmail = useSelector(selectInstallation)?.sendsEmail;
+  const sendsEmail = useInstallation().sendsEmail;
   const [signOutOthers] = ownAccountCalls.useSignOutOthersMutation();
   const [exportData, exporting] = ownAccountCalls.useExportDataMutation();
   const [open, setOpen] = useState(null);

@@ -1,4 +1,3 @@
-import { useSelector } from 'react-redux';
 import { ClaimTerms } from '../../components/items/ClaimTerms';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
@@ -6,11 +5,11 @@ import { Scroll } from '../../components/layout/Scroll';
 import { TownLinks } from '../../components/profile/TownLinks';
 import { Card } from '../../components/ui/Stack';
 import { Heading, Text } from '../../components/ui/Text';
-import { selectInstallation } from '../../store/device';
+import { useInstallation } from '../../hooks/useInstallation';
 import { TOPICS } from './topics';
 
 export function HelpScreen({ navigation }) {
-  const contactEmail = useSelector(selectInstallation)?.contactEmail;
+  const contactEmail = useInstallation().contactEmail;
   return (
     <Screen header={<Header title="Help" onBack={navigation.goBack} />}>
       <Scroll gap={12}>

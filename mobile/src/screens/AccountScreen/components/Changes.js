@@ -2,12 +2,12 @@ import {
   NEW_EMAIL_FIELDS,
   NEW_PASSWORD_FIELDS,
 } from '@nearlend/rules/account-fields';
-import { useDispatch } from 'react-redux';
-import { isSignedOut } from '../../../api/http';
+import { useDispatch, useStore } from 'react-redux';
 import { ownAccountCalls } from '../../../api/own-account';
 import { EmailField, PasswordField } from '../../../components/form/SignInForm';
 import { Text } from '../../../components/ui/Text';
 import { signOut } from '../../../services/session/sign-out';
+import { selectUser } from '../../../store/session';
 import { toastShown } from '../../../store/toast';
 import { ProofSheet } from './ProofSheet';
 
@@ -58,12 +58,13 @@ export const PasswordSheet = (sheet) => (
 
 export function DeletionSheet(sheet) {
   const dispatch = useDispatch();
+  const store = useStore();
   const [deleteAccount] = ownAccountCalls.useDeleteAccountMutation();
 
   async function send(proof) {
     const { error } = await deleteAccount(proof);
     // The sign-in ends with the account, which can overtake the answer or stand in for a lost one.
-    if (error && !isSignedOut(error)) throw error;
+    if (error && selectUser(store.getState())) throw error;
     await dispatch(signOut());
     dispatch(
       toastShown(
