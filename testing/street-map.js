@@ -34,7 +34,10 @@ const TILE = {
 };
 
 /** A PMTiles file of a sample world, whose every tile is land with two roads. It is drawn as four, each with a road down its middle. */
-export function streetMap({ tileType = VECTOR_TILES } = {}) {
+export function streetMap({
+  tileType = VECTOR_TILES,
+  kindField = 'kind',
+} = {}) {
   const tile = gzipSync(vtpbf.fromGeojsonVt(TILE, { version: 2 }));
   const tiles = (4 ** (MAX_ZOOM + 1) - 1) / 3;
   const directory = gzipSync(
@@ -43,7 +46,10 @@ export function streetMap({ tileType = VECTOR_TILES } = {}) {
   const metadata = gzipSync(
     JSON.stringify({
       attribution: 'Sample streets',
-      vector_layers: Object.keys(TILE).map((id) => ({ id })),
+      vector_layers: Object.keys(TILE).map((id) => ({
+        id,
+        fields: { [kindField]: 'String' },
+      })),
     }),
   );
   const parts = [directory, metadata, Buffer.alloc(0), tile];

@@ -24,8 +24,9 @@ async function describe(file) {
   if (header.tileDataOffset + header.tileDataLength > size)
     throw new Error('It is cut short');
   const { attribution, vector_layers: layers } = await archive.getMetadata();
-  if (!layers?.some(({ id }) => id === 'roads'))
-    throw new Error('It has no "roads" layer, as the Protomaps basemap does');
+  // Older versions name this field otherwise, and would be drawn without streets.
+  if (!layers?.some(({ id, fields }) => id === 'roads' && fields?.kind))
+    throw new Error('It is not cut from version 4 of the Protomaps basemap');
   return { maxZoom: header.maxZoom, attribution };
 }
 

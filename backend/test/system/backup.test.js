@@ -182,3 +182,25 @@ test.each(['0.1.0', '0.2.0'])(
     expect(photos.every((bytes) => bytes.length > 100)).toBe(true);
   },
 );
+
+test('what only 0.2.0 stores is whole in its backup', async () => {
+  const env = { DATA_DIR: temporaryFolder() };
+  await mustRun(['restore', backupOf('0.2.0')], env);
+  const lender = await signIn(await runServer(env), 'lender@example.com');
+  expect(await lender.get('/api/me/export')).toMatchObject({
+    profile: { awayPeriods: [{ start: expect.any(String) }] },
+    account: { mailsNotices: false },
+    items: [
+      {
+        handoverDays: [6, 7],
+        condition: 'good',
+        worth: 9000,
+        pickupNote: 'Sample gate',
+      },
+    ],
+    savedItems: [{ itemId: expect.any(String) }],
+    alerts: [{ q: 'kayak' }],
+    blocks: [{ blockedId: expect.any(String) }],
+    reports: [{ reason: 'Sample report' }],
+  });
+});

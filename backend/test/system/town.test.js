@@ -97,6 +97,11 @@ test.each([
     /not vector tiles/,
   ],
   [
+    'an older basemap',
+    () => ({ MAP_FILE: fileOf(streetMap({ kindField: 'pmap:kind' })) }),
+    /version 4/,
+  ],
+  [
     'mail with no sender',
     () => ({ SMTP_URL: 'smtp://127.0.0.1:1' }),
     /MAIL_FROM must be set/,
