@@ -128,6 +128,8 @@ const mangled = (app) =>
       const text = texts.currentNode;
       const box = text.parentElement;
       if (!box.checkVisibility({ visibilityProperty: true })) continue;
+      // An email address can be longer than any line.
+      if (text.data.includes('@')) continue;
       if (
         box.closest('button')?.innerText === text.data &&
         box.scrollWidth > box.clientWidth + 1

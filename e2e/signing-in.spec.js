@@ -27,7 +27,7 @@ for (const [locale, typed, full] of [
     await app.fill({ 'Phone number': typed });
     await app.sees(`The code goes to ${full}`);
     await app.tap('Send code');
-    await app.sees(`We sent it to ${full}`);
+    await app.sees('look in its log');
     await app.fill({
       Code: await waitFor(() => server.codeSentTo(full.replaceAll(' ', ''))),
     });
@@ -44,7 +44,7 @@ test('a doubled submit key sends one code', async ({ open, server }) => {
   await app.field('Phone number').press('Enter');
   await app.field('Phone number').press('Enter');
   release();
-  await app.sees('We sent it to');
+  await app.sees('look in its log');
   expect(app.line.delivered('POST /api/phone-codes')).toHaveLength(1);
 });
 

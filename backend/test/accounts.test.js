@@ -117,7 +117,10 @@ describe('phone codes', () => {
   const phone = '+447911123456';
   async function sendCode(typed = phone) {
     const response = await post('/api/phone-codes', { phone: typed });
-    expect([response.status, response.body.length]).toEqual([202, 0]);
+    expect([response.status, response.body]).toEqual([
+      202,
+      { destination: 'log' },
+    ]);
     return server.codeSentTo(phone);
   }
   const enter = (code) => post('/api/sessions/phone', { phone, code });

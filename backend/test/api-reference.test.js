@@ -44,7 +44,7 @@ describe('the reference', () => {
         .filter(([status]) => status.startsWith('2'))
         .map(([status, { description, content }]) => ({
           description,
-          bodyFitsStatus: ['202', '204'].includes(status) === !content,
+          bodyFitsStatus: (status === '204') === !content,
         }));
       expect({ name, successes }).toEqual({
         name,
@@ -113,7 +113,7 @@ describe('the check of answers', () => {
     ['GET /api/me', 500, 'text/html is not described', EMPTY, 'text/html'],
     ['GET /media/a.jpg', 200, 'image/png is not described', EMPTY, 'image/png'],
     ['GET /media/a.jpg', 200, 'body is empty', EMPTY, 'image/jpeg'],
-    ['POST /api/phone-codes', 202, 'no body is described', { code: '123456' }],
+    ['POST /api/sessions/end', 204, 'no body is described', { code: '123456' }],
   ])('fails %s with a %i: %s', (route, status, fault, ...content) => {
     expect(faultsOf(route, status, ...content)).toEqual([
       expect.stringContaining(fault),

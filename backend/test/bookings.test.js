@@ -169,7 +169,9 @@ describe('answering', () => {
         status,
         payment: { state: 'released' },
       });
-      expect((await tryRequest(item)).status).toBe(201);
+      expect((await tryRequest(item, {}, await newMember(server))).status).toBe(
+        201,
+      );
     },
   );
 

@@ -129,7 +129,8 @@ test('a suspension ends sign-ins, hides items and refunds what was not handed ov
     request: { startsIn: 2 * 3_600_000 },
   });
   await act(borrower, confirmed.booking, 'handover');
-  await scammer.patch(`/api/items/${(await publish(scammer, place)).id}`, {
+  const paused = await publish(scammer, place);
+  await scammer.patch(`/api/items/${paused.id}`, {
     status: 'paused',
   });
   const socket = await scammer.connect();
@@ -146,9 +147,10 @@ test('a suspension ends sign-ins, hides items and refunds what was not handed ov
     },
   });
   expect(await neighbour.getAll('/api/items', place)).toEqual([]);
-  expect(
-    await neighbour.send('GET', `/api/items/${active.item.id}`),
-  ).toMatchObject(refused(404, 'item_unlisted'));
+  for (const { id } of [active.item, paused])
+    expect(await neighbour.send('GET', `/api/items/${id}`)).toMatchObject(
+      refused(404, 'item_unlisted'),
+    );
   await expectBooksToBalance(server);
   const refunded = {
     status: 'cancelled',

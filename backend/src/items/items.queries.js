@@ -11,7 +11,7 @@ import {
 } from '../availability/availability.queries.js';
 import { pageSql, pageValues } from '../database/paging.js';
 import { columns, literals, nestedRows } from '../database/sql.js';
-import { userSql } from '../users/users.queries.js';
+import { isSuspendedSql, userSql } from '../users/users.queries.js';
 
 export const ITEM_COLUMNS = columns('items', Prisma.ItemScalarFieldEnum);
 
@@ -24,6 +24,7 @@ export const isSavedSql = (item, member) =>
 
 const withParts = (now, viewer) => `
   SELECT ${ITEM_COLUMNS}, ${isSavedSql('items.id', viewer)} AS saved, ${userSql('items.owner_id')} AS owner, ${nestedRows(PHOTOS)} AS photos,
+    ${isSuspendedSql('items.owner_id')} AS "ownerSuspended",
     (SELECT away_periods FROM users WHERE id = items.owner_id) AS "awayPeriods",
     ${calendarSql({ item: 'items.id', now })}
   FROM items`;

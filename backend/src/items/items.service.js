@@ -15,9 +15,8 @@ export function notDeleted(item) {
   return item;
 }
 
-/** By a block, or by its owner's suspension. */
-export const isKeptFrom = (member, item) =>
-  item.heldBack || member.hiddenIds.includes(item.ownerId);
+const isKeptFrom = (member, item) =>
+  item.ownerSuspended || member.hiddenIds.includes(item.ownerId);
 
 /** Reads items. `ListingsService` changes them. */
 @Injectable()

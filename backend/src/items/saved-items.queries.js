@@ -1,11 +1,12 @@
 import { pageSql, pageValues } from '../database/paging.js';
 import { insertLater } from '../database/sql.js';
+import { isSuspendedSql } from '../users/users.queries.js';
 import { ITEM_COLUMNS } from './items.queries.js';
 
 const LATEST = `
   SELECT item.*, true AS saved, saved_at AS "savedAt"
   FROM (SELECT * FROM saved_items WHERE user_id = (SELECT $4::uuid)
-      AND NOT EXISTS (SELECT FROM items WHERE id = item_id AND (held_back OR owner_id = ANY ((SELECT $5::uuid[])::uuid[])) OFFSET 0)
+      AND NOT EXISTS (SELECT FROM items WHERE id = item_id AND (${isSuspendedSql('items.owner_id')} OR owner_id = ANY ((SELECT $5::uuid[])::uuid[])) OFFSET 0)
       AND ${pageSql('saved_at', 'item_id')}) page,
     LATERAL (SELECT ${ITEM_COLUMNS} FROM items WHERE id = item_id OFFSET 0) item
   ORDER BY saved_at DESC, item_id DESC`;

@@ -1,7 +1,7 @@
 import { QueueState } from '@nearlend/rules/vocabulary';
 import { pageSql, pageValues } from '../database/paging.js';
 import { columns, insertLater, nestedRows } from '../database/sql.js';
-import { userSql } from '../users/users.queries.js';
+import { isSuspendedSql, userSql } from '../users/users.queries.js';
 
 const FIELDS = [
   'id',
@@ -28,7 +28,7 @@ const HISTORY_SHOWN = 20;
 
 const REPORTS = `
   SELECT ${columns('reports', FIELDS)}, ${userSql('reports.reporter_id')} AS reporter, ${userSql('reports.member_id')} AS member,
-    (SELECT suspended_for IS NOT NULL FROM users WHERE id = reports.member_id) AS "memberSuspended",
+    ${isSuspendedSql('reports.member_id')} AS "memberSuspended",
     ${nestedRows(`SELECT ${MODERATION} FROM moderations WHERE member_id = reports.member_id ORDER BY created_at DESC LIMIT ${HISTORY_SHOWN}`)} AS history
   FROM reports`;
 

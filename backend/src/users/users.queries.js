@@ -25,3 +25,6 @@ export const userSql = (idColumn, fields = SHOWN) =>
   nestedRow(
     `SELECT ${columns('users', fields)} FROM users WHERE id = ${idColumn}`,
   );
+
+export const isSuspendedSql = (id) =>
+  `(SELECT suspended_for IS NOT NULL FROM users WHERE users.id = ${id})`;

@@ -28,7 +28,7 @@ const PAGES = laterScreens(Stack, {
   EditProfile: { title: 'Edit profile' },
   Account: { title: 'Your account' },
   Blocks: { title: 'Blocked members' },
-  Help: { title: 'Help' },
+  Guide: { title: 'Help' },
   Earnings: { title: 'Earnings' },
   AdminConsole: { title: 'Admin console' },
 });

@@ -9,7 +9,7 @@ const SCREENS = laterScreens(Stack, {
   PhoneSignIn: { title: 'Sign in' },
   GivenCode: { title: 'I have a code' },
   // Under the same name, it would stay open across a sign-out.
-  VisitorHelp: { title: 'Help' },
+  VisitorGuide: { title: 'Help' },
   PasswordReset: { title: 'Reset password' },
 });
 

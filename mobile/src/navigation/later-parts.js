@@ -21,9 +21,9 @@ export { EarningsScreen } from '../screens/EarningsScreen';
 export { EditProfileScreen } from '../screens/EditProfileScreen';
 export { GivenCodeScreen } from '../screens/GivenCodeScreen';
 export {
-  HelpScreen,
-  HelpScreen as VisitorHelpScreen,
-} from '../screens/HelpScreen';
+  GuideScreen,
+  GuideScreen as VisitorGuideScreen,
+} from '../screens/GuideScreen';
 export { InboxScreen } from '../screens/InboxScreen';
 export { ItemDetailScreen } from '../screens/ItemDetailScreen';
 export { ListSeveralScreen } from '../screens/ListSeveralScreen';

@@ -36,7 +36,7 @@ export const linking = {
       EditProfile: 'profile/edit',
       Account: 'account',
       Blocks: 'account/blocked',
-      Help: 'help',
+      Guide: 'help',
       AdminConsole: 'admin',
     },
   },

@@ -41,6 +41,7 @@ export function Scroll({
   bottomRoom = 0,
   style,
   onOffset,
+  hasOnlyText,
   children,
 }) {
   const styles = useStyles();
@@ -100,6 +101,8 @@ export function Scroll({
     <ScrollContext.Provider value={control}>
       <ScrollView
         ref={scroller}
+        // With no control in it, a keyboard could not otherwise scroll it.
+        tabIndex={hasOnlyText && 0}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         contentContainerStyle={[styles.fills, { paddingHorizontal: sideRoom }]}

@@ -8,6 +8,7 @@ import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { GUTTER, HALF_GAP, stylesHook, useColors } from '../../theme';
 import { Button, IconButton } from './Button';
 import { FailedState } from './EmptyState';
+import { ListCell } from './ListCell';
 import { Waiting } from './Loaded';
 import { Spinner } from './Spinner';
 import { Stack } from './Stack';
@@ -87,6 +88,7 @@ export function PagedList({
   return (
     <FlashList
       data={shown}
+      CellRendererComponent={ListCell}
       keyExtractor={idOf}
       contentContainerStyle={{
         paddingHorizontal: sideRoom + GUTTER - HALF_GAP,

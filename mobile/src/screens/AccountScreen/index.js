@@ -13,6 +13,7 @@ import { Segments } from '../../components/ui/Segments';
 import { Card, Stack } from '../../components/ui/Stack';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useInstallation } from '../../hooks/useInstallation';
+import { useIsCramped } from '../../hooks/useRoom';
 import { saveCopy } from '../../services/data-copy';
 import { toastShown } from '../../store/toast';
 import { DeletionSheet, EmailSheet, PasswordSheet } from './components/Changes';
@@ -46,6 +47,7 @@ function MailChoice({ account }) {
 
 function Account({ account, navigation }) {
   const dispatch = useDispatch();
+  const isCramped = useIsCramped();
   const confirm = useConfirm();
   const sendsEmail = useInstallation().sendsEmail;
   const [signOutOthers] = ownAccountCalls.useSignOutOthersMutation();
@@ -115,7 +117,7 @@ function Account({ account, navigation }) {
       </Card>
       <Stack>
         <Button
-          label="Sign out other devices"
+          label={isCramped ? 'Sign out others' : 'Sign out other devices'}
           kind="plain"
           writes
           onPress={signOutElsewhere}

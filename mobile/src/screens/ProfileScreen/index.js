@@ -116,7 +116,7 @@ export function ProfileScreen({ navigation }) {
             icon="help-circle-outline"
             title="Help"
             detail="Renting, fees, cancelling and claims"
-            onPress={() => navigation.navigate('Help')}
+            onPress={() => navigation.navigate('Guide')}
           />
           {user.role === Role.AGENT && Platform.OS === 'web' && (
             <InfoRow

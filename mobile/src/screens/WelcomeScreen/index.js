@@ -123,7 +123,7 @@ export function WelcomeScreen({ navigation }) {
           <Button
             label="How it works"
             kind="link"
-            onPress={() => navigation.navigate('VisitorHelp')}
+            onPress={() => navigation.navigate('VisitorGuide')}
           />
         </TownLinks>
       </Stack>

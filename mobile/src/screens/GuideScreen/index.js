@@ -8,11 +8,11 @@ import { Heading, Text } from '../../components/ui/Text';
 import { useInstallation } from '../../hooks/useInstallation';
 import { TOPICS } from './topics';
 
-export function HelpScreen({ navigation }) {
+export function GuideScreen({ navigation }) {
   const contactEmail = useInstallation().contactEmail;
   return (
     <Screen header={<Header title="Help" onBack={navigation.goBack} />}>
-      <Scroll gap={12}>
+      <Scroll gap={12} hasOnlyText>
         {Object.entries(TOPICS).map(([title, paragraphs]) => (
           <Card key={title} gap={8}>
             <Heading>{title}</Heading>
