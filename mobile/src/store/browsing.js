@@ -38,6 +38,7 @@ const initialState = {
   spot: null,
   fix: null,
   fixState: Fix.ROUGH,
+  askedOrigin: null,
   lastFeedOrigin: null,
   locating: true,
   recentSearches: [],
@@ -77,11 +78,18 @@ export const browsingSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
+      .addMatcher(itemCalls.endpoints.feed.matchPending, (state, { meta }) => {
+        const { lat, lng } = meta.arg.originalArgs;
+        if (!isSamePoint(state.askedOrigin, { lat, lng }))
+          state.askedOrigin = { lat, lng };
+      })
       .addMatcher(
         itemCalls.endpoints.feed.matchFulfilled,
         (state, { meta }) => {
           const { lat, lng } = meta.arg.originalArgs;
-          if (!isSamePoint(state.lastFeedOrigin, { lat, lng }))
+          // A slow answer about an earlier place can come last.
+          const isLatest = isSamePoint(state.askedOrigin, { lat, lng });
+          if (isLatest && !isSamePoint(state.lastFeedOrigin, { lat, lng }))
             state.lastFeedOrigin = { lat, lng };
         },
       )

@@ -42,7 +42,7 @@ export function createStore() {
         throttle: 200,
       }),
       browsing: kept('browsing', browsingSlice.reducer, {
-        blacklist: ['locating'],
+        blacklist: ['locating', 'askedOrigin'],
       }),
       connection: connectionSlice.reducer,
       device: kept('device', deviceSlice.reducer),
