@@ -1,5 +1,5 @@
 import { DAY } from '@nearlend/rules/time';
-import { rental } from '../testing/factories.js';
+import { act, rental } from '../testing/factories.js';
 import { expect, test } from './support/fixtures.js';
 
 test('a denial carries a note to the borrower', async ({
@@ -32,10 +32,12 @@ test('a rental is extended, returned early, and rented again for as long', async
     await app.sees('The lender has until');
     return (await borrower.get('/api/bookings')).items[0];
   }
-  expect(await sendRequest('Extend', 'Subtotal: 1 day')).toMatchObject({
+  const extension = await sendRequest('Extend', 'Subtotal: 1 day');
+  expect(extension).toMatchObject({
     start: booking.end,
     status: 'requested',
   });
+  await act(borrower, extension, 'cancel');
 
   await app.page.goto(`/bookings/${booking.id}`);
   await app.tap('Return early');

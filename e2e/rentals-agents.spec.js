@@ -81,6 +81,7 @@ test('Refresh brings the open claim up to date, and the queue shows severity and
   await app.sees('Outcome: rejected');
   await expect(entryOf(app, claim)).toHaveCount(0);
   await app.choose('Closed');
+  await app.sees(/^Closed \w/);
   await app.scrollTo(entryOf(app, claim));
   await expect(entryOf(app, claim)).toContainText('Rejected');
 });

@@ -86,8 +86,13 @@ export class App {
   /** Scrolls down, or with a negative step up, until `locator` is on the screen. */
   scrollTo(locator, step = 700) {
     return expect(async () => {
-      await this.scrollBy(step);
-      await expect(locator).toBeInViewport({ timeout: 150 });
+      // Looking first, since a step could pass what is already there.
+      await expect(locator)
+        .toBeInViewport({ timeout: 150 })
+        .catch(async (error) => {
+          await this.scrollBy(step);
+          throw error;
+        });
     }).toPass({ intervals: [0], timeout: 120_000 });
   }
 
