@@ -20,8 +20,8 @@ import {
 const after = (instant, offset) =>
   new Date(new Date(instant).getTime() + offset);
 
-test('1. Empty feed', async ({ open, freshServer }) => {
-  const app = await open(freshServer, '/', { position: LONDON });
+test('1. Empty feed', async ({ open, server }) => {
+  const app = await open(server, '/', { position: LONDON });
   await app.signUp(newEmail(), 'Sample member');
   await app.tap('Continue');
   await app.sees('No items within 25 km yet');

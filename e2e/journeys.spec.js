@@ -4,58 +4,60 @@ import { DESKTOP } from '../testing/browser.js';
 import { LONDON, newEmail } from '../testing/factories.js';
 import { expect, test } from './support/fixtures.js';
 
-test('a new lender lists an item, and a new neighbour 3 km away finds it, also after a restart', async ({
-  open,
-  freshServer,
-}) => {
-  const lender = await open(freshServer, '/', { position: LONDON });
-  await lender.signUp(newEmail(), 'Sample lender');
-  await lender.tap(/^Home area/);
-  await lender.tap('Use my position');
-  await lender.sees(/^You$/);
-  await lender.tap('Confirm');
-  await lender.setUpPayouts();
-  await lender.sees('Payouts are set up');
-  await lender.tap('Continue');
-  await lender.goTo('My items');
-  await lender.tap('List an item');
-  await lender.addPhotos(['tall.jpg', 'mirrored.jpg']);
-  await lender.fill({
-    Title: 'Cordless drill',
-    Price: '12,50',
-    Description: 'Two batteries.',
-    'Preferred meetup time': 'After six',
-  });
-  await lender.tap('Publish');
-  await lender.sees('$12.50/day');
+const onFirstStart = test.extend({ isFirstStart: true });
 
-  const neighbour = await open(freshServer, '/', {
-    position: travel(LONDON, 3, 0),
-  });
-  await neighbour.signUp(newEmail(), 'Sample neighbour');
-  await neighbour.tap('Continue');
-  await expect(neighbour.cards).toContainText(
-    /Cordless drill\$12\.50\/daytools.*(2\.9|3\.0|3\.1) km/,
-  );
-  await neighbour.cards.click();
-  for (const text of [
-    'Sample lender',
-    'Two batteries.',
-    'After six',
-    'Insured for both of you',
-    '1 / 2',
-  ])
-    await neighbour.sees(text);
-  expect([...lender.errors, ...neighbour.errors]).toEqual([]);
+onFirstStart(
+  'a new lender lists an item, and a new neighbour 3 km away finds it, also after a restart',
+  async ({ open, server }) => {
+    const lender = await open(server, '/', { position: LONDON });
+    await lender.signUp(newEmail(), 'Sample lender');
+    await lender.tap(/^Home area/);
+    await lender.tap('Use my position');
+    await lender.sees(/^You$/);
+    await lender.tap('Confirm');
+    await lender.setUpPayouts();
+    await lender.sees('Payouts are set up');
+    await lender.tap('Continue');
+    await lender.goTo('My items');
+    await lender.tap('List an item');
+    await lender.addPhotos(['tall.jpg', 'mirrored.jpg']);
+    await lender.fill({
+      Title: 'Cordless drill',
+      Price: '12,50',
+      Description: 'Two batteries.',
+      'Preferred meetup time': 'After six',
+    });
+    await lender.tap('Publish');
+    await lender.sees('$12.50/day');
 
-  expect(await freshServer.stop()).toBe(0);
-  await freshServer.start();
-  const later = await open(freshServer, '/', { position: LONDON });
-  await later.signUp(newEmail(), 'Sample newcomer');
-  await later.tap('Continue');
-  await later.seesCards(['Cordless drill']);
-  await later.imageLoads(later.cards.locator('img[src*="-card"]'));
-});
+    const neighbour = await open(server, '/', {
+      position: travel(LONDON, 3, 0),
+    });
+    await neighbour.signUp(newEmail(), 'Sample neighbour');
+    await neighbour.tap('Continue');
+    await expect(neighbour.cards).toContainText(
+      /Cordless drill\$12\.50\/daytools.*(2\.9|3\.0|3\.1) km/,
+    );
+    await neighbour.cards.click();
+    for (const text of [
+      'Sample lender',
+      'Two batteries.',
+      'After six',
+      'Insured for both of you',
+      '1 / 2',
+    ])
+      await neighbour.sees(text);
+    expect([...lender.errors, ...neighbour.errors]).toEqual([]);
+
+    expect(await server.stop()).toBe(0);
+    await server.start();
+    const later = await open(server, '/', { position: LONDON });
+    await later.signUp(newEmail(), 'Sample newcomer');
+    await later.tap('Continue');
+    await later.seesCards(['Cordless drill']);
+    await later.imageLoads(later.cards.locator('img[src*="-card"]'));
+  },
+);
 
 test('a lender, a borrower and an agent go through a whole rental', async ({
   open,

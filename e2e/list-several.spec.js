@@ -1,6 +1,6 @@
 import { LIMITS } from '@nearlend/rules/limits';
 import { newLender } from '../testing/factories.js';
-import { expect, profileAt, test } from './support/fixtures.js';
+import { expect, test } from './support/fixtures.js';
 import { ownItems } from './support/helpers.js';
 import { rowsUploaded, typeRows } from './support/listing.js';
 import { countTaps, doubleTap } from './support/taps.js';
@@ -34,11 +34,9 @@ async function openBatch(open, lender, rows, options) {
 
 test('ten items from ten photos take at most ten taps, with what they share set once', async ({
   open,
+  lender,
   place,
-  ownServer,
 }) => {
-  // Other tests' items would sway the suggested categories.
-  const lender = await newLender(ownServer, profileAt('Sample lender', place));
   const app = await open(lender, '/', { timezoneId: 'Europe/Oslo' });
   const taps = await countTaps(app);
   await app.goTo('My items');

@@ -1,15 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import {
-  newEmail,
-  newMember,
-  PASSWORD,
-  publish,
-  signIn,
-} from '../testing/factories.js';
+import { newEmail, PASSWORD, publish, signIn } from '../testing/factories.js';
 import { startMailServer } from '../testing/senders.js';
 import { runCommand } from '../testing/server-process.js';
 import { waitFor } from '../testing/wait-for.js';
-import { expect, profileAt, test, withServer } from './support/fixtures.js';
+import { expect, test } from './support/fixtures.js';
 
 test('a member changes their email and password, signs out elsewhere and downloads their data', async ({
   open,
@@ -105,41 +99,43 @@ test('a visitor from outside is told whom to ask, and signs in with the operator
   await expect(app.role('tab', 'Profile')).toBeVisible();
 });
 
-test('with email set up, an address is verified by a mailed code, and Help has the town’s links', async ({
-  open,
-  place,
-}) => {
-  const inbox = await startMailServer();
-  const env = {
-    ...inbox.env,
-    CONTACT_EMAIL: 'desk@example.com',
-    TERMS_URL: 'https://example.com/terms',
-  };
-  await withServer(
-    async (server) => {
-      const visitor = await open(server);
-      await expect(visitor.button('Terms')).toBeVisible();
-      await expect(visitor.button('Privacy')).toHaveCount(0);
-      await visitor.tap('How it works');
-      await visitor.sees('a 10% service fee and 5% for insurance');
-      await visitor.sees('Write to desk@example.com');
-
-      const member = await newMember(server, profileAt('Sample member', place));
-      const app = await open(member, '/account');
-      await app.tap('Verify your email');
-      await app.fill({
-        Code: await waitFor(() => inbox.codeFor(member.email)),
-      });
-      await app.tap('Verify');
-      await expect(app.button('Verify your email')).toHaveCount(0);
-      await app.choose('Off');
-      await expect(app.role('radio', 'Off')).toBeChecked();
-      expect(await member.get('/api/me/account')).toMatchObject({
-        emailVerified: true,
-        mailsNotices: false,
-      });
-    },
-    { env },
-  );
-  await inbox.close();
+const withEmail = test.extend({
+  // eslint-disable-next-line no-empty-pattern
+  async inbox({}, use) {
+    const inbox = await startMailServer();
+    await use(inbox);
+    await inbox.close();
+  },
+  settings: ({ inbox }, use) =>
+    use({
+      ...inbox.env,
+      CONTACT_EMAIL: 'desk@example.com',
+      TERMS_URL: 'https://example.com/terms',
+    }),
 });
+
+withEmail(
+  'with email set up, an address is verified by a mailed code, and Help has the town’s links',
+  async ({ open, server, inbox, borrower: member }) => {
+    const visitor = await open(server);
+    await expect(visitor.button('Terms')).toBeVisible();
+    await expect(visitor.button('Privacy')).toHaveCount(0);
+    await visitor.tap('How it works');
+    await visitor.sees('a 10% service fee and 5% for insurance');
+    await visitor.sees('Write to desk@example.com');
+
+    const app = await open(member, '/account');
+    await app.tap('Verify your email');
+    await app.fill({
+      Code: await waitFor(() => inbox.codeFor(member.email)),
+    });
+    await app.tap('Verify');
+    await expect(app.button('Verify your email')).toHaveCount(0);
+    await app.choose('Off');
+    await expect(app.role('radio', 'Off')).toBeChecked();
+    expect(await member.get('/api/me/account')).toMatchObject({
+      emailVerified: true,
+      mailsNotices: false,
+    });
+  },
+);

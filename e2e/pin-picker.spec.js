@@ -31,7 +31,7 @@ async function homeOf(member) {
 
 test('the home map opens where the items are, and no zoom counts as a choice', async ({
   open,
-  ownServer: server,
+  server,
 }) => {
   await publish(await newLender(server), LONDON);
   const member = await newMember(server, PROFILE);

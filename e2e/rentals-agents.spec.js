@@ -7,7 +7,7 @@ import { expect } from './support/fixtures.js';
 const DESK = { viewport: { width: 1280, height: 900 } };
 
 const test = base.extend({
-  /** Files a claim about an item with a title of its own, since tests share the queue. */
+  /** Files a claim about an item with a title of its own. */
   newClaim: ({ lender, borrower }, use) =>
     use(async () => {
       const { booking } = await rental({ lender, borrower }, 'active', {
@@ -23,45 +23,43 @@ const test = base.extend({
 const entryOf = (app, { title }) =>
   app.page.getByRole('link').filter({ hasText: title });
 
-// Two days on, what other tests left open would bring the agent toasts too.
-const testAlone = test.extend({
-  server: ({ ownServer }, use) => use(ownServer),
+test('a no-show is reported, objected to and settled by an agent', async ({
+  open,
+  server,
+  lender,
+  borrower,
+  agent,
+}) => {
+  const { booking } = await rental({ lender, borrower }, 'approved');
+  await server.clock.moveTo(Date.parse(booking.start) + 2 * HOUR);
+  const desk = await open(agent, '/admin', DESK);
+  const lending = await open(lender, `/bookings/${booking.id}`);
+  await expect(lending.button('Report a no-show')).toBeEnabled();
+  await lending.tap('Report a no-show');
+  await lending.sees('The borrower gets $34.50 of $69.00 back.');
+  await lending.fill({ 'What happened?': 'I waited an hour.' });
+  await lending.tap('Send report');
+  await lending.sees('You reported a no-show.');
+
+  const borrowing = await open(borrower, `/bookings/${booking.id}`);
+  await borrowing.sees('The lender reported a no-show.');
+  await borrowing.tap('Object');
+  await borrowing.fill({ 'What happened?': 'Nobody came to the door.' });
+  await desk.isListening();
+  await borrowing.tap('Send objection');
+  await desk.tap('Open');
+  await lending.sees(/^Disputed$/);
+
+  for (const note of ['I waited an hour.', 'Nobody came to the door.'])
+    await desk.sees(note);
+  await desk.choose(/^Refund all/);
+  await desk.fill({ Reason: 'The bell was broken.' });
+  await desk.tap('Settle');
+  await desk.tap('Yes, settle');
+  await borrowing.sees('The charge was refunded in full.');
+  await borrowing.sees('The bell was broken.');
+  await expect(desk.button('Settle')).toHaveCount(0);
 });
-
-testAlone(
-  'a no-show is reported, objected to and settled by an agent',
-  async ({ open, server, lender, borrower, agent }) => {
-    const { booking } = await rental({ lender, borrower }, 'approved');
-    await server.clock.moveTo(Date.parse(booking.start) + 2 * HOUR);
-    const desk = await open(agent, '/admin', DESK);
-    const lending = await open(lender, `/bookings/${booking.id}`);
-    await expect(lending.button('Report a no-show')).toBeEnabled();
-    await lending.tap('Report a no-show');
-    await lending.sees('The borrower gets $34.50 of $69.00 back.');
-    await lending.fill({ 'What happened?': 'I waited an hour.' });
-    await lending.tap('Send report');
-    await lending.sees('You reported a no-show.');
-
-    const borrowing = await open(borrower, `/bookings/${booking.id}`);
-    await borrowing.sees('The lender reported a no-show.');
-    await borrowing.tap('Object');
-    await borrowing.fill({ 'What happened?': 'Nobody came to the door.' });
-    await desk.isListening();
-    await borrowing.tap('Send objection');
-    await desk.tap('Open');
-    await lending.sees(/^Disputed$/);
-
-    for (const note of ['I waited an hour.', 'Nobody came to the door.'])
-      await desk.sees(note);
-    await desk.choose(/^Refund all/);
-    await desk.fill({ Reason: 'The bell was broken.' });
-    await desk.tap('Settle');
-    await desk.tap('Yes, settle');
-    await borrowing.sees('The charge was refunded in full.');
-    await borrowing.sees('The bell was broken.');
-    await expect(desk.button('Settle')).toHaveCount(0);
-  },
-);
 
 test('Refresh brings the open claim up to date, and the queue shows severity and closed claims', async ({
   open,

@@ -20,23 +20,8 @@ import { App } from './app.js';
 import { Line } from './line.js';
 import { startRelay } from './relay.js';
 
-export async function withServer(use, { firstStart = false, env } = {}) {
-  const DATA_DIR = scratchFolder();
-  if (!firstStart) await copyEmptyInstallation(DATA_DIR);
-  const server = await new ServerProcess({
-    DATA_DIR,
-    RATE_LIMIT_SCALE: '100',
-    ...env,
-  }).start();
-  await use(server);
-  await server.stop();
-  await rm(DATA_DIR, { recursive: true });
-}
-
 // The browser reports every refused or unanswered call, which many tests cause on purpose.
 const FAILED_CALL = /^(Failed to load resource|WebSocket connection)/;
-
-let placesUsed = 0;
 
 // Playwright reads a fixture's needs from its first parameter, so an empty one must be written out.
 /* eslint-disable no-empty-pattern */
@@ -51,25 +36,26 @@ export const test = base.extend({
     { auto: true },
   ],
 
-  sharedServer: [({}, use) => withServer(use), { scope: 'worker' }],
-  /** For one test alone, with nothing that others have left. */
-  ownServer: ({}, use) => withServer(use),
-  /** The same, on its very first start. */
-  freshServer: ({}, use) => withServer(use, { firstStart: true }),
+  /** Settings for `server`, and whether it starts with no data folder. */
+  settings: [{}, { option: true }],
+  isFirstStart: [false, { option: true }],
 
-  async server({ sharedServer }, use) {
-    await use(sharedServer);
-    await sharedServer.clock.moveTo(new Date());
+  /** Each test has its own, since a server learns words and categories from whatever is listed on it. */
+  async server({ settings, isFirstStart }, use) {
+    const DATA_DIR = scratchFolder();
+    if (!isFirstStart) await copyEmptyInstallation(DATA_DIR);
+    const server = await new ServerProcess({
+      DATA_DIR,
+      RATE_LIMIT_SCALE: '100',
+      ...settings,
+    }).start();
+    await use(server);
+    await server.stop('SIGKILL');
+    await rm(DATA_DIR, { recursive: true });
   },
 
-  /** Far from every other test's items. */
-  async place({}, use) {
-    placesUsed += 1;
-    await use({
-      lat: 10 + 2 * Math.floor(placesUsed / 60),
-      lng: 2 * (placesUsed % 60),
-    });
-  },
+  /** Far from London, where the factories list an item unless told otherwise. */
+  place: { lat: 10, lng: 2 },
 
   lender: async ({ server, place }, use) =>
     use(await newLender(server, profileAt('Sample lender', place))),
@@ -86,7 +72,8 @@ export const test = base.extend({
   },
 
   /** `open(member or server, path, options)` gives the app on a device and a line of its own. */
-  async open({ browser }, use) {
+  // eslint-disable-next-line no-unused-vars -- Needing `server` closes the pages before it stops.
+  async open({ browser, server: outlivesPages }, use) {
     const apps = [];
     const relays = [];
     await use(
