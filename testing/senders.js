@@ -6,13 +6,21 @@ import { SMTPServer } from 'smtp-server';
 
 /* Real receivers on this machine. `mode` is how each treats the next message: 'accept', 'fail' or 'hang'. */
 
-export async function startMailServer() {
-  const inbox = { mode: 'accept', mails: [], tries: 0 };
+/** `options` are smtp-server's. Any login is taken, and noted. */
+export async function startMailServer(options) {
+  const inbox = { mode: 'accept', mails: [], tries: 0, logins: [] };
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    logger: false,
+    allowInsecureAuth: true,
+    ...options,
+    onAuth({ username, password }, { secure }, done) {
+      inbox.logins.push({ username, password, secure });
+      done(null, { user: username });
+    },
     async onData(stream, { envelope }, done) {
       const mail = await simpleParser(stream);
       inbox.tries += 1;

@@ -11,6 +11,7 @@ import {
 } from '../../testing/factories.js';
 import { startGateway, startMailServer } from '../../testing/senders.js';
 import { waitFor } from '../../testing/wait-for.js';
+import { sendersOf } from '../src/sending/senders.js';
 import { afterFile } from './support/installation.js';
 import { refused, startServer } from './support/test-server.js';
 
@@ -204,6 +205,51 @@ describe('with senders', () => {
         [borrower.email, 'Your request was approved on Nearlend'],
       ].sort(),
     );
+  });
+});
+
+describe('the login to a mail server', () => {
+  const LOGIN = { username: 'town@example.com', password: 'p:ss/w@rd %' };
+  const STARTTLS = { disabledCommands: [] };
+  // The test server's certificate is self-signed.
+  const TRUSTING = '?tls.rejectUnauthorized=false';
+
+  test.each([
+    ['goes over TLS', 'smtps', { secure: true }, TRUSTING, [true]],
+    ['goes after STARTTLS', 'smtp', STARTTLS, TRUSTING, [true]],
+    [
+      'is kept from a certificate that nobody vouches for',
+      'smtp',
+      STARTTLS,
+      '',
+      [],
+    ],
+    ['is kept from a server without TLS', 'smtp', {}, '', []],
+    [
+      'goes in the clear only when told to',
+      'smtp',
+      {},
+      '?requireTLS=false',
+      [false],
+    ],
+  ])('%s', async (name, scheme, options, query, secured) => {
+    const relay = await startMailServer(options);
+    afterFile(relay.close);
+    const login = Object.values(LOGIN).map(encodeURIComponent).join(':');
+    const { host } = new URL(relay.env.SMTP_URL);
+    const send = sendersOf({
+      mail: {
+        url: `${scheme}://${login}@${host}${query}`,
+        from: relay.env.MAIL_FROM,
+      },
+    }).email;
+    await Promise.allSettled([
+      send({ recipient: newEmail(), subject: 'Hello', body: 'Hello' }),
+    ]);
+    expect(relay.logins).toEqual(
+      secured.map((secure) => ({ ...LOGIN, secure })),
+    );
+    expect(relay.mails).toHaveLength(secured.length);
   });
 });
 

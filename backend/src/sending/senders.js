@@ -5,8 +5,11 @@ import nodemailer from 'nodemailer';
 export const PATIENCE_MS = 10_000;
 
 function mailSender({ url, from }) {
+  const { password, searchParams } = new URL(url);
   const transport = nodemailer.createTransport({
     url,
+    // Otherwise the password would go in the clear to whatever offers no STARTTLS.
+    requireTLS: Boolean(password) && searchParams.get('requireTLS') !== 'false',
     dnsTimeout: PATIENCE_MS,
     connectionTimeout: PATIENCE_MS,
     greetingTimeout: PATIENCE_MS,
