@@ -1,3 +1,4 @@
+import { LIMITS } from '@nearlend/rules/limits';
 import { DAY, HOUR } from '@nearlend/rules/time';
 import { act, publish, rental, request } from '../testing/factories.js';
 import { expect, test } from './support/fixtures.js';
@@ -109,6 +110,21 @@ test('the Bookings tab counts what needs an answer, and opens on that side', asy
   await lending.sees(/^Approved$/);
   await lending.tap('Back');
   await expect(lending.role('tab', 'Bookings')).toBeVisible();
+});
+
+test('the Bookings badge counts a no-show beyond the first page', async ({
+  open,
+  server,
+  lender,
+  borrower,
+}) => {
+  const { booking } = await rental({ lender, borrower }, 'approved');
+  for (let made = 0; made < LIMITS.pageSizeMax; made += 1)
+    await rental({ lender, borrower }, 'approved');
+  await server.clock.moveTo(Date.parse(booking.start) + 2 * HOUR);
+  await act(borrower, booking, 'no-show');
+  const app = await open(lender);
+  await expect(app.role('tab', 'Bookings, 1 to answer')).toBeVisible();
 });
 
 test('Earnings shows what is paid and to come, by month and by item', async ({

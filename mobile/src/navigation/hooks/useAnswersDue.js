@@ -1,15 +1,19 @@
-import { awaitsAnswerOf, bookingAt } from '@nearlend/rules/booking-flow';
-import { BookingSide, BookingStatus } from '@nearlend/rules/vocabulary';
+import {
+  awaitsAnswerOf,
+  bookingAt,
+  UPCOMING_STATUSES,
+} from '@nearlend/rules/booking-flow';
+import { BookingSide } from '@nearlend/rules/vocabulary';
 import { useEffect } from 'react';
 import { useBookingsWhile } from '../../hooks/useBookingsWhile';
 import { useNow } from '../../hooks/useNow';
 import { answersDue } from '../answers-due';
 
-const isRequest = ({ status }) => status === BookingStatus.REQUESTED;
+const mayNeedAnswer = ({ status }) => UPCOMING_STATUSES.includes(status);
 
 function useCountOn(side) {
   const now = useNow();
-  return useBookingsWhile(side, isRequest).filter((booking) =>
+  return useBookingsWhile(side, mayNeedAnswer).filter((booking) =>
     awaitsAnswerOf(bookingAt(booking, now), booking.party),
   ).length;
 }
