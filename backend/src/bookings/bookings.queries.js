@@ -3,7 +3,7 @@ import {
   UPCOMING_STATUSES,
   WAIT_AFTER_DENIAL,
 } from '@nearlend/rules/booking-flow';
-import { BookingStatus, QueueState } from '@nearlend/rules/vocabulary';
+import { BookingStatus } from '@nearlend/rules/vocabulary';
 import memoize from 'lodash/memoize.js';
 import {
   holdsDatesSql,
@@ -11,7 +11,7 @@ import {
   isNotBackSql,
   isTakenSql,
 } from '../availability/availability.queries.js';
-import { pageSql, pageValues } from '../database/paging.js';
+import { pageValues, queuePageSql } from '../database/paging.js';
 import {
   columns,
   deleteLater,
@@ -78,14 +78,9 @@ export const findBookings = (
     now,
   ]);
 
-const DISPUTES = {
-  [QueueState.OPEN]: `disputed_at IS NOT NULL AND dispute_closed_at IS NULL AND ${pageSql('disputed_at', 'id', 'ASC')}`,
-  [QueueState.CLOSED]: `dispute_closed_at IS NOT NULL AND ${pageSql('dispute_closed_at', 'id')}`,
-};
-
 export const findDisputes = (database, state, query, now) =>
   database.all(
-    `${withParts('$4')} FROM bookings booking WHERE ${DISPUTES[state]}`,
+    `${withParts('$4')} FROM bookings booking WHERE ${queuePageSql(state, 'disputed_at', 'dispute_closed_at')}`,
     [...pageValues(query), now],
   );
 

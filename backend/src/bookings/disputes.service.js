@@ -1,6 +1,6 @@
 import { partyOf, transitionBy } from '@nearlend/rules/booking-flow';
 import { REFUSALS } from '@nearlend/rules/refusals';
-import { BookingStatus, QueueState, Role } from '@nearlend/rules/vocabulary';
+import { BookingStatus, Role } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { found, Refusal } from '../common/refusal.js';
@@ -33,7 +33,7 @@ export class DisputesService {
     this.settlement = settlement;
   }
 
-  async queue(agent, { state = QueueState.OPEN, ...page }) {
+  async queue(agent, { state, ...page }) {
     await this.deadlines.catchUp({ status: BookingStatus.APPROVED });
     return pageOf(
       await findDisputes(this.database, state, page, this.clock.now()),

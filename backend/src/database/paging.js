@@ -1,4 +1,5 @@
 import { LIMITS } from '@nearlend/rules/limits';
+import { QueueState } from '@nearlend/rules/vocabulary';
 import { NIL } from 'uuid';
 
 const encodeCursor = (values) =>
@@ -33,6 +34,12 @@ export const byCreation = ({ createdAt, id }) => [createdAt, id];
 export const pageSql = (time, id, direction = 'DESC') => `
   (${time}, ${id}) ${direction === 'DESC' ? '<' : '>'} ((SELECT coalesce($1::timestamptz, '${direction === 'DESC' ? '' : '-'}infinity')), (SELECT $2::uuid))
   ORDER BY ${time} ${direction}, ${id} ${direction} LIMIT (SELECT $3::int)`;
+
+/** `pageSql` for an agents' queue, by two time columns: open entries oldest first, or closed ones latest first. */
+export const queuePageSql = (state, opened, closed) =>
+  state === QueueState.CLOSED
+    ? `${closed} IS NOT NULL AND ${pageSql(closed, 'id')}`
+    : `${opened} IS NOT NULL AND ${closed} IS NULL AND ${pageSql(opened, 'id', 'ASC')}`;
 
 export const pageValues = ({
   cursor = [null, NIL],

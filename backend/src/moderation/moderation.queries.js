@@ -1,5 +1,4 @@
-import { QueueState } from '@nearlend/rules/vocabulary';
-import { pageSql, pageValues } from '../database/paging.js';
+import { pageValues, queuePageSql } from '../database/paging.js';
 import { columns, insertLater, nestedRows } from '../database/sql.js';
 import { isSuspendedSql, userSql } from '../users/users.queries.js';
 
@@ -32,17 +31,12 @@ const REPORTS = `
     ${nestedRows(`SELECT ${MODERATION} FROM moderations WHERE member_id = reports.member_id ORDER BY created_at DESC LIMIT ${HISTORY_SHOWN}`)} AS history
   FROM reports`;
 
-const QUEUES = {
-  [QueueState.OPEN]: `closed_at IS NULL AND ${pageSql('created_at', 'id', 'ASC')}`,
-  [QueueState.CLOSED]: `closed_at IS NOT NULL AND ${pageSql('closed_at', 'id')}`,
-};
-
 // An agent never learns who has reported them.
 export const findReports = (database, agentId, state, query) =>
-  database.all(`${REPORTS} WHERE member_id <> $4 AND ${QUEUES[state]}`, [
-    ...pageValues(query),
-    agentId,
-  ]);
+  database.all(
+    `${REPORTS} WHERE member_id <> $4 AND ${queuePageSql(state, 'created_at', 'closed_at')}`,
+    [...pageValues(query), agentId],
+  );
 
 export const findReport = (database, agentId, id) =>
   database.first(`${REPORTS} WHERE id = $1 AND member_id <> $2`, [id, agentId]);

@@ -1,6 +1,6 @@
 import { LIMITS } from '@nearlend/rules/limits';
 import { REFUSALS } from '@nearlend/rules/refusals';
-import { AgentQueue, QueueState } from '@nearlend/rules/vocabulary';
+import { AgentQueue } from '@nearlend/rules/vocabulary';
 import { Dependencies, Injectable } from '@nestjs/common';
 import isMatch from 'lodash/isMatch.js';
 import { Clock } from '../common/clock.js';
@@ -78,7 +78,7 @@ export class ReportsService {
     });
   }
 
-  async queue(agent, { state = QueueState.OPEN, ...page }) {
+  async queue(agent, { state, ...page }) {
     return pageOf(
       await findReports(this.database, agent.id, state, page),
       page,
