@@ -1,15 +1,21 @@
 import { publicPoint, travel } from '@nearlend/rules/geography';
 import fc from 'fast-check';
+import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 import { withQuery } from '../../testing/api-client.js';
 import { publish } from '../../testing/factories.js';
+import { rowsOf } from '../src/feed/find-nearest.js';
+import { viewOf } from '../src/feed/map-view.js';
+import { countCells, countEntries } from '../src/feed/map.queries.js';
+import { filtersOf } from '../src/feed/search-filters.js';
+import { regionsWithin } from '../src/search/regions.js';
 import { CENTRES, searches, SEED } from './support/feed-generators.js';
 import { stockFeed } from './support/stock-feed.js';
 import { refused } from './support/test-server.js';
 
-let lender, items, blockedDates;
+let server, lender, items, blockedDates;
 beforeAll(async () => {
-  ({ lender, items, blockedDates } = await stockFeed());
+  ({ server, lender, items, blockedDates } = await stockFeed());
 });
 
 const wrapped = (lng) => ((lng + 540) % 360) - 180;
@@ -104,6 +110,43 @@ test('a map counts just the full matches that search finds within its bounds, in
   );
   expect(Math.min(...Object.values(seen))).toBeGreaterThan(50);
 });
+
+test.each(CENTRES)(
+  'each way of counting around %j leaves out what dates or a block rule out',
+  async (centre) => {
+    const { database, clock } = server;
+    const view = viewOf(boxAround(centre, 28));
+    const { origin, reach } = view;
+    const inside = items.filter((item) => isIn(view.bounds, publicPoint(item)));
+    const hiddenId = items[0].ownerId;
+    const dates = mapValues(blockedDates, (at) => new Date(at));
+    for (const [query, hiddenIds] of [
+      [dates, []],
+      [{}, [hiddenId]],
+      [dates, [hiddenId]],
+    ]) {
+      const search = {
+        ...(await filtersOf(database, { hiddenIds }, query, clock.now())),
+        origin,
+        reach,
+        regions: regionsWithin(origin, reach),
+      };
+      const counts = [];
+      for (const way of [
+        countCells(view, search),
+        countEntries(view, search, true),
+        countEntries(view, search, false),
+      ])
+        counts.push(sumBy(await rowsOf(database, way), 'count'));
+      const shown = inside.filter(
+        ({ blocked, ownerId }) =>
+          !(query.start && blocked) && !hiddenIds.includes(ownerId),
+      );
+      expect(counts).toEqual(Array(3).fill(shown.length));
+    }
+    expect(inside.filter(({ blocked }) => blocked).length).toBeGreaterThan(0);
+  },
+);
 
 test('no box at any zoom tells two pins of one grid square apart', async () => {
   const centre = publicPoint({ lat: -33, lng: 150 });

@@ -36,12 +36,13 @@ export const handsOverSql = (item, weekdaysByZone) =>
   `(${item}.handover_days IS NULL OR ${item}.time_zone IS NULL
     OR to_jsonb(${item}.handover_days) @> (${weekdaysByZone} -> lower(${item}.time_zone)))`;
 
-/** The ids of all items that the tests here could find unavailable for the period, and some more. */
+/** The ids of all items that the tests here could find unavailable for the period, and some more. They can repeat. */
 export const mayBeUnavailableSql = ({ start, end, now }) => `
   SELECT item_id FROM blocked_periods period WHERE ${overlapping(start, end)}
-  UNION SELECT item_id FROM bookings period WHERE holding AND (${overlapping(start, end)} OR ${isLate(now)})
-  UNION SELECT id FROM items WHERE handover_days IS NOT NULL
-  UNION SELECT id FROM items WHERE owner_id = ANY (ARRAY(SELECT id FROM users WHERE away_periods <> '[]'))`;
+  UNION ALL SELECT item_id FROM bookings period WHERE holding AND (${overlapping(start, end)} OR ${isLate(now)})
+  UNION ALL SELECT id FROM items WHERE handover_days IS NOT NULL
+  UNION ALL SELECT id FROM items WHERE owner_id = ANY (ARRAY(
+    SELECT id FROM users lender WHERE away_periods <> '[]' AND ${isAwaySql({ owner: 'lender.id', start, end })}))`;
 
 // Steps from each zone to the next, so the cost follows the zones and not the items.
 const HANDOVER_ZONES = `

@@ -37,7 +37,7 @@ const NORTH = `round((degrees(atan2(z, sqrt(x * x + y * y))) + 90) * ${MICRODEGR
 const EAST = `round((degrees(atan2(y, x)) + 180) * ${MICRODEGREES})::int`;
 const UNIT = `array_position('{${UNITS}}', price_unit)`;
 
-/** Ids that include every item which the search's dates or the member's blocks rule out. */
+/** Ids that include every item, anywhere, which the search's dates or the member's blocks rule out. Empty if it has neither. */
 const suspectsOf = ({ start, end, now, hiddenIds = [] }, value) =>
   [
     start &&
@@ -46,7 +46,16 @@ const suspectsOf = ({ start, end, now, hiddenIds = [] }, value) =>
       ),
     hiddenIds.length > 0 &&
       `SELECT id FROM items WHERE owner_id = ANY (${value(hiddenIds, 'uuid[]')}::uuid[]) AND status <> '${ItemStatus.DELETED}'`,
-  ].filter(Boolean);
+  ]
+    .filter(Boolean)
+    .join(' UNION ALL ');
+
+/** Stops counting at `most`. */
+export const countSuspects = (search, most) =>
+  statement(
+    (value) =>
+      `SELECT count(*)::int AS count FROM (${suspectsOf(search, value)} LIMIT ${value(most, 'int')}) suspects`,
+  );
 
 /** From the counts, which know the category, less the items that dates or blocks rule out. */
 export const countCells = (view, search) =>
@@ -74,7 +83,7 @@ export const countCells = (view, search) =>
         sum(north_sum)::bigint AS north_sum, sum(east_sum)::bigint AS east_sum
       FROM (${counted} UNION ALL
         SELECT north / ${size}, east / ${size}, -1, -price, -unit, -north, -east FROM (
-          SELECT found.* FROM (${suspects.join(' UNION ')}) suspect(id), LATERAL (
+          SELECT found.* FROM (SELECT DISTINCT id FROM (${suspects}) listed(id)) suspect, LATERAL (
             SELECT item_id, price, ${UNIT} AS unit, ${NORTH} AS north, ${EAST} AS east FROM feed_entries
             WHERE item_id = suspect.id AND ${all(kindFilters(search, value))} OFFSET 0) found
           WHERE north - ${south} BETWEEN 0 AND ${height} - 1 AND (east - ${west} + ${AROUND}) % ${AROUND} < ${value(view.width, 'int')} OFFSET 0
@@ -86,7 +95,7 @@ export const countCells = (view, search) =>
       FROM (
         SELECT count, price_sum, unit_sum, north_sum - count::bigint * ${south} AS north,
           east_sum - count::bigint * (${west} - CASE WHEN cell_column < ${west} / ${size} THEN ${AROUND} ELSE 0 END) AS east
-        FROM (${suspects.length > 0 ? lessRuledOut() : counted}) cells) cell
+        FROM (${suspects ? lessRuledOut() : counted}) cells) cell
       GROUP BY north / count / ${binHeight}, east / count / ${binWidth}`;
   });
 
@@ -110,18 +119,20 @@ export const countEntries = (view, search, bySpot) =>
       'binHeight',
       'binWidth',
     ].map((name) => value(view[name], 'int'));
+    // Among many entries, listing the suspects is quicker than testing each. From an array, they are hashed however many they are.
+    const suspects = !bySpot && !search.words && suspectsOf(search, value);
+    const isShown = `${suspects ? `item_id NOT IN (SELECT unnest(ARRAY(${suspects}))) OR` : ''} ${all(itemFilters(search, value))}`;
+    // CASE makes the cheap test come first.
     return `
       SELECT count(*)::int AS count, sum(north)::float8 AS north, sum(east)::float8 AS east,
         CASE WHEN min(north) = max(north) AND min(east) = max(east)
           THEN min(ARRAY[price, ${UNIT}]) END AS offer
       FROM (
-        SELECT * FROM (
-          SELECT item_id, price, price_unit,
-            ${NORTH} - ${south} AS north,
-            (${EAST} - ${west} + ${AROUND}) % ${AROUND} AS east
-          FROM (${(bySpot ? inSpotsAround : inRegionsAround)(search, value)}) matches WHERE grade IS NOT NULL OFFSET 0
-        ) placed WHERE north >= 0 AND north < ${height} AND east < ${width} OFFSET 0
-      ) entry WHERE ${all(itemFilters(search, value))}
+        SELECT item_id, price, price_unit,
+          ${NORTH} - ${south} AS north,
+          (${EAST} - ${west} + ${AROUND}) % ${AROUND} AS east
+        FROM (${(bySpot ? inSpotsAround : inRegionsAround)(search, value)}) matches WHERE grade IS NOT NULL OFFSET 0
+      ) entry WHERE CASE WHEN north >= 0 AND north < ${height} AND east < ${width} THEN ${isShown} END
       GROUP BY north / ${binHeight}, east / ${binWidth}`;
   });
 

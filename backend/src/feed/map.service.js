@@ -11,12 +11,19 @@ import { regionsWithin } from '../search/regions.js';
 import { Vocabulary } from '../search/vocabulary.js';
 import { rowsOf, WALKING_COST } from './find-nearest.js';
 import { pinsOf, viewOf } from './map-view.js';
-import { countCells, countEntries, sampleListedPins } from './map.queries.js';
+import {
+  countCells,
+  countEntries,
+  countSuspects,
+  sampleListedPins,
+} from './map.queries.js';
 import { filtersOf } from './search-filters.js';
 
 // Up to this many are read one by one, which tells the items that share a point from those that are only close.
 const FEW_ENTRIES = 400;
 const MOST_BY_SPOT = 8000;
+// Taking a suspect out of the cells costs about as much as reading this many entries.
+const SUBTRACTING_COST = 4;
 const NEIGHBOURHOOD_M = LIMITS.radiusMaxKm * 1000;
 
 /** The point with the most others close by. An average could fall between two towns. */
@@ -72,20 +79,28 @@ export class MapService {
     };
   }
 
+  async #hasFewSuspects(filters, inView) {
+    const most = Math.ceil(inView / SUBTRACTING_COST);
+    const [{ count }] = await rowsOf(
+      this.database,
+      countSuspects(filters, most),
+    );
+    return count < most;
+  }
+
   async #binsOf(view, filters) {
     const { database } = this;
     const { text, category, maxPrice, priceUnit, start, hiddenIds } = filters;
     const cells = await rowsOf(database, countCells(view, { category }));
     const inView = sumBy(cells, 'count');
     if (inView === 0) return [];
-    if (
+    const cellsWillDo =
       !(text || maxPrice || priceUnit) &&
       view.hasFineCells &&
-      inView > FEW_ENTRIES
-    )
-      return start || hiddenIds.length > 0
-        ? rowsOf(database, countCells(view, filters))
-        : cells;
+      inView > FEW_ENTRIES;
+    if (cellsWillDo && !start && hiddenIds.length === 0) return cells;
+    if (cellsWillDo && (await this.#hasFewSuspects(filters, inView)))
+      return rowsOf(database, countCells(view, filters));
 
     const { origin, reach } = view;
     const search = {
