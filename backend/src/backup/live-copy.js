@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { MINUTE } from '@nearlend/rules/time';
 import { FREE_FOR_UPLOADS, freeBytes, MB } from '../common/free-space.js';
 import { OperatorError } from '../common/operator-error.js';
-import { removedAfter, unlessGone } from '../common/synced-files.js';
+import { removedAfter, syncPath, unlessGone } from '../common/synced-files.js';
 import { startEngine } from '../database/start-engine.js';
 import { KEEP_LOG_UNTIL } from '../database/upkeep.js';
 
@@ -47,11 +47,17 @@ async function findRoom(database, parents) {
   );
 }
 
+// On a shared disk, the server's next commit would otherwise wait for the whole copy to be written.
+async function copyAndFlush(from, to) {
+  await copyFile(from, to);
+  await syncPath(to);
+}
+
 async function copyAllButLog(from, to) {
   await mkdir(to, { mode: 0o700 });
   for (const entry of await readdir(from, { withFileTypes: true })) {
     if (LOG_FILE.test(entry.name)) continue;
-    const copy = entry.isDirectory() ? copyAllButLog : copyFile;
+    const copy = entry.isDirectory() ? copyAllButLog : copyAndFlush;
     await copy(join(from, entry.name), join(to, entry.name)).catch(unlessGone);
   }
 }
