@@ -5,6 +5,7 @@ import {
   useImperativeHandle,
   useMemo,
   useRef,
+  useState,
 } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,6 +53,7 @@ export function Scroll({
   const content = useRef(null);
   const focused = useRef(null);
   const viewport = useRef({ top: 0, height: 0 });
+  const [wanted, setWanted] = useState([]);
 
   const control = useMemo(() => {
     const fields = new Map();
@@ -80,8 +82,7 @@ export function Scroll({
         focused.current = view;
         revealFocused();
       },
-      /** Scrolls to whichever of the named fields is highest on the page. */
-      async revealFirst(names) {
+      async scrollToFirst(names) {
         const places = await Promise.all(
           names
             .map((name) => fields.get(name))
@@ -91,11 +92,22 @@ export function Scroll({
         if (places.length === 0) return;
         // The field may come to rest just above the footer, where a toast would cover it.
         dispatch(toastDismissed());
-        show(places.sort((a, b) => a.top - b.top)[0]);
+        // To the top, where it stays in view as hints and messages arrive around it.
+        const top = Math.min(...places.map((place) => place.top));
+        scroller.current?.scrollTo({ y: Math.max(0, top - MARGIN) });
       },
     };
   }, [dispatch]);
-  useImperativeHandle(ref, () => control, [control]);
+  // As an effect, it comes after the render that opens the fields and shows their messages.
+  useEffect(() => void control.scrollToFirst(wanted), [control, wanted]);
+  useImperativeHandle(
+    ref,
+    () => ({
+      /** Scrolls to whichever of the named fields is highest on the page. */
+      revealFirst: (names) => setWanted([...names]),
+    }),
+    [],
+  );
 
   return (
     <ScrollContext.Provider value={control}>

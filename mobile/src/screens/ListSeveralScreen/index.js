@@ -33,9 +33,8 @@ export function ListSeveralScreen({ navigation }) {
   const batch = useSelector(selectBatch);
   const scroll = useRef(null);
   const [titles] = useState(() => new Map());
-  // After the messages have taken their room.
   const { publish, pinError, outcome } = usePublishAll((names) =>
-    requestAnimationFrame(() => scroll.current?.revealFirst(names)),
+    scroll.current?.revealFirst(names),
   );
   const { names, isPublishing } = batch;
   const hasRows = names.length > 0;

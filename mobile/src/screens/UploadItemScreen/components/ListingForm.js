@@ -61,9 +61,7 @@ export function ListingForm({ slot, item }) {
   // A new listing waits as a draft. An edit left half done would be a surprise later, so it is settled now.
   const leave = useLeaveGuard(Boolean(item) && isUnsent, listing.discard);
   const publisher = usePublish(listing, {
-    // After the messages have taken their room.
-    onProblems: (names) =>
-      requestAnimationFrame(() => scroll.current?.revealFirst(names)),
+    onProblems: (names) => scroll.current?.revealFirst(names),
     onDone: () =>
       leave(() =>
         item || isRow
