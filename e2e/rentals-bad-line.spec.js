@@ -156,6 +156,7 @@ const ACTIONS = {
   },
 };
 
+const OUTSIDE_THE_APP = '/api/health';
 const WRITE = /^(POST|PATCH) .api.(bookings|agent)/;
 
 async function untilCutThenBack(app, control, fault) {
@@ -187,9 +188,11 @@ async function tryOnEveryLine(
   member,
   { open, ...pair },
 ) {
-  const app = await open(member, '/profile');
+  const app = await open(member, OUTSIDE_THE_APP);
   for (const [name, useControl] of Object.entries(LINES)) {
     await test.step(name, async () => {
+      // An open app would store the booking half made, and start from that.
+      await app.page.goto(OUTSIDE_THE_APP);
       await app.page.goto(await at(pair));
       await prepare?.(app);
       await useControl(app, app.role(role, sends), prepare);

@@ -1,7 +1,7 @@
 /** Two taps on one spot, whatever is there by the second. The page times them, so that a busy machine cannot stretch the gap. */
 export async function doubleTap(control, gapMs = 500) {
   await control.click({ trial: true });
-  await control.evaluate(async (element, gap) => {
+  const wasHit = await control.evaluate(async (element, gap) => {
     const { left, top, width, height } = element.getBoundingClientRect();
     const [clientX, clientY] = [left + width / 2, top + height / 2];
     function tap() {
@@ -16,11 +16,16 @@ export async function doubleTap(control, gapMs = 500) {
       for (const type of ['mousedown', 'mouseup', 'click'])
         target.dispatchEvent(new MouseEvent(type, init));
     }
+    // Something that has loaded meanwhile may have moved it under the tab bar.
+    if (!element.contains(document.elementFromPoint(clientX, clientY)))
+      return false;
     const due = new Promise((resolve) => setTimeout(resolve, gap));
     tap();
     await due;
     tap();
+    return true;
   }, gapMs);
+  if (!wasHit) await doubleTap(control, gapMs);
 }
 
 const STEP_MS = 20;
